@@ -1,0 +1,118 @@
+import type { MasterFigures, MasterRequest } from './render';
+import type { ChannelCount, SourceInfo } from './source';
+
+export const EXPORT_FORMAT_IDS = ['wav16', 'wav24', 'm4a'] as const;
+export type ExportFormat = (typeof EXPORT_FORMAT_IDS)[number];
+
+export const EXPORT_FORMATS: Record<ExportFormat, { label: string; extension: string; mimeType: string }> = {
+  wav16: { label: 'WAV 16-bit', extension: 'wav', mimeType: 'audio/wav' },
+  wav24: { label: 'WAV 24-bit', extension: 'wav', mimeType: 'audio/wav' },
+  m4a: { label: 'M4A AAC 256 kbps', extension: 'm4a', mimeType: 'audio/mp4' },
+};
+
+export const RATE_CHOICES = ['keep', 44100, 48000] as const;
+export type RateChoice = (typeof RATE_CHOICES)[number];
+
+export interface ExportMetadata {
+  title: string;
+  artist: string;
+  explicit: boolean;
+  aiNote: string;
+}
+
+export interface ExportChoices {
+  format: ExportFormat;
+  rate: RateChoice;
+  /** Makes a mono source stereo. */
+  stereo: boolean;
+}
+
+/** What the choices come to for one source. */
+export interface ExportPlan {
+  format: ExportFormat;
+  sampleRate: number;
+  channels: ChannelCount;
+  frames: number;
+  estimatedBytes: number;
+  /** Says why the rate is not the one chosen. */
+  rateNotice: string | null;
+  /** Says why this file cannot be written, and what to choose instead. */
+  refusal: string | null;
+}
+
+export interface EncodeRequest extends MasterRequest, ExportChoices {
+  metadata: ExportMetadata;
+  output: string;
+}
+
+export interface EncodeResult extends MasterFigures {
+  plan: ExportPlan;
+  /** More than 1 where AAC overshot the ceiling and the file was encoded again. */
+  encodes: number;
+}
+
+/** What a file measures when it is reopened through the import decoder. */
+export interface Measurement {
+  source: SourceInfo;
+  integratedLufs: number | null;
+  truePeakDbtp: number | null;
+  clippedSamples: number;
+  /** Present when the file was measured against its source. */
+  match: SourceMatch | null;
+}
+
+export interface SourceMatch {
+  /** The file carries the source's content. */
+  linesUp: boolean;
+  /** How much later it runs than the source. */
+  shiftMs: number;
+  /** Stretches that are silent where the source is not. */
+  dropouts: { startMs: number; endMs: number }[];
+}
+
+export type Verdict = 'pass' | 'warn' | 'fail';
+
+export type CheckId =
+  'duration' | 'truePeak' | 'clipping' | 'format' | 'sampleRate' | 'channels' | 'content' | 'loudness' | 'metadata';
+
+export interface VerificationCheck {
+  id: CheckId;
+  label: string;
+  verdict: Verdict;
+  measured: string;
+  expected: string;
+  meaning: string;
+  /** `null` on a pass. */
+  fix: string | null;
+}
+
+export interface Verification {
+  durationMatch: boolean;
+  durationDeltaMs: number;
+  truePeakDbtp: number | null;
+  clippedSamples: number;
+  formatOk: boolean;
+  sampleRateOk: boolean;
+  channelsOk: boolean;
+  metadataPresent: boolean;
+  overall: Verdict;
+  /** The verdict in one sentence. */
+  summary: string;
+  integratedLufs: number | null;
+  bitRateKbps: number | null;
+  checks: VerificationCheck[];
+  /** What the source carried and the export does not, such as "artwork". */
+  leftOut: string[];
+}
+
+/** What an export is held to. */
+export interface VerifyRequest {
+  sourceFile: string;
+  source: SourceInfo;
+  plan: ExportPlan;
+  ceilingDbtp: number;
+  /** `null` where no target is known; loudness is then shown and not judged. */
+  targetLufs: number | null;
+  /** `null` where the intended tags are not known; any title then counts. */
+  metadata: ExportMetadata | null;
+}

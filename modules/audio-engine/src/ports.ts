@@ -1,0 +1,30 @@
+/** What a host gives the engine. Port failures are EngineErrors: `read-failed`, `write-failed` or `no-space`. */
+
+export interface ByteSource {
+  readonly size: number;
+  /** Shorter than `length` only at the end of the file. The caller owns the result. */
+  read(offset: number, length: number): Promise<Uint8Array>;
+  close(): Promise<void>;
+}
+
+/** A file that does not exist under its name until `commit`. */
+export interface ByteSink {
+  /** Appends, or with `offset` overwrites what was written. `bytes` can be reused once this resolves. */
+  write(bytes: Uint8Array, offset?: number): Promise<void>;
+  /** Refuses to replace an existing file. */
+  commit(): Promise<void>;
+  discard(): Promise<void>;
+}
+
+export interface FilePorts {
+  open(path: string): Promise<ByteSource>;
+  create(path: string): Promise<ByteSink>;
+  /** A file that does not exist is already removed. */
+  remove(path: string): Promise<void>;
+}
+
+/** One array of equal length for each channel. Read-only, and valid until the next block is asked for. */
+export type Block = readonly Float32Array[];
+
+/** No block that a track or a processor hands on is longer. */
+export const MAX_BLOCK_FRAMES = 8192;
