@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { Icon } from './Icon';
+import { Label } from './Label';
+import { Tappable, type TappableProps } from './Tappable';
+import { CARD_RADIUS, GUTTER, TOUCH_SIZE } from '@/src/theme/measures';
+import { usePalette, type PaletteColor } from '@/src/theme/palette';
+import type { SymbolName } from '@/src/theme/symbols';
+
+type ButtonKind = 'filled' | 'tinted' | 'plain' | 'destructive';
+
+const KINDS: Record<ButtonKind, { fill: PaletteColor | null; ink: PaletteColor }> = {
+  filled: { fill: 'blueFill', ink: 'onFill' },
+  tinted: { fill: 'blueTint', ink: 'blueInk' },
+  plain: { fill: null, ink: 'blueInk' },
+  destructive: { fill: 'redFill', ink: 'onFill' },
+};
+
+interface ButtonProps extends Omit<TappableProps, 'children'> {
+  title: string;
+  /** A screen has at most one filled button. */
+  kind?: ButtonKind;
+  symbol?: SymbolName;
+  busy?: boolean;
+}
+
+export function Button({
+  title,
+  kind = 'tinted',
+  symbol,
+  busy,
+  disabled,
+  style,
+  ...tappable
+}: ButtonProps): ReactElement {
+  const palette = usePalette();
+  const { fill, ink } = KINDS[kind];
+  return (
+    <Tappable
+      aria-label={title}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      {...tappable}
+      style={[styles.button, fill && { backgroundColor: palette[fill] }, style]}
+    >
+      {busy ? <ActivityIndicator color={palette[ink]} /> : symbol && <Icon name={symbol} size={20} color={ink} />}
+      <Label
+        look={kind === 'filled' ? 'headline' : 'strong'}
+        color={ink}
+        centered
+        maxFontSizeMultiplier={1.6}
+        style={styles.title}
+      >
+        {title}
+      </Label>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+    borderRadius: CARD_RADIUS,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+  },
+  title: { flexShrink: 1 },
+});

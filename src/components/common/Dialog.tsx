@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Label } from './Label';
+import { CARD_RADIUS, GUTTER } from '@/src/theme/measures';
+import { usePalette } from '@/src/theme/palette';
+
+interface DialogProps {
+  visible: boolean;
+  title: string;
+  message?: string;
+  /** Android's Back, Escape, and a tap outside. */
+  onClose: () => void;
+  /** Keeps a stray tap outside from losing typed text. */
+  sticky?: boolean;
+  children: ReactNode;
+}
+
+/** A centred card. It stands in for `Alert`, which does nothing on the web. */
+export function Dialog({ visible, title, message, onClose, sticky, children }: DialogProps): ReactElement {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      visible={visible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: palette.scrim }]}>
+        <View style={[styles.stage, { paddingTop: insets.top + GUTTER, paddingBottom: insets.bottom + GUTTER }]}>
+          {!sticky && <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />}
+          <View onAccessibilityEscape={onClose} style={[styles.card, { backgroundColor: palette.surface }]}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <Label look="headline" role="heading" centered>
+                {title}
+              </Label>
+              {message && (
+                <Label look="secondary" centered>
+                  {message}
+                </Label>
+              )}
+              {children}
+            </ScrollView>
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: GUTTER },
+  card: { width: '100%', maxWidth: 340, flexShrink: 1, borderRadius: CARD_RADIUS, overflow: 'hidden' },
+  content: { padding: 20, gap: 12 },
+});

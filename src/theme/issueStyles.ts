@@ -1,0 +1,21 @@
+import type { PaletteColor } from './palette';
+import type { SymbolName } from './symbols';
+import type { IssueType } from 'audio-engine';
+
+export interface IssueStyle {
+  name: string;
+  color: PaletteColor;
+  symbol: SymbolName;
+}
+
+export const ISSUE_STYLES: Record<IssueType, IssueStyle> = {
+  clipping: { name: 'Clipping', color: 'red', symbol: 'clipping' },
+  harshness: { name: 'Harshness', color: 'orange', symbol: 'harshness' },
+  mud: { name: 'Mud', color: 'brown', symbol: 'mud' },
+  sibilance: { name: 'Sibilance', color: 'purple', symbol: 'sibilance' },
+  peaks: { name: 'Peaks', color: 'pink', symbol: 'peaks' },
+  stereo: { name: 'Stereo', color: 'teal', symbol: 'stereo' },
+  loudness: { name: 'Loudness', color: 'indigo', symbol: 'loudness' },
+  headroom: { name: 'Headroom', color: 'green', symbol: 'headroom' },
+  silence: { name: 'Silence', color: 'grey', symbol: 'silence' },
+};

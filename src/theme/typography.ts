@@ -1,0 +1,30 @@
+import { Inter_300Light } from '@expo-google-fonts/inter/300Light';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import type { TextStyle } from 'react-native';
+
+export const FONT_ASSETS = { Inter_300Light, Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
+
+function face(fontFamily: keyof typeof FONT_ASSETS, fontSize: number, lineHeight: number): TextStyle {
+  // Inter is drawn loose for small sizes; tightening it as it grows matches the system face.
+  return { fontFamily, fontSize, lineHeight, letterSpacing: Math.min(0, (12 - fontSize) * 0.04) };
+}
+
+export const TEXT_STYLES = {
+  largeTitle: face('Inter_700Bold', 34, 41),
+  readout: face('Inter_300Light', 34, 41),
+  title: face('Inter_600SemiBold', 22, 28),
+  headline: face('Inter_600SemiBold', 17, 22),
+  row: face('Inter_500Medium', 17, 22),
+  body: face('Inter_400Regular', 17, 23),
+  strong: face('Inter_600SemiBold', 15, 20),
+  secondary: face('Inter_400Regular', 14, 19),
+  section: { ...face('Inter_400Regular', 13, 18), textTransform: 'uppercase' },
+  chip: face('Inter_500Medium', 13, 17),
+  footnote: face('Inter_400Regular', 13, 18),
+  tiny: face('Inter_500Medium', 11, 14),
+} satisfies Record<string, TextStyle>;
+
+export type TextRole = keyof typeof TEXT_STYLES;
