@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import fc from 'fast-check';
+
+import { blocksOf, concat, sine, whiteNoise } from '../testing/signals';
+import { LoudnessMeter } from './loudness';
+import { loudnessRangeLu } from './loudnessScale';
+
+function measured(channels, sampleRate, sizes?) {
+  const meter = new LoudnessMeter(sampleRate, channels.length);
+  for (const block of blocksOf(channels, sizes)) meter.push(block);
+  return meter;
+}
+
+/** Stereo 1 kHz, as [dBFS, seconds] parts. */
+function toneSteps(sampleRate, ...parts) {
+  const signal = concat(
+    parts.flatMap(([db, seconds]) =>
+      new Array(Math.round(seconds * 10)).fill(sine({ hz: 1000, db, seconds: 0.1, sampleRate })),
+    ),
+  );
+  return measured([signal, signal], sampleRate);
+}
+
+function assertNear(actual, expected, tolerance) {
+  assert.ok(Math.abs(actual - expected) <= tolerance, `${actual} is not within ${tolerance} of ${expected}`);
+}
+
+for (const rate of [44100, 48000, 96000]) {
+  test(`EBU Tech 3341 loudness cases at ${rate} Hz`, () => {
+    assertNear(toneSteps(rate, [-23, 20]).integratedLufs(), -23, 0.1);
+    assertNear(toneSteps(rate, [-33, 20]).integratedLufs(), -33, 0.1);
+    assertNear(toneSteps(rate, [-36, 10], [-23, 60], [-36, 10]).integratedLufs(), -23, 0.1);
+    assertNear(toneSteps(rate, [-72, 10], [-36, 10], [-23, 60], [-36, 10], [-72, 10]).integratedLufs(), -23, 0.1);
+    assertNear(toneSteps(rate, [-26, 20], [-20, 20.1], [-26, 20]).integratedLufs(), -23, 0.1);
+  });
+
+  test(`EBU Tech 3342 range cases at ${rate} Hz`, () => {
+    const rangeOf = (...levels) => loudnessRangeLu(toneSteps(rate, ...levels.map((db) => [db, 20])).stepPowers);
+    assertNear(rangeOf(-20, -30), 10, 1);
+    assertNear(rangeOf(-20, -15), 5, 1);
+    assertNear(rangeOf(-40, -20), 20, 1);
+    assertNear(rangeOf(-50, -35, -20, -35, -50), 15, 1);
+  });
+}
+
+test('mono counts as one channel', () => {
+  assertNear(measured([sine({ hz: 1000, db: -20, seconds: 2, sampleRate: 48000 })], 48000).integratedLufs(), -23, 0.05);
+});
+
+test('a clip under 400 ms is measured ungated, and has no range', () => {
+  const meter = toneSteps(48000, [-20, 0.1], [-90, 0.1]);
+  assertNear(meter.integratedLufs(), -23, 0.1);
+  assert.equal(loudnessRangeLu(meter.stepPowers), null);
+});
+
+test('silence and no audio at all have no loudness', () => {
+  assert.equal(measured([new Float32Array(48000)], 48000).integratedLufs(), null);
+  assert.equal(new LoudnessMeter(48000, 2).integratedLufs(), null);
+});
+
+test('the reading does not depend on block size', () => {
+  const noise = [whiteNoise(30000, -10, 1), whiteNoise(30000, -20, 2)];
+  const expected = measured(noise, 44100).integratedLufs();
+  fc.assert(
+    fc.property(fc.array(fc.integer({ min: 1, max: 20000 }), { minLength: 1 }), (sizes) =>
+      assertNear(measured(noise, 44100, sizes).integratedLufs(), expected, 1e-9),
+    ),
+    { seed: 1, numRuns: 20 },
+  );
+});

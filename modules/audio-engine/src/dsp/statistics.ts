@@ -1,0 +1,20 @@
+// Each gives 0 for no values.
+
+export function sum(values: ArrayLike<number>): number {
+  let total = 0;
+  for (let at = 0; at < values.length; at++) total += values[at];
+  return total;
+}
+
+export function mean(values: ArrayLike<number>): number {
+  return values.length > 0 ? sum(values) / values.length : 0;
+}
+
+/** The value that `share` (0 to 1) of the values lie under, by nearest rank. */
+export function percentile(values: ArrayLike<number>, share: number): number {
+  return values.length > 0 ? Float64Array.from(values).sort()[Math.round(share * (values.length - 1))] : 0;
+}
+
+export function median(values: ArrayLike<number>): number {
+  return percentile(values, 0.5);
+}
