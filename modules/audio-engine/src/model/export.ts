@@ -10,6 +10,10 @@ export const EXPORT_FORMATS: Record<ExportFormat, { label: string; extension: st
   m4a: { label: 'M4A AAC 256 kbps', extension: 'm4a', mimeType: 'audio/mp4' },
 };
 
+export const AAC_BIT_RATE = 256_000;
+/** A WAV's sizes are 32-bit. This leaves room for its header and tags. */
+export const MAX_WAV_BYTES = 2 ** 32 - 2 ** 20;
+
 export const RATE_CHOICES = ['keep', 44100, 48000] as const;
 export type RateChoice = (typeof RATE_CHOICES)[number];
 
@@ -61,13 +65,20 @@ export interface Measurement {
   match: SourceMatch | null;
 }
 
+export interface Stretch {
+  startMs: number;
+  endMs: number;
+}
+
 export interface SourceMatch {
-  /** The file carries the source's content. */
+  /** The file carries the source's content, at the source's timing. */
   linesUp: boolean;
-  /** How much later it runs than the source. */
+  /** How much later it runs than the source; 0 within 2 ms. */
   shiftMs: number;
-  /** Stretches that are silent where the source is not. */
-  dropouts: { startMs: number; endMs: number }[];
+  /** Where it has sound that is not the source's. */
+  differences: Stretch[];
+  /** Where it is silent and the source is not. */
+  dropouts: Stretch[];
 }
 
 export type Verdict = 'pass' | 'warn' | 'fail';

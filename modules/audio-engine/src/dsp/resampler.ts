@@ -1,0 +1,95 @@
+import * as binary from '../../generated/kernels/resample';
+import { MAX_BLOCK_FRAMES, type Block } from '../ports';
+import { kernelFactory } from './kernel';
+import { resampledLength } from './resampledLength';
+import { designFilter, type PolyphaseFilter } from './resamplerFilter';
+
+const PAGE_BYTES = 65_536;
+
+const createKernel = kernelFactory<{
+  FREE_MEMORY: WebAssembly.Global;
+  configure(table: number, taps: number, rows: number, up: number, down: number): void;
+  filter(input: number, phase: number, output: number, count: number): void;
+}>(binary);
+
+class Resampler {
+  private readonly kernel = createKernel();
+  private readonly inputs: Float32Array[];
+  private readonly outputs: Float32Array[];
+  /** Frames waiting in `inputs`. It starts with half a window of silence, which cancels the filter's delay. */
+  private held: number;
+  /** Where the next output's window starts in `inputs`, in units of 1 / up frames. */
+  private position = 0;
+  private written = 0;
+
+  constructor(
+    private readonly design: PolyphaseFilter,
+    channels: number,
+  ) {
+    const { memory, FREE_MEMORY, configure } = this.kernel;
+    const { weights, taps, rows, up, down } = design;
+    const inputFrames = MAX_BLOCK_FRAMES + 2 * taps;
+    let free = 64 * Math.ceil(FREE_MEMORY.value / 64);
+    memory.grow(Math.ceil((free + 4 * (weights.length + channels * (inputFrames + MAX_BLOCK_FRAMES))) / PAGE_BYTES));
+    const allocate = (length: number): Float32Array => {
+      free += 4 * length;
+      return new Float32Array(memory.buffer, free - 4 * length, length);
+    };
+    const table = allocate(weights.length);
+    table.set(weights);
+    configure(table.byteOffset, taps, rows, up, down);
+    this.inputs = Array.from({ length: channels }, () => allocate(inputFrames));
+    this.outputs = Array.from({ length: channels }, () => allocate(MAX_BLOCK_FRAMES));
+    this.held = taps / 2 - 1;
+  }
+
+  *push(block: Block, totalFrames = Infinity): Generator<Block> {
+    const { taps, up, down } = this.design;
+    this.inputs.forEach((input, channel) => input.set(block[channel], this.held));
+    this.held += block[0].length;
+    for (;;) {
+      const ready = Math.ceil(((this.held - taps + 1) * up - this.position) / down);
+      const count = Math.min(ready, MAX_BLOCK_FRAMES, totalFrames - this.written);
+      if (count <= 0) break;
+      const start = 4 * Math.floor(this.position / up);
+      const phase = this.position % up;
+      this.position += count * down;
+      this.written += count;
+      yield this.outputs.map((output, channel) => {
+        this.kernel.filter(this.inputs[channel].byteOffset + start, phase, output.byteOffset, count);
+        return output.subarray(0, count);
+      });
+    }
+    const used = Math.floor(this.position / up);
+    for (const input of this.inputs) input.copyWithin(0, used, this.held);
+    this.held -= used;
+    this.position -= used * up;
+  }
+
+  finish(totalFrames: number): Generator<Block> {
+    return this.push(
+      this.inputs.map(() => new Float32Array(this.design.taps)),
+      totalFrames,
+    );
+  }
+}
+
+/** The same sound at another rate: no delay, and exactly `resampledLength` frames. Equal rates pass through. */
+export async function* resampled(
+  blocks: AsyncIterable<Block>,
+  channels: number,
+  fromRate: number,
+  toRate: number,
+): AsyncGenerator<Block> {
+  if (fromRate === toRate) {
+    yield* blocks;
+    return;
+  }
+  const resampler = new Resampler(designFilter(fromRate, toRate), channels);
+  let frames = 0;
+  for await (const block of blocks) {
+    frames += block[0].length;
+    yield* resampler.push(block);
+  }
+  yield* resampler.finish(resampledLength(frames, fromRate, toRate));
+}

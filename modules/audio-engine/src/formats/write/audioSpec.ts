@@ -1,0 +1,9 @@
+import type { ExportFormat, ExportMetadata } from '../../model/export';
+
+export interface AudioSpec {
+  format: ExportFormat;
+  sampleRate: number;
+  channels: number;
+  /** `null` writes no tags. */
+  metadata: ExportMetadata | null;
+}

@@ -1,0 +1,35 @@
+import type { ExportMetadata } from '../../model/export';
+import { chunk, joinBytes, type BytePart } from './riff';
+
+const UTF8 = [3];
+
+/** ID3 sizes keep each byte's top bit clear. */
+function syncsafe(size: number): number[] {
+  return [21, 14, 7, 0].map((shift) => (size >> shift) & 0x7f);
+}
+
+function id3Frame(id: string, ...parts: BytePart[]): Uint8Array {
+  const body = joinBytes(UTF8, ...parts);
+  return joinBytes(id, syncsafe(body.length), [0, 0], body);
+}
+
+/**
+ * Readers know one kind of WAV tag or the other, so both are written: LIST/INFO, and ID3v2.4, which names its
+ * text encoding and has a place for the explicit flag.
+ */
+export function wavTagChunks({ title, artist, aiNote, explicit }: ExportMetadata): Uint8Array {
+  const fields = [
+    { text: title, infoId: 'INAM', id3Id: 'TIT2', id3Prefix: '' },
+    { text: artist, infoId: 'IART', id3Id: 'TPE1', id3Prefix: '' },
+    { text: aiNote, infoId: 'ICMT', id3Id: 'COMM', id3Prefix: 'eng\0' },
+  ].filter(({ text }) => text !== '');
+  const info = fields.map(({ text, infoId }) => chunk(infoId, text, [0]));
+  const frames = joinBytes(
+    ...fields.map(({ text, id3Id, id3Prefix }) => id3Frame(id3Id, id3Prefix, text)),
+    id3Frame('TXXX', 'ITUNESADVISORY\0', explicit ? '1' : '0'),
+  );
+  return joinBytes(
+    info.length > 0 ? chunk('LIST', 'INFO', ...info) : [],
+    chunk('id3 ', 'ID3', [4, 0, 0], syncsafe(frames.length), frames),
+  );
+}

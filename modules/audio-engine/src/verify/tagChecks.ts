@@ -1,0 +1,49 @@
+// The checks on a file's tags.
+import { storableTags } from '../export/tags';
+import type { ExportMetadata, Measurement, VerifyRequest } from '../model/export';
+import type { SourceTags } from '../model/source';
+import { finding, listOf, passed, type Finding } from './finding';
+
+/** The tags that are set, by their plain names. */
+function namedTags({ title, artist, explicit, aiNote }: ExportMetadata): Map<string, string> {
+  const tags = { title, artist, 'explicit flag': explicit ? 'yes' : '', 'AI-use note': aiNote };
+  return new Map(Object.entries(tags).filter(([, text]) => text !== ''));
+}
+
+function describeTags(tags: Map<string, string>): string {
+  const text = listOf([...tags.keys()]) || 'none';
+  return text[0].toUpperCase() + text.slice(1);
+}
+
+export function checkMetadata({ source: { tags } }: Measurement, { metadata }: VerifyRequest): Finding {
+  const found = namedTags(storableTags({ ...tags, explicit: tags.explicit ?? false, aiNote: tags.comment }));
+  const wanted = metadata ? namedTags(storableTags(metadata)) : new Map<string, string>();
+  const values = { measured: describeTags(found), expected: describeTags(new Map([['title', ''], ...wanted])) };
+  const lost = [...wanted.keys()].filter((name) => found.get(name) !== wanted.get(name));
+  if (lost.length > 0) {
+    return finding('warn', values, {
+      problem: `its ${listOf(lost)} did not read back as entered`,
+      meaning: 'Players will show missing or different details. The sound is not affected.',
+      fix: 'Export again, and check the tags in the form.',
+    });
+  }
+  if (!found.has('title')) {
+    return finding('warn', values, {
+      problem: 'it has no title tag',
+      meaning: 'Players will show the file name instead of a title. The sound is not affected.',
+      fix: 'Enter a title, then export again.',
+    });
+  }
+  return passed(values, `The tags read back from the file. Players will show “${found.get('title')}”.`);
+}
+
+/** What the source carried and the export does not. */
+export function leftOut(source: SourceTags, file: SourceTags): string[] {
+  const carried = ({ hasArtwork, title, artist, comment, explicit, otherTags }: SourceTags): string[] => {
+    const main = { artwork: hasArtwork, title, artist, comment, 'explicit flag': explicit };
+    return [...Object.entries(main).flatMap(([name, value]) => (value ? [name] : [])), ...otherTags];
+  };
+  // An export's comment is its AI-use note, which does not stand in for the source's own comment.
+  const kept = carried({ ...file, comment: file.comment === source.comment ? file.comment : '' });
+  return carried(source).filter((name) => !kept.includes(name));
+}
