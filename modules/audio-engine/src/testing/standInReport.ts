@@ -1,0 +1,85 @@
+import type { Analysis, Content, TrackReport } from '../model/analysis';
+import type { SourceInfo } from '../model/source';
+import { peakCode } from '../model/waveform';
+
+/** What the stand-in takes every file to be: 30 s of 16-bit stereo. */
+export const STAND_IN_SOURCE: SourceInfo = {
+  format: 'wav',
+  codec: 'pcm-s16',
+  sampleRate: 44_100,
+  channels: 2,
+  frames: 1_323_000,
+  durationMs: 30_000,
+  sizeBytes: 5_292_044,
+  audioBytes: 5_292_000,
+  cutShort: false,
+  playsAsIs: true,
+  tags: { title: '', artist: '', comment: '', explicit: null, hasArtwork: false, otherTags: [] },
+};
+
+/** A loud, slightly muddy song. */
+export const STAND_IN_ANALYSIS: Analysis = {
+  integratedLufs: -9,
+  truePeakDbtp: -1.2,
+  samplePeakDbfs: -1.4,
+  headroomDb: 1.4,
+  crestDb: 10,
+  correlation: 0.8,
+  lowMidEnergyRatio: 0.325,
+  harshnessIndex: 0,
+  sibilanceIndex: 0,
+  clippedSamples: 0,
+  silenceLeadMs: 0,
+  silenceTailMs: 0,
+};
+
+export function standInReport(source: SourceInfo, content: Content, analysis: Analysis): TrackReport {
+  const mud = { centreHz: 315, widthOctaves: 1.3 };
+  const centresHz = Array.from({ length: 30 }, (_, band) => 1000 * 2 ** ((band - 16) / 3));
+  const steady = { stepMs: 1000, values: new Array(Math.ceil(source.durationMs / 1000)).fill(analysis.integratedLufs) };
+  const level = (length: number): string => String.fromCharCode(peakCode(1)).repeat(length);
+  return {
+    source,
+    content,
+    analysis,
+    detail: {
+      loudnessRangeLu: 4,
+      shortTermLufs: steady,
+      passageLufs: steady,
+      spectrum: { centresHz, levelsDb: centresHz.map((_, band) => -20 - band) },
+      noiseFloorDbfs: null,
+      dcOffset: 0,
+      traits: {
+        mud,
+        harshness: { centreHz: 3500, widthOctaves: 1 },
+        sibilance: { centreHz: 7000, widthOctaves: 1 },
+        lowestContentHz: 40,
+        rumbleDb: null,
+        levelSpreadLu: 4,
+        sideToMidDb: -10,
+        bassOutOfPhaseHz: 0,
+      },
+    },
+    issues:
+      analysis.lowMidEnergyRatio > 0.25
+        ? [
+            {
+              type: 'mud',
+              kind: 'mud',
+              severity: 'medium',
+              startMs: 0,
+              endMs: source.durationMs,
+              wholeTrack: true,
+              title: 'Muddy low mids',
+              note: 'The track sounds thick and boxy.',
+              evidence: 'The low mids stand 3 dB above normal, around 320 Hz.',
+              fix: 'Raise Mud cut.',
+              control: 'mudCutDb',
+              band: mud,
+              excess: 3,
+            },
+          ]
+        : [],
+    waveform: { peak: 0.85, bucketMs: source.durationMs / 256, levels: [256, 128, 64].map(level) },
+  };
+}
