@@ -1,0 +1,21 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Screen } from '@/src/components/common/Screen';
+
+import { CenteredMessage } from './CenteredMessage';
+
+/** A screen that a link led to. Its buttons are the way out, since nothing may lie behind it. */
+export function MessageScreen(message: ComponentProps<typeof CenteredMessage>): ReactElement {
+  return (
+    <Screen onBack={null}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <CenteredMessage {...message} />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

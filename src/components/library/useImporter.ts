@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { importSample, pickAndImport } from '@/src/actions/importAudio';
+
+import { type Attempt, useAttempt } from './useAttempt';
+
+export interface Importer extends Omit<Attempt, 'run'> {
+  /** What is being imported; `null` while the picker is still open. */
+  progress: string | null;
+  pick(): void;
+  trySample(): void;
+}
+
+/** Imports a file or the sample, and opens the new project. */
+export function useImporter(): Importer {
+  const { run, ...attempt } = useAttempt();
+  const [progress, setProgress] = useState<string | null>(null);
+
+  function start(firstProgress: string | null, work: () => Promise<string | null>): void {
+    run(async () => {
+      setProgress(firstProgress);
+      const id = await work();
+      if (id !== null) router.navigate(`/project/${id}`);
+    });
+  }
+
+  return {
+    ...attempt,
+    progress: attempt.busy ? progress : null,
+    pick: () => start(null, () => pickAndImport((name) => setProgress(`Importing “${name}”…`))),
+    trySample: () => start('Making the sample…', importSample),
+  };
+}
