@@ -20,6 +20,8 @@ export function peakCode(share: number): number {
 
 /** The highest amplitude between two times, read from the coarsest level that resolves them. */
 export function peakBetween({ peak, bucketMs, levels }: Waveform, startMs: number, endMs: number): number {
+  // The app draws its bars on the UI thread.
+  'worklet';
   const wanted = Math.floor(Math.log2((endMs - startMs) / bucketMs)) - 1;
   const depth = Math.max(0, Math.min(levels.length - 1, wanted));
   const level = levels[depth];
