@@ -31,3 +31,19 @@ export function cancellation(): EngineError {
 export function isCancellation(error: unknown): boolean {
   return error instanceof EngineError && error.code === 'cancelled';
 }
+
+export function readFailure(cause?: unknown): EngineError {
+  return new EngineError('read-failed', 'The file could not be read.', { cause });
+}
+
+export function writeFailure(cause?: unknown): EngineError {
+  return new EngineError('write-failed', 'The file could not be saved.', { cause });
+}
+
+export function noSpace(cause?: unknown): EngineError {
+  return new EngineError('no-space', 'There is not enough free space. Free some up and try again.', { cause });
+}
+
+export function nameTaken(): EngineError {
+  return new EngineError('write-failed', 'A file of that name exists already.');
+}

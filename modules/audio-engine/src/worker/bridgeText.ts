@@ -1,0 +1,24 @@
+// The WebView's bridge carries only strings: a frame's JSON, then a line break and its base64 if it has a body.
+import type { Frame, WorkerFault } from './protocol';
+
+/** The inline page's address. Nothing is loaded from it; it gives the page an origin that may start workers. */
+export const PAGE_URL = 'https://localhost/';
+
+const FAULT_MARK = '!';
+
+export function frameToText({ head, body }: Frame<string>): string {
+  return body === undefined ? head : `${head}\n${body}`;
+}
+
+export function textToFrame(text: string): Frame<string> {
+  const cut = text.indexOf('\n');
+  return cut < 0 ? { head: text } : { head: text.slice(0, cut), body: text.slice(cut + 1) };
+}
+
+export function faultToText(fault: WorkerFault): string {
+  return FAULT_MARK + fault;
+}
+
+export function textToFault(text: string): WorkerFault | null {
+  return text.startsWith(FAULT_MARK) ? (text.slice(FAULT_MARK.length) as WorkerFault) : null;
+}

@@ -1,0 +1,63 @@
+import { noSpace, writeFailure } from '../model/errors';
+import { createDraft, fileAt, moveTo, reading, removeAt, removeDraft, writing } from './opfs';
+import { Chunk, type ChunkStore } from './protocol';
+
+/** Only workers have these, so TypeScript's DOM types lack them. */
+interface SyncAccess {
+  write(bytes: Uint8Array, options: { at: number }): number;
+  flush(): void;
+  close(): void;
+}
+type WorkerFile = FileSystemFileHandle & { createSyncAccessHandle(): Promise<SyncAccess> };
+
+interface Draft {
+  path: string;
+  file: FileSystemFileHandle;
+  access: SyncAccess;
+}
+
+/** The web worker's files. */
+export function opfsStore(): ChunkStore<Uint8Array> {
+  const drafts = new Map<string, Draft>();
+
+  function openDraft(id: string): Draft {
+    const draft = drafts.get(id);
+    if (!draft) throw writeFailure();
+    return draft;
+  }
+
+  return {
+    sizeOf: async (path) => (await fileAt(path)).size,
+    // Through a File, which takes no lock: the player may have this file open, and the user may delete it.
+    read: (path, offset, length) =>
+      reading(async () => {
+        const range = (await fileAt(path)).slice(offset, offset + length);
+        return new Chunk(new Uint8Array(await range.arrayBuffer()));
+      }),
+    begin: (path) =>
+      writing(async () => {
+        const file = (await createDraft()) as WorkerFile;
+        drafts.set(file.name, { path, file, access: await file.createSyncAccessHandle() });
+        return file.name;
+      }),
+    write: (id, at, { body }) =>
+      writing(async () => {
+        if (openDraft(id).access.write(body, { at }) !== body.length) throw noSpace();
+      }),
+    commit: (id) =>
+      writing(async () => {
+        const { path, file, access } = openDraft(id);
+        access.flush();
+        access.close();
+        await moveTo(file, path);
+        drafts.delete(id);
+      }),
+    discard: (id) =>
+      writing(async () => {
+        drafts.get(id)?.access.close();
+        drafts.delete(id);
+        await removeDraft(id);
+      }),
+    remove: removeAt,
+  };
+}

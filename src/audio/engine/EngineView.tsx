@@ -1,0 +1,45 @@
+import { enginePage } from 'audio-engine/generated/enginePage';
+import { PAGE_URL } from 'audio-engine/worker/bridgeText';
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { WebView } from 'react-native-webview';
+
+import { pageBridge } from './appEngine';
+
+const SOURCE = { html: enginePage, baseUrl: PAGE_URL };
+/** The WebView hands a URL that is not on this list to the system's browser, so all are let through to be refused. */
+const EVERY_ORIGIN = ['*'];
+
+/** iOS asks about the inline page too. */
+function isEnginePage({ url }: { url: string }): boolean {
+  return url === PAGE_URL;
+}
+
+/** The hidden page in which the engine's worker runs. Mount it once; it loads with the first engine call. */
+export function EngineView(): ReactElement | null {
+  const life = useSyncExternalStore(pageBridge.subscribe, pageBridge.currentLife);
+  if (!life) return null;
+  return (
+    <View style={styles.hidden} aria-hidden>
+      {/* Android cannot use a WebView again once its process is gone, so each life has a new one. */}
+      <WebView
+        key={life.id}
+        ref={(view) => life.attach((text) => view?.postMessage(text))}
+        source={SOURCE}
+        originWhitelist={EVERY_ORIGIN}
+        onShouldStartLoadWithRequest={isEnginePage}
+        onMessage={({ nativeEvent }) => life.onMessage(nativeEvent.data)}
+        onContentProcessDidTerminate={life.onGone}
+        onRenderProcessGone={life.onGone}
+        onError={life.onGone}
+        setSupportMultipleWindows={false}
+        domStorageEnabled={false}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A view with no size, or with `display: none`, can stall its page.
+  hidden: { position: 'absolute', width: 1, height: 1, opacity: 0.01, overflow: 'hidden', pointerEvents: 'none' },
+});

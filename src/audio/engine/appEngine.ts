@@ -1,0 +1,28 @@
+import { createEngineClient, type HostedEngine } from 'audio-engine/worker/engineClient';
+import { Platform } from 'react-native';
+
+import { deviceFiles } from '@/src/storage/files/deviceFiles';
+import { createPageStore } from '@/src/storage/files/pageStore';
+
+import { PageBridge } from './pageBridge';
+
+const UPDATE_WEBVIEW =
+  'The audio engine needs a newer Android System WebView. Update it in the Play Store, then open this app again.';
+
+export const pageBridge = new PageBridge(createPageStore);
+
+export const appEngine: HostedEngine = createEngineClient({
+  launch: pageBridge.launch,
+  files: deviceFiles,
+  explain: {
+    'no-webassembly':
+      Platform.OS === 'ios'
+        ? 'Lockdown Mode blocks the audio engine. To exclude this app, open Settings, Privacy & Security, Lockdown Mode, Configure Web Browsing.'
+        : UPDATE_WEBVIEW,
+    outdated:
+      Platform.OS === 'ios'
+        ? 'The audio engine needs iOS 16.4 or later. Update this device in Settings, General, Software Update.'
+        : UPDATE_WEBVIEW,
+    stopped: 'The audio engine keeps stopping, perhaps because memory is short. Close other apps and try again.',
+  },
+});

@@ -1,0 +1,27 @@
+// Where app paths lie on a phone. Nothing here is stored, because the iOS container moves on update.
+import { parseAppPath, type StorageArea } from 'audio-engine/worker/appPath';
+import { Paths } from 'expo-file-system';
+
+import type { AppPath } from './appFiles';
+
+/** The Files app shows all of Documents except its dot-folders. */
+export const PRIVATE_FOLDER = '.audio-cleanup';
+
+/** `Paths.join` leaves `[`, `]`, `|` and `^` as they are, and Android's `URI.create` throws on them. */
+export function childUri(folderUri: string, ...names: string[]): string {
+  return [folderUri.replace(/\/$/, ''), ...names.map(encodeURIComponent)].join('/');
+}
+
+export function privateUri(area: StorageArea, ...names: string[]): string {
+  return childUri((area === 'data' ? Paths.document : Paths.cache).uri, PRIVATE_FOLDER, ...names);
+}
+
+export function uriOf(path: AppPath): string {
+  const { area, names } = parseAppPath(path);
+  return privateUri(area, area, ...names);
+}
+
+/** Each area has its own, so that giving a draft its name is a rename and never a copy. */
+export function draftsUri(area: StorageArea): string {
+  return privateUri(area, 'drafts');
+}
