@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/src/components/common/Button';
 
-import { CenteredMessage } from './CenteredMessage';
+import { CenteredMessage } from '@/src/components/common/CenteredMessage';
 import type { Importer } from './useImporter';
 
 /** The empty Library, and the main pane beside a tablet's list. */

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/src/components/common/Button';
 
-import { MessageScreen } from './MessageScreen';
+import { MessageScreen } from '@/src/components/common/MessageScreen';
 
 export function NotFoundScreen(): ReactElement {
   return (

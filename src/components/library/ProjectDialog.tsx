@@ -11,7 +11,7 @@ import { InsetRow } from '@/src/components/common/InsetRow';
 import { TextField } from '@/src/components/common/TextField';
 import type { Project } from '@/src/storage/records';
 
-import { useAttempt } from './useAttempt';
+import { useAttempt } from '@/src/hooks/useAttempt';
 
 export type ProjectStep = 'menu' | 'rename' | 'delete';
 

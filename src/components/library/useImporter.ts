@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { importSample, pickAndImport } from '@/src/actions/importAudio';
 
-import { type Attempt, useAttempt } from './useAttempt';
+import { type Attempt, useAttempt } from '@/src/hooks/useAttempt';
 
 export interface Importer extends Omit<Attempt, 'run'> {
   /** What is being imported; `null` while the picker is still open. */

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Screen } from '@/src/components/common/Screen';
+import { Screen } from './Screen';
 
 import { CenteredMessage } from './CenteredMessage';
 

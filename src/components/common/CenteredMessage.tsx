@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/src/components/common/Icon';
-import { Label } from '@/src/components/common/Label';
+import { Icon } from './Icon';
+import { Label } from './Label';
 import { GUTTER } from '@/src/theme/measures';
 import type { SymbolName } from '@/src/theme/symbols';
 import { type Tone, TONES } from '@/src/theme/tones';
