@@ -2,38 +2,41 @@ import { randomUUID } from 'node:crypto';
 import { constants, copyFile, link, open, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
-import { EngineError } from '../model/errors';
+import { EngineError, nameTaken, noSpace, readFailure, writeFailure } from '../model/errors';
 import type { ByteSink, ByteSource, FilePorts } from '../ports';
 
 const CAUSES: Record<string, string> = {
-  EACCES: 'permission was denied',
-  EPERM: 'permission was denied',
-  EROFS: 'the disk is read-only',
-  EEXIST: 'a file of that name exists already',
-  EISDIR: 'it is a folder',
-  ENAMETOOLONG: 'its name is too long',
-  ENOENT: 'there is no such file or folder',
-  ENOTDIR: 'there is no such folder',
+  EACCES: 'Permission was denied',
+  EPERM: 'Permission was denied',
+  EROFS: 'The disk is read-only',
+  EISDIR: 'It is a folder',
+  ENAMETOOLONG: 'Its name is too long',
+  ENOENT: 'There is no such file or folder',
+  ENOTDIR: 'There is no such folder',
 };
 
-function failure(action: 'read' | 'written'): (error: NodeJS.ErrnoException) => never {
-  return (error) => {
-    const { code = '' } = error;
-    if (code === 'ENOSPC' || code === 'EDQUOT')
-      throw new EngineError('no-space', 'The disk is full.', { cause: error });
-    const message = `The file could not be ${action}: ${CAUSES[code] ?? `the system reported ${code}`}.`;
-    throw new EngineError(action === 'read' ? 'read-failed' : 'write-failed', message, { cause: error });
+/** Adds the system's reason, which someone at a terminal can act on. */
+function failure(general: (cause: unknown) => EngineError): (error: NodeJS.ErrnoException) => never {
+  return (cause) => {
+    const { code: systemCode = '' } = cause;
+    if (systemCode === 'ENOSPC' || systemCode === 'EDQUOT') throw noSpace(cause);
+    if (systemCode === 'EEXIST') throw nameTaken();
+    const { code, message } = general(cause);
+    throw new EngineError(code, `${message} ${CAUSES[systemCode] ?? `The system reported ${systemCode}`}.`, { cause });
   };
 }
 
+const failRead = failure(readFailure);
+const failWrite = failure(writeFailure);
+
 async function openSource(path: string): Promise<ByteSource> {
-  const handle = await open(path).catch(failure('read'));
+  const handle = await open(path).catch(failRead);
   const { size } = await handle.stat();
   return {
     size,
     read: async (offset, length) => {
       const bytes = new Uint8Array(Math.max(0, Math.min(length, size - offset)));
-      const { bytesRead } = await handle.read(bytes, 0, bytes.length, offset).catch(failure('read'));
+      const { bytesRead } = await handle.read(bytes, 0, bytes.length, offset).catch(failRead);
       return bytes.subarray(0, bytesRead);
     },
     close: () => handle.close(),
@@ -42,7 +45,7 @@ async function openSource(path: string): Promise<ByteSource> {
 
 async function createSink(path: string): Promise<ByteSink> {
   const draft = join(dirname(path), `.${randomUUID()}.part`);
-  const handle = await open(draft, 'wx').catch(failure('written'));
+  const handle = await open(draft, 'wx').catch(failWrite);
   const discard = async (): Promise<void> => {
     await handle.close();
     await rm(draft, { force: true });
@@ -52,16 +55,16 @@ async function createSink(path: string): Promise<ByteSink> {
     write: async (bytes, offset = size) => {
       size = Math.max(size, offset + bytes.length);
       for (let done = 0; done < bytes.length;) {
-        const result = await handle.write(bytes, done, bytes.length - done, offset + done).catch(failure('written'));
+        const result = await handle.write(bytes, done, bytes.length - done, offset + done).catch(failWrite);
         done += result.bytesWritten;
       }
     },
     commit: async () => {
-      await handle.close().catch(failure('written'));
+      await handle.close().catch(failWrite);
       // A rename would replace an existing file. A link does not, nor does the copy for disks without links.
       await link(draft, path)
         .catch(() => copyFile(draft, path, constants.COPYFILE_EXCL))
-        .catch(failure('written'))
+        .catch(failWrite)
         .finally(discard);
     },
     discard,
@@ -71,5 +74,5 @@ async function createSink(path: string): Promise<ByteSink> {
 export const nodeFiles: FilePorts = {
   open: openSource,
   create: createSink,
-  remove: (path) => rm(path, { force: true }).catch(failure('written')),
+  remove: (path) => rm(path, { force: true }).catch(failWrite),
 };

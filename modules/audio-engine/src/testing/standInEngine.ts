@@ -4,7 +4,7 @@ import { storableTags } from '../export/tags';
 import type { TrackReport } from '../model/analysis';
 import type { ChainControls } from '../model/controls';
 import type { AnalyzeRequest, AudioEngine, EngineCall, JobOptions, JobStage, MeasureRequest } from '../model/engine';
-import { cancellation, EngineError } from '../model/errors';
+import { cancellation, readFailure } from '../model/errors';
 import type { EncodeRequest, EncodeResult, Measurement } from '../model/export';
 import type { MasterFigures, PlayableCopy, PlayableCopyRequest, RenderRequest, RenderResult } from '../model/render';
 import type { SourceInfo } from '../model/source';
@@ -35,7 +35,7 @@ export class StandInEngine implements AudioEngine {
   constructor(private readonly copy: (from: string, to: string) => Promise<void>) {}
 
   /** The next such call rejects, and writes nothing. */
-  failNext(call: EngineCall, error: Error = new EngineError('read-failed', 'The file could not be read.')): void {
+  failNext(call: EngineCall, error: Error = readFailure()): void {
     this.failures.set(call, error);
   }
 

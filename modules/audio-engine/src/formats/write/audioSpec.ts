@@ -6,4 +6,6 @@ export interface AudioSpec {
   channels: number;
   /** `null` writes no tags. */
   metadata: ExportMetadata | null;
+  /** M4A only: must take every packet, as it is written. Rejecting discards the file. */
+  readBack?: (config: AudioDecoderConfig, packets: AsyncIterable<Uint8Array>) => Promise<void>;
 }

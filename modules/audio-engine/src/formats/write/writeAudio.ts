@@ -1,6 +1,7 @@
 import { storableTags } from '../../export/tags';
 import type { Block, FilePorts } from '../../ports';
 import type { AudioSpec } from './audioSpec';
+import { writeM4a } from './m4a';
 import { writeWav } from './wav';
 
 /** Writes a file that appears whole, or on any failure not at all. */
@@ -10,9 +11,10 @@ export async function writeAudio(
   spec: AudioSpec,
   blocks: AsyncIterable<Block>,
 ): Promise<void> {
+  const write = spec.format === 'm4a' ? writeM4a : writeWav;
   const sink = await files.create(path);
   try {
-    await writeWav(sink, { ...spec, metadata: spec.metadata && storableTags(spec.metadata) }, blocks);
+    await write(sink, { ...spec, metadata: spec.metadata && storableTags(spec.metadata) }, blocks);
     await sink.commit();
   } catch (error) {
     await sink.discard();

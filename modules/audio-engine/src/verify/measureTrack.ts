@@ -1,0 +1,37 @@
+import { ClippingMeter } from '../dsp/clipping';
+import { finiteOrNull, gainToDb } from '../dsp/level';
+import { LoudnessMeter } from '../dsp/loudness';
+import { TruePeakMeter } from '../dsp/truePeak';
+import type { Track } from '../formats/track';
+import type { Job } from '../job';
+import type { Measurement } from '../model/export';
+import type { Block } from '../ports';
+import { matchSource } from './matchSource';
+
+/** Meters a file in one pass, and in the same pass compares it with `source` where one is given. */
+export async function measureTrack(track: Track, source: Track | null, job: Job): Promise<Measurement> {
+  const { sampleRate, channels, frames: expectedFrames } = track.info;
+  const loudness = new LoudnessMeter(sampleRate, channels);
+  const truePeak = new TruePeakMeter(sampleRate, channels);
+  const clipping = new ClippingMeter(channels);
+
+  async function* blocks(): AsyncGenerator<Block> {
+    let frames = 0;
+    for await (const block of track.blocks()) {
+      await job.checkpoint({ stage: 'verifying', fraction: Math.min(1, frames / Math.max(1, expectedFrames)) });
+      for (const meter of [loudness, truePeak, clipping]) meter.push(block);
+      frames += block[0].length;
+      yield block;
+    }
+  }
+
+  const match = source && (await matchSource({ info: track.info, blocks }, source));
+  if (!match) for await (const _ of blocks());
+  return {
+    source: { ...track.info },
+    integratedLufs: loudness.integratedLufs(),
+    truePeakDbtp: finiteOrNull(gainToDb(truePeak.finish())),
+    clippedSamples: clipping.clippedSamples,
+    match,
+  };
+}

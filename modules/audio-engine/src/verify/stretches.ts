@@ -1,0 +1,12 @@
+import type { Stretch } from '../model/export';
+
+/** Adds a stretch to a list in time order, joined to the last one where they touch. */
+export function extendStretches(stretches: Stretch[], startMs: number, endMs: number): void {
+  const last = stretches.at(-1);
+  if (last && startMs - last.endMs < 1) last.endMs = endMs;
+  else stretches.push({ startMs, endMs });
+}
+
+export function overlaps(a: Stretch, b: Stretch): boolean {
+  return a.startMs < b.endMs && b.startMs < a.endMs;
+}
