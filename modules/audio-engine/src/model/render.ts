@@ -1,5 +1,6 @@
 import type { TrackProfile, TrackReport } from './analysis';
 import type { ChainControls, ControlId } from './controls';
+import type { JobProgress } from './engine';
 
 /** One control's value as Auto Wash set it. */
 export interface TuningStep {
@@ -25,7 +26,10 @@ export interface MasterRequest {
   controls: ChainControls;
 }
 
-/** How the loudness solve ended, measured on its output. */
+/** What one render of the loudness solve measured. */
+export type Round = NonNullable<JobProgress['rounds']>[number];
+
+/** How the loudness solve ended. */
 export interface MasterFigures {
   lufs: number | null;
   truePeakDbtp: number | null;

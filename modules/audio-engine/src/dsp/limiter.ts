@@ -1,0 +1,38 @@
+import { LimiterGain } from './limiterGain';
+import { PeakDetector } from './peakDetector';
+import { CELL_FRAMES, CHUNK_CELLS, CHUNK_FRAMES, type Lane, type Rack, type Stage } from './rack';
+
+/** Applies a gain, and looks ahead to keep true peaks at or under a ceiling. It turns down smoothly and never clips. */
+export class Limiter implements Stage {
+  /** How far the output runs behind the input. */
+  readonly delayFrames: number;
+  private readonly detector: PeakDetector;
+  private readonly limiterGain: LimiterGain;
+  private readonly delayLines: Lane[];
+  private readonly gains: Lane;
+
+  /** Both are amplitudes. */
+  constructor(
+    private readonly rack: Rack,
+    private readonly gain: number,
+    ceiling: number,
+  ) {
+    this.detector = new PeakDetector(rack, ceiling / gain);
+    this.limiterGain = new LimiterGain(ceiling / gain, rack.sampleRate / CELL_FRAMES);
+    this.delayFrames = (PeakDetector.DELAY_CELLS + this.limiterGain.delayCells) * CELL_FRAMES;
+    this.delayLines = rack.allocateLanes(this.delayFrames + CHUNK_FRAMES);
+    this.gains = rack.allocate(CHUNK_CELLS + 1);
+  }
+
+  process(channels: readonly Lane[]): void {
+    const { gains, gain, limiterGain } = this;
+    const peaks = this.detector.read(channels);
+    gains[0] = gains[CHUNK_CELLS];
+    for (let cell = 0; cell < CHUNK_CELLS; cell++) gains[cell + 1] = gain * limiterGain.next(peaks[cell]);
+    this.delayLines.forEach((line, channel) => {
+      line.copyWithin(0, CHUNK_FRAMES);
+      line.set(channels[channel], this.delayFrames);
+      this.rack.mixRamped(line, gains, channels[channel], 'replace');
+    });
+  }
+}

@@ -1,0 +1,43 @@
+import { resampledLength } from '../dsp/resampledLength';
+import { writeAudio } from '../formats/write/writeAudio';
+import type { Job } from '../job';
+import type { JobProgress } from '../model/engine';
+import type { SourceInfo } from '../model/source';
+import type { Block, FilePorts } from '../ports';
+
+const BYTES_PER_SAMPLE = 2;
+
+/** The source's own rate where every system player takes it, so that Before and After line up sample for sample. */
+function playableRate(sampleRate: number): number {
+  if (sampleRate >= 8000 && sampleRate <= 48_000) return sampleRate;
+  return sampleRate % 44_100 === 0 ? 44_100 : 48_000;
+}
+
+/** The file that the player gets for this source, as After or as a copy of Before. */
+export function playableOf(source: SourceInfo): SourceInfo {
+  const sampleRate = playableRate(source.sampleRate);
+  const frames = resampledLength(source.frames, source.sampleRate, sampleRate);
+  const bytes = frames * source.channels * BYTES_PER_SAMPLE;
+  const sizes = { frames, sizeBytes: bytes, audioBytes: bytes };
+  return { ...source, ...sizes, format: 'wav', codec: 'pcm-s16', sampleRate, cutShort: false, playsAsIs: true };
+}
+
+export interface PlayableWork {
+  output: string;
+  playable: SourceInfo;
+  blocks: AsyncIterable<Block>;
+  progress: Omit<JobProgress, 'fraction'>;
+}
+
+export function writePlayable(work: PlayableWork, files: FilePorts, job: Job): Promise<void> {
+  const { sampleRate, channels, frames } = work.playable;
+  async function* reported(): AsyncGenerator<Block> {
+    let done = 0;
+    for await (const block of work.blocks) {
+      await job.checkpoint({ ...work.progress, fraction: Math.min(1, done / frames) });
+      done += block[0].length;
+      yield block;
+    }
+  }
+  return writeAudio(files, work.output, { format: 'wav16', sampleRate, channels, metadata: null }, reported());
+}

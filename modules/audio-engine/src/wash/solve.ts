@@ -1,0 +1,70 @@
+// Finds the gain that lands on the target once the limiter has done its work.
+import { clamp, gainToDb } from '../dsp/level';
+import { forecast, type Forecast } from './forecast';
+import type { Survey } from './survey';
+
+export interface Goal {
+  targetLufs: number;
+  /** The usual loudness for this kind of content. */
+  standardLufs: number;
+  /** Where the limiter holds peaks. */
+  ceilingDb: number;
+  /** Lowers the limiter by this much more, and keeps the loudness. */
+  extraHeadroomDb: number;
+}
+
+export interface Solution extends Forecast {
+  gainDb: number;
+  stoppedShort: boolean;
+}
+
+type Trial = Forecast & { gainDb: number; lufs: number };
+
+/** More peak limiting than this crushes the sound, so a loud target stops here. */
+const MAX_LIMITING_DB = 12;
+/** The standard loudness is worth more: a stray click or a rough mix must not leave a track too quiet to use. */
+const MAX_STANDARD_LIMITING_DB = 24;
+const CLOSE_ENOUGH_LU = 0.01;
+const SHORT_LU = 0.1;
+const MAX_TRIALS = 8;
+
+/** Loudness rises with gain, ever more slowly as the limiter works, so secant steps close in from below. */
+function search(survey: Survey, targetLufs: number, ceilingDb: number, firstDb: number, mostDb: number): Trial {
+  const tryGain = (wantedDb: number): Trial => {
+    const gainDb = Math.min(wantedDb, mostDb);
+    const result = forecast(survey, gainDb, ceilingDb);
+    return { ...result, gainDb, lufs: result.lufs ?? -70 };
+  };
+  const miss = ({ lufs }: Trial): number => Math.abs(targetLufs - lufs);
+  let last = tryGain(firstDb);
+  let best = last;
+  let slope = 1;
+  for (let trial = 1; trial < MAX_TRIALS && miss(best) > CLOSE_ENOUGH_LU; trial++) {
+    if (last.gainDb === mostDb && last.lufs < targetLufs) break;
+    const next = tryGain(last.gainDb + (targetLufs - last.lufs) / slope);
+    slope = clamp((next.lufs - last.lufs) / (next.gainDb - last.gainDb), 0.05, 1);
+    last = next;
+    if (miss(next) < miss(best)) best = next;
+  }
+  return best;
+}
+
+/** `surveyLufs` is the loudness at unity gain with no limiter. Silence, which has none, gets no gain. */
+export function solve(survey: Survey, surveyLufs: number | null, goal: Goal): Solution {
+  const { targetLufs, standardLufs, ceilingDb, extraHeadroomDb } = goal;
+  const loweredDb = ceilingDb - extraHeadroomDb;
+  if (surveyLufs === null) return { ...forecast(survey, 0, loweredDb), gainDb: 0, stoppedShort: false };
+
+  const unlimitedDb = ceilingDb - gainToDb(survey.highestPeak);
+  const reach = (lufs: number, limitingDb: number): Trial =>
+    search(survey, lufs, ceilingDb, lufs - surveyLufs, unlimitedDb + limitingDb);
+  const isShort = ({ lufs }: Trial): boolean => lufs < targetLufs - SHORT_LU;
+
+  let found = reach(targetLufs, targetLufs > standardLufs ? MAX_LIMITING_DB : MAX_STANDARD_LIMITING_DB);
+  // Asking for more must never give less than the standard loudness would.
+  if (targetLufs > standardLufs && found.lufs < standardLufs - CLOSE_ENOUGH_LU) {
+    found = reach(standardLufs, MAX_STANDARD_LIMITING_DB);
+  }
+  if (extraHeadroomDb > 0) found = search(survey, found.lufs, loweredDb, found.gainDb, found.gainDb + MAX_LIMITING_DB);
+  return { ...found, stoppedShort: isShort(found) };
+}
