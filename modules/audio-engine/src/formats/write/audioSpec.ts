@@ -7,5 +7,5 @@ export interface AudioSpec {
   /** `null` writes no tags. */
   metadata: ExportMetadata | null;
   /** M4A only: must take every packet, as it is written. Rejecting discards the file. */
-  readBack?: (config: AudioDecoderConfig, packets: AsyncIterable<Uint8Array>) => Promise<void>;
+  readBack?: (audioSpecificConfig: Uint8Array, packets: AsyncIterable<Uint8Array>) => Promise<void>;
 }

@@ -1,15 +1,12 @@
+import { joinBytes } from '../bytes';
+
 export type BytePart = string | ArrayLike<number>;
 
 /** Joins parts, with text as UTF-8. */
-export function joinBytes(...parts: BytePart[]): Uint8Array {
-  const pieces = parts.map((part) => (typeof part === 'string' ? new TextEncoder().encode(part) : part));
-  const whole = new Uint8Array(pieces.reduce((size, piece) => size + piece.length, 0));
-  let at = 0;
-  for (const piece of pieces) {
-    whole.set(piece, at);
-    at += piece.length;
-  }
-  return whole;
+export function bytesOf(...parts: BytePart[]): Uint8Array {
+  return joinBytes(
+    parts.map((part) => (typeof part === 'string' ? new TextEncoder().encode(part) : new Uint8Array(part))),
+  );
 }
 
 export function littleEndian(value: number, bytes: 2 | 4): number[] {
@@ -22,6 +19,6 @@ export function padding(size: number): Uint8Array {
 }
 
 export function chunk(id: string, ...parts: BytePart[]): Uint8Array {
-  const body = joinBytes(...parts);
-  return joinBytes(id, littleEndian(body.length, 4), body, padding(body.length));
+  const body = bytesOf(...parts);
+  return bytesOf(id, littleEndian(body.length, 4), body, padding(body.length));
 }

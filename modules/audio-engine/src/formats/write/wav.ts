@@ -4,7 +4,7 @@ import { EngineError } from '../../model/errors';
 import { MAX_WAV_BYTES } from '../../model/export';
 import { MAX_BLOCK_FRAMES, type Block, type ByteSink } from '../../ports';
 import type { AudioSpec } from './audioSpec';
-import { chunk, joinBytes, littleEndian, padding } from './riff';
+import { chunk, bytesOf, littleEndian, padding } from './riff';
 import { wavTagChunks } from './wavTags';
 
 const HEADER_BYTES = 44;
@@ -40,7 +40,7 @@ function header({ sampleRate, channels }: AudioSpec, sampleBytes: number, dataBy
     littleEndian(8 * sampleBytes, 2),
   );
   const riffBytes = HEADER_BYTES - 8 + dataBytes + rest;
-  return joinBytes('RIFF', littleEndian(riffBytes, 4), 'WAVE', format, 'data', littleEndian(dataBytes, 4));
+  return bytesOf('RIFF', littleEndian(riffBytes, 4), 'WAVE', format, 'data', littleEndian(dataBytes, 4));
 }
 
 /** Tags follow the audio, so that a simple reader finds its samples after the usual 44 bytes. */
@@ -71,7 +71,7 @@ export async function writeWav(sink: ByteSink, spec: AudioSpec, blocks: AsyncIte
   } finally {
     await writing;
   }
-  const rest = joinBytes(padding(dataBytes), spec.metadata ? wavTagChunks(spec.metadata) : []);
-  await sink.write(joinBytes(filling.subarray(0, filled), rest));
+  const rest = bytesOf(padding(dataBytes), spec.metadata ? wavTagChunks(spec.metadata) : []);
+  await sink.write(bytesOf(filling.subarray(0, filled), rest));
   await sink.write(header(spec, sampleBytes, dataBytes, rest.length), 0);
 }

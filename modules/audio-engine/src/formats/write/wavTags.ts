@@ -1,5 +1,5 @@
 import type { ExportMetadata } from '../../model/export';
-import { chunk, joinBytes, type BytePart } from './riff';
+import { chunk, bytesOf, type BytePart } from './riff';
 
 const UTF8 = [3];
 
@@ -9,8 +9,8 @@ function syncsafe(size: number): number[] {
 }
 
 function id3Frame(id: string, ...parts: BytePart[]): Uint8Array {
-  const body = joinBytes(UTF8, ...parts);
-  return joinBytes(id, syncsafe(body.length), [0, 0], body);
+  const body = bytesOf(UTF8, ...parts);
+  return bytesOf(id, syncsafe(body.length), [0, 0], body);
 }
 
 /**
@@ -24,11 +24,11 @@ export function wavTagChunks({ title, artist, aiNote, explicit }: ExportMetadata
     { text: aiNote, infoId: 'ICMT', id3Id: 'COMM', id3Prefix: 'eng\0' },
   ].filter(({ text }) => text !== '');
   const info = fields.map(({ text, infoId }) => chunk(infoId, text, [0]));
-  const frames = joinBytes(
+  const frames = bytesOf(
     ...fields.map(({ text, id3Id, id3Prefix }) => id3Frame(id3Id, id3Prefix, text)),
     id3Frame('TXXX', 'ITUNESADVISORY\0', explicit ? '1' : '0'),
   );
-  return joinBytes(
+  return bytesOf(
     info.length > 0 ? chunk('LIST', 'INFO', ...info) : [],
     chunk('id3 ', 'ID3', [4, 0, 0], syncsafe(frames.length), frames),
   );

@@ -1,0 +1,42 @@
+import { analyzeTrack } from './analysis/analyzeTrack';
+import { encodeTrack, type EnginePorts } from './export/encodeTrack';
+import { TrackStore } from './formats/trackStore';
+import { Job, PauseGate } from './job';
+import type { AudioEngine, JobOptions } from './model/engine';
+import { cancellation } from './model/errors';
+import { measureTrack } from './verify/measureTrack';
+import { copyPlayable } from './wash/playableCopy';
+import { renderTrack } from './wash/render';
+
+/** The real engine, over whatever files and AAC decoder its host has. */
+export function createEngine(ports: EnginePorts): AudioEngine {
+  const { files, aac } = ports;
+  const tracks = new TrackStore(files, aac);
+  const gate = new PauseGate();
+
+  async function run<Result>(options: JobOptions | undefined, work: (job: Job) => Promise<Result>): Promise<Result> {
+    if (options?.signal?.aborted) throw cancellation();
+    return work(new Job(options, gate));
+  }
+
+  return {
+    probe: (file, _request, options) => run(options, () => tracks.probe(file)),
+    analyze: (file, request, options) =>
+      run(options, (job) => tracks.use(file, (track) => analyzeTrack(track, request, job))),
+    render: (file, request, options) =>
+      run(options, (job) => tracks.use(file, (track) => renderTrack(track, request, files, job))),
+    copyPlayable: (file, request, options) =>
+      run(options, (job) => tracks.use(file, (track) => copyPlayable(track, request, files, job))),
+    encode: (file, request, options) =>
+      run(options, (job) => tracks.use(file, (track) => encodeTrack(track, request, ports, job))),
+    measure: (file, { against }, options) =>
+      run(options, (job) =>
+        tracks.useFresh(file, (track) =>
+          against === undefined
+            ? measureTrack(track, null, job)
+            : tracks.use(against, (source) => measureTrack(track, source, job)),
+        ),
+      ),
+    setPaused: (paused) => gate.setPaused(paused),
+  };
+}
