@@ -5,7 +5,7 @@ import { gapPeaks, peakBound, prepareOversampler } from './shared/oversampler';
 
 const CELL_FRAMES = 32;
 const CELL_BYTES = CELL_FRAMES * 4;
-const PER_FRAME: f32 = 1 / <f32>CELL_FRAMES;
+const PER_FRAME: f32 = 1 / (CELL_FRAMES as f32);
 
 export const arena: usize = memory.data(1 << 20, 16);
 
@@ -20,6 +20,18 @@ function weigh(first: v128, firstWeights: v128, second: v128, secondWeights: v12
  * four inputs and the two states), six on the change of state, and then the state.
  */
 export function filter(section: usize, from: usize, to: usize, cells: i32): void {
+  const outX0 = v128.load(section, 0);
+  const outX1 = v128.load(section, 16);
+  const outX2 = v128.load(section, 32);
+  const outX3 = v128.load(section, 48);
+  const outS0 = v128.load(section, 64);
+  const outS1 = v128.load(section, 80);
+  const nextX0 = v128.load(section, 96);
+  const nextX1 = v128.load(section, 112);
+  const nextX2 = v128.load(section, 128);
+  const nextX3 = v128.load(section, 144);
+  const nextS0 = v128.load(section, 160);
+  const nextS1 = v128.load(section, 176);
   let state = v128.load(section, 192);
   for (let at: usize = 0, end: usize = cells * CELL_BYTES; at < end; at += 16) {
     const x0 = v128.load32_splat(from + at, 0);
@@ -28,16 +40,10 @@ export function filter(section: usize, from: usize, to: usize, cells: i32): void
     const x3 = v128.load32_splat(from + at, 12);
     const s0 = v128.shuffle<f32>(state, state, 0, 0, 0, 0);
     const s1 = v128.shuffle<f32>(state, state, 1, 1, 1, 1);
-    const direct = f32x4.add(
-      weigh(x0, v128.load(section, 0), x1, v128.load(section, 16)),
-      weigh(x2, v128.load(section, 32), x3, v128.load(section, 48)),
-    );
-    const fed = f32x4.add(
-      weigh(x0, v128.load(section, 96), x1, v128.load(section, 112)),
-      weigh(x2, v128.load(section, 128), x3, v128.load(section, 144)),
-    );
-    v128.store(to + at, f32x4.add(direct, weigh(s0, v128.load(section, 64), s1, v128.load(section, 80))));
-    state = f32x4.add(f32x4.add(state, fed), weigh(s0, v128.load(section, 160), s1, v128.load(section, 176)));
+    const direct = f32x4.add(weigh(x0, outX0, x1, outX1), weigh(x2, outX2, x3, outX3));
+    const fed = f32x4.add(weigh(x0, nextX0, x1, nextX1), weigh(x2, nextX2, x3, nextX3));
+    v128.store(to + at, f32x4.add(direct, weigh(s0, outS0, s1, outS1)));
+    state = f32x4.add(f32x4.add(state, fed), weigh(s0, nextS0, s1, nextS1));
   }
   // Denormal numbers, which a filter decays to in silence, are many times slower.
   v128.store(section, v128.and(state, f32x4.gt(f32x4.abs(state), f32x4.splat(1e-15))), 192);

@@ -1,5 +1,5 @@
 import { PowerDetector } from './filter';
-import { dbToGain, powerToDb } from './level';
+import { powerToDb } from './level';
 import { lufsToPower } from './loudnessScale';
 import { CHUNK_CELLS, settled, type Lane, type Rack, type Stage } from './rack';
 
@@ -11,12 +11,13 @@ export interface CompressorSettings {
   slope: number;
   /** Under this level the gain is held, so that a pause does not swell with noise. */
   pauseLufs: number;
+  attackMs: number;
 }
 
 const KNEE_DB = 8;
-const WINDOW_MS = 15;
-const ATTACK_MS = 10;
 const RELEASE_MS = 350;
+/** `Math.exp` takes a fifth of the time of `dbToGain`, which counts once a cell. */
+const NEPERS_PER_DB = Math.LN10 / 20;
 
 function reductionDb(overDb: number, slope: number): number {
   const intoKnee = Math.max(0, overDb + KNEE_DB / 2);
@@ -48,8 +49,8 @@ export class Compressor implements Stage {
 
   private follow(powers: Lane): void {
     const { gains, makeupDb } = this;
-    const { thresholdLufs, slope, pauseLufs } = this.settings;
-    const [window, attack, release] = [WINDOW_MS, ATTACK_MS, RELEASE_MS].map((ms) => this.rack.pace(ms));
+    const { thresholdLufs, slope, pauseLufs, attackMs } = this.settings;
+    const [window, attack, release] = [2 * attackMs, attackMs, RELEASE_MS].map((ms) => this.rack.pace(ms));
     const threshold = lufsToPower(thresholdLufs);
     const pause = lufsToPower(pauseLufs);
     let { power, takenDb } = this;
@@ -60,7 +61,7 @@ export class Compressor implements Stage {
         const wantedDb = reductionDb(powerToDb(power / threshold), slope);
         takenDb += (wantedDb > takenDb ? attack : release) * (wantedDb - takenDb);
       }
-      gains[cell + 1] = dbToGain(makeupDb - takenDb);
+      gains[cell + 1] = Math.exp((makeupDb - takenDb) * NEPERS_PER_DB);
     }
     this.power = settled(power);
     this.takenDb = settled(takenDb);

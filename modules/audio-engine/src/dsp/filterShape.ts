@@ -21,12 +21,17 @@ export const HIGHEST_CORNER = 0.45;
 /** The two sections of a fourth-order Butterworth filter. */
 const STEEP_DAMPINGS = [2 * Math.cos(Math.PI / 8), 2 * Math.sin(Math.PI / 8)];
 
-export function cornerAt(hz: number, sampleRate: number): number {
+function cornerAt(hz: number, sampleRate: number): number {
   return Math.tan(Math.PI * Math.min(hz / sampleRate, HIGHEST_CORNER));
 }
 
 function dampingOf({ widthOctaves }: Band): number {
   return 2 ** (widthOctaves / 2) - 2 ** (-widthOctaves / 2);
+}
+
+/** 12 dB an octave. */
+export function lowPass(hz: number, sampleRate: number): FilterShape {
+  return { corner: cornerAt(hz, sampleRate), damping: Math.SQRT2, high: 0, band: 0, low: 1 };
 }
 
 /** 12 dB an octave. */

@@ -26,9 +26,10 @@ export class Limiter implements Stage {
 
   process(channels: readonly Lane[]): void {
     const { gains, gain, limiterGain } = this;
-    const peaks = this.detector.read(channels);
+    const cells = this.detector.read(channels);
     gains[0] = gains[CHUNK_CELLS];
-    for (let cell = 0; cell < CHUNK_CELLS; cell++) gains[cell + 1] = gain * limiterGain.next(peaks[cell]);
+    limiterGain.run(cells);
+    for (let cell = 0; cell < CHUNK_CELLS; cell++) gains[cell + 1] = gain * cells[cell];
     this.delayLines.forEach((line, channel) => {
       line.copyWithin(0, CHUNK_FRAMES);
       line.set(channels[channel], this.delayFrames);

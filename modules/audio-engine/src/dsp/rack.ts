@@ -12,6 +12,8 @@ export const CHUNK_CELLS = CHUNK_FRAMES / CELL_FRAMES;
 export type Lane = Float32Array;
 
 export interface Stage {
+  /** How many chunks late its output comes. */
+  readonly delayChunks?: number;
   process(channels: readonly Lane[]): void;
 }
 

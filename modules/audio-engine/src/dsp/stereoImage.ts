@@ -1,5 +1,5 @@
 import { Filter } from './filter';
-import { cornerAt } from './filterShape';
+import { lowPass } from './filterShape';
 import { clamp } from './level';
 import { CHUNK_CELLS, settled, type Lane, type Rack, type Stage } from './rack';
 
@@ -11,13 +11,17 @@ const FOLD_FROM = 0.55;
 const FOLD_FULLY = 0.75;
 
 /**
- * Takes the bass out of the side signal at 18 dB an octave, and leaves the middle as it is. Bass that is mostly
- * in the side, as when one channel is inverted, would be lost that way, so it is moved into the middle instead.
+ * Takes the bass out of the side signal at 24 dB an octave, and leaves the middle as it is. The filter runs forwards
+ * and then backwards, a chunk late, so that the side keeps its phase and no instrument changes place.
+ * Bass that is mostly in the side, as when one channel is inverted, is moved into the middle instead of being lost.
  */
 class MonoBass {
-  /** The sum and the difference of these two all-passes are a third-order Butterworth pair, which keeps power. */
-  private readonly allPasses: Filter[];
+  private readonly forwards: Filter;
+  private readonly backwards: Filter;
   private readonly bass: Lane[];
+  private readonly waiting: Lane[];
+  /** The side's bass in the chunk that waits, last sample first. */
+  private readonly waitingBass: Lane;
   private readonly products: Lane[];
   private readonly gains: Lane;
   private midPower = 0;
@@ -29,26 +33,31 @@ class MonoBass {
     private readonly rack: Rack,
     hz: number,
   ) {
-    const corner = cornerAt(hz, rack.sampleRate);
-    this.allPasses = [
-      new Filter(rack, [{ corner, damping: 1, high: 1, band: -1, low: 1 }]),
-      new Filter(rack, [{ corner, damping: 2, high: -1, band: 0, low: 1 }]),
-    ];
+    this.forwards = new Filter(rack, [lowPass(hz, rack.sampleRate)]);
+    // Inverted, so that adding its output takes the bass away.
+    this.backwards = new Filter(rack, [{ ...lowPass(hz, rack.sampleRate), low: -1 }]);
+    this.waiting = rack.allocateLanes();
+    this.waitingBass = rack.allocate();
     this.bass = rack.allocateLanes();
     this.products = [0, 1, 2].map(() => rack.allocate(CHUNK_CELLS));
     this.gains = rack.allocate(CHUNK_CELLS + 1);
   }
 
-  process(mid: Lane, side: Lane): void {
-    this.split(MID, mid, this.rack.scratch);
-    this.split(SIDE, side, side);
+  process(channels: readonly Lane[]): void {
+    const { rack, bass, waitingBass } = this;
+    channels.forEach((lane, channel) => this.forwards.run(channel, lane, bass[channel]));
     this.follow();
-    this.rack.mixRamped(this.bass[SIDE], this.gains, mid, 'add');
-  }
-
-  private split(channel: number, from: Lane, highs: Lane): void {
-    const bass = this.allPasses[0].run(channel, from, this.bass[channel]);
-    this.rack.sumAndDifference(bass, this.allPasses[1].run(channel, from, highs), 0.5, 0.5);
+    rack.mixRamped(bass[SIDE], this.gains, channels[MID], 'add');
+    channels.forEach((lane, channel) => {
+      rack.scratch.set(lane);
+      lane.set(this.waiting[channel]);
+      this.waiting[channel].set(rack.scratch);
+    });
+    // Going back through the newer chunk first brings the filter to the state in which it meets the older one.
+    this.backwards.run(SIDE, bass[SIDE].reverse(), rack.scratch);
+    this.backwards.run(SIDE, waitingBass, rack.scratch).reverse();
+    waitingBass.set(bass[SIDE]);
+    rack.sumAndDifference(channels[SIDE], rack.scratch, 1, 0);
   }
 
   private follow(): void {
@@ -79,6 +88,7 @@ class MonoBass {
 
 /** Width, then mono bass, on the middle and side of a stereo signal. */
 export class StereoImage implements Stage {
+  readonly delayChunks: number;
   private readonly monoBass: MonoBass | null;
 
   constructor(
@@ -87,11 +97,12 @@ export class StereoImage implements Stage {
     monoBassHz: number,
   ) {
     this.monoBass = monoBassHz > 0 ? new MonoBass(rack, monoBassHz) : null;
+    this.delayChunks = this.monoBass ? 1 : 0;
   }
 
   process([left, right]: readonly Lane[]): void {
     this.rack.sumAndDifference(left, right, 0.5, 0.5 * this.width);
-    this.monoBass?.process(left, right);
+    this.monoBass?.process([left, right]);
     this.rack.sumAndDifference(left, right, 1, 1);
   }
 }

@@ -12,48 +12,90 @@ export interface Forecast {
 }
 
 const WORKING_GAIN = dbToGain(-1);
+const BATCH = 4096;
+
+/** Gives the limiter's mean gain over each entry of a survey, a batch at a time. */
+function* limiterGains(survey: Survey, threshold: number): Generator<Float32Array> {
+  const { peaks, sampleRate, entryFrames, highestPeak } = survey;
+  const limiter = highestPeak > threshold ? new LimiterGain(threshold, sampleRate / entryFrames) : null;
+  const delay = limiter?.delayCells ?? 0;
+  const batch = new Float32Array(BATCH).fill(1);
+  let lastEdge = 1;
+  for (let start = 0; start < peaks.length + delay; start += BATCH) {
+    if (limiter) {
+      batch.fill(0).set(peaks.subarray(start, start + BATCH));
+      limiter.run(batch);
+      lastEdge = toMidpoints(batch, lastEdge);
+    }
+    yield batch.subarray(start === 0 ? delay : 0, peaks.length + delay - start);
+  }
+}
+
+/** Gives the last edge, for the next batch. */
+function toMidpoints(edges: Float32Array, lastEdge: number): number {
+  let previous = lastEdge;
+  for (let at = 0; at < edges.length; at++) {
+    const edge = edges[at];
+    edges[at] = (previous + edge) / 2;
+    previous = edge;
+  }
+  return previous;
+}
+
+/** Sums limited entries into the 100 ms steps that loudness is gated on. */
+class Tally {
+  readonly stepFrames: number;
+  readonly energies: Float64Array;
+  lowestGain = 1;
+  workingEntries = 0;
+  private entry = 0;
+
+  constructor(private readonly survey: Survey) {
+    this.stepFrames = Math.round(survey.sampleRate / STEPS_PER_SECOND);
+    this.energies = new Float64Array(Math.ceil((survey.powers.length * survey.entryFrames) / this.stepFrames) + 1);
+  }
+
+  add(gains: Float32Array): void {
+    const { energies, stepFrames, entry } = this;
+    const { powers, entryFrames } = this.survey;
+    let { lowestGain, workingEntries } = this;
+    let step = Math.floor((entry * entryFrames) / stepFrames);
+    let room = (step + 1) * stepFrames - entry * entryFrames;
+    let total = 0;
+    for (let at = 0; at < gains.length; at++) {
+      const gain = gains[at];
+      if (gain < lowestGain) lowestGain = gain;
+      if (gain < WORKING_GAIN) workingEntries++;
+      const power = powers[entry + at] * gain * gain;
+      total += power;
+      room -= entryFrames;
+      if (room <= 0) {
+        const spilled = (-room * power) / entryFrames;
+        energies[step++] += (total - spilled) * entryFrames;
+        total = spilled;
+        room += stepFrames;
+      }
+    }
+    energies[step] += total * entryFrames;
+    this.entry += gains.length;
+    this.lowestGain = lowestGain;
+    this.workingEntries = workingEntries;
+  }
+}
 
 /** Runs the limiter's own gain over a survey, and so tells what a render would measure without making one. */
 export function forecast(survey: Survey, gainDb: number, ceilingDb: number): Forecast {
-  const { peaks, powers, entryFrames, sampleRate, frames } = survey;
-  const threshold = dbToGain(ceilingDb - gainDb);
-  const limiter = survey.highestPeak > threshold ? new LimiterGain(threshold, sampleRate / entryFrames) : null;
-  const delay = limiter?.delayCells ?? 0;
-  const stepFrames = Math.round(sampleRate / STEPS_PER_SECOND);
-  const energies = new Float64Array(Math.ceil((powers.length * entryFrames) / stepFrames) + 1);
-
-  let step = 0;
-  let room = stepFrames;
-  let energy = 0;
-  let before = 1;
-  let lowest = 1;
-  let working = 0;
-  for (let entry = -delay; entry < powers.length; entry++) {
-    const after = limiter ? limiter.next(entry + delay < peaks.length ? peaks[entry + delay] : 0) : 1;
-    const gain = (before + after) / 2;
-    before = after;
-    if (entry < 0) continue;
-    if (gain < lowest) lowest = gain;
-    if (gain < WORKING_GAIN) working++;
-    const power = powers[entry] * gain * gain;
-    energy += power * Math.min(room, entryFrames);
-    room -= entryFrames;
-    if (room <= 0) {
-      energies[step++] = energy;
-      energy = -room * power;
-      room += stepFrames;
-    }
-  }
-  energies[step] = energy;
-
+  const tally = new Tally(survey);
+  for (const gains of limiterGains(survey, dbToGain(ceilingDb - gainDb))) tally.add(gains);
+  const { energies, stepFrames } = tally;
   const boost = dbToGain(gainDb) ** 2;
-  const wholeSteps = energies.subarray(0, Math.floor(frames / stepFrames));
+  const wholeSteps = energies.subarray(0, Math.floor(survey.frames / stepFrames));
   return {
     lufs:
       wholeSteps.length < MOMENTARY_STEPS
-        ? powerToLufs((boost * sum(energies)) / frames)
-        : gatedLufs(wholeSteps.map((stepEnergy) => (boost * stepEnergy) / stepFrames)),
-    limiterMaxDb: gainToDb(1 / lowest),
-    limiterShare: working / powers.length,
+        ? powerToLufs((boost * sum(energies)) / survey.frames)
+        : gatedLufs(wholeSteps.map((energy) => (boost * energy) / stepFrames)),
+    limiterMaxDb: gainToDb(1 / tally.lowestGain),
+    limiterShare: tally.workingEntries / survey.powers.length,
   };
 }

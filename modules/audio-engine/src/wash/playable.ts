@@ -4,12 +4,13 @@ import type { Job } from '../job';
 import type { JobProgress } from '../model/engine';
 import type { SourceInfo } from '../model/source';
 import type { Block, FilePorts } from '../ports';
+import { reported } from './reported';
 
 const BYTES_PER_SAMPLE = 2;
 
 /** The source's own rate where every system player takes it, so that Before and After line up sample for sample. */
 function playableRate(sampleRate: number): number {
-  if (sampleRate >= 8000 && sampleRate <= 48_000) return sampleRate;
+  if (sampleRate >= 8000 && sampleRate <= 96_000) return sampleRate;
   return sampleRate % 44_100 === 0 ? 44_100 : 48_000;
 }
 
@@ -31,13 +32,6 @@ export interface PlayableWork {
 
 export function writePlayable(work: PlayableWork, files: FilePorts, job: Job): Promise<void> {
   const { sampleRate, channels, frames } = work.playable;
-  async function* reported(): AsyncGenerator<Block> {
-    let done = 0;
-    for await (const block of work.blocks) {
-      await job.checkpoint({ ...work.progress, fraction: Math.min(1, done / frames) });
-      done += block[0].length;
-      yield block;
-    }
-  }
-  return writeAudio(files, work.output, { format: 'wav16', sampleRate, channels, metadata: null }, reported());
+  const blocks = reported(work.blocks, frames, job, work.progress);
+  return writeAudio(files, work.output, { format: 'wav16', sampleRate, channels, metadata: null }, blocks);
 }

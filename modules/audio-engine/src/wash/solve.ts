@@ -19,6 +19,7 @@ export interface Solution extends Forecast {
 }
 
 type Trial = Forecast & { gainDb: number; lufs: number };
+type Predict = (gainDb: number, ceilingDb: number) => Trial;
 
 /** More peak limiting than this crushes the sound, so a loud target stops here. */
 const MAX_LIMITING_DB = 12;
@@ -29,12 +30,8 @@ const SHORT_LU = 0.1;
 const MAX_TRIALS = 8;
 
 /** Loudness rises with gain, ever more slowly as the limiter works, so secant steps close in from below. */
-function search(survey: Survey, targetLufs: number, ceilingDb: number, firstDb: number, mostDb: number): Trial {
-  const tryGain = (wantedDb: number): Trial => {
-    const gainDb = Math.min(wantedDb, mostDb);
-    const result = forecast(survey, gainDb, ceilingDb);
-    return { ...result, gainDb, lufs: result.lufs ?? -70 };
-  };
+function search(predict: Predict, targetLufs: number, ceilingDb: number, firstDb: number, mostDb: number): Trial {
+  const tryGain = (gainDb: number): Trial => predict(Math.min(gainDb, mostDb), ceilingDb);
   const miss = ({ lufs }: Trial): number => Math.abs(targetLufs - lufs);
   let last = tryGain(firstDb);
   let best = last;
@@ -49,15 +46,22 @@ function search(survey: Survey, targetLufs: number, ceilingDb: number, firstDb: 
   return best;
 }
 
-/** `surveyLufs` is the loudness at unity gain with no limiter. Silence, which has none, gets no gain. */
-export function solve(survey: Survey, surveyLufs: number | null, goal: Goal): Solution {
+/**
+ * `surveyLufs` is the loudness at unity gain with no limiter. Silence, which has none, gets no gain.
+ * `biasLu` is how much louder than its forecast a trial render measured.
+ */
+export function solve(survey: Survey, surveyLufs: number | null, goal: Goal, biasLu = 0): Solution {
   const { targetLufs, standardLufs, ceilingDb, extraHeadroomDb } = goal;
   const loweredDb = ceilingDb - extraHeadroomDb;
   if (surveyLufs === null) return { ...forecast(survey, 0, loweredDb), gainDb: 0, stoppedShort: false };
 
+  const predict: Predict = (gainDb, limitDb) => {
+    const result = forecast(survey, gainDb, limitDb);
+    return { ...result, gainDb, lufs: (result.lufs ?? -70) + biasLu };
+  };
   const unlimitedDb = ceilingDb - gainToDb(survey.highestPeak);
   const reach = (lufs: number, limitingDb: number): Trial =>
-    search(survey, lufs, ceilingDb, lufs - surveyLufs, unlimitedDb + limitingDb);
+    search(predict, lufs, ceilingDb, lufs - surveyLufs, unlimitedDb + limitingDb);
   const isShort = ({ lufs }: Trial): boolean => lufs < targetLufs - SHORT_LU;
 
   let found = reach(targetLufs, targetLufs > standardLufs ? MAX_LIMITING_DB : MAX_STANDARD_LIMITING_DB);
@@ -65,6 +69,6 @@ export function solve(survey: Survey, surveyLufs: number | null, goal: Goal): So
   if (targetLufs > standardLufs && found.lufs < standardLufs - CLOSE_ENOUGH_LU) {
     found = reach(standardLufs, MAX_STANDARD_LIMITING_DB);
   }
-  if (extraHeadroomDb > 0) found = search(survey, found.lufs, loweredDb, found.gainDb, found.gainDb + MAX_LIMITING_DB);
+  if (extraHeadroomDb > 0) found = search(predict, found.lufs, loweredDb, found.gainDb, found.gainDb + MAX_LIMITING_DB);
   return { ...found, stoppedShort: isShort(found) };
 }

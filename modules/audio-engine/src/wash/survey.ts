@@ -19,6 +19,8 @@ export interface Survey {
   /** K-weighted power, summed over the channels. */
   powers: Float32Array;
   highestPeak: number;
+  /** What trial renders measured, by their gain and ceiling. */
+  checks: Map<string, number | null>;
 }
 
 /** 16 MB, which holds every cell of 23 minutes at 48 kHz. */
@@ -58,7 +60,15 @@ async function measure(track: Track, request: MasterRequest, sampleRate: number,
     record(firstCell, peakDetector.read(lanes), powerDetector.read(lanes));
     firstCell += CHUNK_CELLS;
   }
-  return { sampleRate, frames: expectedFrames, entryFrames: CELL_FRAMES << pooling, peaks, powers, highestPeak };
+  return {
+    sampleRate,
+    frames: expectedFrames,
+    entryFrames: CELL_FRAMES << pooling,
+    peaks,
+    powers,
+    highestPeak,
+    checks: new Map(),
+  };
 }
 
 let latest: { key: string; survey: Survey } | null = null;

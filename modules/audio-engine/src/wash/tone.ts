@@ -1,6 +1,6 @@
 // Turns the seven controls ahead of the gain into stages, aimed by what analysis found.
 import { Compressor } from '../dsp/compressor';
-import { DynamicCut } from '../dsp/dynamicCut';
+import { DynamicCut, earOf, type Aim } from '../dsp/dynamicCut';
 import { Filter } from '../dsp/filter';
 import {
   bandPass,
@@ -36,6 +36,10 @@ function averageShareDb({ detail: { spectrum } }: TrackProfile, detector: Filter
   return powerToDb(sum(heard) / sum(powers) || 1);
 }
 
+function bellAim(band: Band, maxDb: number, sampleRate: number): Aim {
+  return { maxDb, cut: bell(band, -maxDb, sampleRate), focus: bandPass(band, sampleRate) };
+}
+
 function isInRange({ centreHz }: Band, { sampleRate }: Rack): boolean {
   return centreHz <= HIGHEST_CORNER * sampleRate;
 }
@@ -53,18 +57,15 @@ const harshnessCut: StageMaker = (rack, profile, { harshCutDb: maxDb }, lufs) =>
   const { sampleRate } = rack;
   const band = profile.detail.traits.harshness;
   if (maxDb === 0 || !isInRange(band, rack)) return null;
-  const detector = isBrittle(band)
-    ? steepHighPass(shelfHzFor(band), sampleRate)
-    : [bandPass(band, sampleRate), bandPass(band, sampleRate)];
+  const aim = isBrittle(band)
+    ? { maxDb, cut: highShelf(shelfHzFor(band), -maxDb, sampleRate), focus: highPass(shelfHzFor(band), sampleRate) }
+    : bellAim(band, maxDb, sampleRate);
   // What analysis calls for comes off the band's usual level. The rest of the control waits for louder moments.
   const calledForDb = Math.min(maxDb, profile.analysis.harshnessIndex * CONTROLS.harshCutDb.max);
   const usualCutDb = (maxDb + calledForDb) / 2;
   return new DynamicCut(rack, {
-    cut: isBrittle(band) ? highShelf(shelfHzFor(band), -maxDb, sampleRate) : bell(band, -maxDb, sampleRate),
-    maxDb,
-    detector,
-    thresholdDb: averageShareDb(profile, detector, sampleRate) - usualCutDb,
-    slope: 1,
+    ...aim,
+    thresholdDb: averageShareDb(profile, earOf(aim), sampleRate) - usualCutDb,
     floorPower: lufsToPower(lufs - PAUSE_LU),
     attackMs: 3,
     releaseMs: 120,
@@ -75,27 +76,26 @@ const deEsser: StageMaker = (rack, profile, { deEssDb: maxDb }, lufs) => {
   const { sampleRate } = rack;
   const band = profile.detail.traits.sibilance;
   if (maxDb === 0 || !isInRange(band, rack)) return null;
-  const detector = [bandPass(band, sampleRate), bandPass(band, sampleRate)];
+  const aim = bellAim(band, maxDb, sampleRate);
   return new DynamicCut(rack, {
-    cut: bell(band, -maxDb, sampleRate),
-    maxDb,
-    detector,
+    ...aim,
     // An S in a full mix is a small share of it, and one in speech is nearly all.
-    thresholdDb: clamp(averageShareDb(profile, detector, sampleRate), -22, -14),
-    slope: 1,
+    thresholdDb: clamp(averageShareDb(profile, earOf(aim), sampleRate), -22, -14),
     floorPower: lufsToPower(lufs - PAUSE_LU),
     attackMs: 1,
     releaseMs: 15,
   });
 };
 
-const compressor: StageMaker = (rack, { detail: { noiseFloorDbfs } }, { compAmount }, lufs) =>
+const compressor: StageMaker = (rack, { content, detail: { noiseFloorDbfs } }, { compAmount }, lufs) =>
   compAmount > 0
     ? new Compressor(rack, {
         trackLufs: lufs,
         thresholdLufs: lufs - 2 - 16 * compAmount,
         slope: 0.8 * compAmount,
         pauseLufs: clamp((noiseFloorDbfs ?? -Infinity) + 10, lufs - PAUSE_LU, lufs - 8),
+        // A drum needs its attack let through; the start of a word would only be left for the limiter.
+        attackMs: content === 'music' ? 8 : 1.5,
       })
     : null;
 

@@ -1,6 +1,7 @@
 // The way that audio takes through the chain, shared by the survey and the final pass.
 import { CHUNK_FRAMES, Rack, type Lane } from '../dsp/rack';
 import { resampled } from '../dsp/resampler';
+import { sum } from '../dsp/statistics';
 import type { Track } from '../formats/track';
 import type { MasterRequest } from '../model/render';
 import { toneStages } from './tone';
@@ -28,13 +29,17 @@ export class TonePass {
     const { rack, track } = this;
     const stages = toneStages(rack, this.request);
     const lanes = rack.allocateLanes();
-    const shaped = (frames: number): Chunk => {
-      for (const lane of lanes) lane.fill(0, frames);
+    const delayChunks = sum(stages.map((stage) => stage.delayChunks ?? 0));
+    const inside: number[] = [];
+    function* shaped(framesIn: number): Generator<Chunk> {
+      for (const lane of lanes) lane.fill(0, framesIn);
       for (const stage of stages) stage.process(lanes);
+      if (inside.push(framesIn) <= delayChunks) return;
+      const [frames] = inside.splice(0, 1);
       // The file ends here, so the filters' ringing must not count towards its peaks.
       for (const lane of lanes) lane.fill(0, frames);
-      return { lanes, frames };
-    };
+      yield { lanes, frames };
+    }
 
     let filled = 0;
     for await (const block of resampled(track.blocks(), rack.channels, track.info.sampleRate, rack.sampleRate)) {
@@ -43,10 +48,11 @@ export class TonePass {
         lanes.forEach((lane, channel) => lane.set(block[channel].subarray(at, at + frames), filled));
         at += frames;
         filled = (filled + frames) % CHUNK_FRAMES;
-        if (filled === 0) yield shaped(CHUNK_FRAMES);
+        if (filled === 0) yield* shaped(CHUNK_FRAMES);
       }
     }
-    yield shaped(filled);
-    if (CHUNK_FRAMES - filled < tailFrames) yield shaped(0);
+    yield* shaped(filled);
+    const silentChunks = delayChunks + (CHUNK_FRAMES - filled < tailFrames ? 1 : 0);
+    for (let chunk = 0; chunk < silentChunks; chunk++) yield* shaped(0);
   }
 }

@@ -1,0 +1,202 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import fc from 'fast-check';
+
+import { dbToGain, gainToDb } from '../dsp/level';
+import { resampledLength } from '../dsp/resampledLength';
+import { Job } from '../job';
+import { CONTROL_IDS, CONTROLS, snapControl } from '../model/controls';
+import { PRESETS } from '../model/presets';
+import { concat, mix, sine, whiteNoise } from '../testing/signals';
+import { solveMaster } from './master';
+import { assertNear, mastered, reportOf, toneIn, trackOf } from './testing/bench';
+
+const RATE = 44100;
+const mono = (samples, sampleRate = RATE) => ({ sampleRate, channels: [samples] });
+const tone = (hz, db, seconds) => sine({ hz, db, seconds, sampleRate: RATE });
+
+/** Noise with a drum-like hit every quarter second, `hitDb` above it. */
+function beats(seconds, hitDb, seed = 1, sampleRate = RATE) {
+  const period = sampleRate / 4;
+  return whiteNoise(Math.round(seconds * sampleRate), -30, seed).map(
+    (sample, at) => sample * (1 + dbToGain(hitDb) * Math.exp(-(at % period) / (0.002 * sampleRate))),
+  );
+}
+
+const anyControls = fc.record(
+  Object.fromEntries(
+    CONTROL_IDS.map((id) => [
+      id,
+      fc.double({ min: CONTROLS[id].min, max: CONTROLS[id].max, noNaN: true }).map((value) => snapControl(id, value)),
+    ]),
+  ),
+);
+
+test('any controls keep the ceiling and the length, and measure as forecast', async () => {
+  const rates = fc.constantFrom(8000, 16000, 44100, 96000);
+  const lengths = fc.oneof(fc.integer({ min: 1000, max: 40000 }), fc.integer({ min: 7800, max: 8300 }));
+  await fc.assert(
+    fc.asyncProperty(anyControls, rates, lengths, fc.nat(), async (controls, sampleRate, frames, seed) => {
+      const channels = [seed, seed + 1].slice(seed % 2).map((at) => beats(frames / sampleRate, 20, at, sampleRate));
+      const output = await mastered({ sampleRate, channels }, controls);
+      const { analysis } = reportOf(output);
+      assert.equal(output.channels[0].length, frames);
+      assert.ok(analysis.truePeakDbtp <= controls.ceilingDbtp - 0.05, `${analysis.truePeakDbtp} dBTP`);
+      assert.equal(analysis.clippedSamples, 0);
+      assertNear(analysis.integratedLufs, output.figures.lufs, 0.1);
+      if (!output.figures.stoppedShort) assertNear(analysis.integratedLufs, controls.targetLufs, 0.2);
+    }),
+    { seed: 4, numRuns: 60 },
+  );
+});
+
+test('the output does not depend on block size', async () => {
+  const audio = { sampleRate: RATE, channels: [beats(0.6, 20, 1), beats(0.6, 20, 2)] };
+  const report = reportOf(audio);
+  const sizes = fc.array(fc.integer({ min: 1, max: 8192 }), { minLength: 1, maxLength: 6 });
+  await fc.assert(
+    fc.asyncProperty(anyControls, sizes, async (controls, blockSizes) => {
+      const whole = await mastered(audio, controls, { report });
+      // Another track in between, so that the survey is made afresh.
+      await mastered(mono(tone(500, -20, 0.01)));
+      assert.deepEqual(await mastered(audio, controls, { report, blockSizes }), whole);
+    }),
+    { seed: 5, numRuns: 15 },
+  );
+});
+
+test('limiting shifts nothing: every sample keeps its place under a smooth gain', async () => {
+  const input = beats(1, 24);
+  const { channels, figures } = await mastered(mono(input));
+  assert.ok(figures.limiterMaxDb > 6);
+  const gainsDb = channels[0].map((sample, at) => gainToDb(sample / input[at]));
+  assert.ok(gainsDb.every((db, at) => at === 0 || Math.abs(db - gainsDb[at - 1]) < 0.2));
+});
+
+for (const hz of [40, 100, 1000]) {
+  test(`a ${hz} Hz sine limited by 6 dB stays under 0.1% distortion`, async () => {
+    // The burst is too short to set the loudness, so the gain drives it into the limiter.
+    const audio = mono(concat([tone(3000, -29, 40), tone(hz, -6, 1)]));
+    const output = await mastered(audio, { targetLufs: -12, ceilingDbtp: -2 });
+    const { db, restDb } = toneIn(output, hz, [40.2, 40.8]);
+    assert.ok(output.figures.gainDb - 6 - db > 6);
+    assertNear(db, -2.1, 0.05);
+    assert.ok(restDb - db < -60, `${restDb - db} dB`);
+  });
+}
+
+test('clips of 2 s and 0.3 s reach the target', async () => {
+  for (const seconds of [2, 0.3]) {
+    assertNear(reportOf(await mastered(mono(beats(seconds, 18)))).analysis.integratedLufs, -14, 0.05);
+  }
+});
+
+test('a file of a few samples keeps its length and the ceiling', async () => {
+  for (const frames of [1, 4, 31, 33]) {
+    const output = await mastered(mono(whiteNoise(frames, 6, frames)), {
+      ...PRESETS['voice-clean'].base,
+      targetLufs: -9,
+    });
+    assert.equal(output.channels[0].length, frames);
+    assert.ok(reportOf(output).analysis.truePeakDbtp <= -1.5);
+  }
+});
+
+test('silence stays silence under every preset', async () => {
+  const audio = { sampleRate: RATE, channels: [new Float32Array(RATE), new Float32Array(RATE)] };
+  for (const { base } of Object.values(PRESETS)) {
+    const { channels, figures } = await mastered(audio, base);
+    assert.ok(channels.every((channel) => channel.length === RATE && channel.every((sample) => sample === 0)));
+    assert.deepEqual(
+      [figures.lufs, figures.truePeakDbtp, figures.gainDb, figures.stoppedShort],
+      [null, null, 0, false],
+    );
+  }
+});
+
+test('input far above full scale is turned down, and comes out as it would from a normal level', async () => {
+  const [hot, normal] = [50, 0].map((db) => mono(beats(1, 6).map((sample) => sample * dbToGain(db))));
+  assert.ok(reportOf(hot).analysis.integratedLufs > 0);
+  const [fromHot, fromNormal] = [
+    await mastered(hot, PRESETS['deep-clean'].base),
+    await mastered(normal, PRESETS['deep-clean'].base),
+  ];
+  fromHot.channels[0].forEach((sample, at) => assertNear(sample, fromNormal.channels[0][at], 1e-3));
+});
+
+test('a long silent lead does not change the gain, and stays silent', async () => {
+  const music = beats(20, 12);
+  const [plain, late] = [
+    await mastered(mono(music)),
+    await mastered(mono(concat([new Float32Array(30 * RATE), music]))),
+  ];
+  assertNear(late.figures.gainDb, plain.figures.gainDb, 0.05);
+  assert.ok(late.channels[0].subarray(0, 30 * RATE).every((sample) => sample === 0));
+});
+
+test('mono stays mono, and made stereo or resampled it still lands on target under the ceiling', async () => {
+  const audio = mono(beats(2, 24));
+  for (const shape of [{}, { channels: 2 }, { sampleRate: 48000 }]) {
+    const output = await mastered(audio, { targetLufs: -16 }, shape);
+    const { analysis } = reportOf(output);
+    assert.equal(output.channels.length, shape.channels ?? 1);
+    assert.equal(output.channels[0].length, resampledLength(2 * RATE, RATE, output.sampleRate));
+    assertNear(analysis.integratedLufs, -16, 0.05);
+    assert.ok(analysis.truePeakDbtp <= -1);
+  }
+});
+
+test('a loud target stops short at 12 dB of limiting, and says so', async () => {
+  const { figures } = await mastered(mono(beats(2, 18)), { targetLufs: -9 });
+  assert.ok(figures.stoppedShort && figures.lufs > -14 && figures.lufs < -9.5, `${figures.lufs}`);
+  assertNear(figures.limiterMaxDb, 12, 0.1);
+});
+
+test('one stray click does not keep a track from the standard loudness, nor does asking for more', async () => {
+  const audio = mono(mix(tone(300, -35, 5), concat([new Float32Array(RATE), Float32Array.of(0.5)])));
+  const report = reportOf(audio, 'music');
+  const [standard, louder] = [
+    await mastered(audio, {}, { report }),
+    await mastered(audio, { targetLufs: -10 }, { report }),
+  ];
+  assertNear(standard.figures.lufs, -14, 0.02);
+  assertNear(louder.figures.lufs, -14, 0.02);
+  assert.deepEqual([standard.figures.stoppedShort, louder.figures.stoppedShort], [false, true]);
+});
+
+test('extra headroom lowers the peaks and keeps the loudness, also where it stopped short', async () => {
+  const audio = mono(beats(2, 18));
+  for (const targetLufs of [-14, -9]) {
+    const usual = await mastered(audio, { targetLufs });
+    const { analysis } = reportOf(await mastered(audio, { targetLufs }, { extraHeadroomDb: 0.8 }));
+    assertNear(analysis.integratedLufs, usual.figures.lufs, 0.05);
+    assertNear(analysis.truePeakDbtp, -1.88, 0.03);
+  }
+});
+
+test('a new loudness reuses the survey, and a new tone does not', async () => {
+  const audio = mono(beats(1, 6, 77));
+  const profile = reportOf(audio);
+  const track = trackOf(audio);
+  let passes = 0;
+  const counted = { info: track.info, blocks: () => (passes++, track.blocks()) };
+  const solved = (controls) =>
+    solveMaster(counted, { profile, controls: { ...PRESETS.auto.base, ...controls } }, track.info, new Job());
+  const first = await solved({});
+  await solved({ targetLufs: -18, ceilingDbtp: -2 });
+  assert.deepEqual((await solved({})).figures, first.figures);
+  assert.equal(passes, 1);
+  await solved({ mudCutDb: 1 });
+  assert.equal(passes, 2);
+});
+
+test('hard limiting is checked by a trial render, with the same result when that is remembered', async () => {
+  // Limited sub-bass is what the forecast tells least well.
+  const kicks = tone(45, -3, 4).map((sample, at) => sample * Math.exp(-(at % (RATE / 2)) / (0.08 * RATE)));
+  const audio = mono(mix(kicks, whiteNoise(kicks.length, -35, 1)));
+  const first = await mastered(audio, { targetLufs: -16 });
+  assert.equal(first.figures.iterations, 3);
+  assertNear(reportOf(first).analysis.integratedLufs, -16, 0.05);
+  assert.deepEqual(await mastered(audio, { targetLufs: -16 }), first);
+});

@@ -1,0 +1,101 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import fc from 'fast-check';
+
+import { CONTROL_IDS, snapControl } from '../model/controls';
+import { PRESETS } from '../model/presets';
+import { STAND_IN_ANALYSIS, STAND_IN_SOURCE, standInReport } from '../testing/standInReport';
+import { planAutoWash } from './plan';
+
+const CLEAN = { ...STAND_IN_ANALYSIS, integratedLufs: -18, lowMidEnergyRatio: 0.2 };
+
+function planFor({ content = 'music', analysis = {}, traits = {}, channels = 2 } = {}) {
+  const report = standInReport({ ...STAND_IN_SOURCE, channels }, content, { ...CLEAN, ...analysis });
+  Object.assign(report.detail.traits, traits);
+  return planAutoWash(report);
+}
+
+test('a clean track gets only its loudness, and a reason for each control in order', () => {
+  const { controls, steps } = planFor();
+  assert.deepEqual(controls, PRESETS.auto.base);
+  assert.deepEqual(
+    steps.map(({ control }) => control),
+    CONTROL_IDS,
+  );
+  assert.deepEqual(
+    steps.filter(({ changed }) => changed).map(({ control }) => control),
+    ['targetLufs'],
+  );
+  assert.equal(planFor({ content: 'speech' }).controls.targetLufs, -16);
+});
+
+const FAULTS = [
+  ['lowCutHz', 34, { traits: { rumbleDb: -8, lowestContentHz: 40 } }, /^Cut below 34 Hz: there was rumble/],
+  ['mudCutDb', 2.5, { analysis: { lowMidEnergyRatio: 0.3125 } }, /^Cut 2.5 dB at 320 Hz: the low mids were thick$/],
+  ['mudCutDb', 8, { analysis: { lowMidEnergyRatio: 0.9 } }, /^Cut 8.0 dB/],
+  ['harshCutDb', 4, { analysis: { harshnessIndex: 0.5 } }, /4.0 dB at 3.5 kHz: .* piercing/],
+  ['harshCutDb', 6, { analysis: { harshnessIndex: 0.75 }, traits: { harshness: { centreHz: 12000 } } }, /brittle/],
+  ['deEssDb', 4.2, { analysis: { sibilanceIndex: 0.42 } }, /4.2 dB at 7 kHz: S and T/],
+  ['stereoWidth', 0.56, { traits: { sideToMidDb: 3 } }, /^Narrowed to 56%/],
+  ['monoBassHz', 125, { traits: { bassOutOfPhaseHz: 125 } }, /below 125 Hz: it was out of phase/],
+  ['ceilingDbtp', -2, { analysis: { integratedLufs: -7, truePeakDbtp: 1 } }, /dense and hot/],
+];
+
+for (const [control, value, fault, reason] of FAULTS) {
+  test(`${control} alone goes to ${value} for its fault, and says why`, () => {
+    const { controls, steps } = planFor(fault);
+    assert.deepEqual(controls, { ...PRESETS.auto.base, [control]: value });
+    const step = steps.find((candidate) => candidate.control === control);
+    assert.ok(step.changed);
+    assert.match(step.reason, reason);
+  });
+}
+
+test('uneven level is evened out in speech, and kept in music', () => {
+  const traits = { levelSpreadLu: 10 };
+  assert.ok(planFor({ content: 'speech', traits }).controls.compAmount >= 0.75);
+  assert.equal(planFor({ content: 'music', traits }).controls.compAmount, 0);
+});
+
+test('an inverted channel is named, and not narrowed', () => {
+  const { controls, steps } = planFor({ analysis: { correlation: -1 }, traits: { sideToMidDb: 60 } });
+  assert.equal(controls.stereoWidth, 1);
+  assert.match(steps[CONTROL_IDS.indexOf('stereoWidth')].reason, /upside down/);
+});
+
+test('silence changes nothing', () => {
+  const { steps } = planFor({ analysis: { integratedLufs: null, truePeakDbtp: null, lowMidEnergyRatio: 0.9 } });
+  assert.ok(steps.every(({ changed, reason }) => !changed && reason.includes('silent')));
+});
+
+test('any readings give values that the controls can hold, and whole sentences', () => {
+  const between = (min, max) => fc.double({ min, max, noNaN: true });
+  const profiles = fc.record({
+    content: fc.constantFrom('music', 'speech'),
+    channels: fc.constantFrom(1, 2),
+    analysis: fc.record({
+      integratedLufs: between(-70, 20),
+      lowMidEnergyRatio: between(0, 1),
+      harshnessIndex: between(0, 1),
+      sibilanceIndex: between(0, 1),
+      correlation: fc.option(between(-1, 1)),
+    }),
+    traits: fc.record({
+      rumbleDb: fc.option(between(-40, 0)),
+      lowestContentHz: between(20, 2000),
+      levelSpreadLu: between(0, 40),
+      sideToMidDb: fc.option(between(-60, 60)),
+      bassOutOfPhaseHz: between(0, 400),
+    }),
+  });
+  fc.assert(
+    fc.property(profiles, (profile) => {
+      for (const { control, value, reason } of planFor(profile).steps) {
+        assert.equal(value, snapControl(control, value));
+        assert.doesNotMatch(reason, /NaN|undefined|null|Infinity/);
+      }
+    }),
+    { seed: 6 },
+  );
+});
