@@ -17,39 +17,48 @@ export function configure(tableAt: usize, taps: i32, rowCount: i32, upFactor: i3
   down = downFactor;
 }
 
-// @ts-expect-error: AssemblyScript allows a decorator on a function.
-@inline
-function dot(weights: usize, samples: usize): f32 {
-  let a = f32x4.splat(0);
-  let b = a;
-  let c = a;
-  let d = a;
-  for (const end = weights + rowBytes; weights < end; weights += 64, samples += 64) {
-    a = f32x4.add(a, f32x4.mul(v128.load(weights), v128.load(samples)));
-    b = f32x4.add(b, f32x4.mul(v128.load(weights, 16), v128.load(samples, 16)));
-    c = f32x4.add(c, f32x4.mul(v128.load(weights, 32), v128.load(samples, 32)));
-    d = f32x4.add(d, f32x4.mul(v128.load(weights, 48), v128.load(samples, 48)));
+/** The left result in lane 0 and the right in lane 1. Both sides share each load of the weights. */
+function dot(weights: usize, left: usize, right: usize): v128 {
+  let leftEven = f32x4.splat(0);
+  let leftOdd = leftEven;
+  let rightEven = leftEven;
+  let rightOdd = leftEven;
+  for (const end = weights + rowBytes; weights < end; weights += 64, left += 64, right += 64) {
+    const a = v128.load(weights);
+    const b = v128.load(weights, 16);
+    const c = v128.load(weights, 32);
+    const d = v128.load(weights, 48);
+    leftEven = f32x4.add(leftEven, f32x4.add(f32x4.mul(a, v128.load(left)), f32x4.mul(b, v128.load(left, 16))));
+    leftOdd = f32x4.add(leftOdd, f32x4.add(f32x4.mul(c, v128.load(left, 32)), f32x4.mul(d, v128.load(left, 48))));
+    rightEven = f32x4.add(rightEven, f32x4.add(f32x4.mul(a, v128.load(right)), f32x4.mul(b, v128.load(right, 16))));
+    rightOdd = f32x4.add(rightOdd, f32x4.add(f32x4.mul(c, v128.load(right, 32)), f32x4.mul(d, v128.load(right, 48))));
   }
-  const quad = f32x4.add(f32x4.add(a, b), f32x4.add(c, d));
-  const pair = f32x4.add(quad, v128.shuffle<f32>(quad, quad, 2, 3, 0, 1));
-  return f32x4.extract_lane(pair, 0) + f32x4.extract_lane(pair, 1);
+  const lefts = f32x4.add(leftEven, leftOdd);
+  const rights = f32x4.add(rightEven, rightOdd);
+  const pairs = f32x4.add(v128.shuffle<f32>(lefts, rights, 0, 4, 1, 5), v128.shuffle<f32>(lefts, rights, 2, 6, 3, 7));
+  return f32x4.add(pairs, v128.shuffle<f32>(pairs, pairs, 2, 3, 0, 1));
 }
 
-/** Writes `count` samples of one channel. The first lies `phase / up` of a sample into the window at `input`. */
-export function filter(input: usize, phase: i32, output: usize, count: i32): void {
+/**
+ * Writes `count` frames. The first lies `phase / up` of a sample into the window at `input`. The right channel's
+ * input and output lie `stride` bytes after the left's, which for mono is 0.
+ */
+export function filter(input: usize, phase: i32, output: usize, count: i32, stride: usize): void {
   const wholeStep = (down / up) * 4;
   const phaseStep = down % up;
-  for (let at = 0; at < count; at++) {
-    let sample: f32;
+  for (const end = output + count * 4; output < end; output += 4) {
+    let frame: v128;
     if (rows == up) {
-      sample = dot(table + phase * rowBytes, input);
+      frame = inline.always(dot(table + phase * rowBytes, input, input + stride));
     } else {
       const place = (<f64>phase * rows) / up;
       const row = table + <usize>place * rowBytes;
-      const before = dot(row, input);
-      sample = before + <f32>(place - Math.floor(place)) * (dot(row + rowBytes, input) - before);
+      const before = dot(row, input, input + stride);
+      const change = f32x4.sub(dot(row + rowBytes, input, input + stride), before);
+      frame = f32x4.add(before, f32x4.mul(change, f32x4.splat(<f32>(place - Math.floor(place)))));
     }
-    store<f32>(output + at * 4, sample);
+    v128.store32_lane(output, frame, 0);
+    v128.store32_lane(output + stride, frame, 1);
     phase += phaseStep;
     const carries = phase >= up;
     phase -= select(up, 0, carries);

@@ -63,9 +63,19 @@ function parseOverride(text: string): [string, number] {
   return [id, value];
 }
 
+/** parseArgs takes any value that starts with a dash for a forgotten one, but a title such as "-1-" is a title. */
+function withJoinedTags(args: string[]): string[] {
+  const joined: string[] = [];
+  for (const arg of args) {
+    const isTag = /^--(title|artist|ai-note)$/.test(joined.at(-1) ?? '') && !arg.startsWith('--');
+    joined.push(isTag ? `${joined.pop()}=${arg}` : arg);
+  }
+  return joined;
+}
+
 /** Gives `null` for --help, and throws on a wrong use. Relative paths start from `folder`. */
 export function parseOptions(args: string[], folder: string): WashOptions | null {
-  const { values, positionals } = parseArgs({ args, options: FLAGS, allowPositionals: true });
+  const { values, positionals } = parseArgs({ args: withJoinedTags(args), options: FLAGS, allowPositionals: true });
   if (values.help) return null;
   if (positionals.length !== 1) throw new Error(`Give one input file, not ${positionals.length}. See --help.`);
   const { out, 'verify-against': source, title, artist, explicit, 'ai-note': aiNote } = values;

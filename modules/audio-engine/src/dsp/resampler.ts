@@ -9,7 +9,7 @@ const PAGE_BYTES = 65_536;
 const createKernel = kernelFactory<{
   FREE_MEMORY: WebAssembly.Global;
   configure(table: number, taps: number, rows: number, up: number, down: number): void;
-  filter(input: number, phase: number, output: number, count: number): void;
+  filter(input: number, phase: number, output: number, count: number, stride: number): void;
 }>(binary);
 
 class Resampler {
@@ -38,27 +38,32 @@ class Resampler {
     const table = allocate(weights.length);
     table.set(weights);
     configure(table.byteOffset, taps, rows, up, down);
-    this.inputs = Array.from({ length: channels }, () => allocate(inputFrames));
-    this.outputs = Array.from({ length: channels }, () => allocate(MAX_BLOCK_FRAMES));
+    const lanes = Array.from({ length: channels }, () => [allocate(inputFrames), allocate(MAX_BLOCK_FRAMES)]);
+    this.inputs = lanes.map(([input]) => input);
+    this.outputs = lanes.map(([, output]) => output);
     this.held = taps / 2 - 1;
   }
 
   *push(block: Block, totalFrames = Infinity): Generator<Block> {
     const { taps, up, down } = this.design;
+    const [left, right = left] = this.inputs;
     this.inputs.forEach((input, channel) => input.set(block[channel], this.held));
     this.held += block[0].length;
     for (;;) {
       const ready = Math.ceil(((this.held - taps + 1) * up - this.position) / down);
       const count = Math.min(ready, MAX_BLOCK_FRAMES, totalFrames - this.written);
       if (count <= 0) break;
-      const start = 4 * Math.floor(this.position / up);
-      const phase = this.position % up;
+      const start = left.byteOffset + 4 * Math.floor(this.position / up);
+      this.kernel.filter(
+        start,
+        this.position % up,
+        this.outputs[0].byteOffset,
+        count,
+        right.byteOffset - left.byteOffset,
+      );
       this.position += count * down;
       this.written += count;
-      yield this.outputs.map((output, channel) => {
-        this.kernel.filter(this.inputs[channel].byteOffset + start, phase, output.byteOffset, count);
-        return output.subarray(0, count);
-      });
+      yield this.outputs.map((output) => output.subarray(0, count));
     }
     const used = Math.floor(this.position / up);
     for (const input of this.inputs) input.copyWithin(0, used, this.held);

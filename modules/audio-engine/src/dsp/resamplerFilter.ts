@@ -1,6 +1,6 @@
 /** The share of the lower rate's band that stays flat: 20 kHz of 22.05. The stopband starts where that band ends. */
 const PASSBAND = 20_000 / 22_050;
-const STOPBAND_DB = 116;
+const STOPBAND_DB = 112;
 /** Rates with no small common ratio would need more weights than this, and interpolate between rows instead. */
 const MAX_WEIGHTS = 2 ** 17;
 

@@ -1,3 +1,4 @@
+import { clamp } from '../dsp/level';
 import { mean, sum } from '../dsp/statistics';
 import type { Stretch } from '../model/export';
 import { BIN_SAMPLES, type ChannelOutline, type OutlinePair } from './outline';
@@ -5,21 +6,20 @@ import { extendStretches, overlaps } from './stretches';
 
 /** The chain's filters turn a tone's phase, which looks like a shift of up to this much. */
 const SLACK_MS = 2;
-const SEARCH_MS = 200;
-/** Correlations. Mastered audio stays over ALIKE, and unrelated audio falls under it. */
+const SEARCH_MS = 100;
+/** Mastered audio stays over this correlation with its source, and unrelated audio falls under it. */
 const ALIKE = 0.5;
-const CERTAIN = 0.9;
-/** How much better another lag must fit. A steady tone or a loop fits at many, and then has no shift. */
-const SHIFT_MARGIN = 0.2;
-const SEARCHED_WINDOWS = 4;
+/** The least and the most by which a shift has to fit better than every other lag. */
+const SHIFT_MARGIN = { least: 0.02, most: 0.2 };
+const SEARCHED_WINDOWS = 3;
 /** A window tells nothing when the file is under -50 dBFS, or the outline is 35 dB under the full range. */
 const TELLING_POWER = 10 ** -5;
 const TELLING_SHARE = 10 ** -3.5;
 
 interface Window {
   pairs: OutlinePair[];
-  /** What a perfect match would sum to. */
-  scale: number;
+  fileEnergy: number;
+  sourceEnergy: number;
 }
 
 function dot(a: Float32Array, b: Float32Array): number {
@@ -28,12 +28,27 @@ function dot(a: Float32Array, b: Float32Array): number {
   return total;
 }
 
+/** The part of a signal that still overlaps the other once it is moved back by `lag`, and the part that does not. */
+function split(samples: Float32Array, lag: number): [inside: Float32Array, outside: Float32Array] {
+  return lag >= 0 ? [samples.subarray(lag), samples.subarray(0, lag)] : [samples, samples.subarray(lag)];
+}
+
 /** From 0 to 1, with the file taken to be `lag` samples late. Polarity does not count. */
-function correlation({ pairs, scale }: Window, lag: number): number {
-  const products = pairs.map(({ file, source }) =>
-    Math.abs(dot(file.samples.subarray(Math.max(0, lag)), source.samples.subarray(Math.max(0, -lag)))),
-  );
-  return scale > 0 ? sum(products) / scale : 0;
+function correlation({ pairs, fileEnergy, sourceEnergy }: Window, lag: number): number {
+  let product = 0;
+  let fileOutside = 0;
+  let sourceOutside = 0;
+  for (const pair of pairs) {
+    const [file, fileEdge] = split(pair.file.samples, lag);
+    const [source, sourceEdge] = split(pair.source.samples, -lag);
+    product += Math.abs(dot(file, source));
+    fileOutside += dot(fileEdge, fileEdge);
+    sourceOutside += dot(sourceEdge, sourceEdge);
+  }
+  // An overlap that leaves out most of the sound must not count as a full match.
+  const inside = (energy: number, outside: number): number => Math.max(energy - outside, energy / 2);
+  const perfect = Math.sqrt(inside(fileEnergy, fileOutside) * inside(sourceEnergy, sourceOutside));
+  return perfect > 0 ? product / perfect : 0;
 }
 
 function holdsEnough({ binPowers, fullPowers }: ChannelOutline): boolean {
@@ -64,14 +79,11 @@ export class LineUp {
       ({ file, source }) => mean(file.binPowers) > TELLING_POWER && holdsEnough(file) && holdsEnough(source),
     );
     if (!isTelling) return;
-    const energy = (side: keyof OutlinePair): number => sum(pairs.map((pair) => sum(pair[side].binPowers)));
-    const window = { pairs, scale: BIN_SAMPLES * Math.sqrt(energy('file') * energy('source')) };
-    let fit = 0;
-    for (const lag of this.nearLags) {
-      fit = Math.max(fit, correlation(window, lag));
-      if (fit > CERTAIN) break;
-    }
-    if (fit >= ALIKE) this.alikeMs += endMs - startMs;
+    const energy = (side: keyof OutlinePair): number =>
+      BIN_SAMPLES * sum(pairs.map((pair) => sum(pair[side].binPowers)));
+    const window = { pairs, fileEnergy: energy('file'), sourceEnergy: energy('source') };
+    const fit = correlation(window, 0);
+    if (fit >= ALIKE || this.nearLags.some((lag) => correlation(window, lag) >= ALIKE)) this.alikeMs += endMs - startMs;
     else extendStretches(this.differences, startMs, endMs);
     this.worst = [...this.worst, { ...window, fit }].sort((a, b) => a.fit - b.fit).slice(0, SEARCHED_WINDOWS);
   }
@@ -90,12 +102,15 @@ export class LineUp {
   }
 
   private findShiftMs(): number {
-    let best = { lag: 0, fit: Math.max(ALIKE, mean(this.worst.map(({ fit }) => fit)) + SHIFT_MARGIN) };
-    if (best.fit >= 1) return 0;
-    for (const lag of lagsWithin(Math.ceil(SEARCH_MS / this.sampleMs)).slice(this.nearLags.length)) {
-      const fit = mean(this.worst.map((window) => correlation(window, lag)));
-      if (fit > best.fit) best = { lag, fit };
-    }
-    return Math.round(best.lag * this.sampleMs);
+    const fitAt = (lag: number): number => mean(this.worst.map((window) => correlation(window, lag)));
+    if (this.nearLags.some((lag) => fitAt(lag) > 1 - SHIFT_MARGIN.least)) return 0;
+    const fits = lagsWithin(Math.ceil(SEARCH_MS / this.sampleMs)).map((lag) => ({ lag, fit: fitAt(lag) }));
+    const best = fits.reduce((a, b) => (b.fit > a.fit ? b : a));
+    // A steady tone or a loop fits at many lags, and then has no shift to find.
+    const isNear = (lag: number): boolean => this.nearLags.includes(lag);
+    const rival = Math.max(...fits.filter(({ lag }) => !isNear(lag - best.lag)).map(({ fit }) => fit));
+    const isClear =
+      best.fit > ALIKE && best.fit - rival > clamp((1 - rival) / 3, SHIFT_MARGIN.least, SHIFT_MARGIN.most);
+    return isClear && !isNear(best.lag) ? Math.round(best.lag * this.sampleMs) : 0;
   }
 }
