@@ -14,8 +14,8 @@ const SILENCE: f32 = 1.0 / 16777216.0;
 let samplesDithered: i32 = 0;
 
 function interleave(frames: i32, channels: i32): usize {
-  if (channels == 1) return LEFT;
-  for (let at: usize = 0; at < <usize>frames * 4; at += 16) {
+  if (channels === 1) return LEFT;
+  for (let at: usize = 0; at < (frames as usize) * 4; at += 16) {
     const left = v128.load(LEFT + at);
     const right = v128.load(RIGHT + at);
     v128.store(INTERLEAVED + 2 * at, v128.shuffle<f32>(left, right, 0, 4, 1, 5));

@@ -48,14 +48,14 @@ export function filter(input: usize, phase: i32, output: usize, count: i32, stri
   const phaseStep = down % up;
   for (const end = output + count * 4; output < end; output += 4) {
     let frame: v128;
-    if (rows == up) {
+    if (rows === up) {
       frame = inline.always(dot(table + phase * rowBytes, input, input + stride));
     } else {
-      const place = (<f64>phase * rows) / up;
-      const row = table + <usize>place * rowBytes;
+      const place = ((phase as f64) * rows) / up;
+      const row = table + (place as usize) * rowBytes;
       const before = dot(row, input, input + stride);
       const change = f32x4.sub(dot(row + rowBytes, input, input + stride), before);
-      frame = f32x4.add(before, f32x4.mul(change, f32x4.splat(<f32>(place - Math.floor(place)))));
+      frame = f32x4.add(before, f32x4.mul(change, f32x4.splat((place - Math.floor(place)) as f32)));
     }
     v128.store32_lane(output, frame, 0);
     v128.store32_lane(output + stride, frame, 1);

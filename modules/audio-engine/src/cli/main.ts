@@ -9,8 +9,7 @@ const EXIT = { success: 0, failedVerification: 1, refusal: 2 };
 
 /** npm runs a script from the project's root, and says where the user was. */
 function userFolder(): string {
-  const { npm_lifecycle_event: script, INIT_CWD: folder } = process.env;
-  return script === 'wash' && folder ? folder : process.cwd();
+  return (process.env.npm_lifecycle_event === 'wash' && process.env.INIT_CWD) || process.cwd();
 }
 
 async function main(): Promise<number> {

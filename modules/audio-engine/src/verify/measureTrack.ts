@@ -1,3 +1,4 @@
+import { drain } from '../drain';
 import { ClippingMeter } from '../dsp/clipping';
 import { finiteOrNull, gainToDb } from '../dsp/level';
 import { LoudnessMeter } from '../dsp/loudness';
@@ -26,7 +27,7 @@ export async function measureTrack(track: Track, source: Track | null, job: Job)
   }
 
   const match = source && (await matchSource({ info: track.info, blocks }, source));
-  if (!match) for await (const _ of blocks());
+  if (!match) await drain(blocks());
   return {
     source: { ...track.info },
     integratedLufs: loudness.integratedLufs(),

@@ -1,9 +1,14 @@
 // An outline is a track reduced to what mastering leaves recognisable: about 4,000 samples a second, without the
 // bass, whose level and phase the low cut and mono bass change most. Higher sounds fold into it, alike in any file.
-import { steepHighPass, type FilterShape } from '../dsp/filterShape';
+import * as binary from '../../generated/kernels/outline';
+import { steepHighPass } from '../dsp/filterShape';
+import { kernelFactory } from '../dsp/kernel';
+import { clamp } from '../dsp/level';
 import type { Block } from '../ports';
 
 const OUTLINE_RATE = 4000;
+/** What the kernel has room for. */
+const MAX_STEP = 256;
 const LOWEST_HZ = 300;
 /** About 10 ms, and about half a second. */
 export const BIN_SAMPLES = 40;
@@ -21,53 +26,38 @@ export interface ChannelOutline {
 export type Outline = ChannelOutline[];
 
 function framesPerSample(sampleRate: number): number {
-  return Math.max(1, Math.round(sampleRate / OUTLINE_RATE));
+  return clamp(Math.round(sampleRate / OUTLINE_RATE), 1, MAX_STEP);
 }
 
 export function outlineSampleMs(sampleRate: number): number {
   return (1000 * framesPerSample(sampleRate)) / sampleRate;
 }
 
-/** Filters in place, and carries its state from call to call. */
-function createHighPass({ corner, damping }: FilterShape): (samples: Float32Array) => void {
-  const scale = 1 / (1 + corner * (corner + damping));
-  const state = new Float64Array(2);
-  return (samples) => {
-    let [band, low] = state;
-    for (let at = 0; at < samples.length; at++) {
-      const high = (samples[at] - (corner + damping) * band - low) * scale;
-      low += 2 * corner * (band + corner * high);
-      band += 2 * corner * high;
-      samples[at] = high;
-    }
-    // Rounding keeps a decaying state out of the slow, subnormal range.
-    state.set([Math.fround(band), Math.fround(low)]);
-  };
-}
+const createKernel = kernelFactory<
+  Record<'FRAMES' | 'SAMPLES' | 'BIN_POWERS' | 'FULL_POWERS', WebAssembly.Global> & {
+    configure(corner: number, firstDamping: number, secondDamping: number): void;
+    outline(bins: number, binSamples: number, step: number): void;
+  }
+>(binary);
 
-function outlineChannel(frames: Float32Array, step: number, filters: ((s: Float32Array) => void)[]): ChannelOutline {
-  const samples = new Float32Array(Math.floor(frames.length / step));
-  const binPowers = new Float32Array(Math.floor(samples.length / BIN_SAMPLES));
-  const fullPowers = new Float32Array(binPowers.length);
-  for (let at = 0, frame = 0, power = 0; at < samples.length;) {
-    let total = 0;
-    for (const end = frame + step; frame < end; frame++) {
-      total += frames[frame];
-      power += frames[frame] * frames[frame];
-    }
-    samples[at++] = total / step;
-    if (at % BIN_SAMPLES === 0) {
-      fullPowers[at / BIN_SAMPLES - 1] = power / (BIN_SAMPLES * step);
-      power = 0;
-    }
-  }
-  for (const filter of filters) filter(samples);
-  for (let bin = 0; bin < binPowers.length; bin++) {
-    let power = 0;
-    for (let at = bin * BIN_SAMPLES; at < (bin + 1) * BIN_SAMPLES; at++) power += samples[at] * samples[at];
-    binPowers[bin] = power / BIN_SAMPLES;
-  }
-  return { samples, binPowers, fullPowers };
+/** Outlines the first `bins` of what was put in `frames`. Its filter carries on from call to call. */
+function createLane(sampleRate: number, step: number): { frames: Float32Array; outline(bins: number): ChannelOutline } {
+  const kernel = createKernel();
+  const view = ({ value }: WebAssembly.Global, length: number): Float32Array =>
+    new Float32Array(kernel.memory.buffer, value, length);
+  const [first, second] = steepHighPass(LOWEST_HZ, sampleRate / step);
+  kernel.configure(first.corner, first.damping, second.damping);
+  return {
+    frames: view(kernel.FRAMES, step * WINDOW_SAMPLES),
+    outline(bins) {
+      kernel.outline(bins, BIN_SAMPLES, step);
+      return {
+        samples: view(kernel.SAMPLES, bins * BIN_SAMPLES).slice(),
+        binPowers: view(kernel.BIN_POWERS, bins).slice(),
+        fullPowers: view(kernel.FULL_POWERS, bins).slice(),
+      };
+    },
+  };
 }
 
 /** Back-to-back windows, of which the last may be short. */
@@ -78,13 +68,9 @@ export async function* outlinesOf(
 ): AsyncGenerator<Outline, void> {
   const step = framesPerSample(sampleRate);
   const windowFrames = step * WINDOW_SAMPLES;
-  const lanes = Array.from({ length: channels }, () => ({
-    frames: new Float32Array(windowFrames),
-    filters: steepHighPass(LOWEST_HZ, sampleRate / step).map(createHighPass),
-  }));
+  const lanes = Array.from({ length: channels }, () => createLane(sampleRate, step));
   let filled = 0;
-  const outline = (): Outline =>
-    lanes.map(({ frames, filters }) => outlineChannel(frames.subarray(0, filled), step, filters));
+  const outline = (): Outline => lanes.map((lane) => lane.outline(Math.floor(filled / step / BIN_SAMPLES)));
   for await (const block of blocks) {
     for (let taken = 0; taken < block[0].length;) {
       const count = Math.min(block[0].length - taken, windowFrames - filled);

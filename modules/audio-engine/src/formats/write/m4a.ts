@@ -1,6 +1,7 @@
 import { EncodedAudioPacketSource, EncodedPacket, Mp4OutputFormat, Output, StreamTarget } from 'mediabunny';
 import type { MetadataTags, StreamTargetChunk } from 'mediabunny';
 
+import { drain } from '../../drain';
 import type { ExportMetadata } from '../../model/export';
 import type { Block, ByteSink } from '../../ports';
 import { AAC_RATES } from '../aac/aacConfig';
@@ -26,12 +27,8 @@ function m4aTags({ title, artist, aiNote, explicit }: ExportMetadata): MetadataT
   };
 }
 
-async function drain(_description: Uint8Array, packets: AsyncIterable<Uint8Array>): Promise<void> {
-  for await (const _ of packets);
-}
-
 export async function writeM4a(sink: ByteSink, spec: AudioSpec, blocks: AsyncIterable<Block>): Promise<void> {
-  const { sampleRate, channels, metadata, readBack = drain } = spec;
+  const { sampleRate, channels, metadata, readBack } = spec;
   const description = audioSpecificConfig(spec);
   const decoderConfig = { codec: `mp4a.40.${LOW_COMPLEXITY}`, sampleRate, numberOfChannels: channels, description };
   let isAbandoned = false;
@@ -63,7 +60,7 @@ export async function writeM4a(sink: ByteSink, spec: AudioSpec, blocks: AsyncIte
   const packets = muxedPackets();
   try {
     await output.start();
-    await readBack(description, packets);
+    await (readBack ? readBack(description, packets) : drain(packets));
     await output.finalize();
   } catch (error) {
     isAbandoned = true;
