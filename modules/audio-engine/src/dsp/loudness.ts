@@ -28,7 +28,8 @@ function bilinear(
   return { k, a0, poles: [(2 * (k * k - 1)) / a0, (1 - k / q + k * k) / a0] };
 }
 
-function kWeighting(sampleRate: number): number[] {
+/** The shelf's b0, b1, b2, a1 and a2, then a1 and a2 of the high-pass, whose numerator is 1, -2, 1. */
+export function kWeighting(sampleRate: number): number[] {
   const { k, a0, poles } = bilinear(SHELF, sampleRate);
   const high = dbToGain(SHELF.db);
   const mid = (high ** SHELF.midExponent * k) / SHELF.q;

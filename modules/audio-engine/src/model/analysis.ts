@@ -126,6 +126,8 @@ export interface TrackProfile {
 export interface TrackReport extends TrackProfile {
   /** Worst first. */
   issues: Issue[];
+  /** Every tonal passage, with near misses and those that `issues` has no room for. Outcomes are judged on these. */
+  passageRises?: Pick<Issue, 'kind' | 'startMs' | 'endMs' | 'excess'>[];
   waveform: Waveform;
 }
 

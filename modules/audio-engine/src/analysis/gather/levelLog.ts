@@ -1,0 +1,94 @@
+import { dbToGain } from '../../dsp/level';
+import { TruePeakMeter } from '../../dsp/truePeak';
+import { PEAK_LIMIT_DBTP, SILENCE_DBFS } from '../limits';
+import type { Slicer } from './slicer';
+
+export const SLICES_PER_STEP = 10;
+const SILENCE = dbToGain(SILENCE_DBFS);
+const PEAK_LIMIT = dbToGain(PEAK_LIMIT_DBTP);
+
+/** Levels of one 100 ms step. Energies are sums over its frames. */
+export interface Step {
+  frames: number;
+  peak: number;
+  passesPeakLimit: boolean;
+  leftSum: number;
+  rightSum: number;
+  leftEnergy: number;
+  rightEnergy: number;
+  product: number;
+}
+
+function emptyStep(): Step {
+  return {
+    frames: 0,
+    peak: 0,
+    passesPeakLimit: false,
+    leftSum: 0,
+    rightSum: 0,
+    leftEnergy: 0,
+    rightEnergy: 0,
+    product: 0,
+  };
+}
+
+/** Steps taken as one. */
+export function pooled(steps: readonly Step[]): Step {
+  const total = emptyStep();
+  for (const step of steps) {
+    total.frames += step.frames;
+    total.peak = Math.max(total.peak, step.peak);
+    total.passesPeakLimit ||= step.passesPeakLimit;
+    total.leftSum += step.leftSum;
+    total.rightSum += step.rightSum;
+    total.leftEnergy += step.leftEnergy;
+    total.rightEnergy += step.rightEnergy;
+    total.product += step.product;
+  }
+  return total;
+}
+
+/** Peaks, energies and the ends of the sound, ten times a second. */
+export class LevelLog {
+  readonly steps: Step[] = [];
+  /** The first frame above silence, and the frame after the last; `null` for a silent track. */
+  sound: { start: number; end: number } | null = null;
+  private readonly truePeak: TruePeakMeter;
+  private slices = 0;
+
+  constructor(sampleRate: number, channels: number) {
+    this.truePeak = new TruePeakMeter(sampleRate, channels);
+  }
+
+  add(slice: Slicer): void {
+    if (this.slices++ % SLICES_PER_STEP === 0) this.steps.push(emptyStep());
+    const step = this.steps[this.steps.length - 1];
+    step.frames += slice.frames;
+    step.peak = Math.max(step.peak, slice.peak);
+    step.leftSum += slice.sum(0);
+    step.rightSum += slice.sum(1);
+    step.leftEnergy += slice.energy(0);
+    step.rightEnergy += slice.energy(1);
+    step.product += slice.product;
+    if (this.truePeak.push(slice.samples, step.passesPeakLimit ? Infinity : PEAK_LIMIT)) step.passesPeakLimit = true;
+    if (slice.peak >= SILENCE) this.extendSound(slice);
+  }
+
+  /** The track's true peak, as an amplitude. */
+  finish(): number {
+    return this.truePeak.finish();
+  }
+
+  private extendSound({ samples, startFrame, frames }: Slicer): void {
+    const [left, right = left] = samples;
+    const isSilent = (at: number): boolean => Math.abs(left[at]) < SILENCE && Math.abs(right[at]) < SILENCE;
+    if (!this.sound) {
+      let first = 0;
+      while (isSilent(first)) first++;
+      this.sound = { start: startFrame + first, end: 0 };
+    }
+    let end = frames;
+    while (isSilent(end - 1)) end--;
+    this.sound.end = startFrame + end;
+  }
+}

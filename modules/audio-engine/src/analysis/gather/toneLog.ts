@@ -1,0 +1,72 @@
+import { BandSpectrum } from '../../dsp/spectrum';
+import { sumOver, TONE_GRID } from '../bandGrid';
+import { FrameSample } from './frameSample';
+
+const FRAME_MS = 48;
+const CELL_MS = 500;
+const SAMPLED_FRAMES = 4096;
+const BANDS = TONE_GRID.count;
+
+export const PROGRAMME_BANDS = TONE_GRID.within([88, 16000]);
+export const VOICE_BANDS = TONE_GRID.within([100, 4000]);
+export const ESS_BANDS = TONE_GRID.within([5000, 9000]);
+
+/** Half a second of the spectrum. */
+export interface Cell {
+  /** Each band's mean amplitude. */
+  amplitudes: Float32Array;
+  /** The highest power at 5 to 9 kHz that held for three frames, as an S does and a closed hi-hat does not. */
+  heldEss: number;
+}
+
+/** The spectrum from 44 Hz up, about 45 times a second. Everything is summed over the channels' powers. */
+export class ToneLog {
+  readonly spectrum: BandSpectrum;
+  readonly hopMs: number;
+  readonly cellMs: number;
+  readonly powerSums = new Float64Array(BANDS);
+  readonly amplitudeSums = new Float64Array(BANDS);
+  /** Each band's rises in amplitude, added up. */
+  readonly attackSums = new Float64Array(BANDS);
+  readonly sample = new FrameSample(BANDS, SAMPLED_FRAMES);
+  readonly cells: Cell[] = [];
+  /** Per frame: the power at 100 Hz to 4 kHz, and at 5 to 9 kHz. */
+  readonly voicePowers: number[] = [];
+  readonly essPowers: number[] = [];
+  private readonly cellFrames: number;
+  /** The amplitudes of the last two frames. The older one does not overlap the next. */
+  private readonly earlier = [new Float32Array(BANDS), new Float32Array(BANDS)];
+
+  constructor(sampleRate: number, channels: number) {
+    const setup = { sampleRate, channels, frameMs: FRAME_MS, edgesHz: TONE_GRID.edgesHz };
+    this.spectrum = new BandSpectrum(setup, (powers) => this.add(powers));
+    this.hopMs = (1000 * this.spectrum.hopFrames) / sampleRate;
+    this.cellFrames = Math.max(1, Math.round(CELL_MS / this.hopMs));
+    this.cellMs = this.cellFrames * this.hopMs;
+  }
+
+  private add(powers: Float32Array): void {
+    const frame = this.voicePowers.length;
+    if (frame % this.cellFrames === 0) this.cells.push({ amplitudes: new Float32Array(BANDS), heldEss: 0 });
+    const cell = this.cells[this.cells.length - 1];
+    const earlier = this.earlier[frame % 2];
+    for (let band = 0; band < BANDS; band++) {
+      const power = Math.max(0, powers[band]);
+      const amplitude = Math.sqrt(power);
+      this.powerSums[band] += power;
+      this.amplitudeSums[band] += amplitude;
+      this.attackSums[band] += Math.max(0, amplitude - earlier[band]);
+      cell.amplitudes[band] += amplitude / this.cellFrames;
+      earlier[band] = amplitude;
+    }
+    this.sample.add(powers);
+    this.voicePowers.push(sumOver(powers, VOICE_BANDS));
+    this.essPowers.push(sumOver(powers, ESS_BANDS));
+    cell.heldEss = Math.max(cell.heldEss, heldPower(this.essPowers, frame));
+  }
+}
+
+/** The power that held over the three frames up to `frame`. */
+export function heldPower(powers: readonly number[], frame: number): number {
+  return frame < 2 ? 0 : Math.min(powers[frame], powers[frame - 1], powers[frame - 2]);
+}

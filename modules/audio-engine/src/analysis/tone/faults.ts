@@ -1,0 +1,98 @@
+// What each tonal fault is measured by, and where normal ends. docs/analysis.md says how the figures were set.
+import type { Content } from '../../model/analysis';
+import type { Range } from '../bandGrid';
+import type { Balance } from './balance';
+import type { Views } from './views';
+
+export type ToneFault = 'mud' | 'presence' | 'brittle' | 'sibilance';
+
+interface Clue {
+  /** The reading of a typical good recording. */
+  typicalDb: number;
+  /** Together, a fault's weights turn its clues into the height of the bump that would explain them. */
+  weight: number;
+}
+
+export interface BalanceClue extends Balance, Clue {
+  view: keyof Views;
+}
+
+export interface FaultRule {
+  balances: BalanceClue[];
+  /** How loud the S sounds are against the track. */
+  ess?: Clue;
+  /** The rise over typical at which good recordings end. */
+  normalDb: number;
+}
+
+export const FAULT_REGIONS: Record<ToneFault, { search: Range; usualHz: number }> = {
+  mud: { search: [190, 520], usualHz: 300 },
+  presence: { search: [2200, 5200], usualHz: 3500 },
+  brittle: { search: [9000, 14000], usualHz: 11000 },
+  sibilance: { search: [5000, 9500], usualHz: 7000 },
+};
+
+const LOW_MIDS: Range = [200, 445];
+const PRESENCE: Range = [2500, 5000];
+const ESS: Range = [5600, 9000];
+const AIR: Range = [8000, 16000];
+
+function clue(
+  view: keyof Views,
+  band: Range,
+  against: Range,
+  tiltDbPerOctave: number,
+  typicalDb: number,
+  weight: number,
+): BalanceClue {
+  return { view, band, against, tiltDbPerOctave, typicalDb, weight };
+}
+
+export const FAULT_RULES: Record<Content, Record<ToneFault, FaultRule>> = {
+  music: {
+    mud: {
+      balances: [
+        clue('attack', LOW_MIDS, [44, 4000], 3, 0, 0.58),
+        clue('attack', LOW_MIDS, [88, 4000], 0, 2, 0.58),
+        clue('loud', LOW_MIDS, [44, 1250], 3, 0.6, 0.5),
+      ],
+      normalDb: 4.4,
+    },
+    presence: {
+      balances: [
+        clue('average', PRESENCE, [700, 16000], 3, -0.8, 0.63),
+        clue('attack', PRESENCE, [700, 16000], 0, -3.1, 0.63),
+        clue('average', PRESENCE, [1400, 9000], 1.5, -0.6, 0.54),
+      ],
+      normalDb: 5.3,
+    },
+    brittle: {
+      balances: [clue('constant', AIR, [2000, 7200], 0, -13.5, 0.5), clue('constant', AIR, [4000, 7200], 0, -8.8, 0.6)],
+      normalDb: 7.5,
+    },
+    sibilance: { balances: [], ess: { typicalDb: -14, weight: 1 }, normalDb: 8 },
+  },
+  speech: {
+    mud: {
+      balances: [
+        clue('average', LOW_MIDS, [88, 4000], 3, 1.1, 0.72),
+        clue('bright', LOW_MIDS, [88, 1250], 3, -1.2, 0.54),
+        clue('quiet', LOW_MIDS, [140, 1250], 3, -0.9, 0.54),
+      ],
+      normalDb: 4.9,
+    },
+    presence: {
+      balances: [
+        clue('quiet', PRESENCE, [700, 7200], 3, 1.6, 1.02),
+        clue('loud', PRESENCE, [88, 16000], 0, -7.4, 0.68),
+      ],
+      normalDb: 4.8,
+    },
+    brittle: { balances: [clue('constant', AIR, [2000, 7200], 0, -7, 1)], normalDb: 11 },
+    sibilance: {
+      balances: [clue('quiet', ESS, [2000, 16000], 3, -0.4, 0.9)],
+      ess: { typicalDb: -10, weight: 0.7 },
+      normalDb: 4.5,
+    },
+  },
+};

@@ -1,0 +1,114 @@
+// A passage is judged against the track's own habit: its band has to be louder than usual, and to stand out more.
+import { gainToDb, powerToDb } from '../../dsp/level';
+import { mean, median, percentile } from '../../dsp/statistics';
+import type { Band, Content } from '../../model/analysis';
+import { sumOver, TONE_GRID } from '../bandGrid';
+import { PROGRAMME_BANDS, type Cell, type ToneLog } from '../gather/toneLog';
+import { grouped, highestOf, spanOf, type Span } from '../spans';
+import { balanceMeter, strongestBump, type Balance } from './balance';
+import { FAULT_REGIONS, type ToneFault } from './faults';
+
+export interface TonePassage extends Span {
+  fault: ToneFault;
+  /** Over the rest of the track. */
+  riseDb: number;
+  /** Past the rise at which a passage is reported; a little under 0 for a near miss. */
+  excessDb: number;
+  band: Band;
+}
+
+const BALANCES: Record<Exclude<ToneFault, 'sibilance'>, Balance> = {
+  mud: { band: [200, 445], against: [62, 2000], tiltDbPerOctave: 1.5 },
+  presence: { band: [2500, 5000], against: [700, 16000], tiltDbPerOctave: 3 },
+  brittle: { band: [8000, 16000], against: [1400, 7200], tiltDbPerOctave: 3 },
+};
+const LEAST_RISE_DB: Record<Content, Record<ToneFault, number>> = {
+  music: { mud: 3.2, presence: 3.2, brittle: 7, sibilance: 8 },
+  speech: { mud: 5, presence: 5, brittle: 9, sibilance: 5 },
+};
+const NEAR_MISS_DB = 1.5;
+const WINDOW_CELLS = 6;
+const LEAST_CELLS = 3 * WINDOW_CELLS;
+/** A share of the mean amplitude, under which a cell is a pause. */
+const ACTIVE = 0.15;
+/** A passage of S sounds is no fault while they stay this far under the track's level. */
+const SOFT_ESS_DB = -4;
+
+interface TimedCell extends Cell, Span {}
+
+function windowsOf(values: number[], summary: (values: number[]) => number): number[] {
+  return values.slice(WINDOW_CELLS - 1).map((_, at) => summary(values.slice(at, at + WINDOW_CELLS)));
+}
+
+function overMedian(values: number[]): number[] {
+  const usual = median(values);
+  return values.map((value) => value - usual);
+}
+
+function balanceRises(cells: Cell[], balance: Balance, sampleRate: number): number[] {
+  const meter = balanceMeter(balance, sampleRate);
+  const bands = TONE_GRID.within(balance.band);
+  const rises = (read: (amplitudes: Float32Array) => number): number[] =>
+    overMedian(
+      windowsOf(
+        cells.map(({ amplitudes }) => read(amplitudes)),
+        mean,
+      ),
+    );
+  const levels = rises((amplitudes) => gainToDb(sumOver(amplitudes, bands) + 1e-20));
+  return rises(meter).map((rise, at) => Math.min(rise, levels[at]));
+}
+
+/** The second strongest S of each window, against the strong ones elsewhere and against the voice around it. */
+function essRises(cells: Cell[]): number[] {
+  const voice = windowsOf(
+    cells.map(({ amplitudes }) => PROGRAMME_BANDS.reduce((power, band) => power + amplitudes[band] ** 2, 0)),
+    mean,
+  );
+  const ess = windowsOf(
+    cells.map(({ heldEss }) => heldEss + 1e-30),
+    (held) => percentile(held, 0.8),
+  );
+  const shares = ess.map((power, at) => powerToDb(power / voice[at]));
+  const [usualShare, usualLevel] = [percentile(shares, 0.75), percentile(ess, 0.75)];
+  return shares.map((share, at) =>
+    Math.min(share - usualShare, powerToDb(ess[at] / usualLevel), 2 * (share - SOFT_ESS_DB)),
+  );
+}
+
+function meanLevels(cells: Cell[]): number[] {
+  return TONE_GRID.centresHz.map((_, band) =>
+    gainToDb(cells.reduce((total, cell) => total + cell.amplitudes[band], 1e-20) / cells.length),
+  );
+}
+
+/** Every passage that is past its threshold, or nearly so. */
+export function tonePassages(log: ToneLog, content: Content, sampleRate: number): TonePassage[] {
+  const loudness = log.cells.map(({ amplitudes }) => sumOver(amplitudes, PROGRAMME_BANDS));
+  const floor = ACTIVE * mean(loudness);
+  const cells = log.cells.flatMap((cell, at): TimedCell[] =>
+    loudness[at] > floor ? [{ ...cell, startMs: at * log.cellMs, endMs: (at + 1) * log.cellMs }] : [],
+  );
+  if (cells.length < LEAST_CELLS) return [];
+  const usualLevels = meanLevels(cells);
+
+  return (Object.keys(FAULT_REGIONS) as ToneFault[]).flatMap((fault) => {
+    const least = LEAST_RISE_DB[content][fault];
+    const rises = fault === 'sibilance' ? essRises(cells) : balanceRises(cells, BALANCES[fault], sampleRate);
+    const windows = rises.flatMap((riseDb, at) =>
+      riseDb > least - NEAR_MISS_DB ? [{ at, riseDb, ...spanOf(cells.slice(at, at + WINDOW_CELLS)) }] : [],
+    );
+    return grouped(windows, 0).map((group) => {
+      const riseDb = highestOf(group, (window) => window.riseDb);
+      const core = group.filter((window) => window.riseDb >= Math.min(riseDb, Math.max(least, 0.85 * riseDb)));
+      const levels = meanLevels(cells.slice(core[0].at, core[core.length - 1].at + WINDOW_CELLS));
+      const { search, usualHz } = FAULT_REGIONS[fault];
+      const band = strongestBump(
+        levels.map((level, at) => level - usualLevels[at]),
+        search,
+        usualHz,
+      );
+      return { fault, ...spanOf(core), riseDb, excessDb: riseDb - least, band };
+    });
+  });
+}

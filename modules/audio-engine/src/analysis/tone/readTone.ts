@@ -1,0 +1,68 @@
+import { clamp, gainToDb, powerToDb } from '../../dsp/level';
+import { mean } from '../../dsp/statistics';
+import type { Band, Content } from '../../model/analysis';
+import { sumOver, TONE_GRID } from '../bandGrid';
+import { PROGRAMME_BANDS, type ToneLog } from '../gather/toneLog';
+import { balanceMeter, strongestBump } from './balance';
+import { FAULT_REGIONS, FAULT_RULES, type FaultRule, type ToneFault } from './faults';
+import { essLevelsOf, viewsOf, type EssLevels, type Views } from './views';
+
+export interface ToneReading {
+  /** How far the band stands above a typical good recording. */
+  riseDb: number;
+  /** The cut that the fault calls for. Within normal it is negative: the room that is left. */
+  excessDb: number;
+  band: Band;
+}
+
+export type ToneReadings = Record<ToneFault, ToneReading>;
+
+/** Past the end of normal the cut grows this much faster than the rise, so a clear fault goes back to typical. */
+const RAMP = 2;
+/** One clue can neither clear a track nor, if it comes from the pauses, convict it alone. */
+const CLUE_FLOOR_DB = -5;
+const QUIET_CEILING_DB = 8;
+/** A band this far under the whole sound offends nobody, whatever its shape. */
+const AUDIBLE_DB: Record<ToneFault, number> = { mud: -18, presence: -32, brittle: -34, sibilance: -36 };
+/** In music an S stands at least this far above the rest of its band; cymbals and distortion do not. */
+const ESS_CONTRAST_DB = 9;
+const SHORTEST_MS = 1000;
+const NO_RISE_DB = -10;
+
+function riseOf({ balances, ess }: FaultRule, views: Views, essLevels: EssLevels, sampleRate: number): number {
+  const essRise = ess ? ess.weight * Math.max(CLUE_FLOOR_DB, essLevels.overTrackDb - ess.typicalDb) : 0;
+  return balances.reduce((rise, clue) => {
+    const overDb = balanceMeter(clue, sampleRate)(views[clue.view]) - clue.typicalDb;
+    return rise + clue.weight * clamp(overDb, CLUE_FLOOR_DB, clue.view === 'quiet' ? QUIET_CEILING_DB : Infinity);
+  }, essRise);
+}
+
+function bandOf(fault: ToneFault, rule: FaultRule, views: Views): Band {
+  const shapes = [views.loud, ...rule.balances.map(({ view }) => views[view])];
+  const levelsDb = TONE_GRID.centresHz.map((_, band) => mean(shapes.map((shape) => gainToDb(shape[band] + 1e-20))));
+  return strongestBump(levelsDb, FAULT_REGIONS[fault].search, FAULT_REGIONS[fault].usualHz);
+}
+
+/** Mud, harshness and sibilance as traits of the whole track. Level, polarity and rate do not enter. */
+export function readTone(log: ToneLog, content: Content, sampleRate: number): ToneReadings {
+  const views = log.voicePowers.length * log.hopMs >= SHORTEST_MS ? viewsOf(log) : null;
+  const essLevels = essLevelsOf(log);
+  const read = (fault: ToneFault): ToneReading => {
+    const rule = FAULT_RULES[content][fault];
+    const { search, usualHz } = FAULT_REGIONS[fault];
+    const usualBand = { centreHz: usualHz, widthOctaves: 1 };
+    if (!views) return { riseDb: NO_RISE_DB, excessDb: NO_RISE_DB, band: usualBand };
+    const shareDb = powerToDb(
+      sumOver(log.powerSums, TONE_GRID.within(search)) / sumOver(log.powerSums, PROGRAMME_BANDS),
+    );
+    const riseDb = riseOf(rule, views, essLevels, sampleRate);
+    const overNormalDb = Math.min(
+      riseDb - rule.normalDb,
+      Math.max(NO_RISE_DB, shareDb - AUDIBLE_DB[fault]),
+      fault === 'sibilance' && content === 'music' ? essLevels.overBandDb - ESS_CONTRAST_DB : Infinity,
+    );
+    const excessDb = overNormalDb > 0 ? Math.min(riseDb, RAMP * overNormalDb) : overNormalDb;
+    return { riseDb, excessDb, band: riseDb > 0 ? bandOf(fault, rule, views) : usualBand };
+  };
+  return { mud: read('mud'), presence: read('presence'), brittle: read('brittle'), sibilance: read('sibilance') };
+}

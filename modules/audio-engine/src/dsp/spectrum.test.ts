@@ -1,0 +1,54 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import fc from 'fast-check';
+
+import { sine, whiteNoise } from '../testing/signals';
+import { BandSpectrum } from './spectrum';
+
+function firstFrame(channels, setup) {
+  const frames = [];
+  const spectrum = new BandSpectrum({ channels: channels.length, withCross: true, ...setup }, (powers, cross) =>
+    frames.push({ powers: [...powers], cross: [...cross] }),
+  );
+  spectrum.push(channels);
+  return frames[0];
+}
+
+function dftBin(signal, bin) {
+  let [re, im] = [0, 0];
+  signal.forEach((sample, at) => {
+    const weighted = (sample * Math.sin((Math.PI * (at + 0.5)) / signal.length) ** 2) / signal.length;
+    re += weighted * Math.cos((2 * Math.PI * bin * at) / signal.length);
+    im -= weighted * Math.sin((2 * Math.PI * bin * at) / signal.length);
+  });
+  return [re, im];
+}
+
+test('every size matches a plain DFT', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 6, max: 13 }), fc.nat(), fc.nat(), (order, seed, pick) => {
+      const size = 2 ** order;
+      const bin = 1 + (pick % (size / 2 - 1));
+      const channels = [whiteNoise(size, 0, seed), whiteNoise(size, -3, seed + 1)];
+      const { powers, cross } = firstFrame(channels, {
+        sampleRate: size,
+        frameMs: 1000,
+        edgesHz: [bin - 0.5, bin + 0.5],
+      });
+      const [[lRe, lIm], [rRe, rIm]] = channels.map((channel) => dftBin(channel, bin));
+      assert.ok(Math.abs(powers[0] - (16 / 3) * (lRe ** 2 + lIm ** 2 + rRe ** 2 + rIm ** 2)) < 1e-4 / size);
+      assert.ok(Math.abs(cross[0] - (32 / 3) * (lRe * rRe + lIm * rIm)) < 1e-4 / size);
+    }),
+    { seed: 4, numRuns: 80 },
+  );
+});
+
+test('a tone lands in its band at its mean square, and bands above Nyquist are empty', () => {
+  const tone = sine({ hz: 1000, db: 0, seconds: 0.1, sampleRate: 16000 });
+  const { powers } = firstFrame([tone], { sampleRate: 16000, frameMs: 40, edgesHz: [100, 800, 1200, 9000, 12000] });
+  assert.deepEqual(
+    powers.map((power) => Number(power.toFixed(3))),
+    [0, 0.5, 0, 0],
+  );
+});

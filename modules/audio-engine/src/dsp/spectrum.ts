@@ -1,0 +1,89 @@
+import * as binary from '../../generated/kernels/spectrum';
+import type { Block } from '../ports';
+import { kernelFactory } from './kernel';
+import { clamp } from './level';
+
+interface SpectrumKernel {
+  left: WebAssembly.Global;
+  right: WebAssembly.Global;
+  edges: WebAssembly.Global;
+  powers: WebAssembly.Global;
+  crossPowers: WebAssembly.Global;
+  configure(size: number, bands: number): void;
+  transform(withCross: boolean): void;
+}
+
+const createKernel = kernelFactory<SpectrumKernel>(binary);
+const SIZES = { min: 64, max: 8192 };
+
+export interface SpectrumSetup {
+  sampleRate: number;
+  channels: number;
+  /** The frame is the power of two nearest to this length. */
+  frameMs: number;
+  /** Rising; one more than there are bands, and at most 65. A band above Nyquist reads 0. */
+  edgesHz: readonly number[];
+  withCross?: boolean;
+}
+
+/**
+ * `powers` is each band's mean square, added over the channels, so it is blind to polarity. `crossPowers` over
+ * `powers` is the band's correlation. Both are valid only during the call.
+ */
+export type FrameListener = (powers: Float32Array, crossPowers: Float32Array) => void;
+
+/** Band powers of half-overlapping Hann frames. Frame n is centred on sample (n + 1) x `hopFrames`. */
+export class BandSpectrum {
+  readonly hopFrames: number;
+  private readonly kernel = createKernel();
+  private readonly inputs: Float32Array[];
+  private readonly powers: Float32Array;
+  private readonly crossPowers: Float32Array;
+  private readonly withCross: boolean;
+  private filled = 0;
+  private hasEmitted = false;
+
+  constructor(
+    { sampleRate, channels, frameMs, edgesHz, withCross = false }: SpectrumSetup,
+    private readonly onFrame: FrameListener,
+  ) {
+    const { kernel } = this;
+    const view = (at: WebAssembly.Global, length: number): Float32Array =>
+      new Float32Array(kernel.memory.buffer, at.value, length);
+    const size = clamp(2 ** Math.round(Math.log2((sampleRate * frameMs) / 1000)), SIZES.min, SIZES.max);
+    const bands = edgesHz.length - 1;
+    kernel.configure(size, bands);
+    view(kernel.edges, bands + 1).set(edgesHz.map((hz) => Math.min(size / 2, (hz * size) / sampleRate) + 0.5));
+    this.inputs = [kernel.left, kernel.right].slice(0, channels).map((at) => view(at, size));
+    this.powers = view(kernel.powers, bands);
+    this.crossPowers = view(kernel.crossPowers, bands);
+    this.hopFrames = size / 2;
+    this.withCross = withCross;
+  }
+
+  push(block: Block): void {
+    const { inputs, hopFrames } = this;
+    for (let at = 0; at < block[0].length;) {
+      const frames = Math.min(block[0].length - at, 2 * hopFrames - this.filled);
+      for (let channel = 0; channel < inputs.length; channel++) {
+        inputs[channel].set(block[channel].subarray(at, at + frames), this.filled);
+      }
+      this.filled += frames;
+      at += frames;
+      if (this.filled === 2 * hopFrames) this.emit();
+    }
+  }
+
+  /** A clip shorter than a frame still gets one. A longer one's last part is left out, since padding it would click. */
+  finish(): void {
+    if (!this.hasEmitted) this.emit();
+  }
+
+  private emit(): void {
+    this.kernel.transform(this.withCross);
+    this.onFrame(this.powers, this.crossPowers);
+    for (const input of this.inputs) input.copyWithin(0, this.hopFrames);
+    this.filled = this.hopFrames;
+    this.hasEmitted = true;
+  }
+}
