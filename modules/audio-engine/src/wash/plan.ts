@@ -1,11 +1,12 @@
 // Auto Wash's first half: each control from its own metric, with the reason in plain words.
-import { dbToGain } from '../dsp/level';
-import type { TrackProfile } from '../model/analysis';
+import { lowPass } from '../dsp/filterShape';
+import { clamp, dbToGain, powerToDb } from '../dsp/level';
+import type { Content, TrackProfile } from '../model/analysis';
 import { CONTROL_IDS, CONTROLS, formatControl, snapControl, type ControlId } from '../model/controls';
 import { PRESETS } from '../model/presets';
 import type { WashPlan } from '../model/render';
 import { formatHz, formatLevel } from '../model/wording';
-import { hasOffset, isBrittle, shelfHzFor, STANDARD_LUFS } from './findings';
+import { averageShareDb, hasOffset, isBrittle, shelfHzFor, STANDARD_LUFS } from './findings';
 
 /** What a control should do, or why it stays where the Auto preset has it. */
 type Decision = { wanted: number; because: (value: number) => string } | { leave: string };
@@ -13,8 +14,11 @@ type Rule = (profile: TrackProfile) => Decision;
 
 /** A smaller cut cannot be heard, and leaving it out keeps a clean track untouched. */
 const AUDIBLE_DB = 0.5;
-const EVEN_SPEECH_LU = 6;
-const WIDEST_SIDE_DB = -1;
+/** Rumble lies under these, so a higher cut would only thin the sound. */
+const LOW_CUT_HZ: Record<Content, [number, number]> = { music: [25, 60], speech: [50, 90] };
+const EVEN_SPEECH_LU = 6.5;
+const WIDEST_SIDE_DB = 0;
+const NARROWED_SIDE_DB = -2;
 /** At this correlation one channel is the other upside down, and narrowing would only turn both down. */
 const INVERTED_CORRELATION = -0.9;
 const DENSE_PEAK_TO_LOUDNESS_DB = 11;
@@ -24,6 +28,17 @@ const decibels = (value: number): string => formatLevel(value, 'dB');
 
 function cut(wanted: number, because: (value: number) => string, leave: string): Decision {
   return wanted >= AUDIBLE_DB ? { wanted, because } : { leave };
+}
+
+/** Side against middle once mono bass has done its work, so that out-of-phase bass is not taken for width. */
+function widthDb(profile: TrackProfile): number {
+  const { sideToMidDb, bassOutOfPhaseHz } = profile.detail.traits;
+  const { sampleRate } = profile.source;
+  const sideShare = 1 / (1 + dbToGain(-(sideToMidDb ?? -Infinity)) ** 2);
+  const bassDb =
+    bassOutOfPhaseHz > 0 ? averageShareDb(profile, [lowPass(bassOutOfPhaseHz, sampleRate)], sampleRate) : -Infinity;
+  const kept = Math.max(0, sideShare - dbToGain(bassDb) ** 2);
+  return powerToDb(kept / (1 - kept));
 }
 
 const RULES: Record<ControlId, Rule> = {
@@ -36,7 +51,7 @@ const RULES: Record<ControlId, Rule> = {
     }
     const wanted = profile.content === 'speech' ? 'voice' : 'music';
     return {
-      wanted: Math.max(0.85 * lowestContentHz, CONTROLS.lowCutHz.min + 5),
+      wanted: clamp(0.85 * lowestContentHz, ...LOW_CUT_HZ[profile.content]),
       because: (hz) => `Cut below ${hz} Hz: there was rumble under the ${wanted}`,
     };
   },
@@ -70,22 +85,23 @@ const RULES: Record<ControlId, Rule> = {
     if (content === 'music') return { leave: 'The loud and quiet parts belong to the music, so they were kept' };
     if (spreadLu <= EVEN_SPEECH_LU) return { leave: 'The voice is already even' };
     return {
-      wanted: Math.min(0.9, 0.2 * (spreadLu - EVEN_SPEECH_LU)),
+      wanted: Math.min(0.9, 0.2 + 0.18 * (spreadLu - EVEN_SPEECH_LU)),
       because: (amount) =>
         `Evened out by ${formatControl('compAmount', amount)}: ` +
         `loud and quiet parts were ${formatLevel(spreadLu, 'dB', 0)} apart`,
     };
   },
 
-  stereoWidth: ({ analysis, detail, source }) => {
-    const { sideToMidDb } = detail.traits;
+  stereoWidth: (profile) => {
+    const { analysis, source } = profile;
     if (source.channels === 1) return { leave: 'A mono track has no width to set' };
     if ((analysis.correlation ?? 1) < INVERTED_CORRELATION) {
       return { leave: 'One channel is upside down, which width cannot repair: flip it in your editor' };
     }
-    if (sideToMidDb === null || sideToMidDb <= WIDEST_SIDE_DB + 1) return { leave: 'The width is fine as it is' };
+    const sideDb = widthDb(profile);
+    if (sideDb <= WIDEST_SIDE_DB) return { leave: 'The width is fine as it is' };
     return {
-      wanted: dbToGain(WIDEST_SIDE_DB - 1 - sideToMidDb),
+      wanted: dbToGain(NARROWED_SIDE_DB - sideDb),
       because: (width) =>
         `Narrowed to ${formatControl('stereoWidth', width)}: so wide an image would thin out on one speaker`,
     };
