@@ -2,8 +2,8 @@
 import { CLIP_LEVEL } from '../dsp/clipping';
 import { gainToDb } from '../dsp/level';
 
-/** How far under the ceiling the limiter starts. */
-export const FIRST_HEADROOM_DB = 1;
+/** How far under the ceiling the limiter starts. It covers nearly every track, and more would mean more limiting. */
+export const FIRST_HEADROOM_DB = 0.6;
 export const MAX_ENCODES = 6;
 /** A second encode overshoots in other places, so one that is aimed exactly at the ceiling tends to miss again. */
 const RETRY_MARGIN_DB = 0.3;
