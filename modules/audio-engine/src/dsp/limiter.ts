@@ -6,6 +6,7 @@ import { CELL_FRAMES, CHUNK_CELLS, CHUNK_FRAMES, type Lane, type Rack, type Stag
 export class Limiter implements Stage {
   /** How far the output runs behind the input. */
   readonly delayFrames: number;
+  private readonly threshold: number;
   private readonly detector: PeakDetector;
   private readonly limiterGain: LimiterGain;
   private readonly delayLines: Lane[];
@@ -17,8 +18,9 @@ export class Limiter implements Stage {
     private readonly gain: number,
     ceiling: number,
   ) {
-    this.detector = new PeakDetector(rack, ceiling / gain);
-    this.limiterGain = new LimiterGain(ceiling / gain, rack.sampleRate / CELL_FRAMES);
+    this.threshold = ceiling / gain;
+    this.detector = new PeakDetector(rack);
+    this.limiterGain = new LimiterGain(this.threshold, rack.sampleRate / CELL_FRAMES);
     this.delayFrames = (PeakDetector.DELAY_CELLS + this.limiterGain.delayCells) * CELL_FRAMES;
     this.delayLines = rack.allocateLanes(this.delayFrames + CHUNK_FRAMES);
     this.gains = rack.allocate(CHUNK_CELLS + 1);
@@ -26,7 +28,7 @@ export class Limiter implements Stage {
 
   process(channels: readonly Lane[]): void {
     const { gains, gain, limiterGain } = this;
-    const cells = this.detector.read(channels);
+    const cells = this.detector.read(channels, this.threshold);
     gains[0] = gains[CHUNK_CELLS];
     limiterGain.run(cells);
     for (let cell = 0; cell < CHUNK_CELLS; cell++) gains[cell + 1] = gain * cells[cell];

@@ -8,32 +8,29 @@ export class PeakDetector {
   private readonly peaks: Lane;
   private hasStarted = false;
 
-  /** A peak under `floor` may read as 0, which spares most of the oversampling. */
-  constructor(
-    private readonly rack: Rack,
-    private readonly floor: number,
-  ) {
+  constructor(private readonly rack: Rack) {
     this.lines = rack.allocateLanes(2 * CELL_FRAMES + CHUNK_FRAMES);
     this.peaks = rack.allocate(CHUNK_CELLS);
   }
 
-  read(channels: readonly Lane[]): Lane {
+  /** A peak under `floor` may read as 0, which spares most of the oversampling. */
+  read(channels: readonly Lane[], floor: number): Lane {
     this.peaks.fill(0);
     this.lines.forEach((line, channel) => {
       line.copyWithin(0, CHUNK_FRAMES);
       line.set(channels[channel], 2 * CELL_FRAMES);
-      if (!this.hasStarted) this.readMirroredOpening(line);
-      this.rack.raisePeaks(line.subarray(CELL_FRAMES), this.peaks, this.floor);
+      if (!this.hasStarted) this.readMirroredOpening(line, floor);
+      this.rack.raisePeaks(line.subarray(CELL_FRAMES), this.peaks, floor);
     });
     this.hasStarted = true;
     return this.peaks;
   }
 
   /** Some meters take a file to start from silence and others mirror its opening, so both peaks are held down. */
-  private readMirroredOpening(line: Lane): void {
+  private readMirroredOpening(line: Lane, floor: number): void {
     const start = 2 * CELL_FRAMES;
     for (let back = 1; back <= CELL_FRAMES; back++) line[start - back] = line[start + back];
-    this.rack.raisePeaks(line.subarray(start), this.peaks.subarray(1), this.floor, 1);
+    this.rack.raisePeaks(line.subarray(start), this.peaks.subarray(1), floor, 1);
     line.fill(0, 0, start);
   }
 }

@@ -7,8 +7,8 @@ const MID = 0;
 const SIDE = 1;
 const WINDOW_MS = 150;
 /** The side's share of the bass over which it goes from being dropped to being moved into the middle. */
-const FOLD_FROM = 0.55;
-const FOLD_FULLY = 0.75;
+const FOLD_FROM = 0.5;
+const FOLD_FULLY = 0.65;
 
 /**
  * Takes the bass out of the side signal at 24 dB an octave, and leaves the middle as it is. The filter runs forwards

@@ -1,7 +1,5 @@
 // Readings of a profile that the plan's reasons and the chain must agree on.
-import { powerResponse, type FilterShape } from '../dsp/filterShape';
-import { dbToGain, powerToDb } from '../dsp/level';
-import { sum } from '../dsp/statistics';
+import { dbToGain } from '../dsp/level';
 import type { Band, Content, TrackProfile } from '../model/analysis';
 
 export const STANDARD_LUFS: Record<Content, number> = { music: -14, speech: -16 };
@@ -22,15 +20,4 @@ export function isBrittle({ centreHz }: Band): boolean {
 /** A little under the band, so that the shelf is near its full depth across it. */
 export function shelfHzFor({ centreHz }: Band): number {
   return 0.6 * centreHz;
-}
-
-/** What `detector` hears of the track as a whole, in dB against all of it. */
-export function averageShareDb(
-  { detail: { spectrum } }: TrackProfile,
-  detector: FilterShape[],
-  sampleRate: number,
-): number {
-  const powers = spectrum.levelsDb.map((db) => dbToGain(db) ** 2);
-  const heard = powers.map((power, band) => power * powerResponse(detector, spectrum.centresHz[band], sampleRate));
-  return powerToDb(sum(heard) / sum(powers) || 1);
 }

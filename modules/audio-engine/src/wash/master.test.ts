@@ -200,3 +200,12 @@ test('hard limiting is checked by a trial render, with the same result when that
   assertNear(reportOf(first).analysis.integratedLufs, -16, 0.05);
   assert.deepEqual(await mastered(audio, { targetLufs: -16 }), first);
 });
+
+test('the forecast holds when the chain takes most of the level away', async () => {
+  const thuds = tone(55, -3, 3).map((sample, at) => (at % (RATE / 2) < RATE / 10 ? sample : 0));
+  const output = await mastered(mono(thuds), { lowCutHz: 150, compAmount: 1, targetLufs: -9, ceilingDbtp: -2 });
+  const { analysis } = reportOf(output);
+  assertNear(analysis.integratedLufs, output.figures.lufs, 0.2);
+  assertNear(analysis.truePeakDbtp, output.figures.truePeakDbtp, 0.05);
+  assert.ok(output.figures.stoppedShort);
+});

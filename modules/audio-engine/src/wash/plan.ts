@@ -1,12 +1,11 @@
 // Auto Wash's first half: each control from its own metric, with the reason in plain words.
-import { lowPass } from '../dsp/filterShape';
-import { clamp, dbToGain, powerToDb } from '../dsp/level';
+import { clamp, dbToGain } from '../dsp/level';
 import type { Content, TrackProfile } from '../model/analysis';
 import { CONTROL_IDS, CONTROLS, formatControl, snapControl, type ControlId } from '../model/controls';
 import { PRESETS } from '../model/presets';
 import type { WashPlan } from '../model/render';
 import { formatHz, formatLevel } from '../model/wording';
-import { averageShareDb, hasOffset, isBrittle, shelfHzFor, STANDARD_LUFS } from './findings';
+import { hasOffset, isBrittle, shelfHzFor, STANDARD_LUFS } from './findings';
 
 /** What a control should do, or why it stays where the Auto preset has it. */
 type Decision = { wanted: number; because: (value: number) => string } | { leave: string };
@@ -28,17 +27,6 @@ const decibels = (value: number): string => formatLevel(value, 'dB');
 
 function cut(wanted: number, because: (value: number) => string, leave: string): Decision {
   return wanted >= AUDIBLE_DB ? { wanted, because } : { leave };
-}
-
-/** Side against middle once mono bass has done its work, so that out-of-phase bass is not taken for width. */
-function widthDb(profile: TrackProfile): number {
-  const { sideToMidDb, bassOutOfPhaseHz } = profile.detail.traits;
-  const { sampleRate } = profile.source;
-  const sideShare = 1 / (1 + dbToGain(-(sideToMidDb ?? -Infinity)) ** 2);
-  const bassDb =
-    bassOutOfPhaseHz > 0 ? averageShareDb(profile, [lowPass(bassOutOfPhaseHz, sampleRate)], sampleRate) : -Infinity;
-  const kept = Math.max(0, sideShare - dbToGain(bassDb) ** 2);
-  return powerToDb(kept / (1 - kept));
 }
 
 const RULES: Record<ControlId, Rule> = {
@@ -85,20 +73,19 @@ const RULES: Record<ControlId, Rule> = {
     if (content === 'music') return { leave: 'The loud and quiet parts belong to the music, so they were kept' };
     if (spreadLu <= EVEN_SPEECH_LU) return { leave: 'The voice is already even' };
     return {
-      wanted: Math.min(0.9, 0.2 + 0.18 * (spreadLu - EVEN_SPEECH_LU)),
+      wanted: Math.min(0.9, 0.3 + 0.2 * (spreadLu - EVEN_SPEECH_LU)),
       because: (amount) =>
         `Evened out by ${formatControl('compAmount', amount)}: ` +
         `loud and quiet parts were ${formatLevel(spreadLu, 'dB', 0)} apart`,
     };
   },
 
-  stereoWidth: (profile) => {
-    const { analysis, source } = profile;
+  stereoWidth: ({ analysis, detail, source }) => {
     if (source.channels === 1) return { leave: 'A mono track has no width to set' };
     if ((analysis.correlation ?? 1) < INVERTED_CORRELATION) {
       return { leave: 'One channel is upside down, which width cannot repair: flip it in your editor' };
     }
-    const sideDb = widthDb(profile);
+    const sideDb = detail.traits.sideToMidDb ?? -Infinity;
     if (sideDb <= WIDEST_SIDE_DB) return { leave: 'The width is fine as it is' };
     return {
       wanted: dbToGain(NARROWED_SIDE_DB - sideDb),

@@ -1,8 +1,10 @@
 import { PowerDetector } from '../dsp/filter';
 import { dbToGain } from '../dsp/level';
+import { lufsToPower } from '../dsp/loudnessScale';
 import { PeakDetector } from '../dsp/peakDetector';
 import { CELL_FRAMES, CHUNK_CELLS } from '../dsp/rack';
 import { resampledLength } from '../dsp/resampledLength';
+import { sum } from '../dsp/statistics';
 import type { Track } from '../formats/track';
 import type { Job } from '../job';
 import type { MasterRequest } from '../model/render';
@@ -26,7 +28,7 @@ export interface Survey {
 /** 16 MB, which holds every cell of 23 minutes at 48 kHz. */
 const MAX_ENTRIES = 2 ** 21;
 /** The loudest target under the lowest ceiling leaves peaks 7 dB over the loudness, less what limiting takes. */
-const LOWEST_LIMITED_LU = 4;
+const LOWEST_LIMITED = dbToGain(4);
 
 async function measure(track: Track, request: MasterRequest, sampleRate: number, job: Job): Promise<Survey> {
   const { source, analysis } = request.profile;
@@ -37,8 +39,7 @@ async function measure(track: Track, request: MasterRequest, sampleRate: number,
   const powers = new Float32Array(peaks.length);
 
   const pass = new TonePass(track, request, sampleRate);
-  const floorDb = Math.min((analysis.integratedLufs ?? 0) + LOWEST_LIMITED_LU, (analysis.truePeakDbtp ?? 0) - 6);
-  const peakDetector = new PeakDetector(pass.rack, dbToGain(floorDb));
+  const peakDetector = new PeakDetector(pass.rack);
   const powerDetector = PowerDetector.loudness(pass.rack);
   let highestPeak = 0;
   const record = (first: number, cellPeaks: Float32Array, cellPowers: Float32Array): void => {
@@ -54,10 +55,16 @@ async function measure(track: Track, request: MasterRequest, sampleRate: number,
     highestPeak = highest;
   };
 
+  const sourcePower = lufsToPower(analysis.integratedLufs ?? 0);
   let firstCell = 0;
+  let powerSum = 0;
   for await (const { lanes } of pass.chunks(2 * CELL_FRAMES)) {
     await job.checkpoint({ stage: 'tuning', fraction: Math.min(1, firstCell / cells), rounds: [] });
-    record(firstCell, peakDetector.read(lanes), powerDetector.read(lanes));
+    const cellPowers = powerDetector.read(lanes);
+    powerSum += sum(cellPowers);
+    // The chain can take most of the source's level away, so the floor also follows what has come through.
+    const level = Math.sqrt(Math.min(sourcePower, powerSum / (firstCell + CHUNK_CELLS)));
+    record(firstCell, peakDetector.read(lanes, Math.min(highestPeak, level * LOWEST_LIMITED)), cellPowers);
     firstCell += CHUNK_CELLS;
   }
   return {

@@ -2,22 +2,39 @@
 import { Compressor } from '../dsp/compressor';
 import { DynamicCut, earOf, type Aim } from '../dsp/dynamicCut';
 import { Filter } from '../dsp/filter';
-import { bandPass, bell, highPass, HIGHEST_CORNER, highShelf, steepHighPass } from '../dsp/filterShape';
-import { clamp } from '../dsp/level';
+import {
+  bandPass,
+  bell,
+  highPass,
+  HIGHEST_CORNER,
+  highShelf,
+  powerResponse,
+  steepHighPass,
+  type FilterShape,
+} from '../dsp/filterShape';
+import { clamp, dbToGain, powerToDb } from '../dsp/level';
 import { lufsToPower } from '../dsp/loudnessScale';
 import { LowCut } from '../dsp/lowCut';
 import type { Rack, Stage } from '../dsp/rack';
+import { sum } from '../dsp/statistics';
 import { StereoImage } from '../dsp/stereoImage';
 import type { Band, TrackProfile } from '../model/analysis';
 import { CONTROLS, type ChainControls } from '../model/controls';
 import type { MasterRequest } from '../model/render';
-import { averageShareDb, hasOffset, isBrittle, shelfHzFor } from './findings';
+import { hasOffset, isBrittle, shelfHzFor } from './findings';
 
 const OFFSET_FILTER_HZ = 4;
 /** How far under the track's loudness a passage counts as a pause. */
 const PAUSE_LU = 22;
 
 type StageMaker = (rack: Rack, profile: TrackProfile, controls: ChainControls, lufs: number) => Stage | null;
+
+/** What `detector` hears of the track as a whole, in dB against all of it. */
+function averageShareDb({ detail: { spectrum } }: TrackProfile, detector: FilterShape[], sampleRate: number): number {
+  const powers = spectrum.levelsDb.map((db) => dbToGain(db) ** 2);
+  const heard = powers.map((power, band) => power * powerResponse(detector, spectrum.centresHz[band], sampleRate));
+  return powerToDb(sum(heard) / sum(powers) || 1);
+}
 
 function bellAim(band: Band, maxDb: number, sampleRate: number): Aim {
   return { maxDb, cut: bell(band, -maxDb, sampleRate), focus: bandPass(band, sampleRate) };
@@ -76,7 +93,7 @@ const compressor: StageMaker = (rack, { content, detail: { noiseFloorDbfs } }, {
         trackLufs: lufs,
         thresholdLufs: lufs - 2 - 16 * compAmount,
         slope: 0.8 * compAmount,
-        pauseLufs: clamp((noiseFloorDbfs ?? -Infinity) + 10, lufs - PAUSE_LU, lufs - 8),
+        pauseLufs: clamp((noiseFloorDbfs ?? -Infinity) + 8, lufs - PAUSE_LU, lufs - 14),
         // A drum needs its attack let through; the start of a word would only be left for the limiter.
         attackMs: content === 'music' ? 8 : 1.5,
       })
