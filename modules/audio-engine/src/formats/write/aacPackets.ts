@@ -77,6 +77,8 @@ export async function* aacPackets(
     }
     for (const encoding of running) yield* await encoding;
   } finally {
+    // An encoder that is closed in mid-run never releases what it was fed.
+    await Promise.allSettled(running);
     await Promise.all(encoders.map((encoder) => encoder.close()));
   }
 }
