@@ -98,7 +98,7 @@ export const PRESETS: Record<PresetId, Preset> = {
     base: {
       lowCutHz: 40,
       mudCutDb: 4.5,
-      harshCutDb: 5,
+      harshCutDb: 6,
       deEssDb: 7,
       compAmount: 0.35,
       stereoWidth: 0.9,

@@ -73,7 +73,7 @@ const RULES: Record<ControlId, Rule> = {
     if (content === 'music') return { leave: 'The loud and quiet parts belong to the music, so they were kept' };
     if (spreadLu <= EVEN_SPEECH_LU) return { leave: 'The voice is already even' };
     return {
-      wanted: Math.min(0.9, 0.3 + 0.2 * (spreadLu - EVEN_SPEECH_LU)),
+      wanted: Math.min(0.95, 0.3 + 0.26 * (spreadLu - EVEN_SPEECH_LU)),
       because: (amount) =>
         `Evened out by ${formatControl('compAmount', amount)}: ` +
         `loud and quiet parts were ${formatLevel(spreadLu, 'dB', 0)} apart`,

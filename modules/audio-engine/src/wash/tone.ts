@@ -60,9 +60,8 @@ const harshnessCut: StageMaker = (rack, profile, { harshCutDb: maxDb }, lufs) =>
   const aim = isBrittle(band)
     ? { maxDb, cut: highShelf(shelfHzFor(band), -maxDb, sampleRate), focus: highPass(shelfHzFor(band), sampleRate) }
     : bellAim(band, maxDb, sampleRate);
-  // What analysis calls for comes off the band's usual level. The rest of the control waits for louder moments.
-  const calledForDb = Math.min(maxDb, profile.analysis.harshnessIndex * CONTROLS.harshCutDb.max);
-  const usualCutDb = (maxDb + calledForDb) / 2;
+  // At the band's usual level, half of the control acts on a clean track and all of it on a harsh one.
+  const usualCutDb = maxDb / 2 + Math.min(maxDb, profile.analysis.harshnessIndex * CONTROLS.harshCutDb.max);
   return new DynamicCut(rack, {
     ...aim,
     thresholdDb: averageShareDb(profile, earOf(aim), sampleRate) - usualCutDb,
@@ -77,10 +76,11 @@ const deEsser: StageMaker = (rack, profile, { deEssDb: maxDb }, lufs) => {
   const band = profile.detail.traits.sibilance;
   if (maxDb === 0 || !isInRange(band, rack)) return null;
   const aim = bellAim(band, maxDb, sampleRate);
+  // An S in a full mix is a small share of it, and one in speech is nearly all. A sibilant track is met sooner.
+  const usualShareDb = clamp(averageShareDb(profile, earOf(aim), sampleRate), -22, -14);
   return new DynamicCut(rack, {
     ...aim,
-    // An S in a full mix is a small share of it, and one in speech is nearly all.
-    thresholdDb: clamp(averageShareDb(profile, earOf(aim), sampleRate), -22, -14),
+    thresholdDb: usualShareDb - Math.min(maxDb, profile.analysis.sibilanceIndex * CONTROLS.deEssDb.max) / 2,
     floorPower: lufsToPower(lufs - PAUSE_LU),
     attackMs: 1,
     releaseMs: 15,
