@@ -1,9 +1,12 @@
 // The stored data model. A field that ends in "Uri" holds an app path (see files/appFiles.ts), never an absolute one.
 import type {
+  AnalyzeRequest,
   ChainControls,
   ChannelCount,
+  ExportChoices,
   ExportFormat,
   ExportMetadata,
+  Issue,
   PresetId,
   RenderResult,
   SourceFormat,
@@ -59,6 +62,8 @@ export interface ExportRecord {
   controls: ChainControls;
   /** The chain could not reach its loudness target without crushing the sound. */
   stoppedShort: boolean;
+  /** What the render with the same controls was found to have; `null` where there was no such render. */
+  masterIssues: Issue[] | null;
   verification: Verification;
   createdAt: string;
 }
@@ -90,6 +95,13 @@ export interface Settings {
   crashReports: boolean;
 }
 
+export const DEFAULT_SETTINGS: Settings = {
+  defaultPresetId: 'auto',
+  defaultFormat: 'wav24',
+  includeAudioInSupport: false,
+  crashReports: true,
+};
+
 /** The file that plays as Before: the source itself, or a copy that carries `gainDb`. */
 export interface BeforeFile {
   fileUri: string;
@@ -109,4 +121,57 @@ export interface ProjectView {
   exports: ExportRecord[];
   /** All nine, in the order of RELEASE_KEYS. */
   releaseItems: ReleaseItem[];
+}
+
+/** What the export form asks for. */
+export interface ExportOrder {
+  choices: ExportChoices;
+  /** As typed; it is made safe when the file is written. */
+  fileName: string;
+  metadata: ExportMetadata;
+}
+
+/** The preset and controls that a project stands on. */
+export interface Sound {
+  presetId: PresetId;
+  chain: ChainSettings;
+}
+
+export interface RenderOrder {
+  /** Auto Wash asked for it, not a preset or a slider. */
+  isWash: boolean;
+  /** What cancelling goes back to. */
+  previous: Sound;
+}
+
+/** Steps asked for and not finished. They are stored first, so Retry knows them after a failure or a kill. */
+export interface Pending {
+  analyze: AnalyzeRequest | null;
+  render: RenderOrder | null;
+  export: ExportOrder | null;
+}
+
+/** A project's own row. */
+export interface ProjectHead {
+  project: Project;
+  pending: Pending;
+  /** The current sound has been exported, and the export did not fail verification. */
+  isExported: boolean;
+}
+
+/** A project as the actions see it. */
+export interface ProjectState extends ProjectView, ProjectHead {
+  /** Stands in for `render` from when the system purges its file until that is made again. */
+  purgedRender: Render | null;
+}
+
+export interface QueuedReport {
+  id: string;
+  kind: 'support' | 'crash';
+  createdAt: string;
+  /** JSON text. */
+  body: string;
+  /** A project's source, which may have been deleted since. */
+  audioUri: string | null;
+  failure: 'unreachable' | 'refused' | null;
 }

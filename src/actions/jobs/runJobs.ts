@@ -1,0 +1,92 @@
+// Runs a project's steps, one at a time, until it has none left or one fails.
+import type { JobProgress } from 'audio-engine';
+import { jobEnded, jobProgressed, jobStarted, type JobKind } from '@/src/state/renderSlice';
+import { store } from '@/src/state/store';
+import { isStillWanted, nextStep, type Step } from '../rules/steps';
+import { keepingAwake } from '../steps/keepingAwake';
+import type { Change, OpenProject } from './OpenProject';
+import { usingProject } from './openProjects';
+import { performStep, tuningOf } from './performStep';
+
+const PROGRESS_EVERY_MS = 100;
+
+const runs = new WeakMap<OpenProject, Promise<void>>();
+const running = new WeakMap<OpenProject, { step: Step; controller: AbortController }>();
+
+function kindOf(step: Step): JobKind {
+  if (step.type === 'render') return step.order.isWash ? 'wash' : 'render';
+  return step.type === 'analyze' || step.type === 'export' ? step.type : 'prepare';
+}
+
+/** Passes on every new stage and round, and only as many fractions as a progress bar needs. */
+function progressReporter(id: string, signal: AbortSignal): (progress: JobProgress) => void {
+  let last: JobProgress | undefined;
+  let lastAt = 0;
+  return (progress) => {
+    const isNews = progress.stage !== last?.stage || progress.rounds?.length !== last.rounds?.length;
+    if (signal.aborted || (!isNews && performance.now() - lastAt < PROGRESS_EVERY_MS)) return;
+    last = progress;
+    lastAt = performance.now();
+    store.dispatch(jobProgressed({ id, progress }));
+  };
+}
+
+async function runStep(open: OpenProject, step: Step): Promise<void> {
+  const { id } = open.state.project;
+  const controller = new AbortController();
+  const { signal } = controller;
+  running.set(open, { step, controller });
+  try {
+    const kind = kindOf(step);
+    store.dispatch(jobStarted({ id, kind, tuning: step.type === 'render' && kind === 'wash' ? tuningOf(step) : null }));
+    await performStep(open, step, { signal, onProgress: progressReporter(id, signal) });
+  } catch (error) {
+    if (!signal.aborted) await open.fail(error);
+  } finally {
+    running.delete(open);
+  }
+}
+
+async function runSteps(open: OpenProject): Promise<void> {
+  for (let step = nextStep(open.state); step && !open.isGone; step = nextStep(open.state)) await runStep(open, step);
+  runs.delete(open);
+  store.dispatch(jobEnded(open.state.project.id));
+}
+
+/** Resolves when the project has nothing left to do. */
+export async function runJobs(open: OpenProject): Promise<void> {
+  if (!runs.has(open) && !open.isGone && nextStep(open.state))
+    runs.set(
+      open,
+      keepingAwake(() => runSteps(open)),
+    );
+  await runs.get(open);
+}
+
+/** Applies what the user asked for, stops a step that this makes pointless, and runs what is then needed. */
+export async function ask(open: OpenProject, change: Change): Promise<void> {
+  const saved = open.request(change);
+  const current = running.get(open);
+  if (current && !isStillWanted(current.step, open.state)) current.controller.abort();
+  await saved;
+  await runJobs(open);
+}
+
+export async function askProject(id: string, change: Change): Promise<void> {
+  await usingProject(id, (open) => ask(open, change));
+}
+
+/** Resolves with the id of the export that the change leads to, if it leads to one. */
+export function askForNewExport(id: string, change: Change): Promise<string | null> {
+  return usingProject(id, async (open) => {
+    const earlier = open.state.exports.length;
+    await ask(open, change);
+    return open.state.exports.length > earlier ? open.state.exports[0].id : null;
+  });
+}
+
+/** For a deleted project: resolves once its job has stopped and removed what it was writing. */
+export async function stopJobs(open: OpenProject): Promise<void> {
+  running.get(open)?.controller.abort();
+  await runs.get(open);
+}

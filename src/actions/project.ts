@@ -1,0 +1,65 @@
+import { EngineError } from 'audio-engine';
+import { projectsDeleted } from '@/src/state/librarySlice';
+import { store } from '@/src/state/store';
+import type { AppPath } from '@/src/storage/files/appFiles';
+import { PREVIEWS } from '@/src/storage/paths';
+import { discard } from '@/src/storage/strayFiles';
+import { eraseProjects } from '@/src/storage/writeProjects';
+import { forgetProjects, purgedPreviews, usingProject } from './jobs/openProjects';
+import { ask, askForNewExport, askProject, stopJobs } from './jobs/runJobs';
+import { projectNameSchema } from './rules/names';
+import { cancelled } from './rules/requests';
+import { edited, withError } from './rules/status';
+import { startApp } from './startApp';
+
+/** Makes whatever the player lacks: a Before that it can play, or an After that the system purged. */
+export async function openProject(id: string): Promise<void> {
+  // A project that cannot be read is reported by the screen that is loading it.
+  await usingProject(id, async (open) => ask(open, await purgedPreviews(open.state))).catch(() => {});
+}
+
+/** Also dismisses an error. */
+export function cancelJob(id: string): Promise<void> {
+  return askProject(id, cancelled);
+}
+
+/** Repeats the step that failed. Resolves with the export's id if that step was an export. */
+export function retryProject(id: string): Promise<string | null> {
+  return askForNewExport(id, (state) => withError(state, null));
+}
+
+export async function renameProject(id: string, typed: string): Promise<void> {
+  const { data: name, error } = projectNameSchema.safeParse(typed);
+  if (error) throw new Error(error.issues[0].message);
+  await usingProject(id, (open) => open.commit((state) => edited(state, { name })));
+}
+
+/** Deleting rows takes a little space itself. On a full disk the previews, which can be made again, give it up. */
+async function eraseMakingRoom(ids: string[]): Promise<AppPath[]> {
+  try {
+    return await eraseProjects(ids);
+  } catch (error) {
+    if (!(error instanceof EngineError && error.code === 'no-space')) throw error;
+    await discard(PREVIEWS);
+    return eraseProjects(ids);
+  }
+}
+
+/** The rows go first: a kill then leaves stray files for the sweep, never a project without its audio. */
+async function deleteProjects(ids: string[]): Promise<void> {
+  const paths = await eraseMakingRoom(ids);
+  const forgotten = await forgetProjects(ids);
+  store.dispatch(projectsDeleted(ids));
+  await Promise.all(forgotten.map(stopJobs));
+  for (const path of paths) await discard(path);
+}
+
+export async function deleteProject(id: string): Promise<void> {
+  await startApp();
+  await deleteProjects([id]);
+}
+
+export async function clearAllProjects(): Promise<void> {
+  await startApp();
+  await deleteProjects((store.getState().library.projects ?? []).map(({ id }) => id));
+}
