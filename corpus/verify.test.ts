@@ -82,8 +82,8 @@ for (const shelf of ['music', 'speech']) {
 
       test('another recording of the same length', async () => {
         const { sampleRate, channels, frames } = exported.request.plan;
-        const [other, file] = [all[(all.indexOf(recording) + 1) % all.length], newFile()];
-        const fitted = `aresample=${sampleRate},volume=-6dB,apad,atrim=end_sample=${frames}`;
+        const [other, file] = [all[(all.indexOf(recording) + 3) % all.length], newFile()];
+        const fitted = `aresample=${sampleRate},alimiter=limit=0.5:level=0,apad,atrim=end_sample=${frames}`;
         await ffmpeg('-i', other, '-vn', '-af', fitted, '-ac', String(channels), '-c:a', 'pcm_s24le', file);
         await assertFinds(file, 'fail', 'content', /does not line up/);
       });

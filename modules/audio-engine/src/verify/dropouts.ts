@@ -9,6 +9,8 @@ const AUDIBLE_POWER = 10 ** -5.5;
 const DROP = 10 ** -3.5;
 /** Widening can cancel a side that is 14 dB weaker than the other, so only one within 10 dB has to be there. */
 const WEAK_SIDE = 0.1;
+/** A DC offset looks like a click where the source starts and ends, and the chain rightly removes it. */
+const EDGE_MS = 25;
 
 /** The outline's filter rings on after a sound stops, and the full range counts DC, so the lower one is right. */
 function powerAt({ binPowers, fullPowers }: ChannelOutline, bin: number): number {
@@ -43,7 +45,7 @@ export class DropoutFinder {
     if (gains.some(Number.isFinite)) this.suspects.push({ startMs, gains });
   }
 
-  finish(): Stretch[] {
+  finish(lengthMs: number): Stretch[] {
     const gain = this.sourceEnergy > 0 ? this.fileEnergy / this.sourceEnergy : 1;
     const dropouts: Stretch[] = [];
     for (const { startMs, gains } of this.suspects) {
@@ -51,6 +53,6 @@ export class DropoutFinder {
         if (gain > limit) extendStretches(dropouts, startMs + bin * this.binMs, startMs + (bin + 1) * this.binMs);
       });
     }
-    return dropouts;
+    return dropouts.filter(({ startMs, endMs }) => endMs > EDGE_MS && startMs < lengthMs - EDGE_MS);
   }
 }

@@ -30,7 +30,7 @@ export async function matchSource(file: Track, source: Track): Promise<SourceMat
   } finally {
     await originals.return();
   }
-  const dropouts = dropoutFinder.finish().slice(0, MAX_STRETCHES);
+  const dropouts = dropoutFinder.finish(startMs).slice(0, MAX_STRETCHES);
   const { shiftMs, differences } = lineUp.finish(dropouts);
   return {
     linesUp: shiftMs === 0 && differences.length === 0,

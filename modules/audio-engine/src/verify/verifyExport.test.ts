@@ -112,7 +112,11 @@ test('the wrong rate, channel count or format fails for that reason alone', asyn
 });
 
 test('a silenced stretch of 25 ms or more is found, in one channel or both', async () => {
-  const gap = fc.record({ startMs: fc.nat(4000), ms: fc.integer({ min: 25, max: 1900 }), isOneSided: fc.boolean() });
+  const gap = fc.record({
+    startMs: fc.integer({ min: 30, max: 4000 }),
+    ms: fc.integer({ min: 25, max: 1900 }),
+    isOneSided: fc.boolean(),
+  });
   await fc.assert(
     fc.asyncProperty(gap, async ({ startMs, ms, isOneSided }) => {
       const silence = (samples, channel) =>
@@ -122,6 +126,12 @@ test('a silenced stretch of 25 ms or more is found, in one channel or both', asy
     }),
     { seed: 4, numRuns: 12 },
   );
+});
+
+test('a DC offset that was taken out of a silent start and end is no dropout', async () => {
+  const padded = edited((samples) => samples.fill(0, 0, at(1)).fill(0, at(5)));
+  const source = padded.map((samples) => samples.map((sample) => sample + 0.2));
+  assertVerdict(await verify(padded, { source }), 'pass', [], /passed/);
 });
 
 test('a file of nothing but silence fails', async () => {
