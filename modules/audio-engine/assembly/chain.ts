@@ -87,6 +87,15 @@ export function sumAndDifference(first: usize, second: usize, sumGain: f32, diff
   }
 }
 
+export function reverse(samples: usize, cells: i32): void {
+  for (let front = samples, back = samples + cells * CELL_BYTES - 16; front < back; front += 16, back -= 16) {
+    const first = v128.load(front);
+    const last = v128.load(back);
+    v128.store(front, v128.shuffle<f32>(last, last, 3, 2, 1, 0));
+    v128.store(back, v128.shuffle<f32>(first, first, 3, 2, 1, 0));
+  }
+}
+
 /** Raises each entry of `peaks` to its cell's true peak. A cell that cannot pass `floor` is left out. */
 export function raisePeaks(from: usize, peaks: usize, floor: f32, cells: i32): void {
   for (let cell = 0; cell < cells; cell++) {

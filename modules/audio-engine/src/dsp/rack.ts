@@ -23,6 +23,7 @@ interface ChainKernel {
   addProducts(first: number, second: number, totals: number, cells: number): void;
   mixRamped(from: number, gains: number, to: number, kept: number, cells: number): void;
   sumAndDifference(first: number, second: number, sumGain: number, differenceGain: number, cells: number): void;
+  reverse(samples: number, cells: number): void;
   raisePeaks(from: number, peaks: number, floor: number, cells: number): void;
 }
 
@@ -72,6 +73,11 @@ export class Rack {
 
   sumAndDifference(first: Lane, second: Lane, sumGain: number, differenceGain: number): void {
     this.kernel.sumAndDifference(first.byteOffset, second.byteOffset, sumGain, differenceGain, CHUNK_CELLS);
+  }
+
+  reverse(lane: Lane): Lane {
+    this.kernel.reverse(lane.byteOffset, CHUNK_CELLS);
+    return lane;
   }
 
   /** Reads half a cell on each side of `from`. A cell that cannot pass `floor` may be left as it was. */

@@ -54,8 +54,8 @@ class MonoBass {
       this.waiting[channel].set(rack.scratch);
     });
     // Going back through the newer chunk first brings the filter to the state in which it meets the older one.
-    this.backwards.run(SIDE, bass[SIDE].reverse(), rack.scratch);
-    this.backwards.run(SIDE, waitingBass, rack.scratch).reverse();
+    this.backwards.run(SIDE, rack.reverse(bass[SIDE]), rack.scratch);
+    rack.reverse(this.backwards.run(SIDE, waitingBass, rack.scratch));
     waitingBass.set(bass[SIDE]);
     rack.sumAndDifference(channels[SIDE], rack.scratch, 1, 0);
   }

@@ -11,10 +11,11 @@ export async function* limited(
   ceilingDb: number,
   channels: number,
 ): AsyncGenerator<Block> {
-  const limiter = new Limiter(pass.rack, dbToGain(gainDb), dbToGain(ceilingDb));
+  const rack = pass.newRack();
+  const limiter = new Limiter(rack, dbToGain(gainDb), dbToGain(ceilingDb));
   let early = limiter.delayFrames;
   let owed = 0;
-  for await (const { lanes, frames } of pass.chunks(limiter.delayFrames)) {
+  for await (const { lanes, frames } of pass.chunks(rack)) {
     limiter.process(lanes);
     owed += frames;
     const count = Math.min(owed, CHUNK_FRAMES - early);

@@ -9,6 +9,7 @@ import { Job } from '../job';
 import { CONTROL_IDS, CONTROLS, snapControl } from '../model/controls';
 import { PRESETS } from '../model/presets';
 import { concat, mix, sine, whiteNoise } from '../testing/signals';
+import { collect } from '../testing/streams';
 import { solveMaster } from './master';
 import { assertNear, mastered, reportOf, toneIn, trackOf } from './testing/bench';
 
@@ -22,6 +23,12 @@ function beats(seconds, hitDb, seed = 1, sampleRate = RATE) {
   return whiteNoise(Math.round(seconds * sampleRate), -30, seed).map(
     (sample, at) => sample * (1 + dbToGain(hitDb) * Math.exp(-(at % period) / (0.002 * sampleRate))),
   );
+}
+
+function countedTrackOf(audio) {
+  const { info, blocks } = trackOf(audio);
+  const track = { info, passes: 0, blocks: () => (track.passes++, blocks()) };
+  return track;
 }
 
 const anyControls = fc.record(
@@ -178,17 +185,15 @@ test('extra headroom lowers the peaks and keeps the loudness, also where it stop
 test('a new loudness reuses the survey, and a new tone does not', async () => {
   const audio = mono(beats(1, 6, 77));
   const profile = reportOf(audio);
-  const track = trackOf(audio);
-  let passes = 0;
-  const counted = { info: track.info, blocks: () => (passes++, track.blocks()) };
+  const track = countedTrackOf(audio);
   const solved = (controls) =>
-    solveMaster(counted, { profile, controls: { ...PRESETS.auto.base, ...controls } }, track.info, new Job());
+    solveMaster(track, { profile, controls: { ...PRESETS.auto.base, ...controls } }, track.info, new Job());
   const first = await solved({});
   await solved({ targetLufs: -18, ceilingDbtp: -2 });
   assert.deepEqual((await solved({})).figures, first.figures);
-  assert.equal(passes, 1);
+  assert.equal(track.passes, 1);
   await solved({ mudCutDb: 1 });
-  assert.equal(passes, 2);
+  assert.equal(track.passes, 2);
 });
 
 test('hard limiting is checked by a trial render, with the same result when that is remembered', async () => {
@@ -208,4 +213,15 @@ test('the forecast holds when the chain takes most of the level away', async () 
   assertNear(analysis.integratedLufs, output.figures.lufs, 0.2);
   assertNear(analysis.truePeakDbtp, output.figures.truePeakDbtp, 0.05);
   assert.ok(output.figures.stoppedShort);
+});
+
+test('a long chain reads its source once, and gives the same output from a remembered survey', async () => {
+  const audio = { sampleRate: RATE, channels: [beats(1, 6, 8), beats(1, 6, 9)] };
+  const request = { profile: reportOf(audio), controls: PRESETS['deep-clean'].base };
+  const track = countedTrackOf(audio);
+  const rendered = async () => collect((await solveMaster(track, request, track.info, new Job())).blocks());
+  const first = await rendered();
+  assert.equal(track.passes, 1);
+  assert.deepEqual(await rendered(), first);
+  assert.equal(track.passes, 2);
 });

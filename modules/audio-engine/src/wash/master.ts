@@ -53,7 +53,8 @@ async function loudnessOf(
 export async function solveMaster(track: Track, request: MasterRequest, shape: MasterShape, job: Job): Promise<Master> {
   const { profile, controls } = request;
   const { sampleRate, channels, extraHeadroomDb = 0 } = shape;
-  const survey = await surveyOf(track, request, sampleRate, job);
+  const pass = new TonePass(track, request, sampleRate);
+  const survey = await surveyOf(pass, job);
   const peakDb = gainToDb(survey.highestPeak);
   // Mono is processed as mono, and reads 3 LU louder once it is on both channels.
   const doublingLu = powerToDb(channels / track.info.channels);
@@ -77,7 +78,7 @@ export async function solveMaster(track: Track, request: MasterRequest, shape: M
   const surveyLufs = guessLufs === null ? null : guessLufs - guessDb;
   const limitDb = goal.ceilingDb - extraHeadroomDb;
   const blocksAt = (gainDb: number, outputChannels: number): AsyncIterable<Block> =>
-    limited(new TonePass(track, request, sampleRate), gainDb, limitDb, outputChannels);
+    limited(pass, gainDb, limitDb, outputChannels);
   let solution = solve(survey, surveyLufs, goal);
   const limitingCostLu = (surveyLufs ?? 0) + solution.gainDb - (solution.lufs ?? 0);
   if (limitingCostLu > CHECK_ABOVE_LU && profile.source.durationMs < CHECK_UNDER_MS) {

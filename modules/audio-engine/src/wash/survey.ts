@@ -5,10 +5,8 @@ import { PeakDetector } from '../dsp/peakDetector';
 import { CELL_FRAMES, CHUNK_CELLS } from '../dsp/rack';
 import { resampledLength } from '../dsp/resampledLength';
 import { sum } from '../dsp/statistics';
-import type { Track } from '../formats/track';
 import type { Job } from '../job';
-import type { MasterRequest } from '../model/render';
-import { TonePass } from './tonePass';
+import type { TonePass } from './tonePass';
 
 /** What reaches the gain, reduced to the two numbers per stretch that decide loudness after limiting. */
 export interface Survey {
@@ -30,7 +28,8 @@ const MAX_ENTRIES = 2 ** 21;
 /** The loudest target under the lowest ceiling leaves peaks 7 dB over the loudness, less what limiting takes. */
 const LOWEST_LIMITED = dbToGain(4);
 
-async function measure(track: Track, request: MasterRequest, sampleRate: number, job: Job): Promise<Survey> {
+async function measure(pass: TonePass, job: Job): Promise<Survey> {
+  const { request, sampleRate } = pass;
   const { source, analysis } = request.profile;
   const expectedFrames = resampledLength(source.frames, source.sampleRate, sampleRate);
   const cells = Math.ceil(expectedFrames / CELL_FRAMES);
@@ -38,9 +37,9 @@ async function measure(track: Track, request: MasterRequest, sampleRate: number,
   const peaks = new Float32Array((cells >> pooling) + 1);
   const powers = new Float32Array(peaks.length);
 
-  const pass = new TonePass(track, request, sampleRate);
-  const peakDetector = new PeakDetector(pass.rack);
-  const powerDetector = PowerDetector.loudness(pass.rack);
+  const rack = pass.newRack();
+  const peakDetector = new PeakDetector(rack);
+  const powerDetector = PowerDetector.loudness(rack);
   let highestPeak = 0;
   const record = (first: number, cellPeaks: Float32Array, cellPowers: Float32Array): void => {
     const weight = 2 ** -pooling;
@@ -58,7 +57,7 @@ async function measure(track: Track, request: MasterRequest, sampleRate: number,
   const sourcePower = lufsToPower(analysis.integratedLufs ?? 0);
   let firstCell = 0;
   let powerSum = 0;
-  for await (const { lanes } of pass.chunks(2 * CELL_FRAMES)) {
+  for await (const { lanes } of pass.chunks(rack, { keeps: true })) {
     await job.checkpoint({ stage: 'tuning', fraction: Math.min(1, firstCell / cells), rounds: [] });
     const cellPowers = powerDetector.read(lanes);
     powerSum += sum(cellPowers);
@@ -84,13 +83,14 @@ let latest: { key: string; survey: Survey } | null = null;
  * Runs the track through everything ahead of the gain. The latest survey is kept, so that an export, or a new
  * loudness or ceiling, needs no second one. A profile's thousands of readings stand for the audio itself.
  */
-export async function surveyOf(track: Track, request: MasterRequest, sampleRate: number, job: Job): Promise<Survey> {
+export async function surveyOf(pass: TonePass, job: Job): Promise<Survey> {
+  const { request, sampleRate } = pass;
   const { targetLufs, ceilingDbtp, ...tone } = request.controls;
   const { source, analysis, detail } = request.profile;
   const key = JSON.stringify([sampleRate, Object.entries(tone).sort(), source.frames, analysis, detail]);
   if (latest?.key === key) return latest.survey;
   latest = null;
-  const survey = await measure(track, request, sampleRate, job);
+  const survey = await measure(pass, job);
   latest = { key, survey };
   return survey;
 }

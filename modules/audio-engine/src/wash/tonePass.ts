@@ -1,4 +1,3 @@
-// The way that audio takes through the chain, shared by the survey and the final pass.
 import { CHUNK_FRAMES, Rack, type Lane } from '../dsp/rack';
 import { resampled } from '../dsp/resampler';
 import { sum } from '../dsp/statistics';
@@ -6,53 +5,77 @@ import type { Track } from '../formats/track';
 import type { MasterRequest } from '../model/render';
 import { toneStages } from './tone';
 
-export interface Chunk {
+interface Chunk {
   lanes: readonly Lane[];
   /** How many of its frames are the track's. Silence follows them. */
   frames: number;
 }
 
-/** One run over a track, through everything ahead of the gain. */
+/** Five minutes of stereo at 44.1 kHz. */
+const RECORDING_BYTES = 104 * 2 ** 20;
+/** Fewer stages run again about as fast as their output is copied. */
+const RECORDING_STAGES = 3;
+
+/** A track as it leaves everything ahead of the gain. It lives for one job. */
 export class TonePass {
-  readonly rack: Rack;
+  private recording: Chunk[] | null = null;
 
   constructor(
     private readonly track: Track,
-    private readonly request: MasterRequest,
-    sampleRate: number,
-  ) {
-    this.rack = new Rack(sampleRate, track.info.channels);
+    readonly request: MasterRequest,
+    readonly sampleRate: number,
+  ) {}
+
+  /** Each run needs its own. */
+  newRack(): Rack {
+    return new Rack(this.sampleRate, this.track.info.channels);
   }
 
-  /** Whole chunks, which go on for at least `tailFrames` after the track so that a delay can run out. */
-  async *chunks(tailFrames: number): AsyncGenerator<Chunk> {
-    const { rack, track } = this;
-    const stages = toneStages(rack, this.request);
+  /**
+   * Whole chunks, ending with a silent one in which a delay can run out. With `keeps`, a song on a long chain is
+   * recorded, and later runs play it back.
+   */
+  async *chunks(rack: Rack, { keeps = false } = {}): AsyncGenerator<Chunk> {
     const lanes = rack.allocateLanes();
+    if (this.recording) {
+      for (const chunk of this.recording) {
+        lanes.forEach((lane, channel) => lane.set(chunk.lanes[channel]));
+        yield { lanes, frames: chunk.frames };
+      }
+      return;
+    }
+    const stages = toneStages(rack, this.request);
+    const bytes = (this.request.profile.source.durationMs / 1000) * rack.sampleRate * rack.channels * 4;
+    const recording = keeps && stages.length >= RECORDING_STAGES && bytes <= RECORDING_BYTES ? ([] as Chunk[]) : null;
     const delayChunks = sum(stages.map((stage) => stage.delayChunks ?? 0));
     const inside: number[] = [];
-    function* shaped(framesIn: number): Generator<Chunk> {
+    for await (const framesIn of this.fill(lanes, delayChunks + 1)) {
       for (const lane of lanes) lane.fill(0, framesIn);
       for (const stage of stages) stage.process(lanes);
-      if (inside.push(framesIn) <= delayChunks) return;
+      if (inside.push(framesIn) <= delayChunks) continue;
       const [frames] = inside.splice(0, 1);
       // The file ends here, so the filters' ringing must not count towards its peaks.
       for (const lane of lanes) lane.fill(0, frames);
+      recording?.push({ lanes: lanes.map((lane) => lane.slice()), frames });
       yield { lanes, frames };
     }
+    this.recording = recording;
+  }
 
+  /** Fills the lanes from the track again and again, and gives the frames in them each time. */
+  private async *fill(lanes: Lane[], emptyChunks: number): AsyncGenerator<number> {
+    const { info } = this.track;
     let filled = 0;
-    for await (const block of resampled(track.blocks(), rack.channels, track.info.sampleRate, rack.sampleRate)) {
+    for await (const block of resampled(this.track.blocks(), info.channels, info.sampleRate, this.sampleRate)) {
       for (let at = 0; at < block[0].length;) {
         const frames = Math.min(block[0].length - at, CHUNK_FRAMES - filled);
         lanes.forEach((lane, channel) => lane.set(block[channel].subarray(at, at + frames), filled));
         at += frames;
         filled = (filled + frames) % CHUNK_FRAMES;
-        if (filled === 0) yield* shaped(CHUNK_FRAMES);
+        if (filled === 0) yield CHUNK_FRAMES;
       }
     }
-    yield* shaped(filled);
-    const silentChunks = delayChunks + (CHUNK_FRAMES - filled < tailFrames ? 1 : 0);
-    for (let chunk = 0; chunk < silentChunks; chunk++) yield* shaped(0);
+    yield filled;
+    for (let chunk = 0; chunk < emptyChunks; chunk++) yield 0;
   }
 }
