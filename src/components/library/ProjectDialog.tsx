@@ -9,9 +9,8 @@ import { Icon } from '@/src/components/common/Icon';
 import { InsetGroup } from '@/src/components/common/InsetGroup';
 import { InsetRow } from '@/src/components/common/InsetRow';
 import { TextField } from '@/src/components/common/TextField';
-import type { Project } from '@/src/storage/records';
-
 import { useAttempt } from '@/src/hooks/useAttempt';
+import type { Project } from '@/src/storage/records';
 
 export type ProjectStep = 'menu' | 'rename' | 'delete';
 

@@ -2,13 +2,12 @@ import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { FlatList, type ListRenderItem, StyleSheet, View } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { ProjectDialog, type ProjectStep } from './ProjectDialog';
+import { ProjectRow } from './ProjectRow';
 import { Label } from '@/src/components/common/Label';
 import type { Project } from '@/src/storage/records';
 import { GUTTER } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
-
-import { ProjectDialog, type ProjectStep } from './ProjectDialog';
-import { ProjectRow } from './ProjectRow';
 
 interface ProjectListProps {
   /** `undefined` while they load. */
@@ -22,11 +21,17 @@ export function ProjectList({ projects, whenEmpty }: ProjectListProps): ReactEle
   const [dialog, setDialog] = useState<{ project: Project; firstStep: ProjectStep } | null>(null);
   const openRow = useRef<SwipeableMethods | null>(null);
 
-  const onStep = useCallback((project: Project, firstStep: ProjectStep) => setDialog({ project, firstStep }), []);
   const onSwipe = useCallback((row: SwipeableMethods | null) => {
     if (openRow.current !== row) openRow.current?.close();
     openRow.current = row;
   }, []);
+  const onStep = useCallback(
+    (project: Project, firstStep: ProjectStep) => {
+      onSwipe(null);
+      setDialog({ project, firstStep });
+    },
+    [onSwipe],
+  );
   const renderItem = useCallback<ListRenderItem<Project>>(
     ({ item }) => <ProjectRow project={item} onStep={onStep} onSwipe={onSwipe} />,
     [onStep, onSwipe],
@@ -40,7 +45,7 @@ export function ProjectList({ projects, whenEmpty }: ProjectListProps): ReactEle
         renderItem={renderItem}
         initialNumToRender={12}
         maxToRenderPerBatch={4}
-        windowSize={7}
+        windowSize={5}
         onScrollBeginDrag={() => onSwipe(null)}
         contentContainerStyle={styles.content}
         ListEmptyComponent={projects && whenEmpty}

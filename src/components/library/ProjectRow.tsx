@@ -1,9 +1,10 @@
-import { formatTime } from 'audio-engine';
 import { router } from 'expo-router';
-import { memo, type ReactElement, useRef } from 'react';
+import { memo, type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import type { ProjectStep } from './ProjectDialog';
+import { SwipeActions } from './SwipeActions';
 import { Badge } from '@/src/components/common/Badge';
 import { Icon } from '@/src/components/common/Icon';
 import { Label } from '@/src/components/common/Label';
@@ -14,8 +15,7 @@ import { usePalette } from '@/src/theme/palette';
 import type { Tone } from '@/src/theme/tones';
 import { formatDate } from '@/src/utils/formatDate';
 
-import type { ProjectStep } from './ProjectDialog';
-import { SwipeActions } from './SwipeActions';
+import { formatTime } from 'audio-engine';
 
 const BADGES: Record<ProjectStatus, { tone: Tone; text: string }> = {
   analyzing: { tone: 'quiet', text: 'Analyzing' },
@@ -36,26 +36,22 @@ interface ProjectRowProps {
 export const ProjectRow = memo(function ProjectRow({ project, onStep, onSwipe }: ProjectRowProps): ReactElement {
   const palette = usePalette();
   const swipeable = useRef<SwipeableMethods>(null);
-  // On the web, letting go of a swipe also clicks the row.
-  const isSwiped = useRef(false);
+  // A swiped row ignores presses, since on the web letting go of the swipe is one.
+  const [isSwiped, setSwiped] = useState(false);
   const badge = BADGES[project.status];
   const facts = `${formatDate(project.updatedAt)} · ${formatTime(project.durationMs)}`;
-
-  function choose(step: ProjectStep): void {
-    swipeable.current?.close();
-    onStep(project, step);
-  }
+  const choose = (step: ProjectStep): void => onStep(project, step);
 
   return (
     <Swipeable
       ref={swipeable}
       overshootRight={false}
-      renderRightActions={() => <SwipeActions onChoose={choose} />}
+      renderRightActions={() => <SwipeActions shown={isSwiped} onChoose={choose} />}
       onSwipeableOpenStartDrag={() => {
-        isSwiped.current = true;
+        setSwiped(true);
         onSwipe(swipeable.current);
       }}
-      onSwipeableClose={() => (isSwiped.current = false)}
+      onSwipeableClose={() => setSwiped(false)}
       containerStyle={[styles.frame, { borderColor: palette.hairline }]}
       childrenContainerStyle={[styles.row, { backgroundColor: palette.page }]}
     >
@@ -63,7 +59,7 @@ export const ProjectRow = memo(function ProjectRow({ project, onStep, onSwipe }:
         testID="project-row"
         aria-label={`${project.name}, ${badge.text}, edited ${facts}`}
         style={styles.words}
-        onPress={() => isSwiped.current || router.navigate(`/project/${project.id}`)}
+        onPress={() => isSwiped || router.navigate(`/project/${project.id}`)}
       >
         <Label look="row" numberOfLines={2}>
           {project.name}
@@ -75,11 +71,7 @@ export const ProjectRow = memo(function ProjectRow({ project, onStep, onSwipe }:
           <Badge {...badge} />
         </View>
       </Tappable>
-      <Tappable
-        aria-label={`More for ${project.name}`}
-        style={styles.more}
-        onPress={() => isSwiped.current || choose('menu')}
-      >
+      <Tappable aria-label={`More for ${project.name}`} style={styles.more} onPress={() => isSwiped || choose('menu')}>
         <Icon name="more" color="mutedInk" />
       </Tappable>
     </Swipeable>

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Button } from './Button';
+import { Label } from './Label';
+import { ProgressBar } from './ProgressBar';
+import { TOUCH_SIZE } from '@/src/theme/measures';
+import { usePalette } from '@/src/theme/palette';
+import type { JobProgress, JobStage } from 'audio-engine';
+
+const STAGE_WORDS: Record<JobStage, string> = {
+  analyzing: 'Listening to the track',
+  tuning: 'Fine-tuning the chain',
+  rendering: 'Rendering',
+  encoding: 'Writing the file',
+  verifying: 'Reading the file back',
+  copying: 'Preparing playback',
+};
+
+interface ProgressLineProps {
+  progress: JobProgress | null | undefined;
+  onCancel: () => void;
+}
+
+export function ProgressLine({ progress, onCancel }: ProgressLineProps): ReactElement {
+  const palette = usePalette();
+  const words = progress ? STAGE_WORDS[progress.stage] : 'Starting';
+  return (
+    <View testID="job-progress" style={styles.line}>
+      <ActivityIndicator aria-hidden color={palette.blue} />
+      <View style={styles.middle}>
+        <Label look="chip" inBar>
+          {words}…
+        </Label>
+        <ProgressBar label={words} fraction={progress?.fraction ?? 0} />
+      </View>
+      <Button title="Cancel" kind="plain" onPress={onCancel} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexGrow: 1, minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  middle: { flex: 1, gap: 6 },
+});
