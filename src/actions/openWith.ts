@@ -1,0 +1,7 @@
+import { importFile } from './importAudio';
+import { deviceFiles } from '@/src/storage/files/deviceFiles';
+
+/** Imports a file that another app handed over, and resolves with the new project's id. */
+export async function openWith(uri: string): Promise<string> {
+  return importFile(await deviceFiles.describe(uri));
+}

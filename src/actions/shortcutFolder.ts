@@ -1,0 +1,3 @@
+import { shortcutFolder } from '@/src/storage/files/shortcutFolder';
+
+export const { describe: describeShortcutFolder, choose: chooseShortcutFolder } = shortcutFolder;
