@@ -3,7 +3,7 @@ import { highestLane, laneSum } from './shared/lanes';
 
 const CAPACITY = 8192;
 const MAX_TAPS = 1024;
-const CHANNEL_BYTES = (MAX_TAPS + CAPACITY + 4) * 4;
+const CHANNEL_BYTES = (MAX_TAPS + CAPACITY + 16) * 4;
 
 const histories: usize = memory.data(2 * CHANNEL_BYTES, 16);
 export const left: usize = histories + MAX_TAPS * 4;
@@ -118,6 +118,12 @@ export function flatSamples(first: usize, frames: i32, extreme: f32): i32 {
   let total = 0;
   longestFlat = 0;
   for (let at = first + 8; at < end;) {
+    const first8 = f32x4.pmax(f32x4.mul(v128.load(at, 0), signs), f32x4.mul(v128.load(at, 16), signs));
+    const next8 = f32x4.pmax(f32x4.mul(v128.load(at, 32), signs), f32x4.mul(v128.load(at, 48), signs));
+    if (!v128.any_true(f32x4.ge(f32x4.pmax(first8, next8), floors))) {
+      at += 64;
+      continue;
+    }
     const hits = i32x4.bitmask(f32x4.ge(f32x4.mul(v128.load(at), signs), floors));
     if (hits == 0) {
       at += 16;

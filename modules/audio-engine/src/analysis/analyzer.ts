@@ -71,7 +71,7 @@ export class Analyzer {
     const stereo = channels === 2 && total.peak > 0 ? image : null;
     const content = chosen ?? detectContent(tone, stereo);
     const readings = readTone(tone, content, sampleRate);
-    const passages = tonePassages(tone, content, sampleRate);
+    const passages = tonePassages(tone, content);
     const { monoLossDb, ...bassTraits } = readBass(this.bass, image.power, content);
     const analysis = this.analysisOf(total, stereo, readings);
     const noiseFloor = noiseFloorDbfs(levels.steps, channels, content);

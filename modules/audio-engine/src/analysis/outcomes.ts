@@ -13,20 +13,28 @@ function isBeyondRepair({ type, kind }: Issue): boolean {
   return (type === 'clipping' && kind !== 'overs') || type === 'silence' || kind === 'silent-side';
 }
 
-function outcomeOf(issue: Issue, after: TrackReport): IssueOutcome {
-  if (isBeyondRepair(issue)) return 'unchanged';
-  const isTonePassage = issue.band !== null && !issue.wholeTrack;
-  const remains = isTonePassage
-    ? (after.passageRises ?? after.issues).filter((rise) => rise.kind === issue.kind && overlaps(rise, issue))
-    : after.issues.filter(
-        (other) =>
-          other.kind === issue.kind &&
-          overlaps(other, issue) &&
-          (other.wholeTrack || !issue.wholeTrack || issue.band === null),
-      );
-  const left = highestOf(remains, ({ excess }) => excess);
+/** A passage that only just slips under its threshold has not been fixed. */
+function passageOutcome(issue: Issue, { passageRises, issues }: TrackReport): IssueOutcome {
+  const rises = (passageRises ?? issues).filter((rise) => rise.kind === issue.kind && overlaps(rise, issue));
+  const left = highestOf(rises, ({ excess }) => excess);
   if (issue.excess - left < HEARD_DB) return 'unchanged';
   return left > 0 ? 'improved' : 'fixed';
+}
+
+function faultOutcome(issue: Issue, { issues }: TrackReport): IssueOutcome {
+  // Too quiet is not fixed by making it too loud; and one passage's tone is not the whole track's.
+  const isSame = (other: Issue): boolean =>
+    issue.type === 'loudness'
+      ? other.type === issue.type
+      : other.kind === issue.kind && (other.wholeTrack || !other.band);
+  const remains = issues.filter((other) => isSame(other) && overlaps(other, issue));
+  if (remains.length === 0) return 'fixed';
+  return issue.excess - highestOf(remains, ({ excess }) => excess) < HEARD_DB ? 'unchanged' : 'improved';
+}
+
+function outcomeOf(issue: Issue, after: TrackReport): IssueOutcome {
+  if (isBeyondRepair(issue)) return 'unchanged';
+  return issue.band !== null && !issue.wholeTrack ? passageOutcome(issue, after) : faultOutcome(issue, after);
 }
 
 /** How each of `before.issues` measures in the result, in the same order. */

@@ -65,7 +65,7 @@ function placesOf(log: ClipLog, { sampleRate, codec }: SourceInfo): Place[] {
 function findingOf(group: Place[]): Finding {
   const [{ kind, severity }] = group;
   const samples = sum(group.map((place) => place.samples));
-  const count = `${samples.toLocaleString('en-US')} samples`;
+  const count = `${String(samples).replace(/\B(?=(\d{3})+$)/g, ',')} samples`;
   const where = group.length > 1 ? `, in ${group.length} places` : '';
   const levelDb = gainToDb(highestOf(group, (place) => place.level));
   const common = { type: 'clipping', kind, severity, span: spanOf(group), excess: powerToDb(samples) } as const;

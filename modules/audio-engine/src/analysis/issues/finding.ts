@@ -34,7 +34,7 @@ export function issuesFrom(findings: Finding[], durationMs: number): Issue[] {
         SEVERITIES.indexOf(b.severity) - SEVERITIES.indexOf(a.severity) ||
         URGENCY.indexOf(a.type) - URGENCY.indexOf(b.type) ||
         Number(b.wholeTrack) - Number(a.wholeTrack) ||
-        a.kind.localeCompare(b.kind) ||
+        Number(a.kind > b.kind) - Number(a.kind < b.kind) ||
         b.excess - a.excess,
     );
 }

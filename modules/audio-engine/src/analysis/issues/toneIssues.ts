@@ -59,10 +59,10 @@ const WORDING: Record<ToneFault, Wording> = {
 };
 
 /** A smaller cut than this is not heard. */
-const LEAST_CUT_DB = 0.4;
-const MEDIUM_CUT_DB = 1;
+const LEAST_CUT_DB = 0.3;
+const MEDIUM_CUT_DB = 0.7;
 const HIGH_CUT_DB = 6;
-const MEDIUM_PASSAGE_DB = 5;
+const MEDIUM_PASSAGE_DB = 5.5;
 const HIGH_PASSAGE_DB = 9;
 const MOST_PASSAGES = 3;
 

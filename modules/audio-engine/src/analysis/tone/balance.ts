@@ -1,6 +1,7 @@
 import { dbToGain, gainToDb } from '../../dsp/level';
 import type { Band } from '../../model/analysis';
 import { TONE_GRID, type Range } from '../bandGrid';
+import { bellShape } from './bellGain';
 
 const { centresHz, perOctave } = TONE_GRID;
 /** What an empty band reads against any other. */
@@ -42,7 +43,7 @@ const CLIFF_DB = 24;
 function bellFit(levelsDb: number[], centre: number, widthOctaves: number): number {
   const reach = Math.min(REACH, centre, levelsDb.length - 1 - centre);
   const offsets = Array.from({ length: 2 * reach + 1 }, (_, at) => at - reach);
-  const bell = offsets.map((offset) => 1 / (1 + ((2 * offset) / (perOctave * widthOctaves)) ** 2));
+  const bell = offsets.map((offset) => bellShape(offset / perOctave, widthOctaves));
   const middle = bell.reduce((total, value) => total + value) / bell.length;
   let match = 0;
   let size = 0;

@@ -34,7 +34,7 @@ export const FAULT_REGIONS: Record<ToneFault, { search: Range; usualHz: number }
 
 const LOW_MIDS: Range = [200, 445];
 const PRESENCE: Range = [2500, 5000];
-const ESS: Range = [5600, 9000];
+const ESS: Range = [5600, 8000];
 const AIR: Range = [8000, 16000];
 
 function clue(
@@ -56,7 +56,7 @@ export const FAULT_RULES: Record<Content, Record<ToneFault, FaultRule>> = {
         clue('attack', LOW_MIDS, [88, 4000], 0, 2, 0.58),
         clue('loud', LOW_MIDS, [44, 1250], 3, 0.6, 0.5),
       ],
-      normalDb: 4.4,
+      normalDb: 4.5,
     },
     presence: {
       balances: [
@@ -64,11 +64,11 @@ export const FAULT_RULES: Record<Content, Record<ToneFault, FaultRule>> = {
         clue('attack', PRESENCE, [700, 16000], 0, -3.1, 0.63),
         clue('average', PRESENCE, [1400, 9000], 1.5, -0.6, 0.54),
       ],
-      normalDb: 5.3,
+      normalDb: 4.9,
     },
     brittle: {
       balances: [clue('constant', AIR, [2000, 7200], 0, -13.5, 0.5), clue('constant', AIR, [4000, 7200], 0, -8.8, 0.6)],
-      normalDb: 7.5,
+      normalDb: 7.9,
     },
     sibilance: { balances: [], ess: { typicalDb: -14, weight: 1 }, normalDb: 8 },
   },
@@ -79,19 +79,19 @@ export const FAULT_RULES: Record<Content, Record<ToneFault, FaultRule>> = {
         clue('bright', LOW_MIDS, [88, 1250], 3, -1.2, 0.54),
         clue('quiet', LOW_MIDS, [140, 1250], 3, -0.9, 0.54),
       ],
-      normalDb: 4.9,
+      normalDb: 4.3,
     },
     presence: {
       balances: [
-        clue('quiet', PRESENCE, [700, 7200], 3, 1.6, 1.02),
-        clue('loud', PRESENCE, [88, 16000], 0, -7.4, 0.68),
+        clue('quiet', [2800, 4500], [1400, 7200], 3, 0.2, 1.3),
+        clue('loud', PRESENCE, [88, 16000], 0, -7.8, 0.55),
       ],
-      normalDb: 4.8,
+      normalDb: 4.2,
     },
-    brittle: { balances: [clue('constant', AIR, [2000, 7200], 0, -7, 1)], normalDb: 11 },
+    brittle: { balances: [clue('constant', AIR, [2000, 7200], 0, -7, 1)], normalDb: 14 },
     sibilance: {
-      balances: [clue('quiet', ESS, [2000, 16000], 3, -0.4, 0.9)],
-      ess: { typicalDb: -10, weight: 0.7 },
+      balances: [clue('quiet', ESS, [2000, 16000], 3, -1, 1.39)],
+      ess: { typicalDb: -19.3, weight: 0.42 },
       normalDb: 4.5,
     },
   },

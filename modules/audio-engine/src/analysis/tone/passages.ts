@@ -1,11 +1,12 @@
-// A passage is judged against the track's own habit: its band has to be louder than usual, and to stand out more.
+// A passage is judged against the track's own habit: its band has to stand out more than usual, and not be quieter.
 import { gainToDb, powerToDb } from '../../dsp/level';
 import { mean, median, percentile } from '../../dsp/statistics';
 import type { Band, Content } from '../../model/analysis';
 import { sumOver, TONE_GRID } from '../bandGrid';
 import { PROGRAMME_BANDS, type Cell, type ToneLog } from '../gather/toneLog';
 import { grouped, highestOf, spanOf, type Span } from '../spans';
-import { balanceMeter, strongestBump, type Balance } from './balance';
+import { strongestBump } from './balance';
+import { bellGains } from './bellGain';
 import { FAULT_REGIONS, type ToneFault } from './faults';
 
 export interface TonePassage extends Span {
@@ -17,17 +18,20 @@ export interface TonePassage extends Span {
   band: Band;
 }
 
-const BALANCES: Record<Exclude<ToneFault, 'sibilance'>, Balance> = {
-  mud: { band: [200, 445], against: [62, 2000], tiltDbPerOctave: 1.5 },
-  presence: { band: [2500, 5000], against: [700, 16000], tiltDbPerOctave: 3 },
-  brittle: { band: [8000, 16000], against: [1400, 7200], tiltDbPerOctave: 3 },
-};
 const LEAST_RISE_DB: Record<Content, Record<ToneFault, number>> = {
-  music: { mud: 3.2, presence: 3.2, brittle: 7, sibilance: 8 },
-  speech: { mud: 5, presence: 5, brittle: 9, sibilance: 5 },
+  music: { mud: 4.7, presence: 4.7, brittle: 9, sibilance: 8 },
+  speech: { mud: 6, presence: 6, brittle: 10, sibilance: 5 },
 };
+/** Where a boost is looked for, against the fault's usual frequency. */
+const TRIED_RATIOS = [1 / 1.2, 1, 1.2];
+/** The band's own level has to rise to within this of the boost; otherwise the rest has only dropped away. */
+const LEVEL_SLACK_DB = 4;
+/** The lower sixth of each third of an octave from 63 Hz to 12.5 kHz. */
+const THIRDS = TONE_GRID.within([56, 14000]).filter((band) => band % 2 === 0);
+/** A band is followed this far under the loudest, so that a codec switching it off is no event. */
+const DEPTH = 10 ** (-70 / 20);
 const NEAR_MISS_DB = 1.5;
-const WINDOW_CELLS = 6;
+const WINDOW_CELLS = 7;
 const LEAST_CELLS = 3 * WINDOW_CELLS;
 /** A share of the mean amplitude, under which a cell is a pause. */
 const ACTIVE = 0.15;
@@ -45,18 +49,22 @@ function overMedian(values: number[]): number[] {
   return values.map((value) => value - usual);
 }
 
-function balanceRises(cells: Cell[], balance: Balance, sampleRate: number): number[] {
-  const meter = balanceMeter(balance, sampleRate);
-  const bands = TONE_GRID.within(balance.band);
-  const rises = (read: (amplitudes: Float32Array) => number): number[] =>
-    overMedian(
-      windowsOf(
-        cells.map(({ amplitudes }) => read(amplitudes)),
-        mean,
-      ),
-    );
-  const levels = rises((amplitudes) => gainToDb(sumOver(amplitudes, bands) + 1e-20));
-  return rises(meter).map((rise, at) => Math.min(rise, levels[at]));
+function thirdLevels({ amplitudes }: Cell): number[] {
+  const thirds = THIRDS.map((band) => amplitudes[band] + amplitudes[band + 1]);
+  const floor = DEPTH * Math.max(...thirds) + 1e-20;
+  return thirds.map((amplitude) => gainToDb(Math.max(floor, amplitude)));
+}
+
+function boostRises(cells: Cell[], gainsAt: (hz: number) => number[], usualHz: number): number[] {
+  const rises = (values: number[]): number[] => overMedian(windowsOf(values, mean));
+  const boosts = TRIED_RATIOS.map((ratio) => rises(gainsAt(ratio * usualHz)));
+  const bands = TONE_GRID.within([usualHz / 1.5, usualHz * 1.5]);
+  return rises(cells.map(({ amplitudes }) => gainToDb(sumOver(amplitudes, bands) + 1e-20))).map((level, at) =>
+    Math.min(
+      level + LEVEL_SLACK_DB,
+      highestOf(boosts, (boost) => boost[at]),
+    ),
+  );
 }
 
 /** The second strongest S of each window, against the strong ones elsewhere and against the voice around it. */
@@ -83,7 +91,7 @@ function meanLevels(cells: Cell[]): number[] {
 }
 
 /** Every passage that is past its threshold, or nearly so. */
-export function tonePassages(log: ToneLog, content: Content, sampleRate: number): TonePassage[] {
+export function tonePassages(log: ToneLog, content: Content): TonePassage[] {
   const loudness = log.cells.map(({ amplitudes }) => sumOver(amplitudes, PROGRAMME_BANDS));
   const floor = ACTIVE * mean(loudness);
   const cells = log.cells.flatMap((cell, at): TimedCell[] =>
@@ -91,10 +99,15 @@ export function tonePassages(log: ToneLog, content: Content, sampleRate: number)
   );
   if (cells.length < LEAST_CELLS) return [];
   const usualLevels = meanLevels(cells);
+  const gainsAt = bellGains(
+    cells.map(thirdLevels),
+    THIRDS.map((band) => TONE_GRID.edgesHz[band + 1]),
+  );
 
   return (Object.keys(FAULT_REGIONS) as ToneFault[]).flatMap((fault) => {
+    const { search, usualHz } = FAULT_REGIONS[fault];
     const least = LEAST_RISE_DB[content][fault];
-    const rises = fault === 'sibilance' ? essRises(cells) : balanceRises(cells, BALANCES[fault], sampleRate);
+    const rises = fault === 'sibilance' ? essRises(cells) : boostRises(cells, gainsAt, usualHz);
     const windows = rises.flatMap((riseDb, at) =>
       riseDb > least - NEAR_MISS_DB ? [{ at, riseDb, ...spanOf(cells.slice(at, at + WINDOW_CELLS)) }] : [],
     );
@@ -102,7 +115,6 @@ export function tonePassages(log: ToneLog, content: Content, sampleRate: number)
       const riseDb = highestOf(group, (window) => window.riseDb);
       const core = group.filter((window) => window.riseDb >= Math.min(riseDb, Math.max(least, 0.85 * riseDb)));
       const levels = meanLevels(cells.slice(core[0].at, core[core.length - 1].at + WINDOW_CELLS));
-      const { search, usualHz } = FAULT_REGIONS[fault];
       const band = strongestBump(
         levels.map((level, at) => level - usualLevels[at]),
         search,

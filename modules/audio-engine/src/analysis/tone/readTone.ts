@@ -17,9 +17,10 @@ export interface ToneReading {
 
 export type ToneReadings = Record<ToneFault, ToneReading>;
 
-/** Past the end of normal the cut grows this much faster than the rise, so a clear fault goes back to typical. */
-const RAMP = 2;
-/** One clue can neither clear a track nor, if it comes from the pauses, convict it alone. */
+/** A borderline rise is only trimmed. Past this doubt the cut grows faster, so a clear fault goes back to typical. */
+const DOUBT_DB = 1.5;
+const RAMP = 3;
+/** No single clue can clear a track, and the pauses count only so far. */
 const CLUE_FLOOR_DB = -5;
 const QUIET_CEILING_DB = 8;
 /** A band this far under the whole sound offends nobody, whatever its shape. */
@@ -61,7 +62,7 @@ export function readTone(log: ToneLog, content: Content, sampleRate: number): To
       Math.max(NO_RISE_DB, shareDb - AUDIBLE_DB[fault]),
       fault === 'sibilance' && content === 'music' ? essLevels.overBandDb - ESS_CONTRAST_DB : Infinity,
     );
-    const excessDb = overNormalDb > 0 ? Math.min(riseDb, RAMP * overNormalDb) : overNormalDb;
+    const excessDb = Math.min(Math.max(0, riseDb), overNormalDb + (RAMP - 1) * Math.max(0, overNormalDb - DOUBT_DB));
     return { riseDb, excessDb, band: riseDb > 0 ? bandOf(fault, rule, views) : usualBand };
   };
   return { mud: read('mud'), presence: read('presence'), brittle: read('brittle'), sibilance: read('sibilance') };

@@ -1,0 +1,85 @@
+import assert from 'node:assert/strict';
+import { basename } from 'node:path';
+import { test } from 'node:test';
+
+import { analyzed } from 'audio-engine/testing/analyzed';
+import { concat, mix } from 'audio-engine/testing/signals';
+
+import { BELLS, excerpt, withBell, withGain } from './support/faults';
+import { decode, ffmpeg, meter } from './support/ffmpeg';
+import { cleanRecordings, recordings, sampleOf } from './support/recordings';
+
+async function monoAt(file, sampleRate) {
+  const bytes = await ffmpeg('-i', file, '-vn', '-ac', '1', '-ar', String(sampleRate), '-f', 'f32le', '-');
+  return { sampleRate, channels: [new Float32Array(new Uint8Array(bytes).buffer)] };
+}
+
+/** The three cuts that the readings call for, in dB. */
+function cutsOf(audio) {
+  const { lowMidEnergyRatio, harshnessIndex, sibilanceIndex } = analyzed(audio).analysis;
+  return [Math.max(0, lowMidEnergyRatio - 0.25) * 40, harshnessIndex * 8, sibilanceIndex * 10].map((db) =>
+    Math.min(8, db),
+  );
+}
+
+test('loudness is within 0.1 LU and true peak within 0.2 dB of ffmpeg', async (context) => {
+  const worst = { lufs: 0, peak: 0 };
+  for (const file of [...sampleOf(recordings('music'), 5, 1), ...recordings('speech')]) {
+    const { analysis } = analyzed(await decode(file));
+    const reference = await meter(file);
+    worst.lufs = Math.max(worst.lufs, Math.abs(analysis.integratedLufs - reference.lufs));
+    worst.peak = Math.max(worst.peak, Math.abs(analysis.truePeakDbtp - reference.truePeakDbtp));
+    assert.ok(worst.lufs <= 0.1 && worst.peak <= 0.2, `${basename(file)}: ${JSON.stringify(worst)}`);
+  }
+  context.diagnostic(`worst: ${worst.lufs.toFixed(3)} LU, ${worst.peak.toFixed(3)} dB`);
+});
+
+test('music or speech is right on every recording, and on music folded to mono', async () => {
+  for (const shelf of ['music', 'speech'] as const) {
+    for (const file of recordings(shelf)) {
+      const audio = await decode(file);
+      const [left, right] = audio.channels;
+      assert.equal(analyzed(audio).content, shelf, basename(file));
+      if (right)
+        assert.equal(analyzed({ ...audio, channels: [mix(left, right)] }).content, shelf, `${basename(file)} in mono`);
+    }
+  }
+});
+
+test('an episode of voices with a music intro is speech', async () => {
+  const voices = await Promise.all(recordings('speech').map((file) => monoAt(file, 44100)));
+  for (const song of sampleOf(cleanRecordings('music'), 3, 2)) {
+    const intro = excerpt(await monoAt(song, 44100), { startSeconds: 10, seconds: 30 });
+    const episode = concat([intro, ...voices].map(({ channels }) => channels[0]));
+    assert.equal(analyzed({ sampleRate: 44100, channels: [episode] }).content, 'speech', basename(song));
+  }
+});
+
+test('a guest 10 dB under the host shows as level spread', async () => {
+  for (const file of sampleOf(cleanRecordings('speech'), 4, 3)) {
+    const host = await decode(file);
+    const turns = [host, withGain(host, -10), host, withGain(host, -10)];
+    const spreadOf = (audio) => analyzed(audio).detail.traits.levelSpreadLu;
+    const uneven = spreadOf({ ...host, channels: [concat(turns.map(({ channels }) => channels[0]))] });
+    assert.ok(uneven >= 9 && uneven >= spreadOf(host) + 4, `${basename(file)}: ${uneven}`);
+  }
+});
+
+test('tonal readings do not depend on level, polarity or sample rate', async (context) => {
+  let worstDb = 0;
+  for (const file of [...sampleOf(cleanRecordings('music'), 2, 4), ...sampleOf(cleanRecordings('speech'), 3, 4)]) {
+    const faulty = (audio) => withBell(withBell(audio, { ...BELLS.mud, db: 7 }), { ...BELLS.harshness, db: 7 });
+    const gapDb = (a, b) => Math.max(...cutsOf(a).map((db, at) => Math.abs(db - cutsOf(b)[at])));
+    const audio = faulty(excerpt(await decode(file), { startSeconds: 0, seconds: 40 }));
+    const inverted = audio.channels.map((samples, channel) =>
+      channel === 0 ? samples.map((sample) => -sample) : samples,
+    );
+    assert.ok(gapDb(audio, withGain({ ...audio, channels: inverted }, -25)) < 0.01, basename(file));
+    const [cd, studio] = await Promise.all(
+      [44100, 96000].map(async (rate) => faulty(excerpt(await monoAt(file, rate), { startSeconds: 0, seconds: 40 }))),
+    );
+    worstDb = Math.max(worstDb, gapDb(cd, studio));
+  }
+  context.diagnostic(`44.1 against 96 kHz: cuts differ by at most ${worstDb.toFixed(2)} dB`);
+  assert.ok(worstDb < 1.5);
+});
