@@ -5,8 +5,9 @@ import { writeAudio } from '../formats/write/writeAudio';
 import type { Job } from '../job';
 import { EngineError } from '../model/errors';
 import type { EncodeRequest, EncodeResult } from '../model/export';
-import type { Block, FilePorts } from '../ports';
-import { solveMaster, type Master } from '../wash/master';
+import type { FilePorts } from '../ports';
+import { solveMaster } from '../wash/master';
+import { reported } from '../wash/reported';
 import { FIRST_HEADROOM_DB, highestPeakDb, MAX_ENCODES, nextHeadroomDb } from './aacCeiling';
 import { aacPeakDb } from './aacPeak';
 import { planExport } from './plan';
@@ -34,15 +35,6 @@ export async function encodeTrack(
   if (plan.refusal) throw new EngineError('too-large', plan.refusal);
   const { format, sampleRate, channels } = plan;
 
-  async function* withProgress(master: Master): AsyncGenerator<Block> {
-    let frames = 0;
-    for await (const block of master.blocks()) {
-      frames += block[0].length;
-      await job.checkpoint({ stage: 'encoding', fraction: Math.min(1, frames / plan.frames) });
-      yield block;
-    }
-  }
-
   let extraHeadroomDb = format === 'm4a' ? FIRST_HEADROOM_DB : 0;
   for (let encodes = 1; ; encodes++) {
     const master = await solveMaster(track, request, { sampleRate, channels, extraHeadroomDb }, job);
@@ -56,7 +48,7 @@ export async function encodeTrack(
     };
     try {
       const spec = { format, sampleRate, channels, metadata: request.metadata, readBack };
-      await writeAudio(files, request.output, spec, withProgress(master));
+      await writeAudio(files, request.output, spec, reported(master.blocks(), plan.frames, job, { stage: 'encoding' }));
       return { ...master.figures, plan, encodes };
     } catch (error) {
       if (!(error instanceof Overshoot)) throw error;

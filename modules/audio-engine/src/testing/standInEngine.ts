@@ -1,6 +1,7 @@
 // An AudioEngine for tests, with no codec or kernel: its readings are fixed, and its outputs are copies.
 import { planExport } from '../export/plan';
 import { storableTags } from '../export/tags';
+import { PauseGate } from '../job';
 import type { TrackReport } from '../model/analysis';
 import type { ChainControls } from '../model/controls';
 import type { AnalyzeRequest, AudioEngine, EngineCall, JobOptions, JobStage, MeasureRequest } from '../model/engine';
@@ -8,7 +9,6 @@ import { cancellation, readFailure } from '../model/errors';
 import type { EncodeRequest, EncodeResult, Measurement } from '../model/export';
 import type { MasterFigures, PlayableCopy, PlayableCopyRequest, RenderRequest, RenderResult } from '../model/render';
 import type { SourceInfo } from '../model/source';
-import { PauseGate } from '../job';
 import { WRITTEN_AS } from '../verify/fileChecks';
 import { STAND_IN_ANALYSIS, STAND_IN_SOURCE, standInReport } from './standInReport';
 

@@ -7,21 +7,19 @@ import type { Track } from '../formats/track';
 import type { Job } from '../job';
 import type { Measurement } from '../model/export';
 import type { Block } from '../ports';
+import { reported } from '../wash/reported';
 import { matchSource } from './matchSource';
 
 /** Meters a file in one pass, and in the same pass compares it with `source` where one is given. */
 export async function measureTrack(track: Track, source: Track | null, job: Job): Promise<Measurement> {
-  const { sampleRate, channels, frames: expectedFrames } = track.info;
+  const { sampleRate, channels, frames } = track.info;
   const loudness = new LoudnessMeter(sampleRate, channels);
   const truePeak = new TruePeakMeter(sampleRate, channels);
   const clipping = new ClippingMeter(channels);
 
   async function* blocks(): AsyncGenerator<Block> {
-    let frames = 0;
-    for await (const block of track.blocks()) {
-      await job.checkpoint({ stage: 'verifying', fraction: Math.min(1, frames / Math.max(1, expectedFrames)) });
+    for await (const block of reported(track.blocks(), frames, job, { stage: 'verifying' })) {
       for (const meter of [loudness, truePeak, clipping]) meter.push(block);
-      frames += block[0].length;
       yield block;
     }
   }
