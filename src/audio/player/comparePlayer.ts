@@ -1,5 +1,3 @@
-import { clamp } from 'audio-engine';
-
 import { Aligner } from './aligner';
 import { positionAt, standingAt, type Clock } from './clock';
 import { Lineup } from './lineup';
@@ -7,6 +5,7 @@ import { contains, sideAt, type Listening, type Side } from './listening';
 import { matchedVolume } from './matchedLevel';
 import type { OpenSound } from './sound';
 import type { Reading, Take, Voice } from './voice';
+import { clamp } from 'audio-engine';
 
 export interface PlayerState {
   playing: boolean;
@@ -171,7 +170,8 @@ export class ComparePlayer {
 
     const { mode, dividerMs, loop } = this.listening;
     const turnMs = loop ? this.limitMs() : Infinity;
-    const crossingMs = mode === 'split' && this.wantedSide() === 'before' ? dividerMs - SPLIT_LEAD_MS : Infinity;
+    const crossingMs =
+      mode === 'split' && this.reachedMs < dividerMs - SPLIT_LEAD_MS ? dividerMs - SPLIT_LEAD_MS : Infinity;
     const nextMs = Math.min(turnMs, crossingMs);
     if (nextMs === Infinity) return;
     this.boundaryTimer = setTimeout(
@@ -222,7 +222,7 @@ export class ComparePlayer {
 
   private wantedSide(): Side {
     this.reachedMs = Math.max(this.reachedMs, this.positionMs);
-    return sideAt(this.listening, this.reachedMs + SPLIT_LEAD_MS);
+    return this.lineup.offers('after') ? sideAt(this.listening, this.reachedMs + SPLIT_LEAD_MS) : 'before';
   }
 
   private isRunning(): boolean {

@@ -2,9 +2,8 @@ import { Audio, InterruptionModeAndroid, InterruptionModeIOS } from 'expo-av';
 import type { AVPlaybackStatusSuccess, AVPlaybackStatusToSet } from 'expo-av';
 import { Platform } from 'react-native';
 
-import { deviceFiles } from '@/src/storage/files/deviceFiles';
-
 import { delay, type OpenSound, type SoundStatus } from './sound';
+import { holdPlayable } from '@/src/storage/heldFiles';
 
 const LOAD_POLL_MS = 10;
 const LOAD_LIMIT_MS = 15_000;
@@ -45,7 +44,7 @@ export const openExpoSound: OpenSound = async (path, onDoubt) => {
     interruptionModeIOS: InterruptionModeIOS.DoNotMix,
     interruptionModeAndroid: InterruptionModeAndroid.DoNotMix,
   });
-  const file = await deviceFiles.playable(path);
+  const file = await holdPlayable(path);
   const sound = new Audio.Sound();
   let wasPlaying = false;
   sound.setOnPlaybackStatusUpdate((status) => {

@@ -25,8 +25,12 @@ export class Lineup {
   setTakes(takes: Take[]): void {
     const known = this.takes;
     this.takes = takes.map((take) => known.find(({ side, path }) => side === take.side && path === take.path) ?? take);
-    this.dropWhere((voice) => !takes.some(({ side }) => side === voice.take.side));
+    this.dropWhere((voice) => !this.offers(voice.take.side));
     this.loadMissing();
+  }
+
+  offers(side: Side): boolean {
+    return this.takes.some((take) => take.side === side);
   }
 
   loadMissing(): void {

@@ -1,0 +1,131 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { PlayButtons } from './PlayButtons';
+import { Segments } from './Segments';
+import { usePlayer } from './usePlayer';
+import type { Side } from '@/src/audio/player/listening';
+import { Button } from '@/src/components/common/Button';
+import { ButtonRow } from '@/src/components/common/ButtonRow';
+import { Dialog } from '@/src/components/common/Dialog';
+import { Label } from '@/src/components/common/Label';
+
+const LETTERS = ['A', 'B'] as const;
+type Letter = (typeof LETTERS)[number];
+
+/** The side that was preferred, or `null` where they sounded the same. */
+type Preference = Side | null;
+
+function drawAfterLetter(): Letter {
+  return Math.random() < 0.5 ? 'A' : 'B';
+}
+
+function headlineOf(pick: Preference): string {
+  if (pick === null) return 'You heard no difference';
+  return pick === 'after' ? 'You picked After' : 'You picked Before';
+}
+
+function adviceOf(picks: Preference[]): string {
+  const forAfter = picks.filter((pick) => pick === 'after').length;
+  if (picks.length > 1) return `You picked After in ${forAfter} of ${picks.length} rounds.`;
+  if (picks[0] === null) return 'On a clean recording the main change is the level, which is matched here.';
+  if (picks[0] === 'before') return 'Trust your ears: try Light Polish, or ease off in Controls.';
+  return 'One round can be luck, so try a few.';
+}
+
+function Listening({ afterLetter, onPick }: { afterLetter: Letter; onPick: (pick: Preference) => void }): ReactElement {
+  const { play, pause, setBlindSide } = usePlayer();
+  const [letter, setLetter] = useState<Letter>('A');
+  const [heardBoth, setHeardBoth] = useState(false);
+  const sideOf = (choice: Letter): Side => (choice === afterLetter ? 'after' : 'before');
+
+  useEffect(() => {
+    setBlindSide(afterLetter === 'A' ? 'after' : 'before');
+    play();
+    return () => {
+      pause();
+      setBlindSide(null);
+    };
+  }, [afterLetter, pause, play, setBlindSide]);
+
+  const listenTo = (choice: Letter): void => {
+    setBlindSide(sideOf(choice));
+    play();
+    setLetter(choice);
+    if (choice === 'B') setHeardBoth(true);
+  };
+  return (
+    <>
+      <Label look="secondary" centered>
+        One is Before and one is After, equally loud. Listen to both, then pick.
+      </Label>
+      <Segments
+        label="Version"
+        segments={LETTERS.map((value) => ({ value, label: `Version ${value}` }))}
+        value={letter}
+        onChange={listenTo}
+      />
+      <PlayButtons gap={14} />
+      <ButtonRow>
+        {LETTERS.map((choice) => (
+          <Button
+            key={choice}
+            title={`${choice} is better`}
+            disabled={!heardBoth}
+            onPress={() => onPick(sideOf(choice))}
+          />
+        ))}
+      </ButtonRow>
+      <Button kind="plain" title="They sound the same" disabled={!heardBoth} onPress={() => onPick(null)} />
+    </>
+  );
+}
+
+function Rounds({ onClose }: { onClose: () => void }): ReactElement {
+  const [afterLetter, setAfterLetter] = useState(drawAfterLetter);
+  const [picks, setPicks] = useState<Preference[]>([]);
+  const [revealed, setRevealed] = useState(false);
+
+  const reveal = (pick: Preference): void => {
+    setPicks([...picks, pick]);
+    setRevealed(true);
+    AccessibilityInfo.announceForAccessibility(headlineOf(pick));
+  };
+  const drawAgain = (): void => {
+    setAfterLetter(drawAfterLetter());
+    setRevealed(false);
+  };
+  if (!revealed) {
+    return (
+      <>
+        <Listening afterLetter={afterLetter} onPick={reveal} />
+        <Button kind="plain" title="Close" onPress={onClose} />
+      </>
+    );
+  }
+  return (
+    <>
+      <Label look="title" centered>
+        {headlineOf(picks[picks.length - 1])}
+      </Label>
+      <Label look="strong" centered>
+        {afterLetter === 'A' ? 'A was After, and B was Before.' : 'A was Before, and B was After.'}
+      </Label>
+      <Label look="secondary" color="mutedInk" centered>
+        {adviceOf(picks)}
+      </Label>
+      <ButtonRow>
+        <Button title="Try again" onPress={drawAgain} />
+        <Button kind="filled" title="Done" onPress={onClose} />
+      </ButtonRow>
+    </>
+  );
+}
+
+export function BlindCheck({ visible, onClose }: { visible: boolean; onClose: () => void }): ReactElement {
+  return (
+    <Dialog visible={visible} title="Blind check" onClose={onClose}>
+      <Rounds onClose={onClose} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,67 @@
+import { useMemo, type ReactElement } from 'react';
+import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
+
+import { barsPath } from './bars';
+import { LivePath } from './LivePath';
+import { BAR_WIDTH } from './measures';
+import type { Viewport } from './viewport';
+import type { CompareMode, Side } from '@/src/audio/player/listening';
+import type { Render } from '@/src/storage/records';
+import { usePalette } from '@/src/theme/palette';
+import { dbToGain, type Waveform } from 'audio-engine';
+
+/** The share of the band's height that the highest peak takes. */
+const FILL = 0.8;
+const GHOST_OPACITY: Record<Side, number> = { before: 0.55, after: 0.3 };
+
+interface WaveBarsProps {
+  before: Waveform;
+  render: Render | null;
+  mode: CompareMode;
+  dividerMs: SharedValue<number>;
+  viewport: SharedValue<Viewport>;
+  height: number;
+}
+
+interface LayerProps extends Omit<WaveBarsProps, 'before' | 'render'> {
+  side: Side;
+  waveform: Waveform;
+  reach: number;
+  /** Drawn faintly behind, where the other side is the one heard. */
+  ghost?: boolean;
+}
+
+function Layer({ side, waveform, reach, ghost = false, mode, dividerMs, viewport, height }: LayerProps): ReactElement {
+  const palette = usePalette();
+  const shape = useMemo(() => ({ waveform, reach, middleY: Math.round(height / 2) }), [waveform, reach, height]);
+  const isLeft = (side === 'before') !== ghost;
+  const path = useDerivedValue(() => {
+    const changeMs = mode === 'split' ? dividerMs.value : mode === 'before' ? Infinity : 0;
+    return barsPath(shape, viewport.value, isLeft ? 0 : changeMs, isLeft ? changeMs : Infinity);
+  });
+  return (
+    <LivePath
+      testID={ghost ? undefined : `${side}-bars`}
+      path={path}
+      stroke={side === 'after' ? palette.blue : ghost ? palette.beforeBars : palette.grey}
+      strokeWidth={BAR_WIDTH}
+      strokeOpacity={ghost ? GHOST_OPACITY[side] : 1}
+    />
+  );
+}
+
+/** Both waveforms at matched level: the heard one in front, and the other showing where it stands out behind. */
+export function WaveBars({ before, render, ...shared }: WaveBarsProps): ReactElement {
+  const after = render?.after.waveform;
+  const afterGain = dbToGain(render?.matchGainDb ?? 0);
+  const highest = Math.max(before.peak, (after?.peak ?? 0) * afterGain);
+  const reach = highest > 0 ? (FILL * shared.height) / 2 / highest : 0;
+  return (
+    <>
+      {after && <Layer side="before" ghost waveform={before} reach={reach} {...shared} />}
+      {after && <Layer side="after" ghost waveform={after} reach={reach * afterGain} {...shared} />}
+      <Layer side="before" waveform={before} reach={reach} {...shared} />
+      {after && <Layer side="after" waveform={after} reach={reach * afterGain} {...shared} />}
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import { MIN_LOOP_MS, type Passage } from '@/src/audio/player/listening';
+
+export type LoopEdge = keyof Passage;
+
+/** One edge moved, as far as the other edge and the shortest loop allow. */
+export function withEdgeAt({ startMs, endMs }: Passage, edge: LoopEdge, ms: number, durationMs: number): Passage {
+  'worklet';
+  return edge === 'startMs'
+    ? { startMs: Math.max(0, Math.min(ms, endMs - MIN_LOOP_MS)), endMs }
+    : { startMs, endMs: Math.min(durationMs, Math.max(ms, startMs + MIN_LOOP_MS)) };
+}
+
+/** The same length from another start, inside the track. */
+export function movedTo({ startMs, endMs }: Passage, fromMs: number, durationMs: number): Passage {
+  'worklet';
+  const lengthMs = Math.min(durationMs, endMs - startMs);
+  const movedMs = Math.max(0, Math.min(durationMs - lengthMs, fromMs));
+  return { startMs: movedMs, endMs: movedMs + lengthMs };
+}
+
+/** The loop that a drag draws, in either direction. */
+export function drawnBetween(oneMs: number, otherMs: number, durationMs: number): Passage {
+  'worklet';
+  const lengthMs = Math.max(MIN_LOOP_MS, Math.abs(otherMs - oneMs));
+  return movedTo({ startMs: 0, endMs: lengthMs }, Math.min(oneMs, otherMs), durationMs);
+}
