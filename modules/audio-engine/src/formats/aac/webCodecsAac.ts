@@ -1,0 +1,60 @@
+import type { Block } from '../../ports';
+import type { AacConfig } from './aacConfig';
+
+/** How far the system's decoder may run ahead of the caller. */
+const QUEUED_PACKETS = 128;
+
+export function webCodecsConfig({ description, hasSbr, sampleRate, channels }: AacConfig): AudioDecoderConfig {
+  return { codec: hasSbr ? 'mp4a.40.5' : 'mp4a.40.2', description, sampleRate, numberOfChannels: channels };
+}
+
+function gather(outputs: AudioData[], { sampleRate, channels }: AacConfig): Block {
+  const frames = outputs.reduce((sum, output) => sum + output.numberOfFrames, 0);
+  const block = Array.from({ length: channels }, () => new Float32Array(frames));
+  let at = 0;
+  try {
+    for (const output of outputs) {
+      if (output.sampleRate !== sampleRate) throw new Error('The AAC stream is not at the rate that it states.');
+      block.forEach((samples, channel) => {
+        const planeIndex = Math.min(channel, output.numberOfChannels - 1);
+        output.copyTo(samples.subarray(at), { planeIndex, format: 'f32-planar' });
+      });
+      at += output.numberOfFrames;
+    }
+  } finally {
+    outputs.forEach((output) => output.close());
+  }
+  return block;
+}
+
+export async function* webCodecsAac(config: AacConfig, batches: AsyncIterable<Uint8Array[]>): AsyncIterable<Block> {
+  const outputs: AudioData[] = [];
+  let failure: Error | undefined;
+  let wake = (): void => {};
+  const decoder = new AudioDecoder({
+    output: (output) => outputs.push(output),
+    error: (error) => {
+      failure = error;
+      wake();
+    },
+  });
+  decoder.ondequeue = () => wake();
+  try {
+    decoder.configure(webCodecsConfig(config));
+    let sent = 0;
+    for await (const batch of batches) {
+      if (failure) throw failure;
+      for (const data of batch) {
+        const timestamp = Math.round((1e6 * sent++ * config.packetFrames) / config.sampleRate);
+        decoder.decode(new EncodedAudioChunk({ type: 'key', timestamp, data }));
+      }
+      while (decoder.decodeQueueSize > QUEUED_PACKETS && !failure) await new Promise<void>((resume) => (wake = resume));
+      if (outputs.length > 0) yield gather(outputs.splice(0), config);
+    }
+    await decoder.flush();
+    if (outputs.length > 0) yield gather(outputs.splice(0), config);
+  } finally {
+    outputs.forEach((output) => output.close());
+    if (decoder.state !== 'closed') decoder.close();
+  }
+}

@@ -1,0 +1,97 @@
+import { EngineError } from '../model/errors';
+import type { ByteSource } from '../ports';
+
+const PAGE_BYTES = 64 * 1024;
+/** While streaming, each read of the source is 1 MiB, and two such reads are kept ahead of the decoder. */
+const RUN_PAGES = 16;
+const AHEAD_PAGES = 2 * RUN_PAGES;
+const WINDOW_BYTES = 6 * RUN_PAGES * PAGE_BYTES;
+
+/** The pages of a file that are in memory or on their way. The oldest go first. */
+export class PageCache {
+  readonly pages = new Map<number, Promise<Uint8Array>>();
+  private keepsAll = false;
+
+  /** Keeps the whole file as it is read, or only a window of it. */
+  setKeepsAll(keepsAll: boolean): void {
+    this.keepsAll = keepsAll;
+    this.trim();
+  }
+
+  trim(): void {
+    if (this.keepsAll) return;
+    for (const index of this.pages.keys()) {
+      if (this.pages.size * PAGE_BYTES <= WINDOW_BYTES) return;
+      this.pages.delete(index);
+    }
+  }
+}
+
+/** Serves small reads from few large ones, because on a phone each read of the source crosses a slow bridge. */
+export class ByteReader {
+  readonly size: number;
+  private readonly inFlight = new Set<Promise<unknown>>();
+
+  constructor(
+    private readonly source: ByteSource,
+    private readonly cache = new PageCache(),
+  ) {
+    this.size = source.size;
+  }
+
+  /** For headers: fetches no more than it must. Shorter than `length` only at the end of the file. */
+  read(offset: number, length: number): Promise<Uint8Array> {
+    return this.fill(new Uint8Array(Math.max(0, Math.min(length, this.size - offset))), offset, false);
+  }
+
+  /** For audio: fills `target` as far as the file goes, and fetches what follows in the background. */
+  stream(offset: number, target: Uint8Array): Promise<Uint8Array> {
+    return this.fill(target.subarray(0, Math.max(0, this.size - offset)), offset, true);
+  }
+
+  async close(): Promise<void> {
+    await Promise.all(this.inFlight);
+    await this.source.close();
+  }
+
+  private async fill(target: Uint8Array, offset: number, readsAhead: boolean): Promise<Uint8Array> {
+    const endPage = Math.ceil((readsAhead ? this.size : offset + target.length) / PAGE_BYTES);
+    for (let done = 0; done < target.length;) {
+      const index = Math.floor((offset + done) / PAGE_BYTES);
+      const page = this.cache.pages.get(index) ?? this.fetchRun(index, endPage);
+      for (let next = index + 1; next < Math.min(endPage, index + AHEAD_PAGES); next++) {
+        if (!this.cache.pages.has(next)) void this.fetchRun(next, endPage);
+      }
+      const from = offset + done - index * PAGE_BYTES;
+      const part = (await page).subarray(from, from + target.length - done);
+      target.set(part, done);
+      done += part.length;
+    }
+    return target;
+  }
+
+  /** Asks for the missing pages from `first` on in one read, and gives that first page. */
+  private fetchRun(first: number, endPage: number): Promise<Uint8Array> {
+    const { pages } = this.cache;
+    let count = 1;
+    while (count < RUN_PAGES && first + count < endPage && !pages.has(first + count)) count++;
+    const run = this.readExactly(first * PAGE_BYTES, Math.min(count * PAGE_BYTES, this.size - first * PAGE_BYTES));
+    const runPages = Array.from({ length: count }, async (_, at) =>
+      (await run).subarray(at * PAGE_BYTES, (at + 1) * PAGE_BYTES),
+    );
+    runPages.forEach((page, at) => pages.set(first + at, page));
+    // A failed page is forgotten, so that a retry reads it again.
+    const settled = Promise.all(runPages)
+      .catch(() => runPages.forEach((_, at) => pages.delete(first + at)))
+      .then(() => this.inFlight.delete(settled));
+    this.inFlight.add(settled);
+    this.cache.trim();
+    return runPages[0];
+  }
+
+  private async readExactly(offset: number, length: number): Promise<Uint8Array> {
+    const bytes = await this.source.read(offset, length);
+    if (bytes.length < length) throw new EngineError('read-failed', 'The file changed while it was being read.');
+    return bytes;
+  }
+}

@@ -1,0 +1,111 @@
+import { MP4, QTFF, type InputAudioTrack } from 'mediabunny';
+
+import type { Block } from '../../ports';
+import { BATCH_PACKETS, decodeAac, parseAacConfig, SAMPLE_PACKETS } from '../aac/aacConfig';
+import type { AacDecoding } from '../aac/aacDecoding';
+import { AlacDecoder, parseAlacConfig } from '../alac/alacDecoder';
+import type { AudioStream } from '../audioStream';
+import type { ByteReader } from '../byteReader';
+import { codeAt, viewOf } from '../bytes';
+import { keepSpans } from '../keepSpans';
+import { LibraryInput } from '../libraryInput';
+import { copyProtected, noAudioTrack, unsupported } from '../refusals';
+import { readLibraryTags } from '../tags/libraryTags';
+import { boxAt, boxesIn, fieldAfterDates, readIndex } from './boxes';
+import { readTimeline } from './timeline';
+
+const PROTECTED_ENTRIES = ['drms', 'enca', 'aavd'];
+const CODEC_NAMES: Record<string, string> = {
+  mp3: 'MP3',
+  opus: 'Opus',
+  vorbis: 'Vorbis',
+  flac: 'FLAC',
+  ac3: 'Dolby Digital',
+  eac3: 'Dolby Digital Plus',
+  pcm: 'uncompressed',
+  samr: 'AMR',
+  sawb: 'AMR',
+};
+
+interface PacketCodec extends Pick<AudioStream, 'codec' | 'sampleRate' | 'channels'> {
+  decode(batches: AsyncIterable<Uint8Array[]>): AsyncIterable<Block>;
+}
+
+function alacCodec(stsd: Uint8Array): PacketCodec {
+  const config = parseAlacConfig(stsd);
+  async function* decode(batches: AsyncIterable<Uint8Array[]>): AsyncIterable<Block> {
+    const decoder = new AlacDecoder(config);
+    for await (const batch of batches) for (const packet of batch) yield decoder.decode(packet);
+  }
+  return { codec: 'alac', sampleRate: config.sampleRate, channels: config.channels, decode };
+}
+
+async function codecOf(
+  library: LibraryInput,
+  track: InputAudioTrack,
+  trak: Uint8Array,
+  aac: AacDecoding,
+): Promise<PacketCodec> {
+  const stsd = boxAt(trak, 'mdia/minf/stbl/stsd');
+  const entry = codeAt(stsd, 12);
+  if (PROTECTED_ENTRIES.includes(entry)) throw copyProtected();
+  if (entry === 'alac') return alacCodec(stsd);
+
+  const codec = await track.getCodec();
+  const stated = await track.getDecoderConfig();
+  if (codec !== 'aac' || !stated?.description) {
+    throw unsupported(`an MP4 file with ${CODEC_NAMES[codec?.split('-')[0] ?? entry] ?? 'an unusual kind of'} audio`);
+  }
+  const packets = (await library.firstPackets(track, SAMPLE_PACKETS)).map(({ data }) => data);
+  const config = parseAacConfig(new Uint8Array(stated.description as Uint8Array), packets, stated.numberOfChannels);
+  const { sampleRate, channels } = config;
+  return { codec, sampleRate, channels, decode: (batches) => decodeAac(aac, config, batches) };
+}
+
+/** The sum of the packet sizes in the index. */
+function indexedBytes(trak: Uint8Array): number {
+  const stsz = viewOf(boxAt(trak, 'mdia/minf/stbl/stsz'));
+  let bytes = stsz.byteLength < 12 ? 0 : stsz.getUint32(4) * stsz.getUint32(8);
+  for (let at = 12; at + 4 <= stsz.byteLength; at += 4) bytes += stsz.getUint32(at);
+  return bytes;
+}
+
+/** Reads the main sound track of an MP4, M4A or QuickTime file. */
+export async function openMp4(reader: ByteReader, start: number, aac: AacDecoding): Promise<AudioStream> {
+  const { moov, cutShort } = await readIndex(reader, start);
+  const isQuickTime = codeAt(await reader.read(start + 8, 4), 0) === 'qt  ';
+  const library = new LibraryInput(reader, { start, end: reader.size }, isQuickTime ? QTFF : MP4);
+  const track = await library.input.getPrimaryAudioTrack();
+  const trak = boxesIn(moov, 'trak').find((box) => fieldAfterDates(boxAt(box, 'tkhd')) === track?.id);
+  if (!track || !trak) throw noAudioTrack();
+
+  const { decode, ...format } = await codecOf(library, track, trak, aac);
+  const tags = await readLibraryTags(library.input);
+  const gaplessTag = tags.find(([name]) => name === 'iTunSMPB')?.[1] ?? '';
+  const { spans, indexedFrames } = readTimeline(moov, trak, format.sampleRate, gaplessTag);
+  const codedFrames = indexedFrames ?? Math.round((await track.computeDuration()) * format.sampleRate) + spans[0].start;
+  // The index ends the last packet early, where the recording ends.
+  if (indexedFrames !== null) for (const span of spans) span.end = Math.min(span.end, indexedFrames);
+
+  async function* batches(track: InputAudioTrack): AsyncIterable<Uint8Array[]> {
+    let batch: Uint8Array[] = [];
+    for await (const { data } of library.packets(track)) {
+      if (batch.push(data) < BATCH_PACKETS) continue;
+      yield batch;
+      batch = [];
+    }
+    if (batch.length > 0) yield batch;
+  }
+
+  return {
+    ...format,
+    format: 'm4a',
+    frames: spans.reduce((sum, span) => sum + Math.max(0, Math.min(span.end, codedFrames) - span.start), 0),
+    isEstimate: indexedFrames === null,
+    audioBytes: indexedFrames === null ? reader.size - moov.length : indexedBytes(trak),
+    cutShort,
+    playsAsIs: false,
+    tags,
+    decode: () => keepSpans(decode(batches(track)), spans),
+  };
+}

@@ -1,0 +1,72 @@
+import type { Span } from '../audioStream';
+import { viewOf } from '../bytes';
+import { boxAt, fieldAfterDates } from './boxes';
+
+interface Edit {
+  /** In the media's time scale. */
+  mediaStart: number;
+  /** In the movie's time scale; 0 means "to the end". */
+  duration: number;
+}
+
+const MOST_EDITS = 1000;
+
+function readEdits(trak: Uint8Array): Edit[] {
+  const elst = boxAt(trak, 'edts/elst');
+  const view = viewOf(elst);
+  const width = elst[0] === 1 ? 8 : 4;
+  const numberAt = (at: number): number => (width === 8 ? Number(view.getBigInt64(at)) : view.getInt32(at));
+  const edits: Edit[] = [];
+  for (let at = 8; at + 2 * width + 4 <= elst.length && edits.length < MOST_EDITS; at += 2 * width + 4) {
+    edits.push({ duration: Math.max(0, numberAt(at)), mediaStart: numberAt(at + width) });
+  }
+  // An edit that starts at -1 is a pause that lines the sound up with a picture.
+  return edits.filter(({ mediaStart }) => mediaStart >= 0);
+}
+
+/** The length of the packets in the index, in the media's time scale. */
+function indexedTicks(trak: Uint8Array): number {
+  const stts = viewOf(boxAt(trak, 'mdia/minf/stbl/stts'));
+  let ticks = 0;
+  for (let at = 8; at + 8 <= stts.byteLength; at += 8) ticks += stts.getUint32(at) * stts.getUint32(at + 4);
+  return ticks;
+}
+
+/** iTunes' gapless tag is a row of hexadecimal numbers: zero, delay, padding, length. */
+function gaplessSpan(tag: string): Span | null {
+  const [, start, , length] = tag
+    .trim()
+    .split(/\s+/, 4)
+    .map((field) => parseInt(field, 16));
+  return start >= 0 && length > 0 ? { start, end: start + length } : null;
+}
+
+export interface Timeline {
+  /** The decoded frames that are the recording, without encoder delay, padding or parts that were edited out. */
+  spans: Span[];
+  /** The decoded frames that the index accounts for; unknown where the file comes in fragments. */
+  indexedFrames: number | null;
+}
+
+export function readTimeline(moov: Uint8Array, trak: Uint8Array, sampleRate: number, gaplessTag: string): Timeline {
+  const framesPerMovieTick = sampleRate / fieldAfterDates(boxAt(moov, 'mvhd'));
+  const framesPerMediaTick = sampleRate / fieldAfterDates(boxAt(trak, 'mdia/mdhd'));
+  const isFragmented = boxAt(moov, 'mvex').length > 0;
+  const indexedFrames = isFragmented ? null : Math.round(indexedTicks(trak) * framesPerMediaTick);
+
+  let spans = readEdits(trak).map(({ mediaStart, duration }) => {
+    const start = Math.round(mediaStart * framesPerMediaTick);
+    const end = duration === 0 || indexedFrames === null ? Infinity : start + Math.round(duration * framesPerMovieTick);
+    // The movie's clock is coarse, so an edit that ends within a tick of the audio means all of it.
+    return { start, end: end + framesPerMovieTick > (indexedFrames ?? 0) ? Infinity : end };
+  });
+  const gapless = gaplessSpan(gaplessTag);
+  const isUnedited = spans.every(({ start, end }) => start === 0 && end === Infinity);
+  if (gapless && isUnedited) {
+    // The tag counts in the media's own time scale, and is stale if the audio has been encoded again since.
+    const span = { start: gapless.start * framesPerMediaTick, end: gapless.end * framesPerMediaTick };
+    const padding = (indexedFrames ?? Infinity) - span.end;
+    if (padding >= 0 && padding <= 8192) spans = [{ start: Math.round(span.start), end: Math.round(span.end) }];
+  }
+  return { spans: spans.length > 0 ? spans : [{ start: 0, end: Infinity }], indexedFrames };
+}
