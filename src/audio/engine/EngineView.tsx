@@ -10,11 +10,6 @@ const SOURCE = { html: enginePage, baseUrl: PAGE_URL };
 /** The WebView hands a URL that is not on this list to the system's browser, so all are let through to be refused. */
 const EVERY_ORIGIN = ['*'];
 
-/** iOS asks about the inline page too. */
-function isEnginePage({ url }: { url: string }): boolean {
-  return url === PAGE_URL;
-}
-
 /** The hidden page in which the engine's worker runs. Mount it once; it loads with the first engine call. */
 export function EngineView(): ReactElement | null {
   const life = useSyncExternalStore(pageBridge.subscribe, pageBridge.currentLife);
@@ -27,7 +22,7 @@ export function EngineView(): ReactElement | null {
         ref={(view) => life.attach((text) => view?.postMessage(text))}
         source={SOURCE}
         originWhitelist={EVERY_ORIGIN}
-        onShouldStartLoadWithRequest={isEnginePage}
+        onShouldStartLoadWithRequest={({ url }) => life.mayLoad(url)}
         onMessage={({ nativeEvent }) => life.onMessage(nativeEvent.data)}
         onContentProcessDidTerminate={life.onGone}
         onRenderProcessGone={life.onGone}

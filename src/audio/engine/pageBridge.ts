@@ -1,4 +1,4 @@
-import { frameToText, textToFault, textToFrame } from 'audio-engine/worker/bridgeText';
+import { frameToText, PAGE_URL, textToFault, textToFrame } from 'audio-engine/worker/bridgeText';
 import type { WorkerListener } from 'audio-engine/worker/startWorker';
 import type { HostedWorker } from 'audio-engine/worker/workerSession';
 
@@ -9,6 +9,8 @@ export interface PageLife {
   id: number;
   /** Gives the bridge its way into the page. */
   attach(post: (text: string) => void): void;
+  /** iOS asks before it shows the inline page. Every other navigation is refused. */
+  mayLoad(url: string): boolean;
   onMessage(text: string): void;
   /** The system killed the page, or it did not load. */
   onGone(): void;
@@ -39,10 +41,13 @@ export class PageBridge {
   readonly launch = ({ onFrame, onFault }: WorkerListener<string>): HostedWorker<string> => {
     const { abandon, ...store } = this.createStore();
     let post: ((text: string) => void) | undefined;
+    let hasSpoken = false;
     this.show({
       id: ++this.lives,
       attach: (way) => (post = way),
+      mayLoad: (url) => url === PAGE_URL && !hasSpoken,
       onMessage: (text) => {
+        hasSpoken = true;
         this.traffic.fromPage += text.length;
         const fault = textToFault(text);
         if (fault) onFault(fault);

@@ -1,13 +1,14 @@
 // Files for the phone's engine page. Base64 is made and undone natively: Hermes never loops over the bytes.
-import { readFailure } from 'audio-engine';
+import { readFailure, writeFailure } from 'audio-engine';
 import { Chunk, type ChunkStore } from 'audio-engine/worker/protocol';
-import { File, type FileHandle } from 'expo-file-system';
-import { readAsStringAsync, writeAsStringAsync } from 'expo-file-system/legacy';
+import { File } from 'expo-file-system';
+import { readAsStringAsync } from 'expo-file-system/legacy';
 
 import type { AppPath } from './appFiles';
 import { deviceFiles } from './deviceFiles';
+import { PhoneDraft } from './phoneDraft';
 import { uriOf } from './phonePaths';
-import { deleteFile, moveTo, newDraftUri, writing } from './phoneWrites';
+import { deleteFile, newDraftUri, writing } from './phoneWrites';
 
 /** Android takes the position of a ranged read as a 32-bit integer. */
 const MAX_READ_POSITION = 2 ** 31 - 1;
@@ -18,28 +19,18 @@ export interface PageStore extends ChunkStore<string> {
   abandon(): Promise<void>;
 }
 
-async function withScratchFile<Result>(work: (uri: string) => Promise<Result>): Promise<Result> {
-  const uri = newDraftUri('cache');
-  try {
-    return await work(uri);
-  } finally {
-    deleteFile(uri);
-  }
-}
-
 /** Only a long export at a high rate reaches this far. */
-function readFarRange(uri: string, offset: number, length: number): Promise<string> {
-  return withScratchFile((scratchUri) => {
-    const handle = new File(uri).open();
-    const scratch = new File(scratchUri);
-    try {
-      handle.offset = offset;
-      scratch.write(handle.readBytes(length));
-    } finally {
-      handle.close();
-    }
-    return scratch.base64();
-  });
+async function readFarRange(uri: string, offset: number, length: number): Promise<string> {
+  const scratch = new File(newDraftUri('cache'));
+  const handle = new File(uri).open();
+  try {
+    handle.offset = offset;
+    scratch.write(handle.readBytes(length));
+    return await scratch.base64();
+  } finally {
+    handle.close();
+    deleteFile(scratch.uri);
+  }
 }
 
 async function readRange(path: AppPath, position: number, length: number): Promise<Chunk<string>> {
@@ -52,30 +43,20 @@ async function readRange(path: AppPath, position: number, length: number): Promi
   }
 }
 
-/** No call appends base64, so it goes through a scratch file and comes back as bytes. */
-function decodeNatively(base64: string): Promise<Uint8Array> {
-  return withScratchFile(async (uri) => {
-    await writeAsStringAsync(uri, base64, { encoding: 'base64' });
-    return new File(uri).bytes();
-  });
-}
-
 export function createPageStore(): PageStore {
-  const drafts = new Map<string, { path: AppPath; handle: FileHandle }>();
+  const drafts = new Map<string, PhoneDraft>();
   let isAbandoned = false;
 
-  function openDraft(uri: string): { path: AppPath; handle: FileHandle } {
-    const draft = drafts.get(uri);
-    if (!draft) throw new Error('The draft is closed.');
+  function openDraft(id: string): PhoneDraft {
+    const draft = drafts.get(id);
+    if (!draft) throw writeFailure();
     return draft;
   }
 
-  function discard(uri: string): void {
-    const draft = drafts.get(uri);
-    if (!draft) return;
-    drafts.delete(uri);
-    draft.handle.close();
-    deleteFile(uri);
+  async function discard(id: string): Promise<void> {
+    const draft = drafts.get(id);
+    drafts.delete(id);
+    await draft?.discard();
   }
 
   return {
@@ -87,39 +68,23 @@ export function createPageStore(): PageStore {
     read: readRange,
     begin: (path) =>
       writing(() => {
-        if (isAbandoned) throw new Error('The page is gone.');
-        const uri = newDraftUri(path);
-        const file = new File(uri);
-        file.create();
-        drafts.set(uri, { path, handle: file.open() });
-        return uri;
+        if (isAbandoned) throw writeFailure();
+        const draft = new PhoneDraft(path);
+        drafts.set(draft.uri, draft);
+        return draft.uri;
       }),
-    write: (uri, offset, { body }) =>
+    write: (id, offset, { body }) => writing(() => openDraft(id).write(offset, body)),
+    commit: (id) =>
       writing(async () => {
-        const bytes = await decodeNatively(body);
-        const { handle } = openDraft(uri);
-        handle.offset = offset;
-        handle.writeBytes(bytes);
-        // Android ignores a short write, which is how a disk that fills up first shows.
-        if (handle.offset !== offset + bytes.length) throw new Error('The write was cut short.');
+        await openDraft(id).commit();
+        drafts.delete(id);
       }),
-    commit: (uri) =>
-      writing(() => {
-        const { path, handle } = openDraft(uri);
-        drafts.delete(uri);
-        try {
-          handle.close();
-          moveTo(uri, path);
-        } finally {
-          deleteFile(uri);
-        }
-      }),
-    discard: (uri) => writing(() => discard(uri)),
+    discard: (id) => writing(() => discard(id)),
     remove: (path) => deviceFiles.remove(path),
-    abandon: () =>
-      writing(() => {
-        isAbandoned = true;
-        [...drafts.keys()].forEach(discard);
-      }),
+    async abandon() {
+      isAbandoned = true;
+      // What cannot be removed now is swept at the next start.
+      await Promise.allSettled([...drafts.keys()].map(discard));
+    },
   };
 }

@@ -12,8 +12,12 @@ export function childUri(folderUri: string, ...names: string[]): string {
   return [folderUri.replace(/\/$/, ''), ...names.map(encodeURIComponent)].join('/');
 }
 
+const roots: Partial<Record<StorageArea, string>> = {};
+
 export function privateUri(area: StorageArea, ...names: string[]): string {
-  return childUri((area === 'data' ? Paths.document : Paths.cache).uri, PRIVATE_FOLDER, ...names);
+  // Kept, because `Paths` parses a URL in JavaScript each time, and this runs for every chunk of a file.
+  const root = (roots[area] ??= (area === 'data' ? Paths.document : Paths.cache).uri);
+  return childUri(root, PRIVATE_FOLDER, ...names);
 }
 
 export function uriOf(path: AppPath): string {

@@ -1,8 +1,11 @@
 // `decodeAudioData` exists only on a page's main thread, so the worker asks its page over a port of its own.
 import { createBirpc, type ChannelOptions } from 'birpc';
 
+import type { PageDecoding } from '../formats/aac/aacDecoding';
+import { decodeOnPage } from '../formats/aac/decodeOnPage';
+
 interface PageAudio {
-  decode(file: Uint8Array, sampleRate: number): Promise<Float32Array[]>;
+  decode: PageDecoding;
 }
 
 function channelOver(port: MessagePort): ChannelOptions & { timeout: number } {
@@ -13,18 +16,14 @@ function channelOver(port: MessagePort): ChannelOptions & { timeout: number } {
   };
 }
 
-async function decode(file: Uint8Array, sampleRate: number): Promise<Float32Array[]> {
-  // A context at the file's own rate does not resample it.
-  const audio = await new OfflineAudioContext(1, 1, sampleRate)
-    .decodeAudioData(file.slice().buffer)
-    .catch((error: unknown) => Promise.reject(new Error(`The system could not decode the audio: ${error}`)));
-  return Array.from({ length: audio.numberOfChannels }, (_, channel) => audio.getChannelData(channel));
-}
+/** Not every browser can post a DOMException. */
+const decode: PageDecoding = (adts, sampleRate) =>
+  decodeOnPage(adts, sampleRate).catch((error: unknown) => Promise.reject(new Error(String(error))));
 
 export function servePageAudio(port: MessagePort): void {
   createBirpc<object, PageAudio>({ decode }, channelOver(port));
 }
 
-export function pageDecoder(port: MessagePort): PageAudio['decode'] {
+export function pageDecoder(port: MessagePort): PageDecoding {
   return createBirpc<PageAudio>({}, channelOver(port)).decode;
 }
