@@ -20,7 +20,7 @@ export function joinBytes(parts: readonly Uint8Array[]): Uint8Array {
 /** Reads bits from the most significant down. Past the end it reads zeros. */
 export class BitReader {
   constructor(
-    private readonly bytes: Uint8Array,
+    readonly bytes: Uint8Array,
     public position = 0,
   ) {}
 

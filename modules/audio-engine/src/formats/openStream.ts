@@ -4,7 +4,7 @@ import { openAiff } from './aiff';
 import type { AudioStream } from './audioStream';
 import type { ByteReader } from './byteReader';
 import { codeAt } from './bytes';
-import { openFlac } from './flac';
+import { openFlac } from './flac/flac';
 import { foreignRefusal, SIGNATURE_BYTES } from './foreignKinds';
 import { MP3_FRAMING } from './mp3/frameHeader';
 import { openMp3 } from './mp3/mp3';

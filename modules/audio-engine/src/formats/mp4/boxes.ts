@@ -38,11 +38,6 @@ export function boxAt(bytes: Uint8Array, path: string): Uint8Array {
   return path.split('/').reduce((parent, type) => boxesIn(parent, type)[0] ?? new Uint8Array(), bytes);
 }
 
-/** The field of a tkhd, mvhd or mdhd box that follows its two dates: the track's id, or the time scale. */
-export function fieldAfterDates(box: Uint8Array): number {
-  return viewOf(box).getUint32(box[0] === 1 ? 20 : 12);
-}
-
 /** The contents of the moov box, wherever it lies, and whether the boxes up to the first audio run past the end. */
 export async function readIndex(reader: ByteReader, start: number): Promise<{ moov: Uint8Array; cutShort: boolean }> {
   let moov: Uint8Array | undefined;

@@ -11,7 +11,7 @@ import { keepSpans } from '../keepSpans';
 import { LibraryInput } from '../libraryInput';
 import { copyProtected, noAudioTrack, unsupported } from '../refusals';
 import { readLibraryTags } from '../tags/libraryTags';
-import { boxAt, boxesIn, fieldAfterDates, readIndex } from './boxes';
+import { boxAt, boxesIn, readIndex } from './boxes';
 import { readTimeline } from './timeline';
 
 const PROTECTED_ENTRIES = ['drms', 'enca', 'aavd'];
@@ -76,7 +76,8 @@ export async function openMp4(reader: ByteReader, start: number, aac: AacDecodin
   const isQuickTime = codeAt(await reader.read(start + 8, 4), 0) === 'qt  ';
   const library = new LibraryInput(reader, { start, end: reader.size }, isQuickTime ? QTFF : MP4);
   const track = await library.input.getPrimaryAudioTrack();
-  const trak = boxesIn(moov, 'trak').find((box) => fieldAfterDates(boxAt(box, 'tkhd')) === track?.id);
+  const soundTraks = boxesIn(moov, 'trak').filter((box) => codeAt(boxAt(box, 'mdia/hdlr'), 8) === 'soun');
+  const trak = track && soundTraks[track.number - 1];
   if (!track || !trak) throw noAudioTrack();
 
   const { decode, ...format } = await codecOf(library, track, trak, aac);

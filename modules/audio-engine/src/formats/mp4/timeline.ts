@@ -1,6 +1,6 @@
 import type { Span } from '../audioStream';
 import { viewOf } from '../bytes';
-import { boxAt, fieldAfterDates } from './boxes';
+import { boxAt } from './boxes';
 
 interface Edit {
   /** In the media's time scale. */
@@ -10,6 +10,11 @@ interface Edit {
 }
 
 const MOST_EDITS = 1000;
+
+/** Ticks in a second, from an mvhd or mdhd box. */
+function timeScaleOf(box: Uint8Array): number {
+  return viewOf(box).getUint32(box[0] === 1 ? 20 : 12);
+}
 
 function readEdits(trak: Uint8Array): Edit[] {
   const elst = boxAt(trak, 'edts/elst');
@@ -49,8 +54,8 @@ export interface Timeline {
 }
 
 export function readTimeline(moov: Uint8Array, trak: Uint8Array, sampleRate: number, gaplessTag: string): Timeline {
-  const framesPerMovieTick = sampleRate / fieldAfterDates(boxAt(moov, 'mvhd'));
-  const framesPerMediaTick = sampleRate / fieldAfterDates(boxAt(trak, 'mdia/mdhd'));
+  const framesPerMovieTick = sampleRate / timeScaleOf(boxAt(moov, 'mvhd'));
+  const framesPerMediaTick = sampleRate / timeScaleOf(boxAt(trak, 'mdia/mdhd'));
   const isFragmented = boxAt(moov, 'mvex').length > 0;
   const indexedFrames = isFragmented ? null : Math.round(indexedTicks(trak) * framesPerMediaTick);
 

@@ -22,6 +22,9 @@ class ImaPredictor {
   sample = 0;
   stepIndex = 0;
 
+  /** QuickTime rounds each part of a step down; WAV decoders mostly round once. */
+  constructor(private readonly roundsEachPart: boolean) {}
+
   reset(sample: number, stepIndex: number): void {
     this.sample = sample;
     this.stepIndex = Math.min(stepIndex, IMA_STEPS.length - 1);
@@ -29,7 +32,9 @@ class ImaPredictor {
 
   next(code: number): number {
     const step = IMA_STEPS[this.stepIndex];
-    const change = (step >> 3) + (code & 4 ? step : 0) + (code & 2 ? step >> 1 : 0) + (code & 1 ? step >> 2 : 0);
+    const change = this.roundsEachPart
+      ? (step >> 3) + (code & 4 ? step : 0) + (code & 2 ? step >> 1 : 0) + (code & 1 ? step >> 2 : 0)
+      : ((2 * (code & 7) + 1) * step) >> 3;
     this.sample = clamp(this.sample + (code & 8 ? -change : change), -FULL_SCALE, FULL_SCALE - 1);
     this.stepIndex = clamp(this.stepIndex + IMA_INDEX_MOVES[code & 7], 0, IMA_STEPS.length - 1);
     return this.sample / FULL_SCALE;
@@ -74,7 +79,7 @@ export function imaWavCodec(channels: number, blockBytes: number): PackedCodec {
   const rowBytes = 4 * channels;
   const framesIn = (bytes: number): number => Math.max(0, 8 * Math.floor(bytes / rowBytes) - 7);
   return adpcmCodec('adpcm-ima', channels, blockBytes, framesIn, (channel) => {
-    const predictor = new ImaPredictor();
+    const predictor = new ImaPredictor(false);
     return (block, samples) => {
       predictor.reset(block.getInt16(4 * channel, true), block.getUint8(4 * channel + 2));
       samples[0] = predictor.sample / FULL_SCALE;
@@ -91,7 +96,7 @@ export function imaQuickTimeCodec(channels: number): PackedCodec {
   const packetBytes = 34;
   const framesIn = (bytes: number): number => (bytes < packetBytes * channels ? 0 : 64);
   return adpcmCodec('adpcm-ima', channels, packetBytes * channels, framesIn, (channel) => {
-    const predictor = new ImaPredictor();
+    const predictor = new ImaPredictor(true);
     return (block, samples) => {
       const header = block.getInt16(packetBytes * channel);
       const [sample, stepIndex] = [header & ~0x7f, header & 0x7f];
