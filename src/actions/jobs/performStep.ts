@@ -14,7 +14,7 @@ import { requireSpace } from '../steps/requireSpace';
 import { writeExport } from '../steps/writeExport';
 import type { Change, OpenProject } from './OpenProject';
 
-const PREVIEW_BYTES_PER_SAMPLE = 3;
+const PREVIEW_BYTES_PER_SAMPLE = 2;
 
 /** Auto Wash's reasons, for a render whose controls it set. */
 export function tuningOf({ sound, report }: StepOf<'render'>): TuningStep[] | null {

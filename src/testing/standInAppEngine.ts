@@ -1,0 +1,18 @@
+import { STAND_IN_SOURCE } from 'audio-engine/testing/standInReport';
+import { StandInEngine } from 'audio-engine/testing/standInEngine';
+import { device } from './device';
+import { copyFile, createFile } from './standInFiles';
+
+const gate = device.gate();
+
+export const appEngine = Object.assign(new StandInEngine(copyFile), {
+  synthesize: (output: string) => createFile(output, STAND_IN_SOURCE.sizeBytes),
+});
+
+for (const call of ['probe', 'analyze', 'render', 'copyPlayable', 'encode', 'measure'] as const) {
+  const run = appEngine[call].bind(appEngine) as (...args: unknown[]) => Promise<never>;
+  appEngine[call] = async (...args: unknown[]) => {
+    await gate(`engine ${call}`);
+    return run(...args);
+  };
+}
