@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import type { SupportFormValues } from './supportForm';
+import { latestEngineCheck } from '@/src/actions/checkEngine';
+import { ChoiceGroup } from '@/src/components/common/ChoiceGroup';
+import { InsetGroup } from '@/src/components/common/InsetGroup';
+import { InsetRow } from '@/src/components/common/InsetRow';
+import { SwitchRow } from '@/src/components/common/SwitchRow';
+import { TextField } from '@/src/components/common/TextField';
+import { deviceInfo } from '@/src/reports/appReports';
+import type { Project } from '@/src/storage/records';
+import { formatDate } from '@/src/utils/formatDate';
+
+interface SupportFieldsProps {
+  control: Control<SupportFormValues>;
+  /** The projects whose audio may be attached; `null` while the setting is off. */
+  offered: Project[] | null;
+}
+
+export function SupportFields({ control, offered }: SupportFieldsProps): ReactElement {
+  const message = useController({ control, name: 'message' });
+  const engineCheck = useController({ control, name: 'withEngineCheck' }).field;
+  const audio = useController({ control, name: 'projectId' }).field;
+
+  return (
+    <>
+      <InsetGroup footnote="There is no account, so add an email address if you would like an answer.">
+        <TextField
+          label="What happened?"
+          placeholder="What you did, and what you expected"
+          multiline
+          style={styles.message}
+          value={message.field.value}
+          error={message.fieldState.error?.message}
+          onChangeText={message.field.onChange}
+        />
+      </InsetGroup>
+      <InsetGroup
+        title="Sent with it"
+        footnote={offered ? null : 'No audio is sent. To attach some, first allow it in Settings.'}
+      >
+        <InsetRow title="App version" value={deviceInfo.appVersion} />
+        <InsetRow title="System" value={deviceInfo.system} />
+        <InsetRow title="Device" value={deviceInfo.model} />
+        {latestEngineCheck() && (
+          <SwitchRow title="Audio engine check" value={engineCheck.value} onChange={engineCheck.onChange} />
+        )}
+      </InsetGroup>
+      {offered && (
+        <ChoiceGroup
+          title="Audio"
+          footnote="These are the projects that you edited last. You confirm before any audio is sent."
+          choices={[
+            { value: null, label: 'No audio' },
+            ...offered.map(({ id, name, updatedAt }) => ({ value: id, label: name, detail: formatDate(updatedAt) })),
+          ]}
+          value={audio.value}
+          onChange={audio.onChange}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { minHeight: 132, maxHeight: 220, textAlignVertical: 'top' },
+});

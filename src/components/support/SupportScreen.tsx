@@ -1,0 +1,92 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { SupportFields } from './SupportFields';
+import { supportFormSchema, type SupportFormValues } from './supportForm';
+import { useSending } from './useSending';
+import { WaitingReports } from './WaitingReports';
+import { attachmentSize, saveSupportReport } from '@/src/actions/support';
+import { Button } from '@/src/components/common/Button';
+import { Callout } from '@/src/components/common/Callout';
+import { ConfirmDialog } from '@/src/components/common/ConfirmDialog';
+import { FooterBar } from '@/src/components/common/FooterBar';
+import { Screen } from '@/src/components/common/Screen';
+import { ScrollColumn } from '@/src/components/common/ScrollColumn';
+import { useAttempt } from '@/src/hooks/useAttempt';
+import { useProjects } from '@/src/hooks/useProjects';
+import { useSettings } from '@/src/hooks/useSettings';
+import { canSendReports } from '@/src/reports/appReports';
+import type { Project } from '@/src/storage/records';
+
+import { formatBytes } from 'audio-engine';
+
+/** A problem is nearly always about a project that was just worked on. */
+const OFFERED_PROJECTS = 5;
+
+/** Outlives the screen, so that going back to change a setting loses no text. */
+let draft = '';
+
+export function SupportScreen(): ReactElement {
+  const projects = useProjects() ?? [];
+  const offered = useSettings().includeAudioInSupport ? projects.slice(0, OFFERED_PROJECTS) : null;
+  const blank: SupportFormValues = { message: '', withEngineCheck: true, projectId: null };
+  const { control, handleSubmit, getValues, reset } = useForm<SupportFormValues>({
+    resolver: zodResolver(supportFormSchema),
+    defaultValues: { ...blank, message: draft },
+  });
+  const saving = useAttempt();
+  const sending = useSending();
+  const [question, setQuestion] = useState<{ project: Project; bytes: number } | null>(null);
+
+  useEffect(() => () => void (draft = getValues('message')), [getValues]);
+
+  async function submit(confirmedAudio: Project | null): Promise<void> {
+    const { message, withEngineCheck } = getValues();
+    const id = await saveSupportReport({ message: message.trim(), withEngineCheck, confirmedAudio });
+    reset(blank);
+    sending.send(id);
+  }
+
+  const ask = handleSubmit(({ projectId }) => {
+    Keyboard.dismiss();
+    const project = offered?.find(({ id }) => id === projectId);
+    saving.run(async () => (project ? setQuestion({ project, bytes: await attachmentSize(project) }) : submit(null)));
+  });
+
+  return (
+    <Screen title="Support report" grouped>
+      <ScrollColumn>
+        {!canSendReports && (
+          <Callout tone="info" message="This copy of the app has no address for reports, so nothing can be sent." />
+        )}
+        <WaitingReports sending={sending} />
+        <SupportFields control={control} offered={offered} />
+      </ScrollColumn>
+      <FooterBar>
+        {saving.error ? <Callout tone="fail" message={saving.error} /> : sending.note && <Callout {...sending.note} />}
+        <Button
+          title="Send report"
+          kind="filled"
+          disabled={!canSendReports}
+          busy={saving.busy}
+          onPress={() => void ask()}
+        />
+      </FooterBar>
+      {question && (
+        <ConfirmDialog
+          visible
+          title="Send your audio too?"
+          message={`“${question.project.name}” (${formatBytes(question.bytes)}) will leave this device as you imported it, with any tags in the file.`}
+          confirmTitle="Send with audio"
+          onCancel={() => setQuestion(null)}
+          onConfirm={() => {
+            setQuestion(null);
+            saving.run(() => submit(question.project));
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

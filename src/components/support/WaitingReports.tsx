@@ -1,0 +1,68 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Sending } from './useSending';
+import { Button } from '@/src/components/common/Button';
+import { ButtonRow } from '@/src/components/common/ButtonRow';
+import { ConfirmDialog } from '@/src/components/common/ConfirmDialog';
+import { InsetGroup } from '@/src/components/common/InsetGroup';
+import { Label } from '@/src/components/common/Label';
+import type { SupportDetails } from '@/src/reports/report';
+import { GUTTER } from '@/src/theme/measures';
+import { formatDate } from '@/src/utils/formatDate';
+
+const REASONS = {
+  sending: 'Sending…',
+  offline: 'It will be sent when you are online.',
+  unreachable: 'The server could not be reached. The app will try again.',
+  refused: 'The server refused it.',
+};
+
+/** The support reports that have not gone yet. */
+export function WaitingReports({ sending }: { sending: Sending }): ReactElement | null {
+  const [doomedId, setDoomedId] = useState<string | null>(null);
+  const reports = sending.waiting.filter(({ kind }) => kind === 'support');
+  if (reports.length === 0) return null;
+
+  return (
+    <>
+      <InsetGroup title="Not sent yet">
+        {reports.map(({ id, body, createdAt, audioUri, failure }) => {
+          const isSending = id === sending.sendingId;
+          return (
+            <View key={id} testID="waiting-report" style={styles.report}>
+              <Label numberOfLines={2}>{(JSON.parse(body) as SupportDetails).message}</Label>
+              <Label look="secondary" color="mutedInk" style={styles.facts}>
+                {`${formatDate(createdAt)}${audioUri === null ? '' : ' · with audio'}\n`}
+                {REASONS[isSending ? 'sending' : (failure ?? 'offline')]}
+              </Label>
+              <ButtonRow>
+                <Button title="Delete" onPress={() => setDoomedId(id)} />
+                <Button title="Retry" busy={isSending} onPress={() => sending.send(id)} />
+              </ButtonRow>
+            </View>
+          );
+        })}
+      </InsetGroup>
+      {doomedId !== null && (
+        <ConfirmDialog
+          visible
+          destructive
+          title="Delete this report?"
+          message="It will not be sent."
+          confirmTitle="Delete report"
+          onCancel={() => setDoomedId(null)}
+          onConfirm={() => {
+            setDoomedId(null);
+            sending.discard(doomedId);
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  report: { paddingHorizontal: GUTTER, paddingVertical: 12, gap: 2 },
+  facts: { marginBottom: 8 },
+});
