@@ -6,9 +6,9 @@ import { filtered } from './filtered';
 import { framesIn, SAMPLE_RATE } from './instruments';
 import { BEAT_SECONDS, CLIMAX_BEAT } from './score';
 
-const MUD = bell({ centreHz: 300, widthOctaves: 1.2 }, 7, SAMPLE_RATE);
-const HARSHNESS = bell({ centreHz: 3500, widthOctaves: 1 }, 12, SAMPLE_RATE);
-const DRIVE = dbToGain(-1);
+const MUD = bell({ centreHz: 300, widthOctaves: 1.2 }, 9, SAMPLE_RATE);
+const HARSHNESS = bell({ centreHz: 3500, widthOctaves: 1 }, 6, SAMPLE_RATE);
+const DRIVE = dbToGain(2);
 /** Under the level that counts as clipping, so that only the climax does. */
 const CEILING = dbToGain(-0.4);
 const OVERLOAD = { gain: dbToGain(8), seconds: 0.3 };
