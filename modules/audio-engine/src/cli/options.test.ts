@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { resolve } from 'node:path';
+import { resolve, sep } from 'node:path';
 import { test } from 'node:test';
 
 import { parseOptions } from './options';
@@ -37,6 +37,7 @@ test('a wrong use names its cause', () => {
     ['a --out', /--out/],
     ['a --title --json', /--title/],
     ['a --out=', /name is empty/],
+    [`a --out new${sep}`, /not of a folder/],
     ['a --preset loud', /"loud" is not one of auto/],
     ['a --format mp3', /"mp3" is not one of wav16/],
     ['a --rate 96000', /"96000" is not one of keep/],

@@ -1,4 +1,4 @@
-import { extname, resolve } from 'node:path';
+import { extname, resolve, sep } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { CONTROL_IDS, CONTROLS, isControlId, type ChainControls } from '../model/controls';
@@ -82,6 +82,7 @@ export function parseOptions(args: string[], folder: string): WashOptions | null
   const clash = (['analyze-only', 'out'] as const).find((flag) => values[flag] !== undefined);
   if (source !== undefined && clash) throw new Error(`--verify-against cannot be combined with --${clash}.`);
   if ([positionals[0], out, source].includes('')) throw new Error('A file name is empty.');
+  if (out?.endsWith(sep)) throw new Error('--out needs the name of a file, not of a folder.');
 
   // WAV bytes under an .m4a name would be a broken file, so that name stands in for --format m4a.
   const exportName = source === undefined ? (out ?? '') : positionals[0];

@@ -7,7 +7,7 @@ import {
   type VerifyRequest,
 } from '../model/export';
 import { bitRateKbps, checkChannels, checkDuration, checkFormat, checkSampleRate, durationDeltaMs } from './fileChecks';
-import { EXPORT_AGAIN, listOf, type Finding } from './finding';
+import { EXPORT_AGAIN, type Finding } from './finding';
 import { checkClipping, checkContent, checkLoudness, checkTruePeak } from './signalChecks';
 import { checkMetadata, leftOut } from './tagChecks';
 
@@ -30,7 +30,8 @@ function summarize(overall: Verdict, problems: string[]): string {
   if (overall === 'pass') return 'The file was read back and measured, and it passed every check.';
   const more = problems.length - NAMED_PROBLEMS;
   const rest = more > 0 ? [`${more} more ${more === 1 ? 'check' : 'checks'} failed`] : [];
-  const reasons = listOf([...problems.slice(0, NAMED_PROBLEMS), ...rest]);
+  // A clause can hold commas and lists of its own.
+  const reasons = [...problems.slice(0, NAMED_PROBLEMS), ...rest].join('; ');
   return overall === 'warn' ? `The file is intact, but ${reasons}.` : `Don’t share this file yet: ${reasons}.`;
 }
 

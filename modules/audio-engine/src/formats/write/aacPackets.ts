@@ -23,6 +23,15 @@ interface Run {
   frames: number;
 }
 
+/** Fills `target` with the block's frames from `start` on. */
+function interleave(block: Block, start: number, target: Float32Array): void {
+  const { length: channels } = block;
+  for (let channel = 0; channel < channels; channel++) {
+    const plane = block[channel];
+    for (let from = start, to = channel; to < target.length; to += channels) target[to] = plane[from++];
+  }
+}
+
 /** Cuts a track into overlapping runs. Each run's samples stay valid while ENCODERS further runs are cut. */
 async function* runsOf(blocks: AsyncIterable<Block>, channels: number): AsyncGenerator<Run> {
   const leadIn = LEAD_IN_PACKETS * PACKET_FRAMES;
@@ -34,9 +43,7 @@ async function* runsOf(blocks: AsyncIterable<Block>, channels: number): AsyncGen
     for (let taken = 0; taken < block[0].length;) {
       const [samples] = buffers;
       const count = Math.min(block[0].length - taken, full - filled);
-      block.forEach((plane, channel) => {
-        for (let at = 0; at < count; at++) samples[(filled + at) * channels + channel] = plane[taken + at];
-      });
+      interleave(block, taken, samples.subarray(filled * channels, (filled + count) * channels));
       taken += count;
       filled += count;
       if (filled < full) break;
