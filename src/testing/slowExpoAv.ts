@@ -62,6 +62,7 @@ class Sound {
   fail() {
     this.moving = false;
     this.failed = true;
+    clearTimeout(this.endTimer);
   }
 
   setOnPlaybackStatusUpdate(listener: (status: unknown) => void) {
@@ -89,12 +90,12 @@ class Sound {
   }
 
   async setStatusAsync(change: Change) {
-    const { volume = this.volume, rate = this.rate, positionMillis } = change;
+    const { volume = 0, positionMillis } = change;
     if (!(volume >= 0 && volume <= 1)) throw new RangeError('Volume value must be between 0.0 and 1.0');
     await this.arrive();
     this.move(this.moving);
     this.volume = change.volume ?? this.volume;
-    this.rate = change.rate === undefined ? this.rate : rate;
+    this.rate = change.rate ?? this.rate;
     this.wantsToPlay = change.shouldPlay ?? this.wantsToPlay;
     if (this.wantsToPlay && phone.refusesToPlay) throw new Error('Audio focus could not be acquired.');
     if (positionMillis !== undefined) {
@@ -125,7 +126,7 @@ class Sound {
     const changed = moving !== this.moving;
     this.moving = moving && !this.failed;
     clearTimeout(this.endTimer);
-    if (moving) this.endTimer = setTimeout(() => this.finish(), phone.durationMs - this.positionMs);
+    if (this.moving) this.endTimer = setTimeout(() => this.finish(), phone.durationMs - this.positionMs);
     const status = this.status();
     if (changed) setTimeout(() => this.listener(status), phone.statusMs);
   }

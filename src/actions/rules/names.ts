@@ -30,9 +30,11 @@ export function projectNameOf(fileName: string, title = ''): string {
 
 /** Any text as a file name that is safe everywhere, numbered if it is one of `taken`. */
 export function exportFileName(typed: string, format: ExportFormat, taken: readonly string[]): string {
-  const safe = sanitize(asOneLine(typed).replace(AUDIO_EXTENSION, ''), { replacement: '_' });
   // A leading dot would hide the file.
-  const stem = truncateUtf8(safe.replace(/^[.\s]+/, ''), MAX_STEM_BYTES).trim() || UNTITLED;
+  const wanted = asOneLine(typed)
+    .replace(AUDIO_EXTENSION, '')
+    .replace(/^[.\s]+/, '');
+  const stem = sanitize(truncateUtf8(wanted, MAX_STEM_BYTES).trim(), { replacement: '_' }) || UNTITLED;
   // Phones' shared folders ignore case and how an accent is composed.
   const folded = (name: string): string => name.normalize().toLowerCase();
   const used = new Set(taken.map(folded));
@@ -43,7 +45,7 @@ export function exportFileName(typed: string, format: ExportFormat, taken: reado
 }
 
 function truncateUtf8(text: string, maxBytes: number): string {
-  const characters = [...text];
+  const characters = [...text].slice(0, maxBytes);
   while (new TextEncoder().encode(characters.join('')).length > maxBytes) characters.pop();
   return characters.join('');
 }
