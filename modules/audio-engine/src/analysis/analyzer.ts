@@ -6,7 +6,7 @@ import { CONTROLS } from '../model/controls';
 import type { SourceInfo } from '../model/source';
 import type { Block } from '../ports';
 import { averageSpectrum } from './averageSpectrum';
-import { readBass } from './bass';
+import { readBass, withoutBass } from './bass';
 import { detectContent } from './content';
 import { BassLog } from './gather/bassLog';
 import { ClipLog } from './gather/clipLog';
@@ -73,6 +73,7 @@ export class Analyzer {
     const readings = readTone(tone, content, sampleRate);
     const passages = tonePassages(tone, content);
     const { monoLossDb, ...bassTraits } = readBass(this.bass, image.power, content);
+    const upper = stereoImageOf(withoutBass(total, this.bass, bassTraits.bassOutOfPhaseHz));
     const analysis = this.analysisOf(total, stereo, readings);
     const noiseFloor = noiseFloorDbfs(levels.steps, channels, content);
 
@@ -82,7 +83,7 @@ export class Analyzer {
       ...levelFindings({ analysis, steps: levels.steps, stepMs, durationMs, noiseFloorDbfs: noiseFloor }),
       ...(analysis.integratedLufs === null ? [] : toneFindings(readings, passages, content)),
       ...(analysis.integratedLufs !== null && stereo
-        ? stereoFindings(levels.steps, stepMs, { ...bassTraits, monoLossDb })
+        ? stereoFindings(levels.steps, stepMs, { ...bassTraits, monoLossDb }, upper)
         : []),
     ];
     const audibleShare = levels.sound ? (levels.sound.end - levels.sound.start) / frames : 1;
@@ -104,7 +105,7 @@ export class Analyzer {
           harshness: harshest(readings).band,
           sibilance: readings.sibilance.band,
           levelSpreadLu: levelSpreadLu(loudness.stepPowers, analysis.integratedLufs),
-          sideToMidDb: stereo && stereo.sideToMidDb > IDENTICAL_SIDE_DB ? stereo.sideToMidDb : null,
+          sideToMidDb: stereo && stereo.sideToMidDb > IDENTICAL_SIDE_DB ? upper.sideToMidDb : null,
         },
       },
       issues: issuesFrom(findings, durationMs),

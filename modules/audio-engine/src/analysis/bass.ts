@@ -4,6 +4,7 @@ import { mean, percentile, sum } from '../dsp/statistics';
 import type { Content, Traits } from '../model/analysis';
 import { BASS_GRID, sumOver } from './bandGrid';
 import type { BassLog } from './gather/bassLog';
+import type { Step } from './gather/levelLog';
 
 const { centresHz, edgesHz } = BASS_GRID;
 /** No voice or instrument has its pitch under `never`. Up to `steady`, a sound that never rests is rumble too. */
@@ -11,9 +12,11 @@ const RUMBLE_TOP_HZ: Record<Content, { never: number; steady: number }> = {
   music: { never: 23, steady: 45 },
   speech: { never: 57, steady: 72 },
 };
-const AUDIBLE_RUMBLE_DB: Record<Content, number> = { music: -20, speech: -20 };
+const AUDIBLE_RUMBLE_DB = -20;
 /** Steady noise in a third of an octave has a lower quartile near 0.4 of its mean; notes and drums have far less. */
 const STEADY_QUARTILE = 0.27;
+/** From here up, a held bass note is as likely, so only something as even as a machine counts. */
+const MACHINE = { fromHz: 36, quartile: 0.6 };
 const LEAST_STEADY_FRAMES = 12;
 /** Wanted content starts at the first band this near to the strongest one in the bass. */
 const CONTENT_WITHIN_DB = 15;
@@ -32,7 +35,8 @@ function unwantedBands(log: BassLog, content: Content): number {
   const frames = log.sample.frames();
   const isSteady = (band: number): boolean => {
     const powers = frames.map((frame) => frame[band]).filter((power) => power > 0);
-    return powers.length >= LEAST_STEADY_FRAMES && percentile(powers, 0.25) > STEADY_QUARTILE * mean(powers);
+    const quartile = content === 'music' && centresHz[band] > MACHINE.fromHz ? MACHINE.quartile : STEADY_QUARTILE;
+    return powers.length >= LEAST_STEADY_FRAMES && percentile(powers, 0.25) > quartile * mean(powers);
   };
   // The skirt of a kick drum or a bass line can be steady too, but it keeps rising into the band above.
   const isApart = (band: number): boolean => log.powerSums[band] > log.powerSums[band + 1];
@@ -60,13 +64,25 @@ function cancellingBass(
   return { bassOutOfPhaseHz: Math.round(edgesHz[top + 1]), monoLossDb: -powerToDb(Math.max(kept, 1e-4)) };
 }
 
+/** The track's sums without the bands under `hz`, so that bass out of phase does not pass for a wide image. */
+export function withoutBass(total: Step, { powerSums, crossSums, frames }: BassLog, hz: number): Step {
+  const bands = BASS_GRID.within([0, hz]);
+  const perChannel = (sums: Float64Array): number => (total.frames * sumOver(sums, bands)) / (2 * frames);
+  return {
+    ...total,
+    leftEnergy: total.leftEnergy - perChannel(powerSums),
+    rightEnergy: total.rightEnergy - perChannel(powerSums),
+    product: total.product - perChannel(crossSums),
+  };
+}
+
 /** `trackPower` is the whole signal's mean square, added over the channels. */
 export function readBass(log: BassLog, trackPower: number, content: Content): BassReading {
   const { powerSums } = log;
   const total = Math.max(trackPower * log.frames, sum(powerSums));
   const unwanted = unwantedBands(log, content);
   const rumbleDb = powerToDb(sum(powerSums.subarray(0, unwanted)) / total);
-  const hasRumble = rumbleDb > AUDIBLE_RUMBLE_DB[content];
+  const hasRumble = rumbleDb > AUDIBLE_RUMBLE_DB;
   // Rumble has a skirt of its own, which falls until the wanted sound takes over.
   let first = unwanted;
   while (

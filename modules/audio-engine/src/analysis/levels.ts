@@ -62,7 +62,8 @@ export function levelSpreadLu(stepPowers: number[], integratedLufs: number | nul
 /** The RMS level of the quietest steady stretches; `null` where the track never pauses, or pauses in digital silence. */
 export function noiseFloorDbfs(steps: readonly Step[], channels: number, content: Content): number | null {
   const powers = steps.map((step) => stereoImageOf(step).power / channels).filter((power) => power > DIGITAL_SILENCE);
-  const ceiling = mean(powers) * 10 ** (-NOISE_BELOW_DB[content] / 10);
+  // A soft held note is steady too, but it is not among the quietest things in the track.
+  const ceiling = Math.min(mean(powers) * 10 ** (-NOISE_BELOW_DB[content] / 10), 4 * percentile(powers, 0.05));
   const pauses = powers.filter((power, at) => {
     const next = powers.slice(at, at + NOISE_STEPS + 1);
     return power < ceiling && next.length > NOISE_STEPS && powerToDb(Math.max(...next) / Math.min(...next)) < STEADY_DB;

@@ -94,7 +94,7 @@ export interface Traits {
   rumbleDb: number | null;
   /** Spread of short-term loudness over the active parts. */
   levelSpreadLu: number;
-  /** Side power against mid power; `null` for mono or identical channels. */
+  /** Side power against mid power, above any out-of-phase bass; `null` for mono or identical channels. */
   sideToMidDb: number | null;
   /** The bass is out of phase up to here; 0 where it is in phase. */
   bassOutOfPhaseHz: number;

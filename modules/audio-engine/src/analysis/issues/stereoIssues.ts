@@ -80,7 +80,13 @@ function bassFinding({ bassOutOfPhaseHz, monoLossDb }: BassReading): Finding {
   };
 }
 
-export function stereoFindings(steps: readonly Step[], stepMs: number, bass: BassReading): Finding[] {
+/** `upper` is the image above any out-of-phase bass. */
+export function stereoFindings(
+  steps: readonly Step[],
+  stepMs: number,
+  bass: BassReading,
+  upper: StereoImage,
+): Finding[] {
   const whole = stereoImageOf(pooled(steps));
   /** Runs of audible steps that pass `isHit`, kept if they pass `isFault` as a whole, and merged. */
   const passages = (isHit: (image: StereoImage) => boolean, isFault: (run: TimedStep[]) => boolean): TimedStep[][] => {
@@ -92,7 +98,9 @@ export function stereoFindings(steps: readonly Step[], stepMs: number, bass: Bas
   };
 
   const findings: Finding[] = [];
-  if (whole.correlation < 0) findings.push(phaseFinding(whole));
+  const isOnlyBass = bass.bassOutOfPhaseHz > 0 && upper.correlation >= 0;
+  if (isOnlyBass) findings.push(bassFinding(bass));
+  else if (whole.correlation < 0) findings.push(phaseFinding(whole));
   else {
     const runs = passages(
       (image) => image.correlation < 0,
@@ -111,6 +119,7 @@ export function stereoFindings(steps: readonly Step[], stepMs: number, bass: Bas
       findings.push(...runs.map((run) => sideFinding(imageOf(run), spanOf(run))));
     }
   }
-  if (bass.bassOutOfPhaseHz > 0 && whole.correlation > INVERTED_CORRELATION) findings.push(bassFinding(bass));
+  if (bass.bassOutOfPhaseHz > 0 && !isOnlyBass && whole.correlation > INVERTED_CORRELATION)
+    findings.push(bassFinding(bass));
   return findings;
 }

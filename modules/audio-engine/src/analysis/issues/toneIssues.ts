@@ -62,8 +62,9 @@ const WORDING: Record<ToneFault, Wording> = {
 const LEAST_CUT_DB = 0.3;
 const MEDIUM_CUT_DB = 0.7;
 const HIGH_CUT_DB = 6;
-const MEDIUM_PASSAGE_DB = 5.5;
-const HIGH_PASSAGE_DB = 9;
+/** A passage may differ from the rest on purpose, so it takes far more to call it a fault. */
+const MEDIUM_PASSAGE_DB = 8;
+const HIGH_PASSAGE_DB = 12;
 const MOST_PASSAGES = 3;
 
 function traitFinding(

@@ -19,8 +19,8 @@ export interface BalanceClue extends Balance, Clue {
 
 export interface FaultRule {
   balances: BalanceClue[];
-  /** How loud the S sounds are against the track. */
-  ess?: Clue;
+  /** How loud the S sounds are against the track. From `aloneFromDb` on they are a fault without any other clue. */
+  ess?: Clue & { aloneFromDb: number };
   /** The rise over typical at which good recordings end. */
   normalDb: number;
 }
@@ -34,7 +34,7 @@ export const FAULT_REGIONS: Record<ToneFault, { search: Range; usualHz: number }
 
 const LOW_MIDS: Range = [200, 445];
 const PRESENCE: Range = [2500, 5000];
-const ESS: Range = [5600, 8000];
+const ESS: Range = [5000, 8000];
 const AIR: Range = [8000, 16000];
 
 function clue(
@@ -68,9 +68,9 @@ export const FAULT_RULES: Record<Content, Record<ToneFault, FaultRule>> = {
     },
     brittle: {
       balances: [clue('constant', AIR, [2000, 7200], 0, -13.5, 0.5), clue('constant', AIR, [4000, 7200], 0, -8.8, 0.6)],
-      normalDb: 7.9,
+      normalDb: 8.4,
     },
-    sibilance: { balances: [], ess: { typicalDb: -14, weight: 1 }, normalDb: 8 },
+    sibilance: { balances: [], ess: { typicalDb: -20, weight: 0, aloneFromDb: -6 }, normalDb: 8 },
   },
   speech: {
     mud: {
@@ -90,9 +90,9 @@ export const FAULT_RULES: Record<Content, Record<ToneFault, FaultRule>> = {
     },
     brittle: { balances: [clue('constant', AIR, [2000, 7200], 0, -7, 1)], normalDb: 14 },
     sibilance: {
-      balances: [clue('quiet', ESS, [2000, 16000], 3, -1, 1.39)],
-      ess: { typicalDb: -19.3, weight: 0.42 },
-      normalDb: 4.5,
+      balances: [clue('quiet', ESS, [2000, 16000], 3, -0.7, 0.87), clue('quiet', ESS, [2000, 10000], 3, 0.4, 0.87)],
+      ess: { typicalDb: -19.3, weight: 0.26, aloneFromDb: -9 },
+      normalDb: 3.8,
     },
   },
 };

@@ -24,6 +24,7 @@ const LEAST_RISE_DB: Record<Content, Record<ToneFault, number>> = {
 };
 /** Where a boost is looked for, against the fault's usual frequency. */
 const TRIED_RATIOS = [1 / 1.2, 1, 1.2];
+const TRIED_OCTAVES = 1.3;
 /** The band's own level has to rise to within this of the boost; otherwise the rest has only dropped away. */
 const LEVEL_SLACK_DB = 4;
 /** The lower sixth of each third of an octave from 63 Hz to 12.5 kHz. */
@@ -55,9 +56,11 @@ function thirdLevels({ amplitudes }: Cell): number[] {
   return thirds.map((amplitude) => gainToDb(Math.max(floor, amplitude)));
 }
 
-function boostRises(cells: Cell[], gainsAt: (hz: number) => number[], usualHz: number): number[] {
+function boostRises(cells: Cell[], gainsAt: (bell: Band) => number[], usualHz: number): number[] {
   const rises = (values: number[]): number[] => overMedian(windowsOf(values, mean));
-  const boosts = TRIED_RATIOS.map((ratio) => rises(gainsAt(ratio * usualHz)));
+  const boosts = TRIED_RATIOS.map((ratio) =>
+    rises(gainsAt({ centreHz: ratio * usualHz, widthOctaves: TRIED_OCTAVES })),
+  );
   const bands = TONE_GRID.within([usualHz / 1.5, usualHz * 1.5]);
   return rises(cells.map(({ amplitudes }) => gainToDb(sumOver(amplitudes, bands) + 1e-20))).map((level, at) =>
     Math.min(

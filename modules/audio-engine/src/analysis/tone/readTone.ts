@@ -5,7 +5,7 @@ import { sumOver, TONE_GRID } from '../bandGrid';
 import { PROGRAMME_BANDS, type ToneLog } from '../gather/toneLog';
 import { balanceMeter, strongestBump } from './balance';
 import { FAULT_REGIONS, FAULT_RULES, type FaultRule, type ToneFault } from './faults';
-import { essLevelsOf, viewsOf, type EssLevels, type Views } from './views';
+import { essLevelsOf, viewsOf, type Views } from './views';
 
 export interface ToneReading {
   /** How far the band stands above a typical good recording. */
@@ -18,8 +18,8 @@ export interface ToneReading {
 export type ToneReadings = Record<ToneFault, ToneReading>;
 
 /** A borderline rise is only trimmed. Past this doubt the cut grows faster, so a clear fault goes back to typical. */
-const DOUBT_DB = 1.5;
-const RAMP = 3;
+const DOUBT_DB = 1.3;
+const RAMP = 4;
 /** No single clue can clear a track, and the pauses count only so far. */
 const CLUE_FLOOR_DB = -5;
 const QUIET_CEILING_DB = 8;
@@ -27,15 +27,20 @@ const QUIET_CEILING_DB = 8;
 const AUDIBLE_DB: Record<ToneFault, number> = { mud: -18, presence: -32, brittle: -34, sibilance: -36 };
 /** In music an S stands at least this far above the rest of its band; cymbals and distortion do not. */
 const ESS_CONTRAST_DB = 9;
+/** S sounds this far under typical need no de-esser, whatever colours the pauses. */
+const SOFT_ESS_DB = 12;
 const SHORTEST_MS = 1000;
 const NO_RISE_DB = -10;
 
-function riseOf({ balances, ess }: FaultRule, views: Views, essLevels: EssLevels, sampleRate: number): number {
-  const essRise = ess ? ess.weight * Math.max(CLUE_FLOOR_DB, essLevels.overTrackDb - ess.typicalDb) : 0;
-  return balances.reduce((rise, clue) => {
+function riseOf({ balances, ess, normalDb }: FaultRule, views: Views, essDb: number, sampleRate: number): number {
+  const rise = balances.reduce((total, clue) => {
     const overDb = balanceMeter(clue, sampleRate)(views[clue.view]) - clue.typicalDb;
-    return rise + clue.weight * clamp(overDb, CLUE_FLOOR_DB, clue.view === 'quiet' ? QUIET_CEILING_DB : Infinity);
-  }, essRise);
+    return total + clue.weight * clamp(overDb, CLUE_FLOOR_DB, clue.view === 'quiet' ? QUIET_CEILING_DB : Infinity);
+  }, 0);
+  if (!ess) return rise;
+  const overDb = essDb - ess.typicalDb;
+  const together = Math.min(rise + ess.weight * Math.max(CLUE_FLOOR_DB, overDb), normalDb + overDb + SOFT_ESS_DB);
+  return Math.max(together, normalDb + essDb - ess.aloneFromDb);
 }
 
 function bandOf(fault: ToneFault, rule: FaultRule, views: Views): Band {
@@ -56,7 +61,7 @@ export function readTone(log: ToneLog, content: Content, sampleRate: number): To
     const shareDb = powerToDb(
       sumOver(log.powerSums, TONE_GRID.within(search)) / sumOver(log.powerSums, PROGRAMME_BANDS),
     );
-    const riseDb = riseOf(rule, views, essLevels, sampleRate);
+    const riseDb = riseOf(rule, views, essLevels.overTrackDb, sampleRate);
     const overNormalDb = Math.min(
       riseDb - rule.normalDb,
       Math.max(NO_RISE_DB, shareDb - AUDIBLE_DB[fault]),
