@@ -26,7 +26,7 @@ export function parseAlacConfig(stsd: Uint8Array): AlacConfig {
     channels: view.getUint8(9),
     sampleRate: view.getUint32(20),
   };
-  const isSound = [16, 20, 24, 32].includes(config.bits) && config.largestShift >= 1 && config.largestShift <= 16;
+  const isSound = [16, 20, 24, 32].includes(config.bits) && config.largestShift <= 16;
   if (boxStart < 0 || !isSound || config.packetFrames > MOST_PACKET_FRAMES) throw new RangeError('Bad ALAC settings.');
   return config;
 }

@@ -1,0 +1,51 @@
+// Files that ffmpeg makes from a synthetic signal, one for each way in which audio is packed.
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { ffmpeg } from '../support/ffmpeg';
+import { scratchFolder } from '../support/recordings';
+
+export const folder = scratchFolder();
+
+/** Two different channels with a noisy part, after a quarter second of digital silence. */
+const SIGNAL = 'aevalsrc=gte(t\\,0.25)*(0.4*sin(2000*t*t)+0.05*random(0))|gte(t\\,0.25)*0.3*sin(2764*t):s=44100';
+
+/** A name and ffmpeg's options for it. With `-f`, the file is written to a pipe, so its sizes stay unset. */
+export const PACKINGS = [
+  ...['u8', 's16le', 's24le', 's32le', 'f32le', 'f64le', 'mulaw', 'alaw'].map((pcm) => `${pcm}.wav -c:a pcm_${pcm}`),
+  ...['s8', 's24be', 's16le', 'f32be', 'f64be', 'alaw'].map((pcm) => `${pcm}.aiff -c:a pcm_${pcm}`),
+  'ima.wav -c:a adpcm_ima_wav',
+  'ms.wav -c:a adpcm_ms',
+  'rf64.wav -rf64 always -write_bext 1',
+  'piped.wav -f wav',
+  'ima.aiff -c:a adpcm_ima_qt',
+  '16.flac -sample_fmt s16',
+  '24.flac -compression_level 12',
+  'fixed.flac -compression_level 0 -ar 37000',
+  'piped.flac -f flac',
+  'vbr.mp3 -q:a 4',
+  'mpeg2.mp3 -ar 22050 -ac 1',
+  'piped.mp3 -f mp3',
+  'alac16.m4a -c:a alac -sample_fmt s16p',
+  'alac24.m4a -c:a alac -ar 96000',
+  'alac-plain.m4a -c:a alac -compression_level 0 -ac 1',
+  'alac.mov -c:a alac',
+  'aac.m4a -c:a aac',
+  'aac-22k.m4a -ar 22050 -ac 1 -movflags faststart',
+  'fragments.m4a -movflags empty_moov -frag_duration 200000 -f mp4',
+  'adts.aac -ar 16000',
+];
+
+export async function generate(packing: string, seconds = 1.5, ...more: string[]): Promise<string> {
+  const [name, ...options] = packing.split(' ');
+  const file = join(folder, name);
+  const isPiped = options.at(-2) === '-f';
+  const output = await ffmpeg('-f', 'lavfi', '-i', `${SIGNAL}:d=${seconds}`, ...more, ...options, isPiped ? '-' : file);
+  return isPiped ? saved(name, output) : file;
+}
+
+export function saved(name: string, ...parts: Uint8Array[]): string {
+  const file = join(folder, name);
+  writeFileSync(file, Buffer.concat(parts));
+  return file;
+}

@@ -1,0 +1,54 @@
+// The corpus tests hold Node's reading of these files to ffmpeg's. Here the browser's is held to Node's.
+import { execFileSync } from 'node:child_process';
+import { basename, join } from 'node:path';
+
+import { expect, test } from '@playwright/test';
+import { nodeAac } from 'audio-engine/formats/aac/nodeAac';
+import { TrackStore } from 'audio-engine/formats/trackStore';
+import { nodeFiles } from 'audio-engine/node/nodeFiles';
+import { buildSync } from 'esbuild';
+
+import { summarize } from './formats/summary';
+import { recordings, scratchFolder } from '../corpus/support/recordings';
+
+/** Long enough for several runs of `decodeAudioData`, and without the noise bands on which decoders differ. */
+function longAac(): string {
+  const file = join(scratchFolder(), 'seams.m4a');
+  execFileSync('ffmpeg', ['-v', 'error', '-i', recordings('music')[0], '-vn', '-t', '30', '-aac_pns', '0', file]);
+  return file;
+}
+
+for (const hasWebCodecs of [true, false]) {
+  test(`every format reads as in Node, ${hasWebCodecs ? 'with' : 'without'} WebCodecs`, async ({ page }) => {
+    const seams = longAac();
+    const files = [seams, ...recordings('formats')];
+    await page.route('https://localhost/**', (route) => {
+      const path = files[Number.parseInt(basename(route.request().url()), 10)];
+      return route.fulfill(path ? { path } : { contentType: 'text/html', body: '' });
+    });
+    await page.goto('https://localhost/');
+    if (!hasWebCodecs) await page.evaluate('delete globalThis.AudioDecoder');
+    const entryPoints = [join(import.meta.dirname, 'formats/page.ts')];
+    const { outputFiles } = buildSync({ entryPoints, bundle: true, write: false, globalName: 'formats' });
+    await page.addScriptTag({ content: outputFiles[0].text });
+
+    for (const [index, file] of files.entries()) {
+      const [json, node] = await Promise.all([
+        page.evaluate<string>(`formats.read('/${index}').then(JSON.stringify)`),
+        summarize(new TrackStore(nodeFiles, nodeAac), file),
+      ]);
+      const browser = JSON.parse(json);
+      const name = basename(file);
+      expect.soft([browser.refusal, browser.info], name).toEqual([node.refusal, node.info]);
+      expect.soft(Math.abs(browser.lufs - node.lufs), name).toBeLessThan(0.1);
+      const isAac = node.info?.codec === 'aac';
+      expect.soft(browser.pageRuns > 0, name).toBe(isAac && !hasWebCodecs);
+      if (isAac && file !== seams) continue;
+      const error = node.samples.reduce(
+        (most, sample, at) => Math.max(most, Math.abs(sample - browser.samples[at])),
+        0,
+      );
+      expect.soft(error, name).toBeLessThan(1e-4);
+    }
+  });
+}
