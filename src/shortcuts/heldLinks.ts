@@ -9,8 +9,6 @@ let linksSeen = 0;
  * which breaks a file name that holds "&" or "%". No link can name a screen or its parameters.
  */
 export function routeForLink(link: string, isColdStart: boolean): string | null {
-  // A bare path comes from the router itself: a link has a scheme.
-  if (link.startsWith('/')) return link;
   const screen = FILE_LINK.test(link) ? 'open' : WASH_LINK.test(link) ? 'wash' : null;
   if (screen === null) return isColdStart ? '/' : null;
   const ticket = String(++linksSeen);
