@@ -1,0 +1,54 @@
+// Run by gjs: shows a page in WebKitGTK, wired as react-native-webview wires it on iOS.
+// Each line in or out is a JSON string. The first two lines in are the page's address and its HTML.
+/* global print */
+/* eslint-disable import/no-unresolved */
+import Gio from 'gi://Gio';
+import GLib from 'gi://GLib';
+import Gtk from 'gi://Gtk?version=3.0';
+import WebKit from 'gi://WebKit2?version=4.1';
+
+Gtk.init(null);
+const input = new Gio.DataInputStream({ base_stream: new Gio.UnixInputStream({ fd: 0 }), buffer_size: 2 ** 20 });
+const nextLine = () => JSON.parse(input.read_line_utf8(null)[0]);
+const url = nextLine();
+const html = nextLine();
+
+const view = new WebKit.WebView({ is_ephemeral: true });
+// WebKitGTK 2.50 crashes in AudioData.copyTo. Without WebCodecs it decodes AAC as iOS before 26 does.
+const features = WebKit.Settings.get_all_features();
+for (let at = 0; at < features.get_length(); at++) {
+  const feature = features.get(at);
+  if (feature.get_identifier() === 'WebCodecsAudio') view.get_settings().set_feature_enabled(feature, false);
+}
+
+const content = view.get_user_content_manager();
+content.connect('script-message-received::app', (_, result) =>
+  print(JSON.stringify(result.get_js_value().to_string())),
+);
+content.register_script_message_handler('app');
+content.add_script(
+  WebKit.UserScript.new(
+    'window.ReactNativeWebView = { postMessage: (text) => window.webkit.messageHandlers.app.postMessage(text) };',
+    WebKit.UserContentInjectedFrames.TOP_FRAME,
+    WebKit.UserScriptInjectionTime.START,
+    null,
+    null,
+  ),
+);
+
+function relay() {
+  input.read_line_async(GLib.PRIORITY_DEFAULT, null, (_, result) => {
+    const [line] = input.read_line_finish_utf8(result);
+    if (line === null) return Gtk.main_quit();
+    const script = `void window.dispatchEvent(new MessageEvent('message', { data: ${line} }))`;
+    view.evaluate_javascript(script, -1, null, null, null, null);
+    relay();
+  });
+}
+
+const frame = new Gtk.Window({ default_width: 1, default_height: 1 });
+frame.add(view);
+frame.show_all();
+view.load_html(html, url);
+relay();
+Gtk.main();
