@@ -9,7 +9,14 @@ function project(platform, skipped = []) {
     testMatch: ['<rootDir>/src/**/*.test.tsx'],
     testPathIgnorePatterns: skipped,
     modulePathIgnorePatterns: ['<rootDir>/dist/'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1', ...preset.moduleNameMapper },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/$1',
+      // Its source, as Metro takes it: the CommonJS build hides the gesture callbacks from the worklet compiler.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      ...preset.moduleNameMapper,
+    },
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [packages.replace('(?!(', `(?!(${UNTRANSPILED}|`), ...others],
     setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
   };

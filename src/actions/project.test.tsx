@@ -1,6 +1,6 @@
-import { EngineError, PRESETS } from 'audio-engine';
 import { device, incomingFile } from '@/src/testing/device';
 import { filesOnDevice, freshApp, launchApp, settled, WAV_ORDER } from '@/src/testing/launchApp';
+import { EngineError, PRESETS } from 'audio-engine';
 
 let app;
 beforeEach(() => void (app = freshApp()));

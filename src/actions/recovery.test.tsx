@@ -1,7 +1,7 @@
 // One session, broken at each of its writes and engine calls in turn.
-import { PRESETS, writeFailure } from 'audio-engine';
 import { device } from '@/src/testing/device';
 import { filesOf, filesOnDevice, freshApp, launchApp, settled, WAV_ORDER } from '@/src/testing/launchApp';
+import { PRESETS, writeFailure } from 'audio-engine';
 
 const ACTIONS = {
   import: (app) => app.imported('Second.mp3'),

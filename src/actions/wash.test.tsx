@@ -1,6 +1,6 @@
-import { PRESETS } from 'audio-engine';
 import { device } from '@/src/testing/device';
 import { filesOf, filesOnDevice, freshApp, launchApp, settled, WAV_ORDER } from '@/src/testing/launchApp';
+import { PRESETS } from 'audio-engine';
 
 let app;
 beforeEach(() => void (app = freshApp()));

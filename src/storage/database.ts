@@ -1,9 +1,9 @@
 import { Mutex } from 'async-mutex';
-import { EngineError } from 'audio-engine';
 import { DrizzleQueryError } from 'drizzle-orm/errors';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SQLiteDatabase } from 'expo-sqlite';
 import { connect, execute, inTransaction } from './connection';
+import { EngineError } from 'audio-engine';
 
 export type Database = SqliteRemoteDatabase;
 

@@ -1,4 +1,3 @@
-import type { TrackReport } from 'audio-engine';
 import { desc, eq, inArray } from 'drizzle-orm';
 import { read, type Database } from './database';
 import type { AppPath } from './files/appFiles';
@@ -14,6 +13,7 @@ import {
   renders,
   verifications,
 } from './schema';
+import type { TrackReport } from 'audio-engine';
 
 function headOf({ pending, isExported, beforeFile, ...project }: typeof projects.$inferSelect): ProjectHead {
   return { project, pending, isExported };

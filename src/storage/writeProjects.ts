@@ -1,4 +1,3 @@
-import type { TrackReport } from 'audio-engine';
 import { eq, inArray } from 'drizzle-orm';
 import { write, type Database } from './database';
 import type { AppPath } from './files/appFiles';
@@ -14,6 +13,7 @@ import {
   renders,
   verifications,
 } from './schema';
+import type { TrackReport } from 'audio-engine';
 
 type ProjectTable = typeof analyses | typeof issues | typeof chainSettings | typeof renders | typeof releaseItems;
 

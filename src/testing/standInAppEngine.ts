@@ -1,7 +1,7 @@
-import { STAND_IN_SOURCE } from 'audio-engine/testing/standInReport';
-import { StandInEngine } from 'audio-engine/testing/standInEngine';
 import { device } from './device';
 import { copyFile, createFile } from './standInFiles';
+import { StandInEngine } from 'audio-engine/testing/standInEngine';
+import { STAND_IN_SOURCE } from 'audio-engine/testing/standInReport';
 
 const gate = device.gate();
 

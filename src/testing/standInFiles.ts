@@ -1,6 +1,6 @@
-import { nameTaken, readFailure } from 'audio-engine';
-import type { AppFiles } from '@/src/storage/files/appFiles';
 import { device, incomingFile } from './device';
+import type { AppFiles } from '@/src/storage/files/appFiles';
+import { nameTaken, readFailure } from 'audio-engine';
 
 const gate = device.gate();
 

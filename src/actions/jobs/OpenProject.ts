@@ -1,11 +1,11 @@
 import { Mutex } from 'async-mutex';
-import { cancellation } from 'audio-engine';
+import { messageOf } from '../rules/failure';
+import { withError, withStatus } from '../rules/status';
 import { viewChanged } from '@/src/state/librarySlice';
 import { store } from '@/src/state/store';
 import type { ProjectState } from '@/src/storage/records';
 import { writeProject } from '@/src/storage/writeProjects';
-import { messageOf } from '../rules/failure';
-import { withError, withStatus } from '../rules/status';
+import { cancellation } from 'audio-engine';
 
 export type Change = (state: ProjectState) => ProjectState;
 

@@ -1,6 +1,9 @@
 // Each step's engine calls, files and stored result.
-import { cancellation, planAutoWash, profileOf, sameControls } from 'audio-engine';
-import type { ChainControls, JobOptions, RenderResult, TrackReport, TuningStep } from 'audio-engine';
+import { exportFileName } from '../rules/names';
+import { afterAnalysis, afterExport, afterRender, type Step, type StepOf } from '../rules/steps';
+import { requireSpace } from '../steps/requireSpace';
+import { writeExport } from '../steps/writeExport';
+import type { Change, OpenProject } from './OpenProject';
 import { appEngine } from '@/src/audio/engine/appEngine';
 import type { AppPath } from '@/src/storage/files/appFiles';
 import { retire } from '@/src/storage/heldFiles';
@@ -8,11 +11,8 @@ import { exportFolder, newId, newPreviewPath } from '@/src/storage/paths';
 import type { ExportRecord } from '@/src/storage/records';
 import { discard } from '@/src/storage/strayFiles';
 import { successHaptic } from '@/src/utils/haptics';
-import { exportFileName } from '../rules/names';
-import { afterAnalysis, afterExport, afterRender, type Step, type StepOf } from '../rules/steps';
-import { requireSpace } from '../steps/requireSpace';
-import { writeExport } from '../steps/writeExport';
-import type { Change, OpenProject } from './OpenProject';
+import type { ChainControls, JobOptions, RenderResult, TrackReport, TuningStep } from 'audio-engine';
+import { cancellation, planAutoWash, profileOf, sameControls } from 'audio-engine';
 
 const PREVIEW_BYTES_PER_SAMPLE = 2;
 

@@ -1,6 +1,6 @@
+import type { ChainSettings, ProjectView } from '@/src/storage/records';
 import { planAutoWash, PRESETS, sameControls, snapControl } from 'audio-engine';
 import type { ControlId, PresetId, TrackProfile } from 'audio-engine';
-import type { ChainSettings, ProjectView } from '@/src/storage/records';
 
 /** A preset's controls. Auto's are tuned to the track once that has been analyzed. */
 export function presetChain(presetId: PresetId, profile: TrackProfile | null): ChainSettings {

@@ -1,7 +1,7 @@
-import { EXPORT_FORMATS, type ExportFormat } from 'audio-engine';
 import sanitize from 'sanitize-filename';
 import { z } from 'zod';
 import { MAX_NAME_LENGTH } from '@/src/storage/records';
+import { EXPORT_FORMATS, type ExportFormat } from 'audio-engine';
 
 const UNTITLED = 'Untitled';
 /** File systems allow 255 bytes. This leaves room for a number and an extension. */

@@ -1,5 +1,5 @@
-import { EngineError, formatBytes } from 'audio-engine';
 import { deviceFiles } from '@/src/storage/files/deviceFiles';
+import { EngineError, formatBytes } from 'audio-engine';
 
 /** Left free, so that the database can still record the result. */
 const RESERVE_BYTES = 20e6;

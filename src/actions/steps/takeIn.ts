@@ -1,9 +1,9 @@
-import { EngineError, MAX_SOURCE_BYTES, type SourceInfo } from 'audio-engine';
+import { requireSpace } from './requireSpace';
 import { appEngine } from '@/src/audio/engine/appEngine';
 import type { AppPath, IncomingFile } from '@/src/storage/files/appFiles';
 import { deviceFiles } from '@/src/storage/files/deviceFiles';
 import { discard } from '@/src/storage/strayFiles';
-import { requireSpace } from './requireSpace';
+import { EngineError, MAX_SOURCE_BYTES, type SourceInfo } from 'audio-engine';
 
 export interface Intake {
   sourceUri: AppPath;
