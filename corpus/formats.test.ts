@@ -3,13 +3,12 @@ import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { describe, test } from 'node:test';
 
-import { LoudnessMeter } from 'audio-engine/dsp/loudness';
-import { blocksOf } from 'audio-engine/testing/signals';
-
-import { generate, PACKINGS, saved } from './formats/generated';
+import { generate, generateHeAac, PACKINGS, saved } from './formats/generated';
 import { assertReadsLikeFfmpeg, readWhole } from './formats/reading';
 import { ffprobe, meter } from './support/ffmpeg';
 import { recordings } from './support/recordings';
+import { LoudnessMeter } from 'audio-engine/dsp/loudness';
+import { blocksOf } from 'audio-engine/testing/signals';
 
 describe('files as real tools save them', { concurrency: 2 }, () => {
   for (const file of recordings('formats')) {
@@ -43,12 +42,23 @@ test('piped RF64 and AIFF, which ffmpeg cannot read back, match the plain file',
   }
 });
 
+test('HE-AAC that does not declare itself is read at its full rate', async () => {
+  assert.equal((await assertReadsLikeFfmpeg(await generateHeAac())).info.sampleRate, 44100);
+});
+
 test('encoder delay and padding are trimmed to the sample', async () => {
   for (const name of ['exact.mp3', 'exact.m4a']) {
     const { info, channels } = await readWhole(await generate(name, 1.5, '-af', 'atrim=end_sample=60001'));
     assert.equal(info.frames, 60001);
     const error = Math.abs(channels[1][30000] - 0.3 * Math.sin((2764 * 30000) / 44100));
     assert.ok(error < 0.015, `${name} is off by ${error}`);
+  }
+});
+
+test('an M4A whose packet times drift from its samples keeps all of them', async () => {
+  for (const speed of [0.9, 1.1]) {
+    const { info } = await readWhole(await generate('drift.m4a', 1.5, '-bsf:a', `setts=ts=TS*${speed}`));
+    assert.ok(Math.abs(info.durationMs - 1500) < 30 && !info.cutShort, `${info.durationMs} ms`);
   }
 });
 

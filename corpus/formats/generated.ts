@@ -1,11 +1,11 @@
 // Files that ffmpeg makes from a synthetic signal, one for each way in which audio is packed.
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { ffmpeg } from '../support/ffmpeg';
 import { scratchFolder } from '../support/recordings';
 
-export const folder = scratchFolder();
+const folder = scratchFolder();
 
 /** Two different channels with a noisy part, after a quarter second of digital silence. */
 const SIGNAL = 'aevalsrc=gte(t\\,0.25)*(0.4*sin(2000*t*t)+0.05*random(0))|gte(t\\,0.25)*0.3*sin(2764*t):s=44100';
@@ -48,4 +48,22 @@ export function saved(name: string, ...parts: Uint8Array[]): string {
   const file = join(folder, name);
   writeFileSync(file, Buffer.concat(parts));
   return file;
+}
+
+/**
+ * HE-AAC as ADTS signals it: not at all. ffmpeg cannot encode it, so each AAC-LC packet is given an empty SBR element,
+ * which makes decoders double the rate.
+ */
+export async function generateHeAac(): Promise<string> {
+  const adts = readFileSync(await generate('core.aac -ar 22050 -ac 1'));
+  const frames: Buffer[] = [];
+  for (let at = 0; at < adts.length;) {
+    const frame = adts.subarray(at, (at += (adts.readUInt32BE(at + 3) >>> 13) & 0x1fff));
+    const bits = [...frame].map((byte) => byte.toString(2).padStart(8, '0')).join('');
+    const extended = bits.replace(/1110*$/, '110' + '0010' + '1101'.padEnd(16, '0') + '111');
+    const bytes = Buffer.from(extended.match(/.{1,8}/g)!.map((byte) => parseInt(byte.padEnd(8, '0'), 2)));
+    bytes.writeUInt32BE(((bytes.readUInt32BE(3) & ~(0x1fff << 13)) | (bytes.length << 13)) >>> 0, 3);
+    frames.push(bytes);
+  }
+  return saved('he.aac', ...frames);
 }

@@ -31,14 +31,12 @@ export function configure(bytes: i32, channelCount: i32, float: bool, bigEndian:
   }
 }
 
-// @ts-expect-error: decorator
-@inline function doubleAt(from: usize): f32 {
+function doubleAt(from: usize): f32 {
   const bits = load<u64>(from);
   return <f32>reinterpret<f64>(isBigEndian ? bswap<u64>(bits) : bits);
 }
 
-// @ts-expect-error: decorator
-@inline function fourSamples(from: usize, order: v128): v128 {
+function fourSamples(from: usize, order: v128): v128 {
   const lanes =
     sampleBytes == 8
       ? f32x4(doubleAt(from), doubleAt(from + 8), doubleAt(from + 16), doubleAt(from + 24))
@@ -53,12 +51,13 @@ export function unpack(frames: i32): void {
   const end = <usize>(4 * frames);
   let from = input;
   if (channels == 1) {
-    for (let to: usize = 0; to < end; to += 16, from += step) v128.store(left + to, fourSamples(from, order));
+    for (let to: usize = 0; to < end; to += 16, from += step)
+      v128.store(left + to, inline.always(fourSamples(from, order)));
     return;
   }
   for (let to: usize = 0; to < end; to += 16, from += 2 * step) {
-    const first = fourSamples(from, order);
-    const second = fourSamples(from + step, order);
+    const first = inline.always(fourSamples(from, order));
+    const second = inline.always(fourSamples(from + step, order));
     v128.store(left + to, f32x4.shuffle(first, second, 0, 2, 4, 6));
     v128.store(right + to, f32x4.shuffle(first, second, 1, 3, 5, 7));
   }

@@ -81,7 +81,7 @@ export class ByteReader {
     );
     runPages.forEach((page, at) => pages.set(first + at, page));
     // A failed page is forgotten, so that a retry reads it again.
-    const settled = Promise.all(runPages)
+    const settled: Promise<unknown> = Promise.all(runPages)
       .catch(() => runPages.forEach((_, at) => pages.delete(first + at)))
       .then(() => this.inFlight.delete(settled));
     this.inFlight.add(settled);

@@ -28,6 +28,7 @@ const CODEC_NAMES: Record<string, string> = {
 };
 
 interface PacketCodec extends Pick<AudioStream, 'codec' | 'sampleRate' | 'channels'> {
+  packetFrames: number;
   decode(batches: AsyncIterable<Uint8Array[]>): AsyncIterable<Block>;
 }
 
@@ -37,7 +38,8 @@ function alacCodec(stsd: Uint8Array): PacketCodec {
     const decoder = new AlacDecoder(config);
     for await (const batch of batches) for (const packet of batch) yield decoder.decode(packet);
   }
-  return { codec: 'alac', sampleRate: config.sampleRate, channels: config.channels, decode };
+  const { sampleRate, channels, packetFrames } = config;
+  return { codec: 'alac', sampleRate, channels, packetFrames, decode };
 }
 
 async function codecOf(
@@ -58,8 +60,8 @@ async function codecOf(
   }
   const packets = (await library.firstPackets(track, SAMPLE_PACKETS)).map(({ data }) => data);
   const config = parseAacConfig(new Uint8Array(stated.description as Uint8Array), packets, stated.numberOfChannels);
-  const { sampleRate, channels } = config;
-  return { codec, sampleRate, channels, decode: (batches) => decodeAac(aac, config, batches) };
+  const { sampleRate, channels, packetFrames } = config;
+  return { codec, sampleRate, channels, packetFrames, decode: (batches) => decodeAac(aac, config, batches) };
 }
 
 /** The sum of the packet sizes in the index. */
@@ -80,10 +82,10 @@ export async function openMp4(reader: ByteReader, start: number, aac: AacDecodin
   const trak = track && soundTraks[track.number - 1];
   if (!track || !trak) throw noAudioTrack();
 
-  const { decode, ...format } = await codecOf(library, track, trak, aac);
+  const { decode, packetFrames, ...format } = await codecOf(library, track, trak, aac);
   const tags = await readLibraryTags(library.input);
   const gaplessTag = tags.find(([name]) => name === 'iTunSMPB')?.[1] ?? '';
-  const { spans, indexedFrames } = readTimeline(moov, trak, format.sampleRate, gaplessTag);
+  const { spans, indexedFrames } = readTimeline(moov, trak, { ...format, packetFrames }, gaplessTag);
   const codedFrames = indexedFrames ?? Math.round((await track.computeDuration()) * format.sampleRate) + spans[0].start;
   // The index ends the last packet early, where the recording ends.
   if (indexedFrames !== null) for (const span of spans) span.end = Math.min(span.end, indexedFrames);

@@ -29,12 +29,16 @@ function readEdits(trak: Uint8Array): Edit[] {
   return edits.filter(({ mediaStart }) => mediaStart >= 0);
 }
 
-/** The length of the packets in the index, in the media's time scale. */
-function indexedTicks(trak: Uint8Array): number {
+/** The packets in the index, with their whole length and the last one's in the media's time scale. */
+function readPacketTimes(trak: Uint8Array): { count: number; ticks: number; lastTicks: number } {
   const stts = viewOf(boxAt(trak, 'mdia/minf/stbl/stts'));
-  let ticks = 0;
-  for (let at = 8; at + 8 <= stts.byteLength; at += 8) ticks += stts.getUint32(at) * stts.getUint32(at + 4);
-  return ticks;
+  const times = { count: 0, ticks: 0, lastTicks: 0 };
+  for (let at = 8; at + 8 <= stts.byteLength; at += 8) {
+    times.lastTicks = stts.getUint32(at + 4);
+    times.count += stts.getUint32(at);
+    times.ticks += stts.getUint32(at) * times.lastTicks;
+  }
+  return times;
 }
 
 /** iTunes' gapless tag is a row of hexadecimal numbers: zero, delay, padding, length. */
@@ -53,17 +57,25 @@ export interface Timeline {
   indexedFrames: number | null;
 }
 
-export function readTimeline(moov: Uint8Array, trak: Uint8Array, sampleRate: number, gaplessTag: string): Timeline {
+export function readTimeline(
+  moov: Uint8Array,
+  trak: Uint8Array,
+  { sampleRate, packetFrames }: { sampleRate: number; packetFrames: number },
+  gaplessTag: string,
+): Timeline {
   const framesPerMovieTick = sampleRate / timeScaleOf(boxAt(moov, 'mvhd'));
   const framesPerMediaTick = sampleRate / timeScaleOf(boxAt(trak, 'mdia/mdhd'));
   const isFragmented = boxAt(moov, 'mvex').length > 0;
-  const indexedFrames = isFragmented ? null : Math.round(indexedTicks(trak) * framesPerMediaTick);
+  const { count, ticks, lastTicks } = readPacketTimes(trak);
+  // A live recorder stamps packets by the clock, so their times drift from their samples. Only the last may be short.
+  const lastFrames = Math.min(packetFrames, Math.round(lastTicks * framesPerMediaTick) || packetFrames);
+  const indexedFrames = isFragmented ? null : (count - 1) * packetFrames + lastFrames;
 
   let spans = readEdits(trak).map(({ mediaStart, duration }) => {
     const start = Math.round(mediaStart * framesPerMediaTick);
     const end = duration === 0 || indexedFrames === null ? Infinity : start + Math.round(duration * framesPerMovieTick);
     // The movie's clock is coarse, so an edit that ends within a tick of the audio means all of it.
-    return { start, end: end + framesPerMovieTick > (indexedFrames ?? 0) ? Infinity : end };
+    return { start, end: end + framesPerMovieTick > ticks * framesPerMediaTick ? Infinity : end };
   });
   const gapless = gaplessSpan(gaplessTag);
   const isUnedited = spans.every(({ start, end }) => start === 0 && end === Infinity);
