@@ -23,7 +23,7 @@ export function configure(decimation: i32): void {
   for (let tap = 0; tap < 4 * factor; tap++) {
     store<f32>(
       taps + tap * 4,
-      <f32>(Math.pow(Math.sin((Math.PI * (<f64>tap + 0.5)) / (4 * factor)), 2) / (2 * factor)),
+      (Math.pow(Math.sin((Math.PI * ((tap as f64) + 0.5)) / (4 * factor)), 2) / (2 * factor)) as f32,
     );
   }
 }
@@ -67,10 +67,9 @@ export function measure(frames: i32): void {
   store<f32>(figures, laneSum(products), 32);
 }
 
-/** Fills `lowLeft` and `lowRight`, and gives how many frames they now hold. */
-export function decimate(frames: i32): i32 {
+/** Appends to the `count` frames in `lowLeft` and `lowRight`, and gives how many they now hold. */
+export function decimate(frames: i32, count: i32): i32 {
   const span: usize = factor * 16;
-  let count = 0;
   for (; nextOutput <= frames; nextOutput += factor, count++) {
     const first = left + nextOutput * 4 - span;
     let l = f32x4.splat(0);
@@ -125,16 +124,16 @@ export function flatSamples(first: usize, frames: i32, extreme: f32): i32 {
       continue;
     }
     const hits = i32x4.bitmask(f32x4.ge(f32x4.mul(v128.load(at), signs), floors));
-    if (hits == 0) {
+    if (hits === 0) {
       at += 16;
       continue;
     }
     at += ctz(hits) * 4;
     const start = at;
     while (at < end && sign * load<f32>(at) >= floor) at += 4;
-    const length = (<i32>(at - start)) >> 2;
+    const length = ((at - start) as i32) >> 2;
     if (length < 3) continue;
-    const reach = <f32>(length + 5) / <f32>(length - 1);
+    const reach = ((length + 5) as f32) / ((length - 1) as f32);
     const leastDrop = tolerance * reach * reach * 3;
     if (isCorner(start, -4, sign, top, leastDrop) && isCorner(at - 4, 4, sign, top, leastDrop)) {
       total += length;

@@ -7,7 +7,7 @@ const MAX_BANDS = 64;
 /** From a buffer's real half to its imaginary half. The padding keeps the two out of each other's cache sets. */
 const HALF: usize = MAX_SIZE * 4 + 1088;
 
-export const left: usize = memory.data(<i32>HALF * 2, 16);
+export const left: usize = memory.data((HALF as i32) * 2, 16);
 export const right: usize = left + HALF;
 /** Band edges in bins, as f32, rising. Bin k spans k to k + 1, with its frequency in the middle. */
 export const edges: usize = memory.data((MAX_BANDS + 1) * 4, 16);
@@ -17,16 +17,16 @@ export const powers: usize = memory.data(MAX_BANDS * 4, 16);
 export const crossPowers: usize = memory.data(MAX_BANDS * 4, 16);
 
 const window: usize = memory.data(MAX_SIZE * 4, 16);
-const turns: usize = memory.data(<i32>HALF * 2, 16);
-const laneTurns: usize = memory.data(<i32>HALF * 2, 16);
-const bufferA: usize = memory.data(<i32>HALF * 2, 16);
-const bufferB: usize = memory.data(<i32>HALF * 2, 16);
+const turns: usize = memory.data((HALF as i32) * 2, 16);
+const laneTurns: usize = memory.data((HALF as i32) * 2, 16);
+const bufferA: usize = memory.data((HALF as i32) * 2, 16);
+const bufferB: usize = memory.data((HALF as i32) * 2, 16);
 let bytes: usize = 0;
 let bandCount = 0;
 
 function storeTurn(at: usize, turn: f64): void {
-  store<f32>(at, <f32>Math.cos(2 * Math.PI * turn));
-  store<f32>(at, <f32>-Math.sin(2 * Math.PI * turn), HALF);
+  store<f32>(at, Math.cos(2 * Math.PI * turn) as f32);
+  store<f32>(at, -Math.sin(2 * Math.PI * turn) as f32, HALF);
 }
 
 /** `size` is a power of two from 64 to MAX_SIZE. */
@@ -35,9 +35,9 @@ export function configure(size: i32, bands: i32): void {
   bandCount = bands;
   const scale = Math.sqrt(8.0 / 3) / size;
   for (let at = 0; at < size; at++) {
-    store<f32>(window + at * 4, <f32>(scale * Math.pow(Math.sin((Math.PI * (<f64>at + 0.5)) / size), 2)));
-    storeTurn(turns + at * 4, <f64>at / (size / 4));
-    storeTurn(laneTurns + at * 4, <f64>((at >> 2) * (at & 3)) / size);
+    store<f32>(window + at * 4, (scale * Math.pow(Math.sin((Math.PI * ((at as f64) + 0.5)) / size), 2)) as f32);
+    storeTurn(turns + at * 4, (at as f64) / (size / 4));
+    storeTurn(laneTurns + at * 4, (((at >> 2) * (at & 3)) as f64) / size);
   }
 }
 
@@ -154,8 +154,8 @@ function sumBands(bins: usize, to: usize): void {
   for (let band = 0; band < bandCount; band++) {
     const low = load<f32>(edges + band * 4);
     const high = load<f32>(edges + band * 4, 4);
-    let at = bins + <usize>low * 4;
-    const end = bins + <usize>high * 4;
+    let at = bins + (low as usize) * 4;
+    const end = bins + (high as usize) * 4;
     let total = load<f32>(end) * (high - floor(high)) - load<f32>(at) * (low - floor(low));
     let lanes = f32x4.splat(0);
     for (; at + 16 <= end; at += 16) lanes = f32x4.add(lanes, v128.load(at));

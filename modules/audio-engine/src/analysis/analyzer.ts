@@ -41,7 +41,12 @@ export class Analyzer {
 
   constructor(private readonly source: SourceInfo) {
     const { sampleRate, channels } = source;
-    this.slicer = new Slicer(sampleRate, channels, () => this.addSlice(this.slicer));
+    this.slicer = new Slicer(
+      sampleRate,
+      channels,
+      () => this.addSlice(this.slicer),
+      (lows) => this.bass.spectrum.push(lows),
+    );
     this.loudness = new LoudnessMeter(sampleRate, channels);
     this.levels = new LevelLog(sampleRate, channels);
     this.clips = new ClipLog(sampleRate, channels);
@@ -123,7 +128,6 @@ export class Analyzer {
     this.levels.add(slice);
     this.clips.add(slice);
     this.waveform.add(slice.peak);
-    this.bass.spectrum.push(slice.lowSamples());
   }
 
   private ms(frames: number): number {

@@ -16,7 +16,7 @@ export function grouped<Item extends Span>(items: readonly Item[], gapMs: number
 }
 
 export function spanOf(group: readonly Span[]): Span {
-  return { startMs: group[0].startMs, endMs: group[group.length - 1].endMs };
+  return { startMs: group[0].startMs, endMs: highestOf(group, ({ endMs }) => endMs) };
 }
 
 export function lengthOf({ startMs, endMs }: Span): number {

@@ -26,15 +26,17 @@ export class TruePeakMeter {
   /** Tells whether a peak in this block passed `alarm`. The meter runs 16 samples behind its input. */
   push(block: Block, alarm = Infinity): boolean {
     let hasPassed = false;
-    this.lanes.forEach(({ kernel, input }, channel) => {
-      for (let at = 0; at < block[channel].length; at += MAX_BLOCK_FRAMES) {
-        const part = block[channel].subarray(at, at + MAX_BLOCK_FRAMES);
+    for (let channel = 0; channel < this.lanes.length; channel++) {
+      const { kernel, input } = this.lanes[channel];
+      const samples = block[channel];
+      for (let at = 0; at < samples.length; at += MAX_BLOCK_FRAMES) {
+        const part = samples.length > MAX_BLOCK_FRAMES ? samples.subarray(at, at + MAX_BLOCK_FRAMES) : samples;
         input.set(part);
         const highest = kernel.scan(part.length, this.record, hasPassed ? Infinity : alarm);
         this.record = Math.max(this.record, highest);
         hasPassed ||= highest > alarm;
       }
-    });
+    }
     return hasPassed;
   }
 

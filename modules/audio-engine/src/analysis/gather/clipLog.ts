@@ -5,7 +5,7 @@ import type { Slicer } from './slicer';
 /** Quieter than this, rounding alone makes tops flat. */
 const LEAST_FLAT_LEVEL = dbToGain(-40);
 const SAME_LEVEL = dbToGain(0.05);
-const BURST_GAP_SECONDS = 0.25;
+const BURST_GAP_SECONDS = { overs: 0.25, flats: 0.6 };
 const DENSITY_SLICES = 10;
 
 /** Clipped slices close together. Positions are in frames. */
@@ -18,48 +18,54 @@ export interface ClipBurst {
   /** The longest flat top, in samples. */
   longest: number;
   level: number;
-  /** How many slices were flat at the same level as the one before. A clipper repeats its level; chance does not. */
-  repeats: number;
+  slices: number;
 }
 
 class BurstList {
   readonly bursts: ClipBurst[] = [];
   private recent: { start: number; samples: number }[] = [];
-  private lastLevel = 0;
+  private open: ClipBurst[] = [];
 
-  constructor(private readonly gapFrames: number) {}
+  /** A slice joins a burst that ended within `gapFrames`, if their levels are within the ratio `levelSpan`. */
+  constructor(
+    private readonly gapFrames: number,
+    private readonly levelSpan: number,
+  ) {}
 
   add(slice: Slicer, samples: number, longest: number, level: number): void {
     const { startFrame: start, frames, sliceFrames } = slice;
-    if (start - (this.bursts.at(-1)?.end ?? -Infinity) > this.gapFrames) {
-      this.bursts.push({ start, end: start, samples: 0, density: 0, longest: 0, level: 0, repeats: 0 });
+    this.open = this.open.filter(({ end }) => start - end <= this.gapFrames);
+    let burst = this.open.find((open) => Math.max(level / open.level, open.level / level) < this.levelSpan);
+    if (!burst) {
+      burst = { start, end: start, samples: 0, density: 0, longest: 0, level, slices: 0 };
+      this.open.push(burst);
+      this.bursts.push(burst);
     }
     const windowFrames = DENSITY_SLICES * sliceFrames;
     this.recent = [...this.recent.filter((entry) => start - entry.start < windowFrames), { start, samples }];
     const recentSamples = this.recent.reduce((total, entry) => total + entry.samples, 0);
-    const burst = this.bursts[this.bursts.length - 1];
     burst.end = start + frames;
     burst.samples += samples;
     burst.density = Math.max(burst.density, recentSamples / (windowFrames * slice.samples.length));
     burst.longest = Math.max(burst.longest, longest);
     burst.level = Math.max(burst.level, level);
-    if (level < this.lastLevel * SAME_LEVEL && this.lastLevel < level * SAME_LEVEL) burst.repeats++;
-    this.lastLevel = level;
+    burst.slices++;
   }
 }
 
 /** Where samples reach full scale, and where tops are flat at any level. */
 export class ClipLog {
   readonly meter: ClippingMeter;
-  /** Runs at or above full scale, in slices without a flat top. */
+  /** Runs at or above full scale, flat or not. */
   readonly overs: BurstList;
+  /** A clipper cuts at one level again and again, so a top that is flat by chance stays in a burst of its own. */
   readonly flats: BurstList;
   private wasHot = false;
 
   constructor(sampleRate: number, channels: number) {
     this.meter = new ClippingMeter(channels);
-    this.overs = new BurstList(BURST_GAP_SECONDS * sampleRate);
-    this.flats = new BurstList(BURST_GAP_SECONDS * sampleRate);
+    this.overs = new BurstList(BURST_GAP_SECONDS.overs * sampleRate, Infinity);
+    this.flats = new BurstList(BURST_GAP_SECONDS.flats * sampleRate, SAME_LEVEL);
   }
 
   add(slice: Slicer): void {
@@ -71,6 +77,6 @@ export class ClipLog {
     const clipped = this.meter.clippedSamples - before;
     const flat = slice.flatTops(Math.max(LEAST_FLAT_LEVEL, slice.peak / 2));
     if (flat) this.flats.add(slice, flat.samples, flat.longest, flat.level);
-    else if (clipped > 0) this.overs.add(slice, clipped, 0, slice.peak);
+    if (clipped > 0) this.overs.add(slice, clipped, 0, slice.peak);
   }
 }

@@ -1,5 +1,6 @@
 import { dbToGain } from '../../dsp/level';
 import { TruePeakMeter } from '../../dsp/truePeak';
+import type { Block } from '../../ports';
 import { PEAK_LIMIT_DBTP, SILENCE_DBFS } from '../limits';
 import type { Slicer } from './slicer';
 
@@ -48,6 +49,10 @@ export function pooled(steps: readonly Step[]): Step {
   return total;
 }
 
+function isSilentAt(samples: Block, at: number): boolean {
+  return Math.abs(samples[0][at]) < SILENCE && Math.abs(samples[samples.length - 1][at]) < SILENCE;
+}
+
 /** Peaks, energies and the ends of the sound, ten times a second. */
 export class LevelLog {
   readonly steps: Step[] = [];
@@ -80,15 +85,13 @@ export class LevelLog {
   }
 
   private extendSound({ samples, startFrame, frames }: Slicer): void {
-    const [left, right = left] = samples;
-    const isSilent = (at: number): boolean => Math.abs(left[at]) < SILENCE && Math.abs(right[at]) < SILENCE;
     if (!this.sound) {
       let first = 0;
-      while (isSilent(first)) first++;
+      while (isSilentAt(samples, first)) first++;
       this.sound = { start: startFrame + first, end: 0 };
     }
     let end = frames;
-    while (isSilent(end - 1)) end--;
+    while (isSilentAt(samples, end - 1)) end--;
     this.sound.end = startFrame + end;
   }
 }

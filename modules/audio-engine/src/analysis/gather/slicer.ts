@@ -12,13 +12,14 @@ interface SliceKernel {
   longestFlat: WebAssembly.Global;
   configure(decimation: number): void;
   measure(frames: number): void;
-  decimate(frames: number): number;
+  decimate(frames: number, lowFrames: number): number;
   flatSamples(channel: number, frames: number, extreme: number): number;
 }
 
 const createKernel = kernelFactory<SliceKernel>(binary);
 const SLICES_PER_SECOND = 100;
 const LOW_RATE = 3000;
+const LOW_BLOCK_FRAMES = 2048;
 const MAX_DECIMATION = 256;
 
 export interface FlatTops {
@@ -34,7 +35,7 @@ export interface FlatTops {
  */
 export class Slicer {
   readonly sliceFrames: number;
-  /** The rate of `lowSamples`. */
+  /** The rate of the copy that `onLows` gets. */
   readonly lowRate: number;
   startFrame = 0;
   frames = 0;
@@ -43,11 +44,13 @@ export class Slicer {
   private readonly addresses: number[];
   private readonly lows: Float32Array[];
   private readonly figures: Float32Array;
+  private lowFrames = 0;
 
   constructor(
     sampleRate: number,
     channels: number,
     private readonly onSlice: () => void,
+    private readonly onLows: (lows: Block) => void,
   ) {
     const { memory, left, right, lowLeft, lowRight, figures } = this.kernel;
     const decimation = clamp(Math.round(sampleRate / LOW_RATE), 1, MAX_DECIMATION);
@@ -78,6 +81,7 @@ export class Slicer {
   finish(): void {
     this.samples = this.samples.map((samples) => samples.subarray(0, this.frames));
     if (this.frames > 0) this.emit();
+    this.emitLows();
   }
 
   get peak(): number {
@@ -114,15 +118,16 @@ export class Slicer {
     return found;
   }
 
-  /** The slice at `lowRate`. Ask once for every slice. */
-  lowSamples(): Block {
-    const frames = this.kernel.decimate(this.frames);
-    return this.lows.map((samples) => samples.subarray(0, frames));
+  private emitLows(): void {
+    this.onLows(this.lows.map((samples) => samples.subarray(0, this.lowFrames)));
+    this.lowFrames = 0;
   }
 
   private emit(): void {
     this.kernel.measure(this.frames);
     this.onSlice();
+    this.lowFrames = this.kernel.decimate(this.frames, this.lowFrames);
+    if (this.lowFrames >= LOW_BLOCK_FRAMES) this.emitLows();
     this.startFrame += this.frames;
     this.frames = 0;
   }

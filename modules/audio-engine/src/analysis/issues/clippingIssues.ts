@@ -21,7 +21,7 @@ const FLAT_DENSITY = { medium: 0.003, high: 0.008 };
 const OVER_DENSITY = { medium: 0.06, high: 0.1 };
 const FLAT_LENGTH_MS = { medium: 0.15, high: 0.2 };
 /** Under full scale, a flat top counts once it has come back at the same level, or is too long for chance. */
-const LEAST_REPEATS = 3;
+const LEAST_SLICES = 4;
 const SURE_LENGTH_MS = 0.5;
 /** A codec's ripple on a cut-off wave stays under this. Higher peaks mean that the wave is whole, only too big. */
 const RIPPLE_DB = 5;
@@ -41,8 +41,8 @@ function placesOf(log: ClipLog, { sampleRate, codec }: SourceInfo): Place[] {
   });
   const flats = log.flats.bursts
     .filter(
-      ({ repeats, longest, level }) =>
-        repeats >= LEAST_REPEATS || ms(longest) >= SURE_LENGTH_MS || (level >= CLIP_LEVEL && level <= 1 && longest > 4),
+      ({ slices, longest, level }) =>
+        slices >= LEAST_SLICES || ms(longest) >= SURE_LENGTH_MS || (level >= CLIP_LEVEL && level <= 1 && longest > 4),
     )
     .map((burst) => {
       const byDensity = severityOf(burst.density, FLAT_DENSITY.medium, FLAT_DENSITY.high);
@@ -57,9 +57,13 @@ function placesOf(log: ClipLog, { sampleRate, codec }: SourceInfo): Place[] {
     const isWhole = severity === 'low' || codec.startsWith('pcm-f') || gainToDb(burst.level) > RIPPLE_DB;
     return place(burst, isWhole ? 'overs' : 'flat-tops', severity);
   });
-  const isInsideFlats = (over: Place): boolean =>
-    flats.some((flat) => overlaps(flat, over) && flat.startMs - 50 <= over.startMs && over.endMs <= flat.endMs + 50);
-  return [...flats, ...overs.filter((over) => !isInsideFlats(over))].sort((a, b) => a.startMs - b.startMs);
+  // Flat tops at full scale are also runs over it, which need no second card unless they are worse.
+  const isExplained = (over: Place): boolean =>
+    flats.some(
+      (flat) =>
+        flat.kind === 'flat-tops' && overlaps(flat, over) && worse(flat.severity, over.severity) === flat.severity,
+    );
+  return [...flats, ...overs.filter((over) => !isExplained(over))].sort((a, b) => a.startMs - b.startMs);
 }
 
 function findingOf(group: Place[]): Finding {

@@ -70,7 +70,7 @@ export const FAULT_RULES: Record<Content, Record<ToneFault, FaultRule>> = {
       balances: [clue('constant', AIR, [2000, 7200], 0, -13.5, 0.5), clue('constant', AIR, [4000, 7200], 0, -8.8, 0.6)],
       normalDb: 8.4,
     },
-    sibilance: { balances: [], ess: { typicalDb: -20, weight: 0, aloneFromDb: -6 }, normalDb: 8 },
+    sibilance: { balances: [], ess: { typicalDb: -14, weight: 0, aloneFromDb: -6 }, normalDb: 8 },
   },
   speech: {
     mud: {
