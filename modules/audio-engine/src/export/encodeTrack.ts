@@ -8,8 +8,8 @@ import type { EncodeRequest, EncodeResult } from '../model/export';
 import type { FilePorts } from '../ports';
 import { solveMaster } from '../wash/master';
 import { reported } from '../wash/reported';
-import { FIRST_HEADROOM_DB, highestPeakDb, MAX_ENCODES, nextHeadroomDb } from './aacCeiling';
-import { aacPeakDb } from './aacPeak';
+import { correctedAim, FIRST_AAC_AIM, PLAIN_AIM, type Aim } from './aacAim';
+import { meterAac } from './meterAac';
 import { planExport } from './plan';
 
 export interface EnginePorts {
@@ -17,14 +17,14 @@ export interface EnginePorts {
   aac: AacDecoding;
 }
 
-/** Discards an M4A whose decoded peak is over the ceiling. */
-class Overshoot extends Error {
-  constructor(readonly decodedDb: number) {
-    super('The encoded peak is over the ceiling.');
+/** Discards an M4A whose decoded levels are off. */
+class Miss extends Error {
+  constructor(readonly nextAim: Aim) {
+    super('The encoded file missed its levels.');
   }
 }
 
-/** Masters a track at the output's rate and writes it. An M4A is kept only once its decoded peak is known. */
+/** Masters a track at the output's rate and writes it. An M4A is kept only once its decoded levels are known. */
 export async function encodeTrack(
   track: Track,
   request: EncodeRequest,
@@ -35,25 +35,27 @@ export async function encodeTrack(
   if (plan.refusal) throw new EngineError('too-large', plan.refusal);
   const { format, sampleRate, channels } = plan;
 
-  let extraHeadroomDb = format === 'm4a' ? FIRST_HEADROOM_DB : 0;
+  const { profile, controls } = request;
+  let aim = format === 'm4a' ? FIRST_AAC_AIM : PLAIN_AIM;
   for (let encodes = 1; ; encodes++) {
-    const master = await solveMaster(track, request, { sampleRate, channels, extraHeadroomDb }, job);
+    const aimed = { profile, controls: { ...controls, targetLufs: controls.targetLufs + aim.extraLu } };
+    const master = await solveMaster(track, aimed, { sampleRate, channels, extraHeadroomDb: aim.extraHeadroomDb }, job);
+    let { lufs, truePeakDbtp } = master.figures;
     const readBack: AudioSpec['readBack'] = async (description, packets) => {
-      const decodedDb = await aacPeakDb(aac, description, packets);
+      const decoded = await meterAac(aac, description, packets);
       await job.checkpoint({ stage: 'encoding', fraction: 1 });
-      // The last attempt stands whatever its peak, and its verification says so.
-      if (decodedDb > highestPeakDb(request.controls.ceilingDbtp) && encodes < MAX_ENCODES) {
-        throw new Overshoot(decodedDb);
-      }
+      const attempt = { number: encodes, aim, master: master.figures, decoded, durationMs: profile.source.durationMs };
+      const nextAim = correctedAim(attempt, controls.ceilingDbtp);
+      if (nextAim) throw new Miss(nextAim);
+      ({ lufs, truePeakDbtp } = decoded);
     };
     try {
       const spec = { format, sampleRate, channels, metadata: request.metadata, readBack };
       await writeAudio(files, request.output, spec, reported(master.blocks(), plan.frames, job, { stage: 'encoding' }));
-      return { ...master.figures, plan, encodes };
+      return { ...master.figures, lufs, truePeakDbtp, plan, encodes };
     } catch (error) {
-      if (!(error instanceof Overshoot)) throw error;
-      const masterDb = master.figures.truePeakDbtp ?? error.decodedDb;
-      extraHeadroomDb = nextHeadroomDb({ number: encodes, masterDb, decodedDb: error.decodedDb });
+      if (!(error instanceof Miss)) throw error;
+      aim = error.nextAim;
     }
   }
 }

@@ -1,0 +1,58 @@
+// AAC moves a waveform's peaks, and takes a little loudness from dense sound. Both show only once it is decoded.
+import { CLIP_LEVEL } from '../dsp/clipping';
+import { clamp, gainToDb } from '../dsp/level';
+import type { MasterFigures } from '../model/render';
+
+export type Levels = Pick<MasterFigures, 'lufs' | 'truePeakDbtp'>;
+
+/** How far a master aims off its controls, so that the decoded file lands on them. */
+export interface Aim {
+  extraHeadroomDb: number;
+  extraLu: number;
+}
+
+export const PLAIN_AIM: Aim = { extraHeadroomDb: 0, extraLu: 0 };
+/** This covers nearly every track, and more would mean more limiting. */
+export const FIRST_AAC_AIM: Aim = { extraHeadroomDb: 0.6, extraLu: 0 };
+
+/** The last encode stands whatever it measures, and its verification says so. */
+const MAX_ENCODES = 6;
+/** A second encode overshoots in other places, so one that is aimed exactly at the ceiling tends to miss again. */
+const RETRY_MARGIN_DB = 0.2;
+/** A peak this high cannot count as clipping. */
+const UNCLIPPED_DB = gainToDb(CLIP_LEVEL) - 0.02;
+const MOST_DECODER_SPREAD_DB = 0.5;
+const CLOSE_ENOUGH_LU = 0.4;
+const MOST_EXTRA_LU = 1.5;
+/** The priming and padding of a shorter clip change its reading. */
+const STEADY_READING_MS = 5000;
+
+export interface Attempt {
+  /** Counted from 1. */
+  number: number;
+  aim: Aim;
+  /** What went into the encoder, and what came out of the decoder. */
+  master: Levels;
+  decoded: Levels;
+  durationMs: number;
+}
+
+/** Where to aim the next encode, or `null` when this one stands. */
+export function correctedAim({ number, aim, master, decoded, durationMs }: Attempt, ceilingDbtp: number): Aim | null {
+  if (number >= MAX_ENCODES || master.truePeakDbtp === null || decoded.truePeakDbtp === null) return null;
+  const overshootDb = decoded.truePeakDbtp - master.truePeakDbtp;
+  // Each decoder makes up its own noise for the bands that AAC codes as noise, so the next one may peak higher than
+  // this one did. The difference grows with the overshoot, and verification's tolerance covers the first 0.1 dB.
+  const spreadDb = clamp(overshootDb - 0.1, 0, MOST_DECODER_SPREAD_DB);
+  const isOver = decoded.truePeakDbtp + spreadDb > Math.min(ceilingDbtp, UNCLIPPED_DB);
+
+  const lostLu =
+    master.lufs === null || decoded.lufs === null || durationMs < STEADY_READING_MS
+      ? 0
+      : clamp(master.lufs - decoded.lufs, 0, MOST_EXTRA_LU);
+  if (!isOver && Math.abs(lostLu - aim.extraLu) <= CLOSE_ENOUGH_LU) return null;
+  if (!isOver) return { ...aim, extraLu: lostLu };
+  // Denser sound overshoots more, so the limiter comes down in small steps rather than by the worst case.
+  const extraHeadroomDb = Math.max(aim.extraHeadroomDb + RETRY_MARGIN_DB, overshootDb) + RETRY_MARGIN_DB;
+  return { extraHeadroomDb, extraLu: lostLu };
+}
