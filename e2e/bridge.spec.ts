@@ -3,14 +3,13 @@ import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { test as base, expect, type Page } from '@playwright/test';
-import { createNodeEngine } from 'audio-engine/node/nodeEngine';
-
-import { ffmpeg, meter } from '@/corpus/support/ffmpeg';
-import { cleanRecordings, scratchFolder } from '@/corpus/support/recordings';
 
 import { chromiumView } from './support/chromiumView';
 import { startPhone, type Phone, type PhoneOptions } from './support/phoneHarness';
 import { nodeExport, tune, washJob } from './support/washJob';
+import { ffmpeg, meter } from '@/corpus/support/ffmpeg';
+import { cleanRecordings, scratchFolder } from '@/corpus/support/recordings';
+import { createNodeEngine } from 'audio-engine/node/nodeEngine';
 
 const SOURCE = 'data/projects/one/source.wav';
 const OUTPUT = 'data/projects/one/Song [final] #1 100% 夜';

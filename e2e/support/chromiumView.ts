@@ -1,8 +1,7 @@
 import type { Browser, Page } from '@playwright/test';
 import { enginePage } from 'audio-engine/generated/enginePage';
-import { PAGE_URL } from 'audio-engine/worker/bridgeText';
-
 import type { OpenView } from './phoneHarness';
+import { PAGE_URL } from 'audio-engine/worker/bridgeText';
 
 /** The engine page in Chromium, wired as react-native-webview wires it on Android. */
 export function chromiumView(browser: Browser, prepare?: (page: Page) => Promise<unknown>): OpenView {

@@ -1,10 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { scratchFolder } from '@/corpus/support/recordings';
 import { planAutoWash, profileOf, verifyExport, type AudioEngine, type ExportFormat } from 'audio-engine';
 import { createNodeEngine } from 'audio-engine/node/nodeEngine';
-
-import { scratchFolder } from '@/corpus/support/recordings';
 
 const metadata = { title: '夜の歌 </script> 🎧', artist: 'A "quoted"\u2028name', explicit: false, aiNote: '' };
 

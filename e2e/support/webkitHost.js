@@ -1,6 +1,5 @@
 // Run by gjs: shows a page in WebKitGTK, wired as react-native-webview wires it on iOS.
 // Each line in or out is a JSON string. The first two lines in are the page's address and its HTML.
-/* global print */
 /* eslint-disable import/no-unresolved */
 import Gio from 'gi://Gio';
 import GLib from 'gi://GLib';

@@ -1,8 +1,7 @@
 import { workerSource } from 'audio-engine/generated/workerSource';
+import { deviceFiles } from '@/src/storage/files/deviceFiles';
 import { createEngineClient, type HostedEngine } from 'audio-engine/worker/engineClient';
 import { startWorker } from 'audio-engine/worker/startWorker';
-
-import { deviceFiles } from '@/src/storage/files/deviceFiles';
 
 export const appEngine: HostedEngine = createEngineClient<Uint8Array>({
   launch: (listener) => startWorker(workerSource, 'opfs', listener),

@@ -1,4 +1,11 @@
 // The engine's half of "Check audio engine": the whole job on a generated song, on this device.
+import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
+
+import { appEngine } from './appEngine';
+import type { AppPath } from '@/src/storage/files/appFiles';
+import { deviceFiles } from '@/src/storage/files/deviceFiles';
+
 import {
   EXPORT_FORMAT_IDS,
   EXPORT_FORMATS,
@@ -10,13 +17,6 @@ import {
   type MasterRequest,
   type Verdict,
 } from 'audio-engine';
-import { randomUUID } from 'expo-crypto';
-import { Platform } from 'react-native';
-
-import type { AppPath } from '@/src/storage/files/appFiles';
-import { deviceFiles } from '@/src/storage/files/deviceFiles';
-
-import { appEngine } from './appEngine';
 
 const FOLDER = 'cache/engine-check';
 const METADATA = { title: 'Engine check', artist: 'Audio Cleanup Mastering', explicit: false, aiNote: '' };

@@ -1,8 +1,7 @@
+import type { PageStore } from '@/src/storage/files/pageStore';
 import { frameToText, PAGE_URL, textToFault, textToFrame } from 'audio-engine/worker/bridgeText';
 import type { WorkerListener } from 'audio-engine/worker/startWorker';
 import type { HostedWorker } from 'audio-engine/worker/workerSession';
-
-import type { PageStore } from '@/src/storage/files/pageStore';
 
 /** One life of the hidden page, for the view that shows it. */
 export interface PageLife {
@@ -44,7 +43,8 @@ export class PageBridge {
     let hasSpoken = false;
     this.show({
       id: ++this.lives,
-      attach: (way) => (post = way),
+      // React would call anything that this returned, as a ref's clean-up.
+      attach: (way) => void (post = way),
       mayLoad: (url) => url === PAGE_URL && !hasSpoken,
       onMessage: (text) => {
         hasSpoken = true;

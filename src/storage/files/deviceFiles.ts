@@ -1,4 +1,3 @@
-import { EngineError, readFailure } from 'audio-engine';
 import { File, Paths } from 'expo-file-system';
 import { deleteAsync, getFreeDiskStorageAsync, getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
@@ -7,6 +6,7 @@ import type { AppFiles, AppPath } from './appFiles';
 import { adopt, decline, describe, pickAudio, sweepInbox } from './incomingFiles';
 import { draftsUri, privateUri, uriOf } from './phonePaths';
 import { moveTo, writing } from './phoneWrites';
+import { EngineError, readFailure } from 'audio-engine';
 
 /** A share sheet that cannot open says so well within this time. */
 const SHEET_OPENS_MS = 1500;

@@ -1,5 +1,4 @@
 // Files that reach a phone app from outside: through the picker, or handed over by another app.
-import { EngineError, noSpace } from 'audio-engine';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { copyAsync, getInfoAsync } from 'expo-file-system/legacy';
@@ -7,6 +6,7 @@ import { copyAsync, getInfoAsync } from 'expo-file-system/legacy';
 import type { AppPath, IncomingFile } from './appFiles';
 import { childUri, PRIVATE_FOLDER } from './phonePaths';
 import { deleteFile, isDiskFull, moveTo, newDraftUri, writing } from './phoneWrites';
+import { EngineError, noSpace } from 'audio-engine';
 
 /** A copy younger than this may be the one that the app was started to open. */
 const STALE_MS = 60 * 60 * 1000;

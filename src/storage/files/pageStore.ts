@@ -1,6 +1,4 @@
 // Files for the phone's engine page. Base64 is made and undone natively: Hermes never loops over the bytes.
-import { readFailure, writeFailure } from 'audio-engine';
-import { Chunk, type ChunkStore } from 'audio-engine/worker/protocol';
 import { File } from 'expo-file-system';
 import { readAsStringAsync } from 'expo-file-system/legacy';
 
@@ -9,6 +7,8 @@ import { deviceFiles } from './deviceFiles';
 import { PhoneDraft } from './phoneDraft';
 import { uriOf } from './phonePaths';
 import { deleteFile, newDraftUri, writing } from './phoneWrites';
+import { readFailure, writeFailure } from 'audio-engine';
+import { Chunk, type ChunkStore } from 'audio-engine/worker/protocol';
 
 /** Android takes the position of a ranged read as a 32-bit integer. */
 const MAX_READ_POSITION = 2 ** 31 - 1;

@@ -1,11 +1,11 @@
 // How a file comes to exist on a phone: written as a draft, then renamed, so that it is whole or absent.
-import { EngineError, nameTaken, noSpace, writeFailure } from 'audio-engine';
-import { parseAppPath } from 'audio-engine/worker/appPath';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { AppPath } from './appFiles';
 import { childUri, draftsUri, uriOf } from './phonePaths';
+import { EngineError, nameTaken, noSpace, writeFailure } from 'audio-engine';
+import { parseAppPath } from 'audio-engine/worker/appPath';
 
 /** Native errors carry no reliable code for a full disk, so a failed write with less than this free counts as one. */
 const NEARLY_FULL_BYTES = 16 * 1024 ** 2;

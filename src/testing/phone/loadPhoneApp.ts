@@ -38,8 +38,8 @@ export function loadPhoneApp(os: PhoneOs) {
     FileSystem: fileSystemModule(disk),
     ExponentFileSystem: legacyFileSystemModule(disk),
     ExpoCrypto: { randomUUID },
-    ExpoDocumentPicker: { getDocumentAsync: async (_options): Promise<object> => ({ canceled: true, assets: null }) },
-    ExpoSharing: { shareAsync: async (_uri, _options) => {} },
+    ExpoDocumentPicker: { getDocumentAsync: async (): Promise<object> => ({ canceled: true, assets: null }) },
+    ExpoSharing: { shareAsync: async () => {} },
   };
   const packages = {
     'react-native': { Platform: { OS: os } },

@@ -43,7 +43,7 @@ function unpack({ head, body }: Frame<unknown>): Message {
   return message.a ? { ...message, a: [...message.a, new Chunk(body)] } : { ...message, r: new Chunk(body) };
 }
 
-export interface Endpoint<Remote, Body> {
+export interface Endpoint<Remote extends object, Body> {
   remote: BirpcReturn<Remote, object>;
   receive(frame: Frame<Body>): void;
 }
