@@ -161,9 +161,8 @@ export class ComparePlayer {
     const heard = this.lineup.current(this.wantedSide()) ?? this.heard;
     if (heard !== this.heard) this.aligner.forget();
     this.heard = heard;
-    const matched = [this.lineup.current('before'), this.lineup.current('after')].flatMap((voice) => voice?.take ?? []);
     // Up before down: an overlap of a moment is not heard, and a gap is.
-    heard?.setVolume(matchedVolume(heard.take, matched));
+    heard?.setVolume(matchedVolume(heard.take, this.lineup.compared()));
     for (const voice of this.lineup.voices) if (voice !== heard) voice.setVolume(0);
     this.lineup.retireReplaced();
     if (!this.isRunning()) return;
@@ -188,6 +187,7 @@ export class ComparePlayer {
   /** Asks all voices at once, so that their positions compare however late the answers come. */
   private async watch(): Promise<void> {
     const { voices } = this.lineup;
+    const { clock } = this;
     const answers = await Promise.allSettled(voices.map((voice) => voice.read()));
     const readings = new Map<Voice, Reading>();
     answers.forEach((answer, index) => {
@@ -195,7 +195,8 @@ export class ComparePlayer {
       else if (answer.value) readings.set(voices[index], answer.value);
     });
     const lead = this.heard && readings.get(this.heard);
-    if (lead) this.follow(lead, readings);
+    // A seek between the first answer and the last has set a new clock, and outdates them.
+    if (lead && clock === this.clock) this.follow(lead, readings);
     this.review();
     if (!this.heard) return;
     const unsettled = this.lineup.voices.some((voice) => voice.phase === 'starting' || voice.joining);

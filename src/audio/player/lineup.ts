@@ -47,6 +47,11 @@ export class Lineup {
     return this.voices.findLast((voice) => voice.take.side === side && !voice.joining);
   }
 
+  /** The takes to match in level. A side counts while it loads or seeks, or the other would leap to full volume. */
+  compared(): Take[] {
+    return this.takes.map((take) => this.current(take.side)?.take ?? take);
+  }
+
   /** Closes each voice whose successor can take over. */
   retireReplaced(): void {
     this.dropWhere((voice) => this.voices.indexOf(voice) < this.voices.indexOf(this.current(voice.take.side) ?? voice));

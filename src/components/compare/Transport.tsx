@@ -47,7 +47,7 @@ export function Transport({ compact = false }: { compact?: boolean }): ReactElem
         <View style={styles.side}>
           {compact && <TimeReadout fontSize={19} centered={false} />}
           <Label look={compact ? 'tiny' : 'footnote'} color="mutedInk" figures inBar>
-            {compact ? `of ${formatTime(durationMs)}` : formatTime(durationMs)}
+            {`${compact ? 'of' : 'Length'} ${formatTime(durationMs)}`}
           </Label>
         </View>
         <PlayButtons gap={compact ? 2 : 14} />

@@ -95,13 +95,13 @@ export const Timeline = memo(function Timeline(props: TimelineProps): ReactEleme
           <Ruler viewport={viewport} near={near} />
           <SeekSurface viewport={viewport} tap={tap} />
           <ZoomButtons viewport={viewport} />
+          <LoopStrip viewport={viewport} over={drag} />
           {mode === 'split' && (
             <Divider viewport={viewport} over={drag} liveMs={dividerMs} restingMs={restingDividerMs} />
           )}
-          <LoopStrip viewport={viewport} over={drag} />
           <AtTime testID="playhead" viewport={viewport} ms={playhead} width={PLAYHEAD_CAP} style={styles.playhead}>
             <View style={[styles.cap, { backgroundColor: palette.blue }]} />
-            <View style={[styles.needle, { backgroundColor: palette.blue }]} />
+            <View style={[styles.needle, { backgroundColor: palette.blue, borderColor: palette.waveBand }]} />
             <View style={[styles.cap, { backgroundColor: palette.blue }]} />
           </AtTime>
           <Markers issues={issues} selected={selectedIssue} viewport={viewport} near={near} onPress={onIssuePress} />
@@ -117,5 +117,6 @@ const styles = StyleSheet.create({
   band: { position: 'absolute', top: STRIP_HEIGHT, bottom: RULER_HEIGHT, left: 0, right: 0 },
   playhead: { top: STRIP_HEIGHT - PLAYHEAD_CAP / 2, bottom: RULER_HEIGHT - PLAYHEAD_CAP / 2, pointerEvents: 'none' },
   cap: { width: PLAYHEAD_CAP, height: PLAYHEAD_CAP, borderRadius: PLAYHEAD_CAP / 2 },
-  needle: { flex: 1, width: 2, marginVertical: -1 },
+  // The borders part it from After's bars, which have its colour and width.
+  needle: { flex: 1, width: 5, borderLeftWidth: 1.5, borderRightWidth: 1.5 },
 });
