@@ -1,9 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Screen } from './Screen';
-
 import { CenteredMessage } from './CenteredMessage';
+import { Screen } from './Screen';
 
 /** A screen that a link led to. Its buttons are the way out, since nothing may lie behind it. */
 export function MessageScreen(message: ComponentProps<typeof CenteredMessage>): ReactElement {
