@@ -87,9 +87,11 @@ test('the loudest target is reached, or stops short at about 12 dB of limiting',
 });
 
 test('the ceiling holds at every rate, on music and on the hardest signals', async (t) => {
-  const song = saved(await middleOf(sampleOf(recordings('music'), 1, 3)[0], 10));
+  const song = await middleOf(sampleOf(recordings('music'), 1, 3)[0], 10);
   const songAt = async (rate) =>
-    new Float32Array(new Uint8Array(await ffmpeg('-i', song, '-ac', '1', '-ar', `${rate}`, '-f', 'f32le', '-')).buffer);
+    new Float32Array(
+      new Uint8Array(await ffmpeg('-i', saved(song), '-ac', '1', '-ar', `${rate}`, '-f', 'f32le', '-')).buffer,
+    );
   const rates = [8000, 11025, 16000, 22050, 32000, 44100, 48000, 88200, 96000, 192000];
   const results = [];
   for (const sampleRate of rates) {

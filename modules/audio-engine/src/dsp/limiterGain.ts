@@ -1,9 +1,8 @@
 const ATTACK_MS = 5;
-/** With the attack, this spans half a wave down to 30 Hz, so that the gain does not follow a bass note's shape. */
-const HOLD_MS = 12;
-const RELEASE_MS = 40;
-/** A lone peak is released quickly; dense limiting recovers at this pace, so that it does not flutter. */
-const MEMORY_MS = 400;
+/** With the attack, this spans half a wave down to 40 Hz, so that the gain does not follow a bass note's shape. */
+const HOLD_MS = 8;
+/** A slower release turns down whole vowels and drum hits, which shifts the track's tone and needs deeper limiting. */
+const RELEASE_MS = 8;
 
 /** Turns each value into the highest of the last `length`, or into `floor` if that is higher. */
 class PeakHold {
@@ -73,8 +72,6 @@ export class LimiterGain {
   private readonly hold: PeakHold;
   private readonly smoothers: SlidingMean[];
   private readonly release: number;
-  private readonly forgetting: number;
-  private remembered = 1;
   private released = 1;
 
   constructor(threshold: number, cellsPerSecond: number) {
@@ -85,7 +82,6 @@ export class LimiterGain {
     this.hold = new PeakHold(Math.max(2 * halfAttack, Math.round(cellsIn(ATTACK_MS + HOLD_MS))), this.threshold);
     this.smoothers = [new SlidingMean(halfAttack), new SlidingMean(halfAttack)];
     this.release = 1 - Math.exp(-1 / cellsIn(RELEASE_MS));
-    this.forgetting = 1 - Math.exp(-1 / cellsIn(MEMORY_MS));
   }
 
   /** Turns the next peaks into gains, in place. */
@@ -96,16 +92,14 @@ export class LimiterGain {
   }
 
   private recover(values: Float32Array): void {
-    const { threshold, release, forgetting } = this;
-    let { remembered, released } = this;
+    const { threshold, release } = this;
+    let { released } = this;
     for (let index = 0; index < values.length; index++) {
       const needed = threshold / values[index];
-      remembered += forgetting * (needed - remembered);
-      released += release * ((needed < remembered ? needed : remembered) - released);
+      released += release * (needed - released);
       if (released > needed) released = needed;
       values[index] = released;
     }
-    this.remembered = remembered;
     this.released = released;
   }
 }
