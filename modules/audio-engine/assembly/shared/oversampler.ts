@@ -32,8 +32,8 @@ function worstDeparture(phase: f64): f64 {
   let weight: f64 = 0;
   let total: f64 = 0;
   for (let tap = 1 - REACH; tap <= REACH; tap++) {
-    const line = tap == 0 ? 1 - phase : tap == 1 ? phase : 0;
-    slope += windowedSinc(<f64>tap - phase) - line;
+    const line = tap === 0 ? 1 - phase : tap === 1 ? phase : 0;
+    slope += windowedSinc((tap as f64) - phase) - line;
     weight += slope;
     total += Math.abs(weight);
   }
@@ -42,13 +42,13 @@ function worstDeparture(phase: f64): f64 {
 
 export function prepareOversampler(): void {
   for (let pair = 0; pair < REACH; pair++) {
-    const near = windowedSinc(<f64>pair + 0.25);
-    const far = windowedSinc(<f64>pair + 0.75);
-    v128.store(weights + pair * 48, f32x4.splat(<f32>windowedSinc(<f64>pair + 0.5)), 0);
-    v128.store(weights + pair * 48, f32x4.splat(<f32>((near + far) / 2)), 16);
-    v128.store(weights + pair * 48, f32x4.splat(<f32>((near - far) / 2)), 32);
+    const near = windowedSinc((pair as f64) + 0.25);
+    const far = windowedSinc((pair as f64) + 0.75);
+    v128.store(weights + pair * 48, f32x4.splat(windowedSinc((pair as f64) + 0.5) as f32), 0);
+    v128.store(weights + pair * 48, f32x4.splat(((near + far) / 2) as f32), 16);
+    v128.store(weights + pair * 48, f32x4.splat(((near - far) / 2) as f32), 32);
   }
-  curveGain = <f32>Math.max(worstDeparture(0.5), worstDeparture(0.25));
+  curveGain = Math.max(worstDeparture(0.5), worstDeparture(0.25)) as f32;
 }
 
 /** The largest magnitude that the parabola through three even-spaced points reaches between the outer two. */
