@@ -1,5 +1,12 @@
 // What the app may import: types and pure rules. Nothing here pulls in a codec or a kernel.
+export * from './analysis/meters';
+export * from './analysis/outcomes';
+export * from './analysis/passage';
+export * from './analysis/verdict';
 export * from './dsp/level';
+export * from './export/formatRate';
+export * from './export/plan';
+export * from './export/tags';
 export * from './model/analysis';
 export * from './model/controls';
 export * from './model/engine';
@@ -10,3 +17,6 @@ export * from './model/render';
 export * from './model/source';
 export * from './model/waveform';
 export * from './model/wording';
+export * from './verify/verifyExport';
+export * from './wash/plan';
+export * from './wash/summary';
