@@ -31,7 +31,7 @@ export function ChoiceGroup<Value>({
     <InsetGroup title={title} footnote={footnote}>
       {choices.map((choice) => (
         <InsetRow
-          key={choice.label}
+          key={String(choice.value)}
           role="radio"
           aria-checked={choice.value === value}
           title={choice.label}
