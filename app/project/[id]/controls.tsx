@@ -1,0 +1,1 @@
+export { ControlsScreen as default } from '@/src/components/controls/ControlsScreen';

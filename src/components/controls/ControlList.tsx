@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { ControlRow } from './ControlRow';
+import { autoWash, changeControl, resetControl, restingControls } from '@/src/actions/wash';
+import { Button } from '@/src/components/common/Button';
+import { InsetGroup } from '@/src/components/common/InsetGroup';
+import { Label } from '@/src/components/common/Label';
+import type { ProjectView } from '@/src/storage/records';
+import type { PaletteColor } from '@/src/theme/palette';
+
+import { CONTROL_IDS, type ControlId } from 'audio-engine';
+
+const STEREO_CONTROLS: ControlId[] = ['stereoWidth', 'monoBassHz'];
+
+/** The nine sliders and Re-tune chain, for the Controls screen and the tablet's side column. */
+export function ControlList({ view, fill }: { view: ProjectView; fill?: PaletteColor }): ReactElement {
+  const { project, chain } = view;
+  const resting = restingControls(view);
+  return (
+    <>
+      <InsetGroup fill={fill}>
+        {CONTROL_IDS.map((id) => (
+          <ControlRow
+            key={id}
+            id={id}
+            value={chain.controls[id]}
+            resting={resting[id]}
+            idleReason={
+              project.channels === 1 && STEREO_CONTROLS.includes(id) ? 'Has no effect on a mono recording' : undefined
+            }
+            onChange={(value) => void changeControl(project.id, id, value)}
+            onReset={() => void resetControl(project.id, id)}
+          />
+        ))}
+      </InsetGroup>
+      <Button title="Re-tune chain" symbol="wash" onPress={() => void autoWash(project.id)} />
+      <Label look="footnote" color="mutedInk" centered>
+        Re-tune chain has Auto Wash set all nine controls again, in place of your changes.
+      </Label>
+    </>
+  );
+}

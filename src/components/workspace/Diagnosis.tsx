@@ -1,0 +1,101 @@
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { ContentChoice } from './ContentChoice';
+import { IssueCard } from './IssueCard';
+import { LiveTuning } from './LiveTuning';
+import { ProjectError } from './ProjectError';
+import { resultSentence } from './resultSentence';
+import { ShortfallCallout } from './ShortfallCallout';
+import { WashSummary } from './WashSummary';
+import { Callout } from '@/src/components/common/Callout';
+import { Label } from '@/src/components/common/Label';
+import type { ProjectView } from '@/src/storage/records';
+import { GUTTER } from '@/src/theme/measures';
+import { formatTime, issueOutcomes, verdictOf } from 'audio-engine';
+
+const GAP = 8;
+
+export interface IssueFocus {
+  index: number;
+  /** Chosen on the waveform, so its card may be out of view. */
+  reveal: boolean;
+}
+
+interface DiagnosisProps {
+  view: ProjectView;
+  focus: IssueFocus | null;
+  onFocus: (focus: IssueFocus | null) => void;
+  /** The phone's meters and spectrum; on a tablet they are in the main pane. */
+  meters?: ReactNode;
+  spectrum?: ReactNode;
+}
+
+/** The scrolling column of the Workspace: the verdict, then what was done, then each issue's card. */
+export function Diagnosis({ view, focus, onFocus, meters, spectrum }: DiagnosisProps): ReactElement {
+  const { project, report, render } = view;
+  const scroller = useRef<ScrollView>(null);
+  const [revealTop, setRevealTop] = useState<number | null>(null);
+  const outcomes = useMemo(() => report && render && issueOutcomes(report, render.after), [report, render]);
+  const hasNews = project.status === 'processing' || project.status === 'error';
+
+  useEffect(() => {
+    if (hasNews) scroller.current?.scrollTo({ y: 0 });
+  }, [hasNews]);
+
+  useEffect(() => {
+    if (focus?.reveal && revealTop !== null) scroller.current?.scrollTo({ y: revealTop - GAP });
+  }, [focus, revealTop]);
+
+  return (
+    <ScrollView ref={scroller} testID="diagnosis" contentContainerStyle={styles.column}>
+      <ProjectError />
+      <LiveTuning projectId={project.id} />
+      {!report && project.status === 'analyzing' && (
+        <Label look="secondary" color="mutedInk">
+          Checking loudness, peaks, tone and stereo. Nothing leaves this device.
+        </Label>
+      )}
+      {report && (
+        <>
+          <Label look="headline" role="heading" testID="verdict" style={styles.verdict}>
+            {outcomes ? resultSentence(outcomes) : verdictOf(report)}
+          </Label>
+          {report.source.cutShort && (
+            <Callout
+              tone="warn"
+              message={`This file is cut short, as by an unfinished download or copy. Only its first ${formatTime(report.source.durationMs)} could be read.`}
+            />
+          )}
+          <ShortfallCallout view={view} />
+          {render && <WashSummary view={view} report={report} render={render} />}
+          {meters}
+          {report.issues.map((issue, index) => {
+            const isOpen = focus?.index === index;
+            return (
+              // Opening a card changes its size, so its layout event brings its current place.
+              <View
+                key={`${issue.type} ${issue.kind} ${issue.startMs}`}
+                onLayout={({ nativeEvent }) => isOpen && setRevealTop(nativeEvent.layout.y)}
+              >
+                <IssueCard
+                  issue={issue}
+                  outcome={outcomes?.[index]}
+                  open={isOpen}
+                  onToggle={() => onFocus(isOpen ? null : { index, reveal: false })}
+                />
+              </View>
+            );
+          })}
+          {spectrum}
+          <ContentChoice projectId={project.id} content={report.content} />
+        </>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { paddingHorizontal: GUTTER, paddingVertical: 10, gap: GAP },
+  verdict: { marginBottom: 2 },
+});

@@ -1,0 +1,33 @@
+import { Redirect } from 'expo-router';
+import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
+
+import { openProject } from '@/src/actions/project';
+import { Screen } from '@/src/components/common/Screen';
+import { PlayerProvider } from '@/src/components/compare/PlayerProvider';
+import { useProjectView } from '@/src/hooks/useProjectView';
+import type { ProjectView } from '@/src/storage/records';
+
+const ViewContext = createContext<ProjectView | null>(null);
+
+export function useOpenProject(): ProjectView {
+  const view = use(ViewContext);
+  if (!view) throw new Error('useOpenProject needs an OpenProject above it.');
+  return view;
+}
+
+/** Loads a project once for all of its screens, and gives them one player. */
+export function OpenProject({ id, children }: { id: string; children: ReactNode }): ReactElement {
+  const view = useProjectView(id);
+
+  useEffect(() => {
+    void openProject(id);
+  }, [id]);
+
+  if (view === null) return <Redirect href="/" />;
+  if (view === undefined) return <Screen>{null}</Screen>;
+  return (
+    <ViewContext value={view}>
+      <PlayerProvider view={view}>{children}</PlayerProvider>
+    </ViewContext>
+  );
+}
