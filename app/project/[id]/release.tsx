@@ -1,0 +1,1 @@
+export { ReleasePrepScreen as default } from '@/src/components/release/ReleasePrepScreen';

@@ -1,0 +1,87 @@
+import { Redirect, router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CheckRow } from './CheckRow';
+import { shareExport } from '@/src/actions/exportProject';
+import { Button } from '@/src/components/common/Button';
+import { Callout } from '@/src/components/common/Callout';
+import { FooterBar } from '@/src/components/common/FooterBar';
+import { Icon } from '@/src/components/common/Icon';
+import { InsetGroup } from '@/src/components/common/InsetGroup';
+import { InsetRow } from '@/src/components/common/InsetRow';
+import { Label } from '@/src/components/common/Label';
+import { RoundButton } from '@/src/components/common/RoundButton';
+import { Screen } from '@/src/components/common/Screen';
+import { ScrollColumn } from '@/src/components/common/ScrollColumn';
+import { useOpenProject } from '@/src/components/workspace/OpenProject';
+import { useAttempt } from '@/src/hooks/useAttempt';
+import { TONES } from '@/src/theme/tones';
+import { formatDate } from '@/src/utils/formatDate';
+
+import { formatBytes } from 'audio-engine';
+
+const WORST_FIRST = ['fail', 'warn', 'pass'];
+
+export function ReportScreen({ exportId }: { exportId: string }): ReactElement {
+  const { project, exports } = useOpenProject();
+  const sharing = useAttempt();
+  const record = exports.find(({ id }) => id === exportId);
+  if (!record) return <Redirect href={`/project/${project.id}`} />;
+
+  const { overall, summary, checks, bitRateKbps, leftOut } = record.verification;
+  const worstFirst = [...checks].sort((a, b) => WORST_FIRST.indexOf(a.verdict) - WORST_FIRST.indexOf(b.verdict));
+
+  return (
+    <Screen
+      title="Verification"
+      grouped
+      actions={<RoundButton symbol="tick" label="Done" onPress={() => router.dismissTo(`/project/${project.id}`)} />}
+    >
+      <ScrollColumn>
+        <View style={styles.verdict}>
+          <Icon name={TONES[overall].symbol} size={52} color={TONES[overall].color} />
+          <Label look="headline" role="heading" centered testID="report-verdict">
+            {summary}
+          </Label>
+          <Label look="secondary" color="mutedInk" centered>
+            {record.fileName}
+          </Label>
+        </View>
+        <InsetGroup title="Read back from the file">
+          {worstFirst.map((check) => (
+            <CheckRow key={check.id} check={check} />
+          ))}
+        </InsetGroup>
+        <InsetGroup
+          title="File"
+          footnote="These checks are technical. They say nothing about what a distributor or platform will accept."
+        >
+          <InsetRow title="Size" value={formatBytes(record.sizeBytes)} />
+          {bitRateKbps !== null && <InsetRow title="Bit rate" value={`${Math.round(bitRateKbps)} kbps`} />}
+          <InsetRow title="Exported" value={formatDate(record.createdAt)} />
+          {leftOut.length > 0 && <InsetRow title="In the source, not in this file" detail={leftOut.join(', ')} />}
+        </InsetGroup>
+      </ScrollColumn>
+      <FooterBar>
+        {sharing.error && <Callout tone="fail" message={sharing.error} />}
+        <Button
+          kind={overall === 'fail' ? 'tinted' : 'filled'}
+          symbol="export"
+          title="Share or Save to Files"
+          onPress={() => sharing.run(() => shareExport(record))}
+        />
+        <Button
+          kind="plain"
+          symbol="checklist"
+          title="Release Prep"
+          onPress={() => router.navigate(`/project/${project.id}/release`)}
+        />
+      </FooterBar>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  verdict: { alignItems: 'center', gap: 6, paddingHorizontal: 8 },
+});

@@ -1,0 +1,99 @@
+import Checkbox from 'expo-checkbox';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/src/components/common/Badge';
+import { Icon } from '@/src/components/common/Icon';
+import { Label } from '@/src/components/common/Label';
+import { Tappable } from '@/src/components/common/Tappable';
+import type { Finding } from '@/src/release/findings';
+import { ITEM_WORDING } from '@/src/release/wording';
+import type { ReleaseItem } from '@/src/storage/records';
+import { GUTTER, TOUCH_SIZE } from '@/src/theme/measures';
+import { usePalette } from '@/src/theme/palette';
+import type { SymbolName } from '@/src/theme/symbols';
+import { TONES, type Tone } from '@/src/theme/tones';
+
+const FINDING_LOOKS: Record<Finding['state'], { tone: Tone; symbol: SymbolName; word: string }> = {
+  ok: { tone: 'pass', symbol: 'pass', word: 'OK' },
+  warn: { tone: 'warn', symbol: 'warn', word: 'Check' },
+  todo: { tone: 'quiet', symbol: 'todo', word: 'To do' },
+};
+const MARK_SIZE = 22;
+const MARK_GAP = 12;
+
+interface ReleaseRowProps {
+  item: ReleaseItem;
+  /** `null` for an item that the user ticks. */
+  finding: Finding | null;
+  onTick: (ticked: boolean) => void;
+  onDismiss: () => void;
+}
+
+export function ReleaseRow({ item, finding, onTick, onDismiss }: ReleaseRowProps): ReactElement {
+  const palette = usePalette();
+  const { title, advice, notice } = ITEM_WORDING[item.key];
+  const isTicked = item.state === 'ok';
+  const look = finding && FINDING_LOOKS[finding.state];
+  const heading = (
+    <Label look="row" style={styles.title}>
+      {title}
+    </Label>
+  );
+
+  return (
+    <View testID={`release-${item.key}`} style={styles.row}>
+      <View style={styles.top}>
+        {look ? (
+          <View accessible style={styles.heading}>
+            <Icon name={look.symbol} size={MARK_SIZE} color={TONES[look.tone].color} />
+            {heading}
+            <Badge tone={look.tone} text={look.word} />
+          </View>
+        ) : (
+          // The whole line is the target, since the box alone is too small for a thumb.
+          <Tappable
+            role="checkbox"
+            aria-checked={isTicked}
+            aria-label={title}
+            onPress={() => onTick(!isTicked)}
+            style={styles.heading}
+          >
+            <View aria-hidden style={styles.inert}>
+              <Checkbox value={isTicked} color={isTicked ? palette.blueFill : palette.grey} style={styles.box} />
+            </View>
+            {heading}
+          </Tappable>
+        )}
+        <Tappable aria-label={`Dismiss ${title}`} onPress={onDismiss} style={styles.dismiss}>
+          <Label look="chip" color="blueInk">
+            Dismiss
+          </Label>
+        </Tappable>
+      </View>
+      <View style={styles.words}>
+        {finding && <Label look="secondary">{finding.evidence}</Label>}
+        <Label look="secondary" color="mutedInk">
+          {advice}
+        </Label>
+        {notice && (
+          <Label look="footnote" style={[styles.notice, { borderColor: palette.blue }]}>
+            {notice}
+          </Label>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingLeft: GUTTER, paddingTop: 2, paddingBottom: 12 },
+  top: { flexDirection: 'row' },
+  heading: { flex: 1, minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: MARK_GAP },
+  title: { flexShrink: 1 },
+  inert: { pointerEvents: 'none' },
+  box: { width: MARK_SIZE, height: MARK_SIZE, borderRadius: 6 },
+  dismiss: { justifyContent: 'center', paddingHorizontal: GUTTER },
+  words: { paddingLeft: MARK_SIZE + MARK_GAP, paddingRight: GUTTER, gap: 6 },
+  notice: { borderLeftWidth: 2, paddingLeft: 8 },
+});
