@@ -32,7 +32,7 @@ export function outline(bins: i32, binSamples: i32, step: i32): void {
   const scale = f64x2.div(f64x2.splat(1), f64x2.add(f64x2.splat(1), f64x2.mul(corner, feedback)));
   const twice = f64x2.add(corner, corner);
   const lastLanes = i32x4.lt_s(i32x4(0, 1, 2, 3), i32x4.splat(step & 3));
-  const share: f32 = 1 / <f32>step;
+  const share: f32 = 1 / (step as f32);
   let input = FRAMES;
   let output = SAMPLES;
   for (let bin = 0; bin < bins; bin++) {
@@ -58,13 +58,13 @@ export function outline(bins: i32, binSamples: i32, step: i32): void {
       lowNow = f64x2.add(lowNow, f64x2.mul(twice, f64x2.add(bandNow, f64x2.mul(corner, highNow))));
       bandNow = f64x2.add(bandNow, f64x2.mul(twice, highNow));
       const sample = f64x2.extract_lane(highNow, 1);
-      store<f32>(output, <f32>sample);
+      store<f32>(output, sample as f32);
       power += sample * sample;
     }
     band = bandNow;
     low = lowNow;
     high = highNow;
-    store<f32>(BIN_POWERS + 4 * bin, <f32>(power / binSamples));
-    store<f32>(FULL_POWERS + 4 * bin, (laneSum(squares) * share) / <f32>binSamples);
+    store<f32>(BIN_POWERS + 4 * bin, (power / binSamples) as f32);
+    store<f32>(FULL_POWERS + 4 * bin, (laneSum(squares) * share) / (binSamples as f32));
   }
 }
