@@ -30,7 +30,7 @@ function installTap(sampleRate: number) {
 
   let opened = 0;
   window.Audio = class extends Audio {
-    constructor(source: string) {
+    constructor(source = '') {
       super(source);
       // The first one opened is Before, which stays; later renders take turns on the other tracks.
       const track = opened++ < TRACKS ? opened - 1 : 1 + ((opened - 2) % (TRACKS - 1));
@@ -67,7 +67,8 @@ function installTap(sampleRate: number) {
 
 /** Call it before the page is opened. */
 export function tapSound(page: Page) {
-  return page.addInitScript(installTap, RATE);
+  // tsx, which runs the benchmark, wraps named functions in a helper that the page lacks.
+  return page.addInitScript(`{ const __name = (named) => named; (${installTap})(${RATE}); }`);
 }
 
 /** Steady noise, so that any stretch has the loudness of the whole and tells where in the file it is from. */

@@ -42,7 +42,7 @@ class Sound {
   private seeking = false;
   private failed = false;
   private endTimer?: ReturnType<typeof setTimeout>;
-  private listener = (_status: unknown) => {};
+  private listener: (status: unknown) => void = () => {};
 
   get positionMs() {
     const played = this.moving ? (Date.now() - this.anchor.at) * this.rate * this.speed : 0;

@@ -22,7 +22,7 @@ const WATCH_CLOSELY_MS = 15;
 /** A reading this close to the clock leaves it alone, which keeps the playhead smooth. */
 const CLOCK_TOLERANCE_MS = 6;
 /** A timer fires late and a change of volume takes a buffer to be heard, so Split acts this much early. */
-const SPLIT_LEAD_MS = 15;
+const SPLIT_LEAD_MS = 30;
 /** The last stretch counts as the end. A loop turns before it, or iOS's own stop at the end could undo the turn. */
 const END_ZONE_MS = 40;
 

@@ -82,7 +82,8 @@ export const openExpoSound: OpenSound = async (path, onDoubt) => {
     },
     pause: (atMs) => set({ shouldPlay: false, ...exactly(atMs) }),
     setVolume: (volume) => set({ volume }),
-    setRate: (rate) => set({ rate }),
+    // Chromium skips about 10 ms of sound at each return to normal speed, and leaves that out of its position.
+    setRate: Platform.OS === 'web' ? undefined : (rate) => set({ rate }),
     status,
     close,
   };

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { peakCode, type Issue } from 'audio-engine';
 import fc from 'fast-check';
 
 import { barsPath } from './bars';
@@ -9,6 +8,7 @@ import { drawnBetween, withEdgeAt } from './loopEdits';
 import { markerGroups } from './markerGroups';
 import { neighbourhoodOf, timeAt, xOf, zoomed } from './viewport';
 import { loopAround, MIN_LOOP_MS } from '@/src/audio/player/listening';
+import { peakCode, type Issue } from 'audio-engine';
 
 const HOUR = 3_600_000;
 const WHOLE = { startMs: 0, spanMs: HOUR, width: 375, durationMs: HOUR, minSpanMs: 1000 };
