@@ -9,6 +9,8 @@ import { decode, ffmpeg, meter } from '../../corpus/support/ffmpeg';
 import { scratchFolder } from '../../corpus/support/recordings';
 
 const RATE = 48_000;
+/** -100 dBFS, which a hidden side stays under. */
+const AUDIBLE = 1e-5;
 export const FRAMES_PER_MS = RATE / 1000;
 
 function installTap(sampleRate: number) {
@@ -93,7 +95,9 @@ function stretchesOf(tracks: { isSource: boolean; samples: Float32Array }[], fra
   const stretches: Stretch[] = [];
   for (let from = 0; from + FRAMES_PER_MS <= frames; from += FRAMES_PER_MS) {
     const to = from + FRAMES_PER_MS;
-    const sounding = tracks.filter(({ samples }) => samples.subarray(from, to).some((sample) => sample !== 0));
+    const sounding = tracks.filter(({ samples }) =>
+      samples.subarray(from, to).some((sample) => Math.abs(sample) > AUDIBLE),
+    );
     const side = sounding.length > 1 ? 'both' : sounding[0] ? (sounding[0].isSource ? 'before' : 'after') : null;
     const track = tracks.indexOf(sounding[0]);
     const last = stretches.at(-1);
@@ -141,7 +145,7 @@ export async function record(page: Page, source: string, act: () => Promise<unkn
     async lufs() {
       const folder = scratchFolder();
       // A busy machine can starve the output, and those holes are not part of the level.
-      const sounding = mix.filter((sample) => sample !== 0);
+      const sounding = mix.filter((sample) => Math.abs(sample) > AUDIBLE);
       writeFileSync(join(folder, 'heard.raw'), sounding);
       await ffmpeg(
         '-f',

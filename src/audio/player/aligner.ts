@@ -50,11 +50,13 @@ export class Aligner {
     const skew = median(progress.skewsMs.splice(0));
     this.seekLagMs = Math.max(0, voice.seekLagMs ?? this.seekLagMs);
 
-    const needsSeek = Math.abs(skew) > (voice.joining || !voice.canSlide ? JOINED_MS : SLIDE_LIMIT_MS);
+    const needsSeek = Math.abs(skew) > (voice.joining ? JOINED_MS : SLIDE_LIMIT_MS);
     if (needsSeek && progress.seeks < MAX_JOIN_SEEKS) return this.join(voice);
     voice.joining = false;
-    if (Math.abs(skew) <= JOINED_MS) progress.seeks = 0;
-    if (Math.abs(skew) <= IN_STEP_MS || !voice.canSlide) return;
+    if (Math.abs(skew) <= IN_STEP_MS) {
+      progress.seeks = 0;
+      return;
+    }
     voice.slide(-Math.sign(skew) * Math.min(Math.abs(skew), SLIDE_LIMIT_MS), SLIDE_MS);
     progress.settledAt = Date.now() + SLIDE_MS + SLIDE_SETTLE_MS;
   }

@@ -11,9 +11,12 @@ const LOAD_LIMIT_MS = 15_000;
 /** The web reports a stall and a pause alike, so there only one that lasts is a stop. */
 const STALL_ALLOWANCE_MS = Platform.OS === 'web' ? 400 : 0;
 
+/** At exactly 0, a playing element in Chromium slips against the other at each switch; at -120 dB it does not. */
+const SILENT_VOLUME = Platform.OS === 'web' ? 1e-6 : 0;
+
 const OPENING: AVPlaybackStatusToSet = {
   // Never `isMuted`: Android lets a muted player run on through a call or unplugged headphones.
-  volume: 0,
+  volume: SILENT_VOLUME,
   // Android plays out a long buffer at the old rate, so the end of a drift correction may be heard there.
   shouldCorrectPitch: Platform.OS === 'android',
 };
@@ -81,9 +84,8 @@ export const openExpoSound: OpenSound = async (path, onDoubt) => {
       return set({ shouldPlay: true, ...(fromMs === undefined ? null : exactly(fromMs)) });
     },
     pause: (atMs) => set({ shouldPlay: false, ...exactly(atMs) }),
-    setVolume: (volume) => set({ volume }),
-    // Chromium skips about 10 ms of sound at each return to normal speed, and leaves that out of its position.
-    setRate: Platform.OS === 'web' ? undefined : (rate) => set({ rate }),
+    setVolume: (volume) => set({ volume: Math.max(SILENT_VOLUME, volume) }),
+    setRate: (rate) => set({ rate }),
     status,
     close,
   };

@@ -13,8 +13,7 @@ export interface Sound {
   pause(atMs: number): Promise<void>;
   /** From 0 to 1. */
   setVolume(volume: number): Promise<void>;
-  /** Absent where a change of rate makes the reported position untrue. */
-  setRate?(rate: number): Promise<void>;
+  setRate(rate: number): Promise<void>;
   status(): Promise<SoundStatus>;
   close(): Promise<void>;
 }

@@ -39,10 +39,6 @@ export class Voice {
     private readonly onRefused: () => void,
   ) {}
 
-  get canSlide(): boolean {
-    return this.sound.setRate !== undefined;
-  }
-
   start(fromMs: number): void {
     const sought = this.phase !== 'parked' || this.cue.positionMs !== fromMs;
     const cue = this.recue('starting', fromMs, sought);
@@ -69,7 +65,7 @@ export class Voice {
   /** Gains `shiftMs` on the other voices by running off speed for `overMs`. */
   slide(shiftMs: number, overMs: number): void {
     this.resumeNormalRate();
-    this.sound.setRate?.(1 + shiftMs / overMs).catch(ignore);
+    this.sound.setRate(1 + shiftMs / overMs).catch(ignore);
     this.rateTimer = setTimeout(() => this.resumeNormalRate(), overMs);
   }
 
@@ -110,6 +106,6 @@ export class Voice {
     if (this.rateTimer === null) return;
     clearTimeout(this.rateTimer);
     this.rateTimer = null;
-    this.sound.setRate?.(1).catch(ignore);
+    this.sound.setRate(1).catch(ignore);
   }
 }
