@@ -1,6 +1,5 @@
-import { formatLevel, type Issue, type IssueType, type TrackReport } from 'audio-engine';
-
 import type { ExportRecord, ReleaseKey } from '@/src/storage/records';
+import { formatLevel, type Issue, type IssueType, type TrackReport } from 'audio-engine';
 
 /** What the app measured for an automatic item. */
 export interface Finding {

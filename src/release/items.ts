@@ -1,8 +1,6 @@
-import type { TrackReport } from 'audio-engine';
-
-import { RELEASE_KEYS, type ExportRecord, type ReleaseItem } from '@/src/storage/records';
-
 import { findingFor } from './findings';
+import { RELEASE_KEYS, type ExportRecord, type ReleaseItem } from '@/src/storage/records';
+import type { TrackReport } from 'audio-engine';
 
 /** Automatic items follow the measurements. Ticks and dismissals are the user's, and stay. */
 export function releaseItemsFor(

@@ -1,6 +1,5 @@
-import { sameControls } from 'audio-engine';
-
 import type { ProjectView } from '@/src/storage/records';
+import { sameControls } from 'audio-engine';
 
 /** The last export no longer sounds like the project. */
 export function isExportStale({ exports: [latest], chain }: Pick<ProjectView, 'exports' | 'chain'>): boolean {

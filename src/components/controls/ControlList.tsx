@@ -8,16 +8,20 @@ import { Label } from '@/src/components/common/Label';
 import type { ProjectView } from '@/src/storage/records';
 import type { PaletteColor } from '@/src/theme/palette';
 
-import { CONTROL_IDS, type ControlId } from 'audio-engine';
+import { CONTROL_IDS, PRESETS, type ControlId } from 'audio-engine';
 
 const STEREO_CONTROLS: ControlId[] = ['stereoWidth', 'monoBassHz'];
 
 /** The nine sliders and Re-tune chain, for the Controls screen and the tablet's side column. */
 export function ControlList({ view, fill }: { view: ProjectView; fill?: PaletteColor }): ReactElement {
   const { project, chain } = view;
+  const { name, purpose } = PRESETS[project.presetId];
   const resting = restingControls(view);
   return (
     <>
+      <Label look="footnote" color="mutedInk" centered>
+        {chain.source === 'manual' ? `Adjusted from ${name}` : `${name}: ${purpose}`}
+      </Label>
       <InsetGroup fill={fill}>
         {CONTROL_IDS.map((id) => (
           <ControlRow

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ControlList } from './ControlList';
 import { Screen } from '@/src/components/common/Screen';
@@ -10,9 +11,11 @@ import { useOpenProject } from '@/src/components/workspace/OpenProject';
 import { PresetChips } from '@/src/components/workspace/PresetChips';
 import { ProjectError } from '@/src/components/workspace/ProjectError';
 import { ShortfallCallout } from '@/src/components/workspace/ShortfallCallout';
+import { usePalette } from '@/src/theme/palette';
 
 export function ControlsScreen(): ReactElement {
   const view = useOpenProject();
+  const palette = usePalette();
   return (
     <Screen title="Controls" grouped actions={<JobSpinner projectId={view.project.id} />}>
       <PresetChips view={view} />
@@ -21,8 +24,14 @@ export function ControlsScreen(): ReactElement {
         <ControlList view={view} />
         <ShortfallCallout view={view} />
       </ScrollColumn>
-      <CompareSwitch view={view} />
-      <Transport compact />
+      <View style={[styles.player, { borderColor: palette.hairline }]}>
+        <CompareSwitch view={view} />
+        <Transport compact />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  player: { borderTopWidth: StyleSheet.hairlineWidth, paddingTop: 6 },
+});

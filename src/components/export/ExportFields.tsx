@@ -20,7 +20,7 @@ import {
 
 const FORMAT_USES: Record<ExportFormat, string> = {
   wav16: 'CD quality, and plays everywhere',
-  wav24: 'Highest quality, for uploading or more editing',
+  wav24: 'Best for uploading or more editing',
   m4a: 'A small file, for messages and feeds',
 };
 const FORMAT_CHOICES = EXPORT_FORMAT_IDS.map((value) => ({

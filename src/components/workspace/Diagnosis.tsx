@@ -58,7 +58,7 @@ export function Diagnosis({ view, focus, onFocus, meters, spectrum }: DiagnosisP
       )}
       {report && (
         <>
-          <Label look="headline" role="heading" testID="verdict" style={styles.verdict}>
+          <Label look="strong" role="heading" testID="verdict" style={styles.verdict}>
             {outcomes ? resultSentence(outcomes) : verdictOf(report)}
           </Label>
           {report.source.cutShort && (

@@ -53,7 +53,7 @@ export function IssueCard({ issue, outcome, open, onToggle }: IssueCardProps): R
       <View style={styles.words}>
         <Label look="strong">{issue.title}</Label>
         <Label look="footnote" color="mutedInk" figures>
-          {[name, outcome && severity.text, timeRange(issue)].filter(Boolean).join(' · ')}
+          {name === issue.title ? timeRange(issue) : `${name} · ${timeRange(issue)}`}
         </Label>
       </View>
       <Badge {...(outcome ? OUTCOME_BADGES[outcome] : severity)} />
@@ -63,7 +63,7 @@ export function IssueCard({ issue, outcome, open, onToggle }: IssueCardProps): R
   return (
     <Disclosure testID={`issue-${issue.type}`} summary={summary} open={open} onToggle={onToggle}>
       <Label look="secondary">{issue.note}</Label>
-      <Fact name="Measured" text={issue.evidence} />
+      <Fact name={outcome ? `Measured before: ${issue.severity} severity` : 'Measured'} text={issue.evidence} />
       <Fact name={issue.control ? `Fix: ${CONTROLS[issue.control].label}` : 'What to do'} text={issue.fix} />
       {!issue.wholeTrack && (
         <Button

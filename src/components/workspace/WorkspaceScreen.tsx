@@ -21,14 +21,15 @@ import { usePalette } from '@/src/theme/palette';
 
 import { clamp } from 'audio-engine';
 
-/** Under this window height a tablet gets the phone's one-row transport. */
-const SHORT_TABLET = 740;
+/** Under this window height a tablet gets the phone's lower waveform and one-row transport. */
+const SHORT_TABLET = 900;
 
 export function WorkspaceScreen(): ReactElement {
   const view = useOpenProject();
   const { project, report, render } = view;
   const isTablet = useIsTablet();
   const { height } = useWindowDimensions();
+  const isRoomy = isTablet && height >= SHORT_TABLET;
   const edge = { borderColor: usePalette().hairline };
   const [focus, setFocus] = useState<IssueFocus | null>(null);
   const [areControlsOpen, setControlsOpen] = useState(false);
@@ -48,7 +49,7 @@ export function WorkspaceScreen(): ReactElement {
         <View style={styles.fill}>
           <Timeline
             view={view}
-            height={Math.round(clamp(height * (isTablet ? 0.29 : 0.21), 130, 420))}
+            height={Math.round(clamp(height * (isRoomy ? 0.34 : 0.22), 130, 420))}
             selectedIssue={focus?.index ?? null}
             onIssuePress={revealIssue}
           />
@@ -71,7 +72,7 @@ export function WorkspaceScreen(): ReactElement {
               isTablet ? setControlsOpen(!areControlsOpen) : router.navigate(`/project/${project.id}/controls`)
             }
           />
-          <Transport compact={!isTablet || height < SHORT_TABLET} />
+          <Transport compact={!isRoomy} />
         </View>
         {isTablet && (
           <View testID="side-column" style={[styles.side, edge]}>
