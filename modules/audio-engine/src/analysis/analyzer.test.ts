@@ -5,6 +5,7 @@ import fc from 'fast-check';
 
 import { peakBetween } from '../model/waveform';
 import { analyzed } from '../testing/analyzed';
+import { assertNear } from '../testing/assertNear';
 import { concat, mix, sine, whiteNoise } from '../testing/signals';
 import { passageLufs } from './passage';
 import { verdictOf } from './verdict';
@@ -27,10 +28,6 @@ function sane(channels, sampleRate = RATE, options?) {
 }
 
 const kindsOf = ({ issues }) => issues.map(({ kind }) => kind);
-
-function assertNear(actual, expected, tolerance) {
-  assert.ok(Math.abs(actual - expected) <= tolerance, `${actual} is not within ${tolerance} of ${expected}`);
-}
 
 for (const sampleRate of [8000, 11025, 44100, 192000]) {
   test(`a tone at ${sampleRate} Hz reads as arithmetic says`, () => {

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
+import { assertNear } from '../testing/assertNear';
 import { blocksOf, concat, sine, whiteNoise } from '../testing/signals';
 import { LoudnessMeter } from './loudness';
 import { loudnessRangeLu } from './loudnessScale';
@@ -21,10 +22,6 @@ function toneSteps(sampleRate, ...parts) {
     ),
   );
   return measured([signal, signal], sampleRate);
-}
-
-function assertNear(actual, expected, tolerance) {
-  assert.ok(Math.abs(actual - expected) <= tolerance, `${actual} is not within ${tolerance} of ${expected}`);
 }
 
 for (const rate of [44100, 48000, 96000]) {

@@ -8,10 +8,11 @@ import { resampledLength } from '../dsp/resampledLength';
 import { Job } from '../job';
 import { CONTROL_IDS, CONTROLS, snapControl } from '../model/controls';
 import { PRESETS } from '../model/presets';
+import { assertNear } from '../testing/assertNear';
 import { concat, mix, sine, whiteNoise } from '../testing/signals';
 import { collect } from '../testing/streams';
 import { solveMaster } from './master';
-import { assertNear, mastered, reportOf, toneIn, trackOf } from './testing/bench';
+import { mastered, reportOf, toneIn, trackOf } from './testing/bench';
 
 const RATE = 44100;
 const mono = (samples, sampleRate = RATE) => ({ sampleRate, channels: [samples] });

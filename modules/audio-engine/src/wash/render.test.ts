@@ -4,11 +4,12 @@ import { test } from 'node:test';
 import { Job } from '../job';
 import { isCancellation } from '../model/errors';
 import { PRESETS } from '../model/presets';
+import { assertNear } from '../testing/assertNear';
 import { MemoryFiles } from '../testing/memoryFiles';
 import { mix, sine, whiteNoise } from '../testing/signals';
 import { copyPlayable } from './playableCopy';
 import { renderTrack } from './render';
-import { assertNear, reportOf, trackOf } from './testing/bench';
+import { reportOf, trackOf } from './testing/bench';
 
 function songAt(sampleRate, db) {
   const tone = sine({ hz: 440, db, seconds: 1, sampleRate });

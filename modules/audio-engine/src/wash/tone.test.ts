@@ -4,8 +4,9 @@ import { test } from 'node:test';
 
 import { dbToGain, gainToDb } from '../dsp/level';
 import { mean } from '../dsp/statistics';
+import { assertNear } from '../testing/assertNear';
 import { concat, mix, sine, whiteNoise } from '../testing/signals';
-import { assertNear, mastered, reportOf, toneIn } from './testing/bench';
+import { mastered, reportOf, toneIn } from './testing/bench';
 
 const RATE = 48000;
 const tone = (hz, db, seconds = 2) => sine({ hz, db, seconds, sampleRate: RATE });
