@@ -46,8 +46,7 @@ test('Auto Wash does no harm to clean recordings, and a second wash changes almo
   );
   t.diagnostic(`moved: ${moved.map(({ file, moveDb }) => `${basename(file)} ${moveDb.toFixed(1)}`).join(', ')}`);
   t.diagnostic(`second wash: median ${median(again).toFixed(2)} dB, most ${Math.max(...again).toFixed(2)} dB`);
-  const todo = 'missed: limiting a peaky recording shifts its tone, see docs/chain.md';
-  await t.test('80% stay within 1 dB in every band', { todo }, () => assert.ok(moved.length <= 0.2 * results.length));
+  assert.ok(moved.length <= 0.2 * results.length);
   assert.ok(rangeLu <= 1);
   assert.deepEqual(
     results.filter(({ againDb, againLu }) => againDb > 1 || againLu > 0.1),

@@ -31,6 +31,17 @@ function* limiterGains(survey: Survey, threshold: number): Generator<Float32Arra
   }
 }
 
+/** The limiter's mean gain over every entry of a survey. */
+export function entryGains(survey: Survey, gainDb: number, ceilingDb: number): Float32Array {
+  const all = new Float32Array(survey.peaks.length);
+  let at = 0;
+  for (const gains of limiterGains(survey, dbToGain(ceilingDb - gainDb))) {
+    all.set(gains, at);
+    at += gains.length;
+  }
+  return all;
+}
+
 /** Gives the last edge, for the next batch. */
 function toMidpoints(edges: Float32Array, lastEdge: number): number {
   let previous = lastEdge;

@@ -1,16 +1,16 @@
 import { finiteOrNull, gainToDb, powerToDb } from '../dsp/level';
-import { LoudnessMeter } from '../dsp/loudness';
 import type { Track } from '../formats/track';
 import type { Job } from '../job';
 import type { MasterFigures, MasterRequest, Round } from '../model/render';
 import type { Block } from '../ports';
-import { STANDARD_LUFS } from './findings';
+import { allowsTrial, STANDARD_LUFS } from './findings';
 import { forecast } from './forecast';
 import { limited } from './limitedPass';
-import { reported } from './reported';
-import { solve } from './solve';
-import { surveyOf, type Survey } from './survey';
+import { allowedLimitingDb, solve } from './solve';
+import { surveyOf } from './survey';
+import { OFFSET_SPAN_DB, toneOffset } from './toneOffset';
 import { TonePass } from './tonePass';
+import { trialOf } from './trial';
 
 export interface MasterShape {
   sampleRate: number;
@@ -34,20 +34,8 @@ const CEILING_MARGIN_DB = 0.08;
 
 /** Where the limiter costs more loudness than this, the forecast is checked by a render that is not written. */
 const CHECK_ABOVE_LU = 1;
-/** A long track is not worth another pass: on a phone, each one crosses the bridge. */
-const CHECK_UNDER_MS = 10 * 60 * 1000;
-
-async function loudnessOf(
-  blocks: AsyncIterable<Block>,
-  { sampleRate, frames }: Survey,
-  channels: number,
-  job: Job,
-  rounds: Round[],
-): Promise<number | null> {
-  const meter = new LoudnessMeter(sampleRate, channels);
-  for await (const block of reported(blocks, frames, job, { stage: 'tuning', rounds: [...rounds] })) meter.push(block);
-  return meter.integratedLufs();
-}
+/** Where it costs less than this, it has taken too little to shift the tone. */
+const COLOURS_ABOVE_LU = 0.2;
 
 /** Renders and measures the track, and from that finds the gain and limiting for the final pass. */
 export async function solveMaster(track: Track, request: MasterRequest, shape: MasterShape, job: Job): Promise<Master> {
@@ -55,7 +43,7 @@ export async function solveMaster(track: Track, request: MasterRequest, shape: M
   const { sampleRate, channels, extraHeadroomDb = 0 } = shape;
   const pass = new TonePass(track, request, sampleRate);
   const survey = await surveyOf(pass, job);
-  const peakDb = gainToDb(survey.highestPeak);
+  let peakDb = gainToDb(survey.highestPeak);
   // Mono is processed as mono, and reads 3 LU louder once it is on both channels.
   const doublingLu = powerToDb(channels / track.info.channels);
   const goal = {
@@ -77,23 +65,27 @@ export async function solveMaster(track: Track, request: MasterRequest, shape: M
 
   const surveyLufs = guessLufs === null ? null : guessLufs - guessDb;
   const limitDb = goal.ceilingDb - extraHeadroomDb;
-  const blocksAt = (gainDb: number, outputChannels: number): AsyncIterable<Block> =>
-    limited(pass, gainDb, limitDb, outputChannels);
   let solution = solve(survey, surveyLufs, goal);
   const limitingCostLu = (surveyLufs ?? 0) + solution.gainDb - (solution.lufs ?? 0);
-  if (limitingCostLu > CHECK_ABOVE_LU && profile.source.durationMs < CHECK_UNDER_MS) {
-    const { gainDb, lufs } = solution;
-    const key = `${gainDb} ${limitDb}`;
-    const trial = blocksAt(gainDb, track.info.channels);
-    const measured = survey.checks.get(key) ?? (await loudnessOf(trial, survey, track.info.channels, job, rounds));
-    survey.checks.set(key, measured);
-    rounds.push(roundOf(measured, gainDb, limitDb));
-    solution = solve(survey, surveyLufs, goal, (measured ?? 0) - (lufs ?? 0));
+  // Keeping the tone must not cost the target.
+  const hasRoom = solution.limiterMaxDb + OFFSET_SPAN_DB <= allowedLimitingDb(goal);
+  const offset = hasRoom && limitingCostLu > COLOURS_ABOVE_LU ? toneOffset(survey, solution.gainDb, limitDb) : [];
+  const finalPass = offset.length > 0 ? new TonePass(track, request, sampleRate, offset) : pass;
+  if (offset.length > 0 || (limitingCostLu > CHECK_ABOVE_LU && allowsTrial(profile))) {
+    const { gainDb } = solution;
+    const setup = { pass: finalPass, gainDb, limitDb, resurveys: offset.length > 0 };
+    const trial = await trialOf(survey, setup, job, rounds);
+    rounds.push(roundOf(trial.lufs, gainDb, limitDb));
+    peakDb = gainToDb(trial.survey.highestPeak);
+    solution = solve(trial.survey, trial.surveyLufs ?? surveyLufs, goal, trial.biasLu);
   }
 
   return {
     figures: { ...solution, ...roundOf(solution.lufs, solution.gainDb, limitDb), iterations: rounds.length + 1 },
     rounds,
-    blocks: () => blocksAt(solution.gainDb, channels),
+    blocks: () => {
+      const rack = finalPass.newRack();
+      return limited(rack, finalPass.chunks(rack), solution.gainDb, limitDb, channels);
+    },
   };
 }

@@ -29,6 +29,10 @@ const CLOSE_ENOUGH_LU = 0.01;
 const SHORT_LU = 0.1;
 const MAX_TRIALS = 8;
 
+export function allowedLimitingDb({ targetLufs, standardLufs }: Goal): number {
+  return targetLufs > standardLufs ? MAX_LIMITING_DB : MAX_STANDARD_LIMITING_DB;
+}
+
 /** Loudness rises with gain, ever more slowly as the limiter works, so secant steps close in from below. */
 function search(predict: Predict, targetLufs: number, ceilingDb: number, firstDb: number, mostDb: number): Trial {
   const tryGain = (gainDb: number): Trial => predict(Math.min(gainDb, mostDb), ceilingDb);
@@ -64,7 +68,7 @@ export function solve(survey: Survey, surveyLufs: number | null, goal: Goal, bia
     search(predict, lufs, ceilingDb, lufs - surveyLufs, unlimitedDb + limitingDb);
   const isShort = ({ lufs }: Trial): boolean => lufs < targetLufs - SHORT_LU;
 
-  let found = reach(targetLufs, targetLufs > standardLufs ? MAX_LIMITING_DB : MAX_STANDARD_LIMITING_DB);
+  let found = reach(targetLufs, allowedLimitingDb(goal));
   // Asking for more must never give less than the standard loudness would.
   if (targetLufs > standardLufs && found.lufs < standardLufs - CLOSE_ENOUGH_LU) {
     found = reach(standardLufs, MAX_STANDARD_LIMITING_DB);

@@ -2,10 +2,12 @@ import { PowerDetector } from '../dsp/filter';
 import { dbToGain } from '../dsp/level';
 import { lufsToPower } from '../dsp/loudnessScale';
 import { PeakDetector } from '../dsp/peakDetector';
-import { CELL_FRAMES, CHUNK_CELLS } from '../dsp/rack';
+import { CELL_FRAMES, CHUNK_CELLS, type Lane, type Rack } from '../dsp/rack';
 import { resampledLength } from '../dsp/resampledLength';
 import { sum } from '../dsp/statistics';
 import type { Job } from '../job';
+import { keepsTone } from './findings';
+import { Spectra, type Moment } from './spectra';
 import type { TonePass } from './tonePass';
 
 /** What reaches the gain, reduced to the two numbers per stretch that decide loudness after limiting. */
@@ -19,8 +21,8 @@ export interface Survey {
   /** K-weighted power, summed over the channels. */
   powers: Float32Array;
   highestPeak: number;
-  /** What trial renders measured, by their gain and ceiling. */
-  checks: Map<string, number | null>;
+  /** Empty where the limiter's effect on the tone is not to be offset. */
+  moments: Moment[];
 }
 
 /** 16 MB, which holds every cell of 23 minutes at 48 kHz. */
@@ -28,53 +30,77 @@ const MAX_ENTRIES = 2 ** 21;
 /** The loudest target under the lowest ceiling leaves peaks 7 dB over the loudness, less what limiting takes. */
 const LOWEST_LIMITED = dbToGain(4);
 
-async function measure(pass: TonePass, job: Job): Promise<Survey> {
-  const { request, sampleRate } = pass;
-  const { source, analysis } = request.profile;
-  const expectedFrames = resampledLength(source.frames, source.sampleRate, sampleRate);
-  const cells = Math.ceil(expectedFrames / CELL_FRAMES);
-  const pooling = Math.max(0, Math.ceil(Math.log2(cells / MAX_ENTRIES)));
-  const peaks = new Float32Array((cells >> pooling) + 1);
-  const powers = new Float32Array(peaks.length);
+/** Makes a survey of the chunks that go through it. */
+export class Surveyor {
+  readonly survey: Survey;
+  private readonly cells: number;
+  private readonly pooling: number;
+  private readonly sourcePower: number;
+  private readonly peakDetector: PeakDetector;
+  private readonly powerDetector: PowerDetector;
+  private firstCell = 0;
+  private powerSum = 0;
 
-  const rack = pass.newRack();
-  const peakDetector = new PeakDetector(rack);
-  const powerDetector = PowerDetector.loudness(rack);
-  let highestPeak = 0;
-  const record = (first: number, cellPeaks: Float32Array, cellPowers: Float32Array): void => {
+  constructor({ request, sampleRate }: TonePass, rack: Rack) {
+    const { source, analysis } = request.profile;
+    const frames = resampledLength(source.frames, source.sampleRate, sampleRate);
+    this.cells = Math.ceil(frames / CELL_FRAMES);
+    this.pooling = Math.max(0, Math.ceil(Math.log2(this.cells / MAX_ENTRIES)));
+    this.sourcePower = lufsToPower(analysis.integratedLufs ?? 0);
+    this.peakDetector = new PeakDetector(rack);
+    this.powerDetector = PowerDetector.loudness(rack);
+    const entries = (this.cells >> this.pooling) + 1;
+    this.survey = {
+      sampleRate,
+      frames,
+      entryFrames: CELL_FRAMES << this.pooling,
+      peaks: new Float32Array(entries),
+      powers: new Float32Array(entries),
+      highestPeak: 0,
+      moments: [],
+    };
+  }
+
+  get fraction(): number {
+    return Math.min(1, this.firstCell / this.cells);
+  }
+
+  push(lanes: readonly Lane[]): void {
+    const cellPowers = this.powerDetector.read(lanes);
+    this.powerSum += sum(cellPowers);
+    // The chain can take most of the source's level away, so the floor also follows what has come through.
+    const level = Math.sqrt(Math.min(this.sourcePower, this.powerSum / (this.firstCell + CHUNK_CELLS)));
+    this.record(this.peakDetector.read(lanes, Math.min(this.survey.highestPeak, level * LOWEST_LIMITED)), cellPowers);
+    this.firstCell += CHUNK_CELLS;
+  }
+
+  private record(cellPeaks: Float32Array, cellPowers: Float32Array): void {
+    const { firstCell, cells, pooling } = this;
+    const { peaks, powers } = this.survey;
     const weight = 2 ** -pooling;
-    let highest = highestPeak;
-    for (let cell = 0; cell < CHUNK_CELLS && first + cell <= cells; cell++) {
+    let highest = this.survey.highestPeak;
+    for (let cell = 0; cell < CHUNK_CELLS && firstCell + cell <= cells; cell++) {
       const peak = cellPeaks[cell];
-      const peakEntry = Math.max(0, first + cell - PeakDetector.DELAY_CELLS) >> pooling;
+      const peakEntry = Math.max(0, firstCell + cell - PeakDetector.DELAY_CELLS) >> pooling;
       if (peak > peaks[peakEntry]) peaks[peakEntry] = peak;
       if (peak > highest) highest = peak;
-      powers[(first + cell) >> pooling] += weight * cellPowers[cell];
+      powers[(firstCell + cell) >> pooling] += weight * cellPowers[cell];
     }
-    highestPeak = highest;
-  };
-
-  const sourcePower = lufsToPower(analysis.integratedLufs ?? 0);
-  let firstCell = 0;
-  let powerSum = 0;
-  for await (const { lanes } of pass.chunks(rack, { keeps: true })) {
-    await job.checkpoint({ stage: 'tuning', fraction: Math.min(1, firstCell / cells), rounds: [] });
-    const cellPowers = powerDetector.read(lanes);
-    powerSum += sum(cellPowers);
-    // The chain can take most of the source's level away, so the floor also follows what has come through.
-    const level = Math.sqrt(Math.min(sourcePower, powerSum / (firstCell + CHUNK_CELLS)));
-    record(firstCell, peakDetector.read(lanes, Math.min(highestPeak, level * LOWEST_LIMITED)), cellPowers);
-    firstCell += CHUNK_CELLS;
+    this.survey.highestPeak = highest;
   }
-  return {
-    sampleRate,
-    frames: expectedFrames,
-    entryFrames: CELL_FRAMES << pooling,
-    peaks,
-    powers,
-    highestPeak,
-    checks: new Map(),
-  };
+}
+
+async function measure(pass: TonePass, job: Job): Promise<Survey> {
+  const rack = pass.newRack();
+  const surveyor = new Surveyor(pass, rack);
+  const { survey } = surveyor;
+  const spectra = keepsTone(pass.request) ? new Spectra(rack.sampleRate, rack.channels, survey.frames) : null;
+  for await (const { lanes } of pass.chunks(rack, { keeps: true })) {
+    await job.checkpoint({ stage: 'tuning', fraction: surveyor.fraction, rounds: [] });
+    surveyor.push(lanes);
+    spectra?.push(lanes);
+  }
+  return { ...survey, moments: spectra?.moments ?? [] };
 }
 
 let latest: { key: string; survey: Survey } | null = null;

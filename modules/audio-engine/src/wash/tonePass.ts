@@ -1,3 +1,5 @@
+import { Filter } from '../dsp/filter';
+import type { FilterShape } from '../dsp/filterShape';
 import { CHUNK_FRAMES, Rack, type Lane } from '../dsp/rack';
 import { resampled } from '../dsp/resampler';
 import { sum } from '../dsp/statistics';
@@ -5,7 +7,7 @@ import type { Track } from '../formats/track';
 import type { MasterRequest } from '../model/render';
 import { toneStages } from './tone';
 
-interface Chunk {
+export interface Chunk {
   lanes: readonly Lane[];
   /** How many of its frames are the track's. Silence follows them. */
   frames: number;
@@ -24,6 +26,7 @@ export class TonePass {
     private readonly track: Track,
     readonly request: MasterRequest,
     readonly sampleRate: number,
+    private readonly offset: readonly FilterShape[] = [],
   ) {}
 
   /** Each run needs its own. */
@@ -45,6 +48,7 @@ export class TonePass {
       return;
     }
     const stages = toneStages(rack, this.request);
+    if (this.offset.length > 0) stages.push(new Filter(rack, this.offset));
     const bytes = (this.request.profile.source.durationMs / 1000) * rack.sampleRate * rack.channels * 4;
     const recording = keeps && stages.length >= RECORDING_STAGES && bytes <= RECORDING_BYTES ? ([] as Chunk[]) : null;
     const delayChunks = sum(stages.map((stage) => stage.delayChunks ?? 0));
