@@ -13,6 +13,8 @@ const RATE = 48_000;
 const AUDIBLE = 1e-5;
 export const FRAMES_PER_MS = RATE / 1000;
 
+const folder = scratchFolder();
+
 function installTap(sampleRate: number) {
   const TRACKS = 4;
   const context = new AudioContext({ sampleRate });
@@ -75,7 +77,6 @@ export function tapSound(page: Page) {
 
 /** Steady noise, so that any stretch has the loudness of the whole and tells where in the file it is from. */
 export async function noiseFile(lufs: number, seconds = 30) {
-  const folder = scratchFolder();
   const [plain, file] = [join(folder, 'plain.wav'), join(folder, 'Noise.wav')];
   const noise = `anoisesrc=color=pink:seed=5:amplitude=0.5:r=${RATE}:d=${seconds}`;
   await ffmpeg('-f', 'lavfi', '-i', noise, '-af', 'highpass=150,lowpass=9000', '-ac', '2', plain);
@@ -143,7 +144,6 @@ export async function record(page: Page, source: string, act: () => Promise<unkn
     /** Which sides were heard, in order, whatever the gaps. */
     sides: heard.map(({ side }) => side).filter((side, at, sides) => side !== sides[at - 1]),
     async lufs() {
-      const folder = scratchFolder();
       // A busy machine can starve the output, and those holes are not part of the level.
       const sounding = mix.filter((sample) => Math.abs(sample) > AUDIBLE);
       writeFileSync(join(folder, 'heard.raw'), sounding);
