@@ -4,29 +4,11 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { expect, test } from '@playwright/test';
-import { createNodeEngine } from 'audio-engine/node/nodeEngine';
-import { buildSync } from 'esbuild';
-
-import { cleanRecordings, scratchFolder } from '@/corpus/support/recordings';
 
 import { tune } from './support/washJob';
-
-function hostScript(): string {
-  const contents = `
-    export { appEngine } from './src/audio/engine/appEngine';
-    export { deviceFiles } from './src/storage/files/deviceFiles';
-  `;
-  return buildSync({
-    stdin: { contents, resolveDir: join(import.meta.dirname, '..') },
-    bundle: true,
-    globalName: 'host',
-    write: false,
-    resolveExtensions: ['.web.ts', '.web.js', '.ts', '.js'],
-    external: ['expo-modules-core'],
-    banner: { js: 'var require = () => ({ Platform: { isDOMAvailable: true } });' },
-    logLevel: 'error',
-  }).outputFiles[0].text;
-}
+import { openWebHost } from './support/webHost';
+import { cleanRecordings, scratchFolder } from '@/corpus/support/recordings';
+import { createNodeEngine } from 'audio-engine/node/nodeEngine';
 
 test('a picked file renders as in Node, and no file is replaced or left over', async ({ page }) => {
   const song = cleanRecordings('music').find((file) => !file.endsWith('.m4a'))!;
@@ -35,12 +17,7 @@ test('a picked file renders as in Node, and no file is replaced or left over', a
   const output = join(scratchFolder(), 'after.wav');
   await node.render(song, { ...master, output });
 
-  await page.route('http://localhost/', (route) => route.fulfill({ contentType: 'text/html', body: '<p>Host' }));
-  await page.goto('http://localhost/');
-  await page.addScriptTag({ content: hostScript() });
-  page.on('filechooser', (chooser) => chooser.setFiles(song));
-  await page.click('p');
-
+  await openWebHost(page, song);
   const seen = await page.evaluate(async (request) => {
     const { appEngine, deviceFiles } = window.host;
     await deviceFiles.adopt(await deviceFiles.pickAudio(), 'cache/new/song');

@@ -45,14 +45,14 @@ export function loadPhoneApp(os: PhoneOs) {
     'react-native': { Platform: { OS: os } },
     'expo-modules-core': {
       NativeModule: Object,
-      requireNativeModule: (name) => natives[name],
-      requireOptionalNativeModule: (name) => natives[name],
+      requireNativeModule: (name: keyof typeof natives) => natives[name],
+      requireOptionalNativeModule: (name: keyof typeof natives) => natives[name],
     },
   };
   const module = { exports: {} as PhoneExports };
   new Function('module', 'require', 'process', '__DEV__', bundle)(
     module,
-    (name) => packages[name],
+    (name: keyof typeof packages) => packages[name],
     { env: { EXPO_OS: os } },
     false,
   );
