@@ -16,9 +16,23 @@ interface Draft {
   access: SyncAccess;
 }
 
+const FILES_KEPT = 4;
+
 /** The web worker's files. */
 export function opfsStore(): ChunkStore<Uint8Array> {
   const drafts = new Map<string, Draft>();
+
+  /** Finding a file takes several round trips to the browser, so it is done when it is opened, not for each chunk. */
+  const opened = new Map<string, File>();
+
+  async function open(path: string): Promise<File> {
+    const file = await fileAt(path);
+    opened.delete(path);
+    opened.set(path, file);
+    const [oldest] = opened.keys();
+    if (opened.size > FILES_KEPT) opened.delete(oldest);
+    return file;
+  }
 
   function openDraft(id: string): Draft {
     const draft = drafts.get(id);
@@ -27,11 +41,11 @@ export function opfsStore(): ChunkStore<Uint8Array> {
   }
 
   return {
-    sizeOf: async (path) => (await fileAt(path)).size,
+    sizeOf: async (path) => (await open(path)).size,
     // Through a File, which takes no lock: the player may have this file open, and the user may delete it.
     read: (path, offset, length) =>
       reading(async () => {
-        const range = (await fileAt(path)).slice(offset, offset + length);
+        const range = (opened.get(path) ?? (await open(path))).slice(offset, offset + length);
         return new Chunk(new Uint8Array(await range.arrayBuffer()));
       }),
     begin: (path) =>
