@@ -10,7 +10,7 @@ import { createNodeEngine } from 'audio-engine/node/nodeEngine';
 import { verifyExport } from 'audio-engine/verify/verifyExport';
 import { planAutoWash } from 'audio-engine/wash/plan';
 
-export const TAGS = { title: '夜の歌 🎵', artist: 'Zoë "Ω" / <b>', explicit: true, aiNote: 'ドラム by a model 🤖' };
+const TAGS = { title: '夜の歌 🎵', artist: 'Zoë "Ω" / <b>', explicit: true, aiNote: 'ドラム by a model 🤖' };
 const CODECS = { wav16: 'pcm_s16le', wav24: 'pcm_s24le', m4a: 'aac' };
 
 export const engine = createNodeEngine();

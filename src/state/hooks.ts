@@ -1,5 +1,5 @@
-import { useDispatch, useSelector } from 'react-redux';
-import type { AppDispatch, RootState } from './store';
+import { useSelector } from 'react-redux';
 
-export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+import type { RootState } from './store';
+
 export const useAppSelector = useSelector.withTypes<RootState>();

@@ -3,8 +3,8 @@ import { getRandomBytes } from 'expo-crypto';
 import { v4 as uuid } from 'uuid';
 import type { AppPath } from './files/appFiles';
 
-export const SOURCES: AppPath = 'data/sources';
-export const EXPORTS: AppPath = 'data/exports';
+const SOURCES: AppPath = 'data/sources';
+const EXPORTS: AppPath = 'data/exports';
 /** What the player plays. The system may purge it, and it is made again from the source. */
 export const PREVIEWS: AppPath = 'cache/previews';
 /** For work that belongs to no project. */

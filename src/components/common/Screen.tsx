@@ -9,7 +9,7 @@ import { GUTTER, TOUCH_SIZE } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 
 /** A screen opened by a link has nothing behind it, so Back leads to the Library. */
-export function goBack(): void {
+function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }
