@@ -1,5 +1,5 @@
 import { clamp, gainToDb, powerToDb } from '../../dsp/level';
-import { mean } from '../../dsp/statistics';
+import { sum } from '../../dsp/statistics';
 import type { Band, Content } from '../../model/analysis';
 import { sumOver, TONE_GRID } from '../bandGrid';
 import { PROGRAMME_BANDS, type ToneLog } from '../gather/toneLog';
@@ -29,6 +29,8 @@ const AUDIBLE_DB: Record<ToneFault, number> = { mud: -18, presence: -32, brittle
 const ESS_CONTRAST_DB = 9;
 /** S sounds this far under typical need no de-esser, whatever colours the pauses. */
 const SOFT_ESS_DB = 12;
+/** A fault is placed only to about a sixth of an octave, so a narrower cut would often miss it. */
+const NARROWEST_OCTAVES = 1;
 const SHORTEST_MS = 1000;
 const NO_RISE_DB = -10;
 
@@ -43,10 +45,15 @@ function riseOf({ balances, ess, normalDb }: FaultRule, views: Views, essDb: num
   return Math.max(together, normalDb + essDb - ess.aloneFromDb);
 }
 
-function bandOf(fault: ToneFault, rule: FaultRule, views: Views): Band {
-  const shapes = [views.loud, ...rule.balances.map(({ view }) => views[view])];
-  const levelsDb = TONE_GRID.centresHz.map((_, band) => mean(shapes.map((shape) => gainToDb(shape[band] + 1e-20))));
-  return strongestBump(levelsDb, FAULT_REGIONS[fault].search, FAULT_REGIONS[fault].usualHz);
+/** The views that find a fault also place it, by the same weights. S sounds themselves show in the loud view. */
+function bandOf(fault: ToneFault, { balances, ess }: FaultRule, views: Views): Band {
+  const clues = ess ? [...balances, { view: 'loud', weight: 1 } as const] : balances;
+  const total = sum(clues.map(({ weight }) => weight));
+  const levelsDb = TONE_GRID.centresHz.map(
+    (_, band) => sum(clues.map(({ view, weight }) => weight * gainToDb(views[view][band] + 1e-20))) / total,
+  );
+  const { centreHz, widthOctaves } = strongestBump(levelsDb, FAULT_REGIONS[fault].search, FAULT_REGIONS[fault].usualHz);
+  return { centreHz, widthOctaves: Math.max(NARROWEST_OCTAVES, widthOctaves) };
 }
 
 /** Mud, harshness and sibilance as traits of the whole track. Level, polarity and rate do not enter. */
