@@ -40,6 +40,8 @@ export interface MasterFigures {
   limiterMaxDb: number;
   /** The share of the track, 0 to 1, in which the limiter took off more than 1 dB. */
   limiterShare: number;
+  /** An equalizer made up for what limiting did to the tone. Results that were stored without it had none. */
+  toneOffset?: boolean;
   /** The target needed more limiting than the sound can take, so `lufs` is below it. */
   stoppedShort: boolean;
 }

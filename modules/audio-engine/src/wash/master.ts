@@ -70,10 +70,11 @@ export async function solveMaster(track: Track, request: MasterRequest, shape: M
   // Keeping the tone must not cost the target.
   const hasRoom = solution.limiterMaxDb + OFFSET_SPAN_DB <= allowedLimitingDb(goal);
   const offset = hasRoom && limitingCostLu > COLOURS_ABOVE_LU ? toneOffset(survey, solution.gainDb, limitDb) : [];
-  const finalPass = offset.length > 0 ? new TonePass(track, request, sampleRate, offset) : pass;
-  if (offset.length > 0 || (limitingCostLu > CHECK_ABOVE_LU && allowsTrial(profile))) {
+  const isOffset = offset.length > 0;
+  const finalPass = isOffset ? new TonePass(track, request, sampleRate, offset) : pass;
+  if (isOffset || (limitingCostLu > CHECK_ABOVE_LU && allowsTrial(profile))) {
     const { gainDb } = solution;
-    const setup = { pass: finalPass, gainDb, limitDb, resurveys: offset.length > 0 };
+    const setup = { pass: finalPass, gainDb, limitDb, resurveys: isOffset };
     const trial = await trialOf(survey, setup, job, rounds);
     rounds.push(roundOf(trial.lufs, gainDb, limitDb));
     peakDb = gainToDb(trial.survey.highestPeak);
@@ -81,7 +82,12 @@ export async function solveMaster(track: Track, request: MasterRequest, shape: M
   }
 
   return {
-    figures: { ...solution, ...roundOf(solution.lufs, solution.gainDb, limitDb), iterations: rounds.length + 1 },
+    figures: {
+      ...solution,
+      ...roundOf(solution.lufs, solution.gainDb, limitDb),
+      iterations: rounds.length + 1,
+      toneOffset: isOffset,
+    },
     rounds,
     blocks: () => {
       const rack = finalPass.newRack();

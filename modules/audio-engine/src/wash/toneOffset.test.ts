@@ -35,6 +35,7 @@ test('the tone that limiting takes is given back, on target and under the ceilin
   assertNear(analysis.integratedLufs, -15, 0.05);
   assert.ok(analysis.truePeakDbtp <= -1);
   assert.equal(offset.figures.iterations, 3);
+  assert.deepEqual([offset.figures.toneOffset, plain.figures.toneOffset], [true, false]);
 });
 
 test('a remembered trial gives the same output', async () => {
