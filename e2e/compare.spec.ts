@@ -118,4 +118,10 @@ test('the timeline seeks, zooms and loops by mouse and keyboard, and draws only 
   await expect(page.getByTestId('timeline')).toContainText('0:09.5');
   const bars = (await page.getByTestId('after-bars').getAttribute('d'))!.split('v').length;
   expect(Math.abs(bars - page.viewportSize()!.width / 3)).toBeLessThan(4);
+
+  const readout = page.getByTestId('time-readout').filter({ visible: true });
+  const paused = await readout.inputValue();
+  await button(page, 'Controls').click();
+  await expect(page.getByRole('heading', { name: 'Controls' })).toBeVisible();
+  await expect(readout).toHaveValue(paused);
 });

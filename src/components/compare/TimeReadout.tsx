@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 
@@ -21,15 +21,20 @@ function readoutOf(positionMs: number): string {
 export function TimeReadout({ fontSize, centered }: { fontSize: number; centered: boolean }): ReactElement {
   const { playhead } = usePlayer();
   const text = useAnimatedProps(() => ({ text: readoutOf(playhead.value) }) as TextInputProps);
+  // The UI thread writes only when the playhead moves, which a paused one does not. An input takes
+  // its default only as it mounts, hence the key.
+  const [mountedAtMs, setMountedAtMs] = useState(0);
+  useLayoutEffect(() => setMountedAtMs(playhead.get()), [playhead]);
   const size = { fontSize, width: fontSize * 4.8, height: Math.ceil(fontSize * 1.25) };
   return (
     <View aria-hidden style={styles.untouchable}>
       <LiveText
+        key={mountedAtMs}
         testID="time-readout"
         readOnly
         tabIndex={-1}
         allowFontScaling={false}
-        defaultValue={readoutOf(0)}
+        defaultValue={readoutOf(mountedAtMs)}
         animatedProps={text}
         style={[styles.text, size, { color: usePalette().ink, textAlign: centered ? 'center' : 'left' }]}
       />
