@@ -35,9 +35,14 @@ export function sampleOf<Case>(cases: readonly Case[], count: number, seed: numb
     .map(({ item }) => item);
 }
 
+let scratchRoot: string | undefined;
+
 /** An empty folder that goes when the process ends. */
 export function scratchFolder(): string {
-  const folder = mkdtempSync(join(tmpdir(), 'audio-cleanup-'));
-  process.once('exit', () => rmSync(folder, { recursive: true, force: true }));
-  return folder;
+  if (!scratchRoot) {
+    const made = mkdtempSync(join(tmpdir(), 'audio-cleanup-'));
+    process.once('exit', () => rmSync(made, { recursive: true, force: true }));
+    scratchRoot = made;
+  }
+  return mkdtempSync(join(scratchRoot, 'case-'));
 }
