@@ -8,3 +8,6 @@ export interface Track {
   /** The audio from its start, as often as it is asked for. Samples are finite and never clamped. */
   blocks(): AsyncIterable<Block>;
 }
+
+/** Past this length a reader trades speed for memory, since the job needs the room for its own statistics. */
+export const LONG_MS = 15 * 60 * 1000;

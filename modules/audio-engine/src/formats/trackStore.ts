@@ -4,12 +4,10 @@ import type { AacDecoding } from './aac/aacDecoding';
 import { ByteReader, PageCache } from './byteReader';
 import { DecodedAudio } from './decodedAudio';
 import { openTrack } from './openTrack';
-import type { Track } from './track';
+import { LONG_MS, type Track } from './track';
 
 /** Six minutes of decoded stereo, or twelve of a 16-bit WAV, at 44.1 kHz. */
 const BUDGET_BYTES = 128 * 2 ** 20;
-/** A long job needs the room for its own statistics. */
-const LONG_MS = 15 * 60 * 1000;
 const LONG_BUDGET_BYTES = 32 * 2 ** 20;
 
 /** What is kept of one file between calls. */

@@ -1,27 +1,17 @@
-import { MPEGDecoder } from 'mpg123-decoder';
-
-import { MAX_BLOCK_FRAMES, type Block } from '../../ports';
 import type { AudioStream } from '../audioStream';
-import { joinBytes } from '../bytes';
 import { keepSpans } from '../keepSpans';
 import { unsupported } from '../refusals';
 import type { SyncedFrames } from '../syncedFrames';
 import type { RawTag } from '../tags/sourceTags';
+import { LONG_MS } from '../track';
+import { decodeInTurn, decodeSideBySide } from './decodeFrames';
 import type { Mp3Header } from './frameHeader';
 import { parseInfoFrame } from './infoFrame';
 
 /** Every Layer III decoder runs this many samples late. */
 const DECODER_DELAY = 529;
-
-async function* decodeBatches(batches: AsyncIterable<Uint8Array[]>, channels: number): AsyncIterable<Block> {
-  const decoder = new MPEGDecoder({ enableGapless: false });
-  await decoder.ready;
-  try {
-    for await (const batch of batches) yield decoder.decode(joinBytes(batch)).channelData.slice(0, channels);
-  } finally {
-    decoder.free();
-  }
-}
+/** About 90 seconds. A shorter track would gain little more than it costs to start the threads. */
+const FEWEST_THREADED_FRAMES = 4_000_000;
 
 export async function openMp3(synced: SyncedFrames<Mp3Header>, tags: RawTag[]): Promise<AudioStream> {
   const { first, span } = synced;
@@ -41,24 +31,26 @@ export async function openMp3(synced: SyncedFrames<Mp3Header>, tags: RawTag[]): 
   const statedBytes = stated?.bytes || audioBytes;
   const isEstimate = statedFrames === 0 || Math.abs(audioBytes - statedBytes) > 0.05 * statedBytes + first.bytes;
 
+  const knownFrames = isEstimate ? (await synced.estimateCount()) * first.frames : end - start;
+  const isThreaded = knownFrames >= FEWEST_THREADED_FRAMES && (1000 * knownFrames) / first.sampleRate <= LONG_MS;
+
   const stream: AudioStream = {
     format: 'mp3',
     codec: 'mp3',
     sampleRate: first.sampleRate,
     channels: first.channels,
-    frames: isEstimate ? (await synced.estimateCount()) * first.frames : end - start,
+    frames: knownFrames,
     isEstimate,
     audioBytes,
     cutShort: isEstimate && audioBytes < statedBytes,
     playsAsIs: false,
     tags,
     async *decode() {
-      const batches = synced.batches(
-        span.start + (stated ? first.bytes : 0),
-        Math.floor(MAX_BLOCK_FRAMES / first.frames),
-      );
+      const runsOf = (count: number): AsyncIterable<Uint8Array[]> =>
+        synced.batches(span.start + (stated ? first.bytes : 0), count);
+      const blocks = (isThreaded ? decodeSideBySide : decodeInTurn)(runsOf, first);
       let frames = 0;
-      for await (const block of keepSpans(decodeBatches(batches, first.channels), spans)) {
+      for await (const block of keepSpans(blocks, spans)) {
         frames += block[0].length;
         yield block;
       }

@@ -2,6 +2,7 @@
 // A packet depends on its neighbours only through its window, which the encoder picks from the last few packets'
 // audio. Each run therefore starts with a lead-in whose packets are dropped, and the runs join without a seam.
 import type { Block } from '../../ports';
+import { sideBySide } from '../sideBySide';
 import { AacEncoder, PACKET_FRAMES } from './aacEncoder';
 
 /** Fixed, not taken from the core count, so that every device writes the same bytes. */
@@ -71,21 +72,12 @@ export async function* aacPackets(
   channels: number,
 ): AsyncGenerator<AacPacket> {
   const encoders: AacEncoder[] = [];
-  const running: Promise<AacPacket[]>[] = [];
-  let started = 0;
+  const encode = (run: Run, lane: number): Promise<AacPacket[]> =>
+    encodeRun((encoders[lane] ??= new AacEncoder(sampleRate, channels)), run);
   try {
-    for await (const run of runsOf(blocks, channels)) {
-      const finished = running.length === ENCODERS ? await running.shift() : undefined;
-      const encoding = encodeRun((encoders[started++ % ENCODERS] ??= new AacEncoder(sampleRate, channels)), run);
-      // A failure surfaces when its turn comes.
-      encoding.catch(() => {});
-      running.push(encoding);
-      yield* finished ?? [];
-    }
-    for (const encoding of running) yield* await encoding;
+    for await (const packets of sideBySide(runsOf(blocks, channels), ENCODERS, encode)) yield* packets;
   } finally {
-    // An encoder that is closed in mid-run never releases what it was fed.
-    await Promise.allSettled(running);
+    // Only now, since an encoder that is closed in mid-run never releases what it was fed.
     await Promise.all(encoders.map((encoder) => encoder.close()));
   }
 }
