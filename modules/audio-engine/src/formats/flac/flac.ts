@@ -15,7 +15,6 @@ const MOST_METADATA_BLOCKS = 1000;
 const TYPICAL_RATIO = 0.7;
 /** 65,536 stereo frames of 33 bits, stored plainly. */
 const LARGEST_FRAME_BYTES = 544 * 1024;
-const WINDOW_BYTES = 3 * LARGEST_FRAME_BYTES;
 
 async function findAudioStart(reader: ByteReader, { start, end }: Span): Promise<number> {
   for (let at = start + 4, count = 0; at + 4 <= end && count < MOST_METADATA_BLOCKS; count++) {
@@ -37,10 +36,9 @@ export async function openFlac(reader: ByteReader, body: Span, outerTags: RawTag
 
   async function* decode(): AsyncIterable<Block> {
     const decoder = new FlacFrameDecoder(channels, sampleBits);
-    const buffer = new Uint8Array(Math.min(WINDOW_BYTES, audioBytes));
     let frames = 0;
     for (let offset = audioStart; offset < body.end;) {
-      const bits = new BitReader(await reader.stream(offset, buffer.subarray(0, body.end - offset)));
+      const bits = decoder.start((await reader.stream(offset, decoder.input.subarray(0, body.end - offset))).length);
       const reserve = offset + bits.bytes.length < body.end ? 8 * LARGEST_FRAME_BYTES : 0;
       while (bits.remaining > reserve) {
         let block: Block;
