@@ -56,6 +56,20 @@ export default defineConfig([
       '@typescript-eslint/switch-exhaustiveness-check': ['error', { considerDefaultExhaustiveForUnions: true }],
     },
   },
+  {
+    files: ['app/**', 'src/**', 'scripts/**'],
+    settings: { 'import/internal-regex': '^(@/|audio-engine)' },
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
   forbid(['src/**'], [PLAYER, FILES, SQL, ENGINE_INSIDES, SCREENS]),
   forbid(['src/storage/**'], [PLAYER, FILES, ENGINE_INSIDES, SCREENS]),
   forbid(['src/storage/files/**'], [PLAYER, SQL, ENGINE_INSIDES, SCREENS]),

@@ -1,10 +1,10 @@
-import { messageOf } from './rules/failure';
-import { keepingAwake } from './steps/keepingAwake';
 import { checkEngine } from '@/src/audio/engine/engineCheck';
 import { measureSkew } from '@/src/audio/player/measureSkew';
 import type { CheckLine } from '@/src/reports/report';
-
 import { EXPORT_FORMATS, isCancellation, type JobOptions, type Verdict } from 'audio-engine';
+
+import { messageOf } from './rules/failure';
+import { keepingAwake } from './steps/keepingAwake';
 
 /** How much of the test signal the two players are given. */
 const PLAYED_MS = 10_000;

@@ -1,3 +1,10 @@
+import { appEngine } from '@/src/audio/engine/appEngine';
+import type { AppPath, IncomingFile } from '@/src/storage/files/appFiles';
+import { deviceFiles } from '@/src/storage/files/deviceFiles';
+import { newId, sourceStem } from '@/src/storage/paths';
+import { discard } from '@/src/storage/strayFiles';
+import { writeProject } from '@/src/storage/writeProjects';
+
 import { usingProject } from './jobs/openProjects';
 import { runJobs } from './jobs/runJobs';
 import { projectNameOf } from './rules/names';
@@ -6,12 +13,6 @@ import { currentSettings } from './settings';
 import { startApp } from './startApp';
 import { requireSpace } from './steps/requireSpace';
 import { identify, takeIn, type Intake } from './steps/takeIn';
-import { appEngine } from '@/src/audio/engine/appEngine';
-import type { AppPath, IncomingFile } from '@/src/storage/files/appFiles';
-import { deviceFiles } from '@/src/storage/files/deviceFiles';
-import { newId, sourceStem } from '@/src/storage/paths';
-import { discard } from '@/src/storage/strayFiles';
-import { writeProject } from '@/src/storage/writeProjects';
 
 const SAMPLE_NAME = 'Sample track.wav';
 

@@ -1,9 +1,3 @@
-import { forgetProjects, purgedPreviews, usingProject } from './jobs/openProjects';
-import { ask, askForNewExport, askProject, stopJobs } from './jobs/runJobs';
-import { projectNameSchema } from './rules/names';
-import { cancelled } from './rules/requests';
-import { edited, withError } from './rules/status';
-import { startApp } from './startApp';
 import { projectsDeleted } from '@/src/state/librarySlice';
 import { store } from '@/src/state/store';
 import type { AppPath } from '@/src/storage/files/appFiles';
@@ -11,6 +5,13 @@ import { PREVIEWS } from '@/src/storage/paths';
 import { discard } from '@/src/storage/strayFiles';
 import { eraseProjects } from '@/src/storage/writeProjects';
 import { EngineError } from 'audio-engine';
+
+import { forgetProjects, purgedPreviews, usingProject } from './jobs/openProjects';
+import { ask, askForNewExport, askProject, stopJobs } from './jobs/runJobs';
+import { projectNameSchema } from './rules/names';
+import { cancelled } from './rules/requests';
+import { edited, withError } from './rules/status';
+import { startApp } from './startApp';
 
 /** Makes whatever the player lacks: a Before that it can play, or an After that the system purged. */
 export async function openProject(id: string): Promise<void> {

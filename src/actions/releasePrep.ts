@@ -1,6 +1,7 @@
+import type { ReleaseKey, ReleaseState } from '@/src/storage/records';
+
 import { usingProject } from './jobs/openProjects';
 import { withReleaseState } from './rules/requests';
-import type { ReleaseKey, ReleaseState } from '@/src/storage/records';
 
 async function setReleaseState(id: string, key: ReleaseKey, wanted: ReleaseState): Promise<void> {
   await usingProject(id, (open) => open.request((state) => withReleaseState(state, key, wanted)));

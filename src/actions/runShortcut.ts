@@ -2,13 +2,6 @@ import { Mutex } from 'async-mutex';
 import Constants from 'expo-constants';
 import { openURL } from 'expo-linking';
 
-import { presetChain } from './rules/chain';
-import { messageOf } from './rules/failure';
-import { exportFileName, projectNameOf } from './rules/names';
-import { currentSettings } from './settings';
-import { keepingAwake } from './steps/keepingAwake';
-import { takeIn } from './steps/takeIn';
-import { writeExport } from './steps/writeExport';
 import { appEngine } from '@/src/audio/engine/appEngine';
 import { answerUrl, type Callbacks, readCallbacks } from '@/src/shortcuts/callbacks';
 import { ShortcutError } from '@/src/shortcuts/shortcutError';
@@ -16,9 +9,16 @@ import { queryOf, readWashRequest, type WashRequest } from '@/src/shortcuts/wash
 import { shortcutFolder } from '@/src/storage/files/shortcutFolder';
 import { newWorkFolder } from '@/src/storage/paths';
 import { discard } from '@/src/storage/strayFiles';
-
 import type { JobOptions, Verification } from 'audio-engine';
 import { EngineError, EXPORT_FORMATS, formatBytes, planExport, suggestedTags } from 'audio-engine';
+
+import { presetChain } from './rules/chain';
+import { messageOf } from './rules/failure';
+import { exportFileName, projectNameOf } from './rules/names';
+import { currentSettings } from './settings';
+import { keepingAwake } from './steps/keepingAwake';
+import { takeIn } from './steps/takeIn';
+import { writeExport } from './steps/writeExport';
 
 interface Washed {
   fileName: string;

@@ -1,10 +1,11 @@
-import { startApp } from './startApp';
 import { settingsChanged } from '@/src/state/librarySlice';
 import { store } from '@/src/state/store';
 import { deviceFiles } from '@/src/storage/files/deviceFiles';
 import { PROJECT_FOLDERS } from '@/src/storage/paths';
 import type { Settings } from '@/src/storage/records';
 import { writeSettings } from '@/src/storage/settingsRows';
+
+import { startApp } from './startApp';
 
 export async function currentSettings(): Promise<Settings> {
   await startApp();

@@ -1,11 +1,13 @@
 import { AppState } from 'react-native';
-import { recovered } from './rules/status';
+
 import { appEngine } from '@/src/audio/engine/appEngine';
 import { libraryLoaded } from '@/src/state/librarySlice';
 import { store } from '@/src/state/store';
 import { readProjectHeads } from '@/src/storage/readProjects';
 import { readSettings, refreshPresets } from '@/src/storage/settingsRows';
 import { sweepStrayFiles } from '@/src/storage/strayFiles';
+
+import { recovered } from './rules/status';
 
 let started: Promise<void> | undefined;
 

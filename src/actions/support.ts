@@ -1,10 +1,10 @@
-import { latestEngineCheck } from './checkEngine';
 import { newReport, reportQueue } from '@/src/reports/appReports';
-
 import { MAX_ATTACHMENT_BYTES } from '@/src/reports/report';
 import { deviceFiles } from '@/src/storage/files/deviceFiles';
 import type { Project } from '@/src/storage/records';
 import { formatBytes } from 'audio-engine';
+
+import { latestEngineCheck } from './checkEngine';
 
 /** The size of a project's audio, for the user to confirm. Rejects where it is too large to attach. */
 export async function attachmentSize({ sourceUri }: Project): Promise<number> {

@@ -1,9 +1,10 @@
 // Each resolves when the project has finished rendering, has failed, or has been cancelled.
+import type { ProjectState, ProjectView } from '@/src/storage/records';
+import { sameControls, type ChainControls, type ControlId, type PresetId } from 'audio-engine';
+
 import { askProject } from './jobs/runJobs';
 import { chainWith, presetChain } from './rules/chain';
 import { askForSound } from './rules/requests';
-import type { ProjectState, ProjectView } from '@/src/storage/records';
-import { sameControls, type ChainControls, type ControlId, type PresetId } from 'audio-engine';
 
 /** What a control's reset goes back to. */
 export function restingControls({ project, report }: ProjectView): ChainControls {

@@ -1,13 +1,15 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
-import { useProjectJobKind } from './useProjectJob';
-import { useProjectView } from './useProjectView';
+
 import { deleteProject } from '@/src/actions/project';
 import { autoWash } from '@/src/actions/wash';
 import { jobProgressed } from '@/src/state/renderSlice';
 import { store } from '@/src/state/store';
 import { readyProject, renderApp } from '@/src/testing/renderApp';
 import { appEngine } from '@/src/testing/standInAppEngine';
+
+import { useProjectJobKind } from './useProjectJob';
+import { useProjectView } from './useProjectView';
 
 const wrapper = ({ children }) => <Provider store={store}>{children}</Provider>;
 

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+
 import { holdProject } from '@/src/actions/jobs/openProjects';
 import { useAppSelector } from '@/src/state/hooks';
 import type { ProjectView } from '@/src/storage/records';

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { STAND_IN_ANALYSIS, STAND_IN_SOURCE, standInReport } from 'audio-engine/testing/standInReport';
+
 import { findingFor } from './findings';
 import { releaseItemsFor } from './items';
-import { STAND_IN_ANALYSIS, STAND_IN_SOURCE, standInReport } from 'audio-engine/testing/standInReport';
 
 const clean = { ...standInReport(STAND_IN_SOURCE, 'music', STAND_IN_ANALYSIS), issues: [] };
 const issue = (type, severity) => ({ type, severity, title: 'Fault', evidence: 'Measured.' });

@@ -1,6 +1,7 @@
-import { findingFor } from './findings';
 import { RELEASE_KEYS, type ExportRecord, type ReleaseItem } from '@/src/storage/records';
 import type { TrackReport } from 'audio-engine';
+
+import { findingFor } from './findings';
 
 /** Automatic items follow the measurements. Ticks and dismissals are the user's, and stay. */
 export function releaseItemsFor(

@@ -2,15 +2,16 @@ import Constants from 'expo-constants';
 import * as Device from 'expo-device';
 import { getNetworkStateAsync } from 'expo-network';
 
-import { attachFile } from './attachFile';
-import { httpCourier } from './httpCourier';
-import type { CrashDetails, DeviceInfo, SupportDetails } from './report';
-import { ReportQueue } from './reportQueue';
 import { deviceFiles } from '@/src/storage/files/deviceFiles';
 import { newId } from '@/src/storage/paths';
 import type { QueuedReport } from '@/src/storage/records';
 import { listReports, removeReport, saveReport } from '@/src/storage/reportRows';
 import { readSettings } from '@/src/storage/settingsRows';
+
+import { attachFile } from './attachFile';
+import { httpCourier } from './httpCourier';
+import type { CrashDetails, DeviceInfo, SupportDetails } from './report';
+import { ReportQueue } from './reportQueue';
 
 const endpoint: string = Constants.expoConfig?.extra?.reportEndpoint ?? '';
 

@@ -3,8 +3,9 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { describeCrash } from './describeCrash';
 import { EngineError } from 'audio-engine';
+
+import { describeCrash } from './describeCrash';
 
 const withStack = (message, stack) => Object.assign(new TypeError(message), { stack });
 

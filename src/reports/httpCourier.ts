@@ -1,5 +1,6 @@
-import type { Courier, Delivery } from './report';
 import type { QueuedReport } from '@/src/storage/records';
+
+import type { Courier, Delivery } from './report';
 
 const TEXT_TIMEOUT_MS = 30_000;
 const AUDIO_TIMEOUT_MS = 15 * 60_000;

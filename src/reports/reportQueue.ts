@@ -1,7 +1,8 @@
 import { Mutex } from 'async-mutex';
 
-import type { Courier } from './report';
 import type { QueuedReport, Settings } from '@/src/storage/records';
+
+import type { Courier } from './report';
 
 export const MAX_QUEUED = { support: 20, crash: 10 } as const;
 const FIRST_RETRY_MS = 30_000;

@@ -1,10 +1,11 @@
 import { addNetworkStateListener } from 'expo-network';
 
+import { store } from '@/src/state/store';
+import { readSettings } from '@/src/storage/settingsRows';
+
 import { canSendReports, newReport, reportQueue } from './appReports';
 import { describeCrash } from './describeCrash';
 import { watchUncaught } from './watchUncaught';
-import { store } from '@/src/state/store';
-import { readSettings } from '@/src/storage/settingsRows';
 
 /** Each fault is reported once a run, so that one in a loop cannot flood the endpoint. */
 const reported = new Set<string>();

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { ShortcutError } from './shortcutError';
 import { EXPORT_FORMAT_IDS, PRESET_IDS } from 'audio-engine';
+
+import { ShortcutError } from './shortcutError';
 
 const FILE_RULE = 'The link’s file must be the name of a file in the shortcut folder, with no path.';
 

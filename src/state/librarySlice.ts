@@ -1,4 +1,5 @@
 import { createSlice, freeze, original, type PayloadAction } from '@reduxjs/toolkit';
+
 import { DEFAULT_SETTINGS, type Project, type ProjectView, type Settings } from '@/src/storage/records';
 
 /** The screens' mirror of the database. */

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
 import type { JobProgress, TuningStep } from 'audio-engine';
 
 /** `prepare` makes a file that the player needs, and is the one kind that cannot be cancelled. */

@@ -1,4 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
+
 import { compareReducer } from './compareSlice';
 import { libraryReducer } from './librarySlice';
 import { playbackReducer } from './playbackSlice';

@@ -1,7 +1,9 @@
 import { openDatabaseAsync, type SQLiteBindValue, type SQLiteDatabase } from 'expo-sqlite';
+
+import { EngineError } from 'audio-engine';
+
 import { databaseDirectory } from './files/deviceFiles';
 import { MIGRATIONS } from './migrations';
-import { EngineError } from 'audio-engine';
 
 const DATABASE_NAME = 'library.db';
 

@@ -2,8 +2,10 @@ import { Mutex } from 'async-mutex';
 import { DrizzleQueryError } from 'drizzle-orm/errors';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SQLiteDatabase } from 'expo-sqlite';
-import { connect, execute, inTransaction } from './connection';
+
 import { EngineError } from 'audio-engine';
+
+import { connect, execute, inTransaction } from './connection';
 
 export type Database = SqliteRemoteDatabase;
 

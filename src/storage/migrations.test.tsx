@@ -1,10 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+
 // The first project in version1.db, as the release that wrote that file showed it.
-import asShown from './fixtures/version1.json';
-import { MIGRATIONS } from './migrations';
 import { device } from '@/src/testing/device';
 import { filesOf, filesOnDevice, freshApp, launchApp } from '@/src/testing/launchApp';
+
+import asShown from './fixtures/version1.json';
+import { MIGRATIONS } from './migrations';
 
 const version = () => device.sqlite.pragma('user_version', { simple: true });
 const schema = () => device.sqlite.prepare('SELECT name, sql FROM sqlite_schema ORDER BY name').all();

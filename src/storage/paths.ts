@@ -1,6 +1,7 @@
 // The one file that knows where the app keeps audio. Every name is used once, so a path's content never changes.
 import { getRandomBytes } from 'expo-crypto';
 import { v4 as uuid } from 'uuid';
+
 import type { AppPath } from './files/appFiles';
 
 const SOURCES: AppPath = 'data/sources';

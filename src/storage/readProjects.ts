@@ -1,4 +1,7 @@
 import { desc, eq, inArray } from 'drizzle-orm';
+
+import type { TrackReport } from 'audio-engine';
+
 import { read, type Database } from './database';
 import type { AppPath } from './files/appFiles';
 import { exportFolder } from './paths';
@@ -13,7 +16,6 @@ import {
   renders,
   verifications,
 } from './schema';
-import type { TrackReport } from 'audio-engine';
 
 function headOf({ pending, isExported, beforeFile, ...project }: typeof projects.$inferSelect): ProjectHead {
   return { project, pending, isExported };

@@ -1,4 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
+
 import { read, write } from './database';
 import type { QueuedReport } from './records';
 import { reports } from './schema';

@@ -1,15 +1,6 @@
 // The tables as the queries see them; migrations.ts creates them. A `rest` column holds a record's other fields as JSON.
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type {
-  BeforeFile,
-  ChainSettings,
-  Pending,
-  ProjectStatus,
-  QueuedReport,
-  ReleaseKey,
-  ReleaseState,
-  Render,
-} from './records';
+
 import {
   CONTROL_IDS,
   type Analysis,
@@ -25,6 +16,17 @@ import {
   type Verdict,
   type Verification,
 } from 'audio-engine';
+
+import type {
+  BeforeFile,
+  ChainSettings,
+  Pending,
+  ProjectStatus,
+  QueuedReport,
+  ReleaseKey,
+  ReleaseState,
+  Render,
+} from './records';
 
 /* eslint-disable @typescript-eslint/explicit-function-return-type -- a column's type is drizzle's to infer */
 const word = <T extends string = string>() => text().$type<T>().notNull();

@@ -1,7 +1,8 @@
+import { PRESET_IDS, PRESETS, sameControls } from 'audio-engine';
+
 import { read, write, type Database } from './database';
 import { DEFAULT_SETTINGS, type Settings } from './records';
 import { presets, settings } from './schema';
-import { PRESET_IDS, PRESETS, sameControls } from 'audio-engine';
 
 async function storedSettings(db: Database): Promise<Settings> {
   const [row] = await db.select().from(settings);

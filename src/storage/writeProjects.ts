@@ -1,4 +1,7 @@
 import { eq, inArray } from 'drizzle-orm';
+
+import type { TrackReport } from 'audio-engine';
+
 import { write, type Database } from './database';
 import type { AppPath } from './files/appFiles';
 import { ownedPaths } from './readProjects';
@@ -13,7 +16,6 @@ import {
   renders,
   verifications,
 } from './schema';
-import type { TrackReport } from 'audio-engine';
 
 type ProjectTable = typeof analyses | typeof issues | typeof chainSettings | typeof renders | typeof releaseItems;
 

@@ -1,5 +1,6 @@
 // The phone that tests run on: its files and its database, which outlive the app, and a way to break any write.
 import Sqlite from 'better-sqlite3';
+
 import type { IncomingFile } from '@/src/storage/files/appFiles';
 
 class Device {

@@ -1,5 +1,6 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- each launch loads the app's modules afresh */
 import { AppState } from 'react-native';
+
 import { device, incomingFile } from './device';
 
 // These hold nothing of the app's, and loading them again would take most of a test's time.

@@ -1,10 +1,12 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { ExpoRoot, router, type Href } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
-import { incomingFile } from './device';
+
 import { importFile } from '@/src/actions/importAudio';
 import { openProject } from '@/src/actions/project';
 import { startApp } from '@/src/actions/startApp';
+
+import { incomingFile } from './device';
 
 const settle = () => act(() => new Promise((settled) => setTimeout(settled)));
 

@@ -1,7 +1,8 @@
-import { device } from './device';
-import { copyFile, createFile } from './standInFiles';
 import { StandInEngine } from 'audio-engine/testing/standInEngine';
 import { STAND_IN_SOURCE } from 'audio-engine/testing/standInReport';
+
+import { device } from './device';
+import { copyFile, createFile } from './standInFiles';
 
 const gate = device.gate();
 

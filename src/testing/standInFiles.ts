@@ -1,6 +1,7 @@
-import { device, incomingFile } from './device';
 import type { AppFiles } from '@/src/storage/files/appFiles';
 import { nameTaken, readFailure } from 'audio-engine';
+
+import { device, incomingFile } from './device';
 
 const gate = device.gate();
 

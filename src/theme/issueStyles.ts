@@ -1,6 +1,7 @@
+import type { IssueType } from 'audio-engine';
+
 import type { PaletteColor } from './palette';
 import type { SymbolName } from './symbols';
-import type { IssueType } from 'audio-engine';
 
 export interface IssueStyle {
   name: string;

@@ -1,11 +1,13 @@
 import { Mutex } from 'async-mutex';
-import { messageOf } from '../rules/failure';
-import { withError, withStatus } from '../rules/status';
+
 import { viewChanged } from '@/src/state/librarySlice';
 import { store } from '@/src/state/store';
 import type { ProjectState } from '@/src/storage/records';
 import { writeProject } from '@/src/storage/writeProjects';
 import { cancellation } from 'audio-engine';
+
+import { messageOf } from '../rules/failure';
+import { withError, withStatus } from '../rules/status';
 
 export type Change = (state: ProjectState) => ProjectState;
 

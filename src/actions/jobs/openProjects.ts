@@ -1,12 +1,13 @@
 // Keeps a project in memory only while a screen or an action is using it.
-import { recovered } from '../rules/status';
-import { startApp } from '../startApp';
-import { OpenProject, type Change } from './OpenProject';
 import { viewClosed } from '@/src/state/librarySlice';
 import { store } from '@/src/state/store';
 import { deviceFiles } from '@/src/storage/files/deviceFiles';
 import { readProject } from '@/src/storage/readProjects';
 import type { ProjectState } from '@/src/storage/records';
+
+import { OpenProject, type Change } from './OpenProject';
+import { recovered } from '../rules/status';
+import { startApp } from '../startApp';
 
 interface Entry {
   opened: Promise<OpenProject | null>;

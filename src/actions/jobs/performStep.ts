@@ -1,9 +1,4 @@
 // Each step's engine calls, files and stored result.
-import { exportFileName } from '../rules/names';
-import { afterAnalysis, afterExport, afterRender, type Step, type StepOf } from '../rules/steps';
-import { requireSpace } from '../steps/requireSpace';
-import { writeExport } from '../steps/writeExport';
-import type { Change, OpenProject } from './OpenProject';
 import { appEngine } from '@/src/audio/engine/appEngine';
 import type { AppPath } from '@/src/storage/files/appFiles';
 import { retire } from '@/src/storage/heldFiles';
@@ -13,6 +8,12 @@ import { discard } from '@/src/storage/strayFiles';
 import { successHaptic } from '@/src/utils/haptics';
 import type { ChainControls, JobOptions, RenderResult, TrackReport, TuningStep } from 'audio-engine';
 import { cancellation, planAutoWash, profileOf, sameControls } from 'audio-engine';
+
+import type { Change, OpenProject } from './OpenProject';
+import { exportFileName } from '../rules/names';
+import { afterAnalysis, afterExport, afterRender, type Step, type StepOf } from '../rules/steps';
+import { requireSpace } from '../steps/requireSpace';
+import { writeExport } from '../steps/writeExport';
 
 const PREVIEW_BYTES_PER_SAMPLE = 2;
 

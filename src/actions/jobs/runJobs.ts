@@ -1,12 +1,13 @@
 // Runs a project's steps, one at a time, until it has none left or one fails.
-import { isStillWanted, nextStep, type Step } from '../rules/steps';
-import { keepingAwake } from '../steps/keepingAwake';
-import type { Change, OpenProject } from './OpenProject';
-import { usingProject } from './openProjects';
-import { performStep, tuningOf } from './performStep';
 import { jobEnded, jobProgressed, jobStarted, type JobKind } from '@/src/state/renderSlice';
 import { store } from '@/src/state/store';
 import type { JobProgress } from 'audio-engine';
+
+import type { Change, OpenProject } from './OpenProject';
+import { usingProject } from './openProjects';
+import { performStep, tuningOf } from './performStep';
+import { isStillWanted, nextStep, type Step } from '../rules/steps';
+import { keepingAwake } from '../steps/keepingAwake';
 
 const PROGRESS_EVERY_MS = 100;
 

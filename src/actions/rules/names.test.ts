@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import fc from 'fast-check';
+
 import { exportFileName, projectNameOf, projectNameSchema } from './names';
 
 const hostile = fc.oneof(

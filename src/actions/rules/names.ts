@@ -1,5 +1,6 @@
 import sanitize from 'sanitize-filename';
 import { z } from 'zod';
+
 import { MAX_NAME_LENGTH } from '@/src/storage/records';
 import { EXPORT_FORMATS, type ExportFormat } from 'audio-engine';
 

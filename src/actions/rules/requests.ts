@@ -1,9 +1,10 @@
 // What each thing that a user asks for does to a project.
-import { presetChain } from './chain';
-import { edited, NOTHING_PENDING, withError, withProject } from './status';
 import { releaseItemsFor } from '@/src/release/items';
 import type { ExportOrder, Pending, ProjectState, ReleaseKey, ReleaseState, Sound } from '@/src/storage/records';
 import type { Content, PresetId, SourceInfo } from 'audio-engine';
+
+import { presetChain } from './chain';
+import { edited, NOTHING_PENDING, withError, withProject } from './status';
 
 interface Arrival {
   id: string;

@@ -1,10 +1,11 @@
 // Which step a project runs next, and what each step's result does to it.
-import { presetChain } from './chain';
-import { askForSound, soundOf, withSound } from './requests';
-import { edited, withError, withProject } from './status';
 import { releaseItemsFor } from '@/src/release/items';
 import type { ExportOrder, ExportRecord, ProjectState, Render, RenderOrder, Sound } from '@/src/storage/records';
 import { sameControls, type AnalyzeRequest, type TrackReport } from 'audio-engine';
+
+import { presetChain } from './chain';
+import { askForSound, soundOf, withSound } from './requests';
+import { edited, withError, withProject } from './status';
 
 export type Step =
   | { type: 'analyze'; order: AnalyzeRequest }

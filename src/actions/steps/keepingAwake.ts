@@ -1,4 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+
 import { newId } from '@/src/storage/paths';
 
 /** A refused wake lock is no reason to fail the work, or to wait. */

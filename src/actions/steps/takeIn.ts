@@ -1,9 +1,10 @@
-import { requireSpace } from './requireSpace';
 import { appEngine } from '@/src/audio/engine/appEngine';
 import type { AppPath, IncomingFile } from '@/src/storage/files/appFiles';
 import { deviceFiles } from '@/src/storage/files/deviceFiles';
 import { discard } from '@/src/storage/strayFiles';
 import { EngineError, MAX_SOURCE_BYTES, type SourceInfo } from 'audio-engine';
+
+import { requireSpace } from './requireSpace';
 
 export interface Intake {
   sourceUri: AppPath;

@@ -1,9 +1,10 @@
-import { requireSpace } from './requireSpace';
 import { appEngine } from '@/src/audio/engine/appEngine';
 import type { AppPath } from '@/src/storage/files/appFiles';
 import { deviceFiles } from '@/src/storage/files/deviceFiles';
 import { EngineError, planExport, profileOf, verifyExport } from 'audio-engine';
 import type { ExportChoices, ExportMetadata, ExportPlan, JobOptions, MasterRequest, Verification } from 'audio-engine';
+
+import { requireSpace } from './requireSpace';
 
 interface ExportTask extends MasterRequest {
   sourceUri: AppPath;

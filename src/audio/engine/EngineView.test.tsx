@@ -1,9 +1,10 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { WebView } from 'react-native-webview';
 
+import { PAGE_URL } from 'audio-engine/worker/bridgeText';
+
 import { appEngine } from './appEngine';
 import { EngineView } from './EngineView';
-import { PAGE_URL } from 'audio-engine/worker/bridgeText';
 
 const mockPosted: string[] = [];
 

@@ -1,10 +1,11 @@
-import { enginePage } from 'audio-engine/generated/enginePage';
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 
-import { pageBridge } from './appEngine';
+import { enginePage } from 'audio-engine/generated/enginePage';
 import { PAGE_URL } from 'audio-engine/worker/bridgeText';
+
+import { pageBridge } from './appEngine';
 
 const SOURCE = { html: enginePage, baseUrl: PAGE_URL };
 /** The WebView hands a URL that is not on this list to the system's browser, so all are let through to be refused. */

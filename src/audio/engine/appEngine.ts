@@ -1,10 +1,10 @@
 import { Platform } from 'react-native';
 
-import { PageBridge } from './pageBridge';
 import { deviceFiles } from '@/src/storage/files/deviceFiles';
 import { createPageStore } from '@/src/storage/files/pageStore';
-
 import { createEngineClient, type HostedEngine } from 'audio-engine/worker/engineClient';
+
+import { PageBridge } from './pageBridge';
 
 const UPDATE_WEBVIEW =
   'The audio engine needs a newer Android System WebView. Update it in the Play Store, then open this app again.';

@@ -1,5 +1,5 @@
-import { workerSource } from 'audio-engine/generated/workerSource';
 import { deviceFiles } from '@/src/storage/files/deviceFiles';
+import { workerSource } from 'audio-engine/generated/workerSource';
 import { createEngineClient, type HostedEngine } from 'audio-engine/worker/engineClient';
 import { startWorker } from 'audio-engine/worker/startWorker';
 

@@ -2,10 +2,8 @@
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 
-import { appEngine } from './appEngine';
 import type { AppPath } from '@/src/storage/files/appFiles';
 import { deviceFiles } from '@/src/storage/files/deviceFiles';
-
 import {
   EXPORT_FORMAT_IDS,
   EXPORT_FORMATS,
@@ -17,6 +15,8 @@ import {
   type MasterRequest,
   type Verdict,
 } from 'audio-engine';
+
+import { appEngine } from './appEngine';
 
 const FOLDER = 'cache/engine-check';
 const METADATA = { title: 'Engine check', artist: 'Audio Cleanup Mastering', explicit: false, aiNote: '' };

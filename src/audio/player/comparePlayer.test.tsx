@@ -1,9 +1,10 @@
+import { phone } from '@/src/testing/slowExpoAv';
+import { gainToDb } from 'audio-engine';
+
 import { ComparePlayer, type PlayerState } from './comparePlayer';
 import { openExpoSound } from './expoSound';
 import { takesOf } from './matchedLevel';
 import { measureSkew } from './measureSkew';
-import { phone } from '@/src/testing/slowExpoAv';
-import { gainToDb } from 'audio-engine';
 
 const mockHeld = new Set<object>();
 jest.mock('expo-av', () => jest.requireActual('@/src/testing/slowExpoAv'));

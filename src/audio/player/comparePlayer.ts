@@ -1,3 +1,5 @@
+import { clamp } from 'audio-engine';
+
 import { Aligner } from './aligner';
 import { positionAt, standingAt, type Clock } from './clock';
 import { Lineup } from './lineup';
@@ -5,7 +7,6 @@ import { contains, sideAt, type Listening, type Side } from './listening';
 import { matchedVolume } from './matchedLevel';
 import type { OpenSound } from './sound';
 import type { Reading, Take, Voice } from './voice';
-import { clamp } from 'audio-engine';
 
 export interface PlayerState {
   playing: boolean;

@@ -2,8 +2,9 @@ import { Audio, InterruptionModeAndroid, InterruptionModeIOS } from 'expo-av';
 import type { AVPlaybackStatusSuccess, AVPlaybackStatusToSet } from 'expo-av';
 import { Platform } from 'react-native';
 
-import { delay, type OpenSound, type SoundStatus } from './sound';
 import { holdPlayable } from '@/src/storage/heldFiles';
+
+import { delay, type OpenSound, type SoundStatus } from './sound';
 
 const LOAD_POLL_MS = 10;
 const LOAD_LIMIT_MS = 15_000;

@@ -1,6 +1,7 @@
-import type { Take } from './voice';
 import type { BeforeFile, Render } from '@/src/storage/records';
 import { dbToGain, formatChange, formatLevel } from 'audio-engine';
+
+import type { Take } from './voice';
 
 /** Under this, a difference reads as 0.0 dB. */
 const SAME_DB = 0.05;

@@ -1,9 +1,10 @@
+import type { AppPath } from '@/src/storage/files/appFiles';
+
 import { median } from './aligner';
 import { ComparePlayer } from './comparePlayer';
 import { openExpoSound } from './expoSound';
 import { takesOf } from './matchedLevel';
 import { delay, type OpenSound, type Sound } from './sound';
-import type { AppPath } from '@/src/storage/files/appFiles';
 
 const SETTLE_MS = 2500;
 const READINGS = 7;

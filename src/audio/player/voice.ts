@@ -1,6 +1,7 @@
+import type { AppPath } from '@/src/storage/files/appFiles';
+
 import type { Side } from './listening';
 import type { Sound, SoundStatus } from './sound';
-import type { AppPath } from '@/src/storage/files/appFiles';
 
 export interface Take {
   side: Side;

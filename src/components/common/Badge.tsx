@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Label } from './Label';
 import { usePalette } from '@/src/theme/palette';
 import { TONES, type Tone } from '@/src/theme/tones';
+
+import { Label } from './Label';
 
 export function Badge({ tone, text }: { tone: Tone; text: string }): ReactElement {
   const { color } = TONES[tone];

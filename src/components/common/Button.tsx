@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { Icon } from './Icon';
-import { Label } from './Label';
-import { Tappable, type TappableProps } from './Tappable';
 import { CARD_RADIUS, GUTTER, TOUCH_SIZE } from '@/src/theme/measures';
 import { usePalette, type PaletteColor } from '@/src/theme/palette';
 import type { SymbolName } from '@/src/theme/symbols';
+
+import { Icon } from './Icon';
+import { Label } from './Label';
+import { Tappable, type TappableProps } from './Tappable';
 
 type ButtonKind = 'filled' | 'tinted' | 'plain' | 'destructive';
 

@@ -1,11 +1,12 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { Icon } from './Icon';
-import { Label } from './Label';
 import { GROUP_RADIUS } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 import { TONES, type Tone } from '@/src/theme/tones';
+
+import { Icon } from './Icon';
+import { Label } from './Label';
 
 interface CalloutProps {
   tone: Tone;

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './Icon';
-import { Label } from './Label';
 import { GUTTER } from '@/src/theme/measures';
 import type { SymbolName } from '@/src/theme/symbols';
 import { type Tone, TONES } from '@/src/theme/tones';
+
+import { Icon } from './Icon';
+import { Label } from './Label';
 
 interface CenteredMessageProps {
   symbol: SymbolName;

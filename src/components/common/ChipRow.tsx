@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { Choice } from './ChoiceGroup';
-import { Label } from './Label';
-import { Tappable } from './Tappable';
 import { GROUP_RADIUS, GUTTER, TOUCH_SIZE } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 import { selectionHaptic } from '@/src/utils/haptics';
+
+import type { Choice } from './ChoiceGroup';
+import { Label } from './Label';
+import { Tappable } from './Tappable';
 
 interface ChipRowProps<Value> {
   label: string;

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { selectionHaptic } from '@/src/utils/haptics';
+
 import { Icon } from './Icon';
 import { InsetGroup } from './InsetGroup';
 import { InsetRow } from './InsetRow';
-import { selectionHaptic } from '@/src/utils/haptics';
 
 export interface Choice<Value> {
   value: Value;

@@ -2,9 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Label } from './Label';
 import { CARD_RADIUS, GUTTER } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
+
+import { Label } from './Label';
 
 interface DialogProps {
   visible: boolean;

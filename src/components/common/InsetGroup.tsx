@@ -1,9 +1,10 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Label } from './Label';
 import { GROUP_RADIUS, GUTTER } from '@/src/theme/measures';
 import { usePalette, type PaletteColor } from '@/src/theme/palette';
+
+import { Label } from './Label';
 
 interface InsetGroupProps {
   title?: string;

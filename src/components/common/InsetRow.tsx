@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Label } from './Label';
-import { Tappable, type TappableProps } from './Tappable';
 import { GUTTER, TOUCH_SIZE } from '@/src/theme/measures';
 import type { PaletteColor } from '@/src/theme/palette';
+
+import { Label } from './Label';
+import { Tappable, type TappableProps } from './Tappable';
 
 interface InsetRowProps extends Omit<TappableProps, 'children' | 'style'> {
   title: string;

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Button } from './Button';
-import { Label } from './Label';
-import { ProgressBar } from './ProgressBar';
 import { TOUCH_SIZE } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 import type { JobProgress, JobStage } from 'audio-engine';
+
+import { Button } from './Button';
+import { Label } from './Label';
+import { ProgressBar } from './ProgressBar';
 
 const STAGE_WORDS: Record<JobStage, string> = {
   analyzing: 'Listening to the track',

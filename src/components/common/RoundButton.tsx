@@ -2,11 +2,12 @@ import { GlassView, isGlassEffectAPIAvailable, isLiquidGlassAvailable } from 'ex
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './Icon';
-import { Tappable, type TappableProps } from './Tappable';
 import { SOFT_SHADOW, TOUCH_SIZE } from '@/src/theme/measures';
 import { usePalette, type PaletteColor } from '@/src/theme/palette';
 import type { SymbolName } from '@/src/theme/symbols';
+
+import { Icon } from './Icon';
+import { Tappable, type TappableProps } from './Tappable';
 
 interface RoundButtonProps extends Omit<TappableProps, 'children'> {
   symbol: SymbolName;

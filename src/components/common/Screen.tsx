@@ -3,10 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Label } from './Label';
-import { RoundButton } from './RoundButton';
 import { GUTTER, TOUCH_SIZE } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
+
+import { Label } from './Label';
+import { RoundButton } from './RoundButton';
 
 /** A screen opened by a link has nothing behind it, so Back leads to the Library. */
 function goBack(): void {

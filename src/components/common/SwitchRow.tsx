@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Switch } from 'react-native';
 
-import { InsetRow } from './InsetRow';
 import { usePalette } from '@/src/theme/palette';
+
+import { InsetRow } from './InsetRow';
 
 interface SwitchRowProps {
   title: string;

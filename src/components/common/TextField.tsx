@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { Label } from './Label';
 import { GUTTER, TOUCH_SIZE } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 import { TEXT_STYLES } from '@/src/theme/typography';
+
+import { Label } from './Label';
 
 interface TextFieldProps extends TextInputProps {
   label: string;

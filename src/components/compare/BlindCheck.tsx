@@ -1,14 +1,15 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { PlayButtons } from './PlayButtons';
-import { Segments } from './Segments';
-import { usePlayer } from './usePlayer';
 import type { Side } from '@/src/audio/player/listening';
 import { Button } from '@/src/components/common/Button';
 import { ButtonRow } from '@/src/components/common/ButtonRow';
 import { Dialog } from '@/src/components/common/Dialog';
 import { Label } from '@/src/components/common/Label';
+
+import { PlayButtons } from './PlayButtons';
+import { Segments } from './Segments';
+import { usePlayer } from './usePlayer';
 
 const LETTERS = ['A', 'B'] as const;
 type Letter = (typeof LETTERS)[number];

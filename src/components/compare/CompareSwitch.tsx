@@ -1,14 +1,15 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Segments, type Segment } from './Segments';
-import { useComparison, usePlayback, usePlayer } from './usePlayer';
 import type { CompareMode, Passage } from '@/src/audio/player/listening';
 import { describeMatch, describePassage } from '@/src/audio/player/matchedLevel';
 import { Label } from '@/src/components/common/Label';
 import type { ProjectView } from '@/src/storage/records';
 import { BAR_TEXT_SCALE, GUTTER } from '@/src/theme/measures';
 import { passageLufs } from 'audio-engine';
+
+import { Segments, type Segment } from './Segments';
+import { useComparison, usePlayback, usePlayer } from './usePlayer';
 
 function captionOf({ report, before, render }: ProjectView, loop: Passage | null): string[] {
   if (!before) return ['Preparing playback…'];

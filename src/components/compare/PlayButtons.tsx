@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { usePlayback, usePlayer } from './usePlayer';
 import { Icon } from '@/src/components/common/Icon';
 import { Tappable } from '@/src/components/common/Tappable';
 import { TOUCH_SIZE } from '@/src/theme/measures';
 import type { SymbolName } from '@/src/theme/symbols';
+
+import { usePlayback, usePlayer } from './usePlayer';
 
 const SKIP_MS = 15_000;
 

@@ -3,8 +3,6 @@ import { AppState } from 'react-native';
 import { useDerivedValue, useFrameCallback, useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'react-redux';
 
-import { createPlayerControls, restoreListening, type PlayerStore } from './playerControls';
-import { PlayerContext } from './usePlayer';
 import { positionAt, standingAt } from '@/src/audio/player/clock';
 import { ComparePlayer } from '@/src/audio/player/comparePlayer';
 import { openExpoSound } from '@/src/audio/player/expoSound';
@@ -13,6 +11,9 @@ import { selectComparison } from '@/src/state/compareSlice';
 import { useAppSelector } from '@/src/state/hooks';
 import { playbackChanged, selectPlayback } from '@/src/state/playbackSlice';
 import type { ProjectView } from '@/src/storage/records';
+
+import { createPlayerControls, restoreListening, type PlayerStore } from './playerControls';
+import { PlayerContext } from './usePlayer';
 
 /** One player for all of a project's screens. */
 export function PlayerProvider({ view, children }: { view: ProjectView; children: ReactNode }): ReactElement {

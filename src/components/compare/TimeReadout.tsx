@@ -2,9 +2,10 @@ import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 
-import { usePlayer } from './usePlayer';
 import { usePalette } from '@/src/theme/palette';
 import { TEXT_STYLES } from '@/src/theme/typography';
+
+import { usePlayer } from './usePlayer';
 
 // An input is the one view whose text the UI thread can change without a React render.
 const LiveText = Animated.createAnimatedComponent(TextInput);

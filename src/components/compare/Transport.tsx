@@ -2,9 +2,6 @@ import { useFocusEffect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PlayButtons } from './PlayButtons';
-import { TimeReadout } from './TimeReadout';
-import { usePlayback, usePlayer } from './usePlayer';
 import { Icon } from '@/src/components/common/Icon';
 import { Label } from '@/src/components/common/Label';
 import { Tappable } from '@/src/components/common/Tappable';
@@ -12,6 +9,10 @@ import { GUTTER, TOUCH_SIZE } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 import { selectionHaptic } from '@/src/utils/haptics';
 import { formatTime } from 'audio-engine';
+
+import { PlayButtons } from './PlayButtons';
+import { TimeReadout } from './TimeReadout';
+import { usePlayback, usePlayer } from './usePlayer';
 
 function LoopButton(): ReactElement {
   const palette = usePalette();

@@ -1,10 +1,11 @@
 import { createContext, useContext } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
-import type { PlayerControls } from './playerControls';
 import { selectComparison, type Comparison } from '@/src/state/compareSlice';
 import { useAppSelector } from '@/src/state/hooks';
 import { selectPlayback, type Playback } from '@/src/state/playbackSlice';
+
+import type { PlayerControls } from './playerControls';
 
 export interface Player extends PlayerControls {
   projectId: string;

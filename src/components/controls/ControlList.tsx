@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { ControlRow } from './ControlRow';
 import { autoWash, changeControl, resetControl, restingControls } from '@/src/actions/wash';
 import { Button } from '@/src/components/common/Button';
 import { InsetGroup } from '@/src/components/common/InsetGroup';
 import { Label } from '@/src/components/common/Label';
 import type { ProjectView } from '@/src/storage/records';
 import type { PaletteColor } from '@/src/theme/palette';
-
 import { CONTROL_IDS, PRESETS, type ControlId } from 'audio-engine';
+
+import { ControlRow } from './ControlRow';
 
 const STEREO_CONTROLS: ControlId[] = ['stereoWidth', 'monoBassHz'];
 

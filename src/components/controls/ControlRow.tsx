@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Slider } from './Slider';
 import { adjustableProps } from '@/src/components/common/adjustable';
 import { Icon } from '@/src/components/common/Icon';
 import { Label } from '@/src/components/common/Label';
 import { Tappable } from '@/src/components/common/Tappable';
 import { GUTTER, TOUCH_SIZE } from '@/src/theme/measures';
 import { selectionHaptic } from '@/src/utils/haptics';
-
 import { CONTROLS, formatControl, snapControl, type ControlId } from 'audio-engine';
+
+import { Slider } from './Slider';
 
 /** A key press or a screen reader's swipe crosses the range in about this many steps. */
 const NUDGES = 20;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ControlList } from './ControlList';
 import { Screen } from '@/src/components/common/Screen';
 import { ScrollColumn } from '@/src/components/common/ScrollColumn';
 import { CompareSwitch } from '@/src/components/compare/CompareSwitch';
@@ -12,6 +11,8 @@ import { PresetChips } from '@/src/components/workspace/PresetChips';
 import { ProjectError } from '@/src/components/workspace/ProjectError';
 import { ShortfallCallout } from '@/src/components/workspace/ShortfallCallout';
 import { usePalette } from '@/src/theme/palette';
+
+import { ControlList } from './ControlList';
 
 export function ControlsScreen(): ReactElement {
   const view = useOpenProject();

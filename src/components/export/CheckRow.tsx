@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { VERDICT_WORDS } from './verdictWords';
 import { Badge } from '@/src/components/common/Badge';
 import { Icon } from '@/src/components/common/Icon';
 import { Label } from '@/src/components/common/Label';
 import { GUTTER } from '@/src/theme/measures';
 import { TONES } from '@/src/theme/tones';
-
 import type { VerificationCheck } from 'audio-engine';
+
+import { VERDICT_WORDS } from './verdictWords';
 
 function Reading({ name, value }: { name: string; value: string }): ReactElement {
   return (

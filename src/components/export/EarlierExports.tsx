@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { VERDICT_WORDS } from './verdictWords';
 import { Badge } from '@/src/components/common/Badge';
 import { InsetGroup } from '@/src/components/common/InsetGroup';
 import { InsetRow } from '@/src/components/common/InsetRow';
 import type { ExportRecord } from '@/src/storage/records';
 import { formatDate } from '@/src/utils/formatDate';
-
 import { EXPORT_FORMATS } from 'audio-engine';
+
+import { VERDICT_WORDS } from './verdictWords';
 
 export function EarlierExports({ exports }: { exports: readonly ExportRecord[] }): ReactElement | null {
   if (exports.length === 0) return null;

@@ -2,12 +2,10 @@ import type { ReactElement } from 'react';
 import { Controller, type Control } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 
-import type { ExportFormValues } from './exportForm';
 import { ChoiceGroup } from '@/src/components/common/ChoiceGroup';
 import { InsetGroup } from '@/src/components/common/InsetGroup';
 import { SwitchRow } from '@/src/components/common/SwitchRow';
 import { TextField } from '@/src/components/common/TextField';
-
 import {
   EXPORT_FORMAT_IDS,
   EXPORT_FORMATS,
@@ -17,6 +15,8 @@ import {
   type ExportPlan,
   type SourceInfo,
 } from 'audio-engine';
+
+import type { ExportFormValues } from './exportForm';
 
 const FORMAT_USES: Record<ExportFormat, string> = {
   wav16: 'CD quality, and plays everywhere',

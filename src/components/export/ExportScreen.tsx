@@ -2,10 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { EarlierExports } from './EarlierExports';
-import { ExportFields } from './ExportFields';
-import { exportFormSchema, initialExportValues, type ExportFormValues } from './exportForm';
-import { useReportOpener } from './useReportOpener';
 import { exportProject } from '@/src/actions/exportProject';
 import { Button } from '@/src/components/common/Button';
 import { Callout } from '@/src/components/common/Callout';
@@ -19,8 +15,12 @@ import { ProjectError } from '@/src/components/workspace/ProjectError';
 import { useProjectJobKind } from '@/src/hooks/useProjectJob';
 import { useSettings } from '@/src/hooks/useSettings';
 import type { ProjectView } from '@/src/storage/records';
-
 import { formatBytes, planExport, PRESETS, type SourceInfo } from 'audio-engine';
+
+import { EarlierExports } from './EarlierExports';
+import { ExportFields } from './ExportFields';
+import { exportFormSchema, initialExportValues, type ExportFormValues } from './exportForm';
+import { useReportOpener } from './useReportOpener';
 
 /** What was typed for each project, so that going back to listen once more loses nothing. */
 const drafts = new Map<string, ExportFormValues>();

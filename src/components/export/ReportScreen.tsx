@@ -2,7 +2,6 @@ import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CheckRow } from './CheckRow';
 import { shareExport } from '@/src/actions/exportProject';
 import { Button } from '@/src/components/common/Button';
 import { Callout } from '@/src/components/common/Callout';
@@ -18,8 +17,9 @@ import { useOpenProject } from '@/src/components/workspace/OpenProject';
 import { useAttempt } from '@/src/hooks/useAttempt';
 import { TONES } from '@/src/theme/tones';
 import { formatDate } from '@/src/utils/formatDate';
-
 import { formatBytes } from 'audio-engine';
+
+import { CheckRow } from './CheckRow';
 
 const WORST_FIRST = ['fail', 'warn', 'pass'];
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import type { Importer } from './useImporter';
 import { Button } from '@/src/components/common/Button';
-
 import { CenteredMessage } from '@/src/components/common/CenteredMessage';
+
+import type { Importer } from './useImporter';
 
 /** The empty Library, and the main pane beside a tablet's list. */
 export function ImportInvitation({ importer, isFirst }: { importer: Importer; isFirst: boolean }): ReactElement {

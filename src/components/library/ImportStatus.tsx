@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import type { Importer } from './useImporter';
 import { Button } from '@/src/components/common/Button';
 import { Callout } from '@/src/components/common/Callout';
 import { Label } from '@/src/components/common/Label';
 import { GUTTER, READING_WIDTH } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
+
+import type { Importer } from './useImporter';
 
 /** An import under way, or why it was refused. Not a dialog: iOS cannot show one while the picker closes. */
 export function ImportStatus({ importer: { progress, error, dismiss } }: { importer: Importer }): ReactElement | null {

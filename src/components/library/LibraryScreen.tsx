@@ -2,10 +2,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { ImportInvitation } from './ImportInvitation';
-import { ImportStatus } from './ImportStatus';
-import { ProjectList } from './ProjectList';
-import { useImporter } from './useImporter';
 import { Button } from '@/src/components/common/Button';
 import { FooterBar } from '@/src/components/common/FooterBar';
 import { RoundButton } from '@/src/components/common/RoundButton';
@@ -14,6 +10,11 @@ import { useIsTablet } from '@/src/hooks/useIsTablet';
 import { useProjects } from '@/src/hooks/useProjects';
 import { CARD_RADIUS, GUTTER, SIDE_COLUMN_WIDTH } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
+
+import { ImportInvitation } from './ImportInvitation';
+import { ImportStatus } from './ImportStatus';
+import { ProjectList } from './ProjectList';
+import { useImporter } from './useImporter';
 
 export function LibraryScreen(): ReactElement {
   const palette = usePalette();

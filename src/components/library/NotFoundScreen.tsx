@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/src/components/common/Button';
-
 import { MessageScreen } from '@/src/components/common/MessageScreen';
 
 export function NotFoundScreen(): ReactElement {

@@ -2,12 +2,13 @@ import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { FlatList, type ListRenderItem, StyleSheet, View } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { ProjectDialog, type ProjectStep } from './ProjectDialog';
-import { ProjectRow } from './ProjectRow';
 import { Label } from '@/src/components/common/Label';
 import type { Project } from '@/src/storage/records';
 import { GUTTER } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
+
+import { ProjectDialog, type ProjectStep } from './ProjectDialog';
+import { ProjectRow } from './ProjectRow';
 
 interface ProjectListProps {
   /** `undefined` while they load. */

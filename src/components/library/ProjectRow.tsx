@@ -3,8 +3,6 @@ import { memo, type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import type { ProjectStep } from './ProjectDialog';
-import { SwipeActions } from './SwipeActions';
 import { Badge } from '@/src/components/common/Badge';
 import { Icon } from '@/src/components/common/Icon';
 import { Label } from '@/src/components/common/Label';
@@ -14,8 +12,10 @@ import { GUTTER, TOUCH_SIZE } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 import type { Tone } from '@/src/theme/tones';
 import { formatDate } from '@/src/utils/formatDate';
-
 import { formatTime } from 'audio-engine';
+
+import type { ProjectStep } from './ProjectDialog';
+import { SwipeActions } from './SwipeActions';
 
 const BADGES: Record<ProjectStatus, { tone: Tone; text: string }> = {
   analyzing: { tone: 'quiet', text: 'Analyzing' },

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ProjectStep } from './ProjectDialog';
 import { Icon } from '@/src/components/common/Icon';
 import { Label } from '@/src/components/common/Label';
 import { Tappable } from '@/src/components/common/Tappable';
 import { usePalette } from '@/src/theme/palette';
+
+import type { ProjectStep } from './ProjectDialog';
 
 const ACTIONS = [
   { step: 'rename', title: 'Rename', fill: 'blueFill' },

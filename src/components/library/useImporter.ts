@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { importSample, pickAndImport } from '@/src/actions/importAudio';
-
 import { type Attempt, useAttempt } from '@/src/hooks/useAttempt';
 
 export interface Importer extends Omit<Attempt, 'run'> {

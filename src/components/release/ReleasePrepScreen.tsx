@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { NoPromiseNotice } from './NoPromiseNotice';
-import { ReleaseRow } from './ReleaseRow';
 import { dismissReleaseItem, restoreReleaseItem, tickReleaseItem } from '@/src/actions/releasePrep';
 import { Button } from '@/src/components/common/Button';
 import { Callout } from '@/src/components/common/Callout';
@@ -17,6 +15,9 @@ import { findingFor } from '@/src/release/findings';
 import { isExportStale } from '@/src/release/staleExport';
 import { ITEM_WORDING } from '@/src/release/wording';
 import type { ReleaseItem } from '@/src/storage/records';
+
+import { NoPromiseNotice } from './NoPromiseNotice';
+import { ReleaseRow } from './ReleaseRow';
 
 export function ReleasePrepScreen(): ReactElement {
   const view = useOpenProject();

@@ -7,7 +7,6 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 
-import { FailureScreen } from './FailureScreen';
 import { startApp } from '@/src/actions/startApp';
 import { EngineView } from '@/src/audio/engine/EngineView';
 import { ScreenStack } from '@/src/components/common/ScreenStack';
@@ -16,6 +15,8 @@ import { store } from '@/src/state/store';
 import { usePalette } from '@/src/theme/palette';
 import { FONT_ASSETS } from '@/src/theme/typography';
 import { messageOf } from '@/src/utils/messageOf';
+
+import { FailureScreen } from './FailureScreen';
 
 type Start = { state: 'starting' | 'started' } | { state: 'failed'; message: string };
 

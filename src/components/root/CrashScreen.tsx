@@ -1,8 +1,9 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
-import { FailureScreen } from './FailureScreen';
 import { reportCrash } from '@/src/reports/startReports';
+
+import { FailureScreen } from './FailureScreen';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   useEffect(() => {

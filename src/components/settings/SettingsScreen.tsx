@@ -1,9 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { EngineCheckGroup } from './EngineCheckGroup';
-import { ShortcutGroup } from './ShortcutGroup';
-import { StorageGroup } from './StorageGroup';
 import { changeSettings } from '@/src/actions/settings';
 import { Button } from '@/src/components/common/Button';
 import { ChoiceGroup } from '@/src/components/common/ChoiceGroup';
@@ -18,8 +15,11 @@ import { useSettings } from '@/src/hooks/useSettings';
 import { canSendReports } from '@/src/reports/appReports';
 import type { Settings } from '@/src/storage/records';
 import { messageOf } from '@/src/utils/messageOf';
-
 import { EXPORT_FORMAT_IDS, EXPORT_FORMATS, PRESET_IDS, PRESETS } from 'audio-engine';
+
+import { EngineCheckGroup } from './EngineCheckGroup';
+import { ShortcutGroup } from './ShortcutGroup';
+import { StorageGroup } from './StorageGroup';
 
 const PRESET_CHOICES = PRESET_IDS.map((value) => ({
   value,

@@ -2,12 +2,13 @@ import { router } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { leaveForLibrary, useLink } from './useLink';
 import { openWith } from '@/src/actions/openWith';
 import { Button } from '@/src/components/common/Button';
 import { MessageScreen } from '@/src/components/common/MessageScreen';
 import { usePalette } from '@/src/theme/palette';
 import { messageOf } from '@/src/utils/messageOf';
+
+import { leaveForLibrary, useLink } from './useLink';
 
 function showProject(id: string): void {
   // Closes any project that was open, so that Back leads to the Library.

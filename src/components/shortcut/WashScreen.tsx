@@ -1,13 +1,13 @@
 import { type ReactElement, useCallback, useRef, useState } from 'react';
 
-import { leaveForLibrary, useLink } from './useLink';
 import { runShortcut, type ShortcutOutcome } from '@/src/actions/runShortcut';
 import { Button } from '@/src/components/common/Button';
 import { MessageScreen } from '@/src/components/common/MessageScreen';
 import { ProgressLine } from '@/src/components/common/ProgressLine';
 import { ShortcutError } from '@/src/shortcuts/shortcutError';
-
 import type { JobProgress } from 'audio-engine';
+
+import { leaveForLibrary, useLink } from './useLink';
 
 /** The system brings the app forward for a link, so this shows what it is doing. It needs no tap. */
 export function WashScreen(): ReactElement {

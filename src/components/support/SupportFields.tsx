@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import type { SupportFormValues } from './supportForm';
 import { latestEngineCheck } from '@/src/actions/checkEngine';
 import { ChoiceGroup } from '@/src/components/common/ChoiceGroup';
 import { InsetGroup } from '@/src/components/common/InsetGroup';
@@ -12,6 +11,8 @@ import { TextField } from '@/src/components/common/TextField';
 import { deviceInfo } from '@/src/reports/appReports';
 import type { Project } from '@/src/storage/records';
 import { formatDate } from '@/src/utils/formatDate';
+
+import type { SupportFormValues } from './supportForm';
 
 interface SupportFieldsProps {
   control: Control<SupportFormValues>;

@@ -3,10 +3,6 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { SupportFields } from './SupportFields';
-import { supportFormSchema, type SupportFormValues } from './supportForm';
-import { useSending } from './useSending';
-import { WaitingReports } from './WaitingReports';
 import { attachmentSize, saveSupportReport } from '@/src/actions/support';
 import { Button } from '@/src/components/common/Button';
 import { Callout } from '@/src/components/common/Callout';
@@ -19,8 +15,12 @@ import { useProjects } from '@/src/hooks/useProjects';
 import { useSettings } from '@/src/hooks/useSettings';
 import { canSendReports } from '@/src/reports/appReports';
 import type { Project } from '@/src/storage/records';
-
 import { formatBytes } from 'audio-engine';
+
+import { SupportFields } from './SupportFields';
+import { supportFormSchema, type SupportFormValues } from './supportForm';
+import { useSending } from './useSending';
+import { WaitingReports } from './WaitingReports';
 
 /** A problem is nearly always about a project that was just worked on. */
 const OFFERED_PROJECTS = 5;

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Sending } from './useSending';
 import { Button } from '@/src/components/common/Button';
 import { ButtonRow } from '@/src/components/common/ButtonRow';
 import { ConfirmDialog } from '@/src/components/common/ConfirmDialog';
@@ -10,6 +9,8 @@ import { Label } from '@/src/components/common/Label';
 import type { SupportDetails } from '@/src/reports/report';
 import { GUTTER } from '@/src/theme/measures';
 import { formatDate } from '@/src/utils/formatDate';
+
+import type { Sending } from './useSending';
 
 const REASONS = {
   sending: 'Sending…',

@@ -5,14 +5,15 @@ import type { SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { AtTime } from './AtTime';
-import { RULER_HEIGHT, STRIP_HEIGHT } from './measures';
-import { TimeHandle } from './TimeHandle';
-import type { Viewport } from './viewport';
 import { Label } from '@/src/components/common/Label';
 import { usePlayer } from '@/src/components/compare/usePlayer';
 import { SOFT_SHADOW } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
+
+import { AtTime } from './AtTime';
+import { RULER_HEIGHT, STRIP_HEIGHT } from './measures';
+import { TimeHandle } from './TimeHandle';
+import type { Viewport } from './viewport';
 
 const KNOB_SIZE = 28;
 const CAPTIONS_WIDTH = 140;

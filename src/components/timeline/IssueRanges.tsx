@@ -1,11 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
-import { LivePath } from './LivePath';
-import { xOf, type Viewport } from './viewport';
 import { ISSUE_STYLES } from '@/src/theme/issueStyles';
 import { usePalette } from '@/src/theme/palette';
 import { ISSUE_TYPES, type Issue, type IssueType } from 'audio-engine';
+
+import { LivePath } from './LivePath';
+import { xOf, type Viewport } from './viewport';
 
 const THICKNESS = 3;
 

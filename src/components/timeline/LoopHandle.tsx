@@ -3,14 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import type { PanGesture } from 'react-native-gesture-handler';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
-import { withEdgeAt, type LoopEdge } from './loopEdits';
-import { STRIP_HEIGHT } from './measures';
-import { TimeHandle } from './TimeHandle';
-import type { Viewport } from './viewport';
 import type { Passage } from '@/src/audio/player/listening';
 import { usePlayer } from '@/src/components/compare/usePlayer';
 import { TOUCH_SIZE } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
+
+import { withEdgeAt, type LoopEdge } from './loopEdits';
+import { STRIP_HEIGHT } from './measures';
+import { TimeHandle } from './TimeHandle';
+import type { Viewport } from './viewport';
 
 /** The targets reach outwards, so that both can be held on a loop that is only a few points wide. */
 const OUTWARD = 14;

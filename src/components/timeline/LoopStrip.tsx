@@ -4,16 +4,17 @@ import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-
 import Animated, { useAnimatedStyle, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { drawnBetween, movedTo } from './loopEdits';
-import { LoopHandle } from './LoopHandle';
-import { RULER_HEIGHT, STRIP_HEIGHT, TOUCHED_STRIP_HEIGHT } from './measures';
-import { Shade } from './Shade';
-import { timeAt, type Viewport } from './viewport';
 import type { Passage } from '@/src/audio/player/listening';
 import { Label } from '@/src/components/common/Label';
 import { usePlayback, usePlayer } from '@/src/components/compare/usePlayer';
 import { MOTION_MS } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
+
+import { drawnBetween, movedTo } from './loopEdits';
+import { LoopHandle } from './LoopHandle';
+import { RULER_HEIGHT, STRIP_HEIGHT, TOUCHED_STRIP_HEIGHT } from './measures';
+import { Shade } from './Shade';
+import { timeAt, type Viewport } from './viewport';
 
 interface LoopStripProps {
   viewport: SharedValue<Viewport>;

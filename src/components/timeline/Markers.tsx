@@ -2,15 +2,16 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
+import { usePlayer } from '@/src/components/compare/usePlayer';
+import { TOUCH_SIZE } from '@/src/theme/measures';
+import { selectionHaptic } from '@/src/utils/haptics';
+import type { Issue } from 'audio-engine';
+
 import { AtTime } from './AtTime';
 import { markerGroups } from './markerGroups';
 import { MarkerStack } from './MarkerStack';
 import { RULER_HEIGHT, STRIP_HEIGHT } from './measures';
 import type { Neighbourhood, Viewport } from './viewport';
-import { usePlayer } from '@/src/components/compare/usePlayer';
-import { TOUCH_SIZE } from '@/src/theme/measures';
-import { selectionHaptic } from '@/src/utils/haptics';
-import type { Issue } from 'audio-engine';
 
 interface MarkersProps {
   issues: Issue[];

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
+import { Label } from '@/src/components/common/Label';
+import { usePalette } from '@/src/theme/palette';
+
 import { AtTime } from './AtTime';
 import { RULER_HEIGHT } from './measures';
 import { formatMoment, roundStep } from './timeSlider';
 import type { Neighbourhood, Viewport } from './viewport';
-import { Label } from '@/src/components/common/Label';
-import { usePalette } from '@/src/theme/palette';
 
 const LABEL_WIDTH = 56;
 

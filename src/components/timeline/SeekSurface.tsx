@@ -4,9 +4,10 @@ import { GestureDetector, type TapGesture } from 'react-native-gesture-handler';
 import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { usePlayback, usePlayer } from '@/src/components/compare/usePlayer';
+
 import { timeSliderProps } from './timeSlider';
 import type { Viewport } from './viewport';
-import { usePlayback, usePlayer } from '@/src/components/compare/usePlayer';
 
 /** The waveform as a control: a tap seeks, and a screen reader or keyboard finds a slider. */
 export function SeekSurface({ viewport, tap }: { viewport: SharedValue<Viewport>; tap: TapGesture }): ReactElement {

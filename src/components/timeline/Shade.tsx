@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { xOf, type Viewport } from './viewport';
 import type { Passage } from '@/src/audio/player/listening';
+
+import { xOf, type Viewport } from './viewport';
 
 /** Far enough past the screen's edge to hide a border. */
 const OVERHANG = 4;

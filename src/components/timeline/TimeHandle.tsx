@@ -4,11 +4,12 @@ import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { usePlayer } from '@/src/components/compare/usePlayer';
+import { TOUCH_SIZE } from '@/src/theme/measures';
+
 import { AtTime } from './AtTime';
 import { timeSliderProps } from './timeSlider';
 import { timeAt, xOf, type Viewport } from './viewport';
-import { usePlayer } from '@/src/components/compare/usePlayer';
-import { TOUCH_SIZE } from '@/src/theme/measures';
 
 interface TimeHandleProps {
   label: string;

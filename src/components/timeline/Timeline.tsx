@@ -4,6 +4,13 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import Svg, { Line } from 'react-native-svg';
 
+import type { Passage } from '@/src/audio/player/listening';
+import { useComparison, usePlayer } from '@/src/components/compare/usePlayer';
+import type { ProjectView } from '@/src/storage/records';
+import { ISSUE_STYLES } from '@/src/theme/issueStyles';
+import { usePalette } from '@/src/theme/palette';
+import type { Issue } from 'audio-engine';
+
 import { AtTime } from './AtTime';
 import { Divider } from './Divider';
 import { IssueRanges } from './IssueRanges';
@@ -18,12 +25,6 @@ import { useViewport } from './useViewport';
 import { useWheelZoom } from './useWheelZoom';
 import { WaveBars } from './WaveBars';
 import { ZoomButtons } from './ZoomButtons';
-import type { Passage } from '@/src/audio/player/listening';
-import { useComparison, usePlayer } from '@/src/components/compare/usePlayer';
-import type { ProjectView } from '@/src/storage/records';
-import { ISSUE_STYLES } from '@/src/theme/issueStyles';
-import { usePalette } from '@/src/theme/palette';
-import type { Issue } from 'audio-engine';
 
 const NO_ISSUES: Issue[] = [];
 const PLAYHEAD_CAP = 6;

@@ -1,14 +1,15 @@
 import { useMemo, type ReactElement } from 'react';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
-import { barsPath } from './bars';
-import { LivePath } from './LivePath';
-import { BAR_WIDTH } from './measures';
-import type { Viewport } from './viewport';
 import type { CompareMode, Side } from '@/src/audio/player/listening';
 import type { Render } from '@/src/storage/records';
 import { usePalette } from '@/src/theme/palette';
 import { dbToGain, type Waveform } from 'audio-engine';
+
+import { barsPath } from './bars';
+import { LivePath } from './LivePath';
+import { BAR_WIDTH } from './measures';
+import type { Viewport } from './viewport';
 
 /** The share of the band's height that the highest peak takes. */
 const FILL = 0.8;

@@ -4,14 +4,15 @@ import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
-import { RULER_HEIGHT } from './measures';
-import { shows, timeAt, zoomed, type Viewport } from './viewport';
 import { Icon } from '@/src/components/common/Icon';
 import { Tappable } from '@/src/components/common/Tappable';
 import { usePlayer } from '@/src/components/compare/usePlayer';
 import { TOUCH_SIZE } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 import type { SymbolName } from '@/src/theme/symbols';
+
+import { RULER_HEIGHT } from './measures';
+import { shows, timeAt, zoomed, type Viewport } from './viewport';
 
 const STEP = 2.5;
 const BACKDROP_WIDTH = 2 * TOUCH_SIZE + 20;

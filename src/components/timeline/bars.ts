@@ -1,6 +1,7 @@
+import { peakBetween, type Waveform } from 'audio-engine';
+
 import { BAR_PITCH, BAR_WIDTH } from './measures';
 import { msPerPoint, timeAt, xOf, type Viewport } from './viewport';
-import { peakBetween, type Waveform } from 'audio-engine';
 
 export interface BarShape {
   waveform: Waveform;

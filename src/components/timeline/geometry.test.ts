@@ -3,12 +3,13 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
+import { loopAround, MIN_LOOP_MS } from '@/src/audio/player/listening';
+import { peakCode, type Issue } from 'audio-engine';
+
 import { barsPath } from './bars';
 import { drawnBetween, withEdgeAt } from './loopEdits';
 import { markerGroups } from './markerGroups';
 import { neighbourhoodOf, timeAt, xOf, zoomed } from './viewport';
-import { loopAround, MIN_LOOP_MS } from '@/src/audio/player/listening';
-import { peakCode, type Issue } from 'audio-engine';
 
 const HOUR = 3_600_000;
 const WHOLE = { startMs: 0, spanMs: HOUR, width: 375, durationMs: HOUR, minSpanMs: 1000 };

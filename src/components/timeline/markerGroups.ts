@@ -1,5 +1,6 @@
-import type { Neighbourhood } from './viewport';
 import type { Issue } from 'audio-engine';
+
+import type { Neighbourhood } from './viewport';
 
 /** Markers closer than this share one stack, so that each stays large enough to tap. */
 const MARKER_SPACING = 36;

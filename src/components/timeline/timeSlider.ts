@@ -1,8 +1,9 @@
 import type { ViewProps } from 'react-native';
 
-import type { Viewport } from './viewport';
 import { adjustableProps } from '@/src/components/common/adjustable';
 import { formatTime } from 'audio-engine';
+
+import type { Viewport } from './viewport';
 
 /** "1:07.5", with the tenth left out where it is zero. */
 export function formatMoment(ms: number): string {

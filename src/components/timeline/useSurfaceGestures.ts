@@ -3,9 +3,10 @@ import { Gesture, type ComposedGesture, type PanGesture, type TapGesture } from 
 import { useFrameCallback, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { usePlayer } from '@/src/components/compare/usePlayer';
+
 import { END_ROOM } from './measures';
 import { scrolledBy, timeAt, zoomed, type Viewport } from './viewport';
-import { usePlayer } from '@/src/components/compare/usePlayer';
 
 /** A finger held this close to an edge scrolls a zoomed view, faster the closer it is. */
 const EDGE = 2 * END_ROOM;

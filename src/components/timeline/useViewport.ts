@@ -2,9 +2,10 @@ import { useEffect, useState } from 'react';
 import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { usePlayer } from '@/src/components/compare/usePlayer';
+
 import { BAR_PITCH } from './measures';
 import { neighbourhoodOf, scrolledTo, shows, type Neighbourhood, type Viewport } from './viewport';
-import { usePlayer } from '@/src/components/compare/usePlayer';
 
 const CLOSEST_SPAN_MS = 1000;
 /** The playhead moves less than this in a frame, unless it was sent somewhere. */

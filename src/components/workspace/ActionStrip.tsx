@@ -2,8 +2,6 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { JobProgressLine } from './JobProgressLine';
-import { WashButton } from './WashButton';
 import { Button } from '@/src/components/common/Button';
 import { Icon } from '@/src/components/common/Icon';
 import { Label } from '@/src/components/common/Label';
@@ -14,6 +12,9 @@ import type { ProjectView } from '@/src/storage/records';
 import { GUTTER } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 import type { SymbolName } from '@/src/theme/symbols';
+
+import { JobProgressLine } from './JobProgressLine';
+import { WashButton } from './WashButton';
 
 interface ToolProps {
   symbol: SymbolName;

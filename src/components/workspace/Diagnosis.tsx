@@ -1,6 +1,12 @@
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { Callout } from '@/src/components/common/Callout';
+import { Label } from '@/src/components/common/Label';
+import type { ProjectView } from '@/src/storage/records';
+import { GUTTER } from '@/src/theme/measures';
+import { formatTime, issueOutcomes, verdictOf } from 'audio-engine';
+
 import { ContentChoice } from './ContentChoice';
 import { IssueCard } from './IssueCard';
 import { LiveTuning } from './LiveTuning';
@@ -8,11 +14,6 @@ import { ProjectError } from './ProjectError';
 import { resultSentence } from './resultSentence';
 import { ShortfallCallout } from './ShortfallCallout';
 import { WashSummary } from './WashSummary';
-import { Callout } from '@/src/components/common/Callout';
-import { Label } from '@/src/components/common/Label';
-import type { ProjectView } from '@/src/storage/records';
-import { GUTTER } from '@/src/theme/measures';
-import { formatTime, issueOutcomes, verdictOf } from 'audio-engine';
 
 const GAP = 8;
 

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Disclosure } from './Disclosure';
-import { Fact } from './Fact';
 import { Badge } from '@/src/components/common/Badge';
 import { Button } from '@/src/components/common/Button';
 import { Icon } from '@/src/components/common/Icon';
@@ -11,8 +9,10 @@ import { usePlayer } from '@/src/components/compare/usePlayer';
 import { ISSUE_STYLES } from '@/src/theme/issueStyles';
 import { usePalette } from '@/src/theme/palette';
 import type { Tone } from '@/src/theme/tones';
-
 import { CONTROLS, formatTime, type Issue, type IssueOutcome, type Severity } from 'audio-engine';
+
+import { Disclosure } from './Disclosure';
+import { Fact } from './Fact';
 
 const SEVERITY_BADGES: Record<Severity, { tone: Tone; text: string }> = {
   high: { tone: 'fail', text: 'High' },

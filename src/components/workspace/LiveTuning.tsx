@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { TuningSteps } from './TuningSteps';
 import { Label } from '@/src/components/common/Label';
 import { useProjectJob } from '@/src/hooks/useProjectJob';
-
 import { formatLevel } from 'audio-engine';
+
+import { TuningSteps } from './TuningSteps';
 
 /** What Auto Wash has decided so far. Each line appears when the engine reports it. */
 export function LiveTuning({ projectId }: { projectId: string }): ReactElement | null {

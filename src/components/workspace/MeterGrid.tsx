@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Fact } from './Fact';
-import { MeterScale } from './MeterScale';
 import { Button } from '@/src/components/common/Button';
 import { Dialog } from '@/src/components/common/Dialog';
 import { Icon } from '@/src/components/common/Icon';
@@ -10,8 +8,10 @@ import { Label } from '@/src/components/common/Label';
 import { Tappable } from '@/src/components/common/Tappable';
 import { CARD_RADIUS } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
-
 import { formatChange, formatLevel, METERS, type Analysis, type Meter } from 'audio-engine';
+
+import { Fact } from './Fact';
+import { MeterScale } from './MeterScale';
 
 interface MeterTileProps {
   meter: Meter;

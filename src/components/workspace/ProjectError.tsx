@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { useOpenProject } from './OpenProject';
 import { cancelJob, retryProject } from '@/src/actions/project';
 import { Button } from '@/src/components/common/Button';
 import { ButtonRow } from '@/src/components/common/ButtonRow';
 import { Callout } from '@/src/components/common/Callout';
 import { useReportOpener } from '@/src/components/export/useReportOpener';
+
+import { useOpenProject } from './OpenProject';
 
 export function ProjectError(): ReactElement | null {
   const { project, report } = useOpenProject();

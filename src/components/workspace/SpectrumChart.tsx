@@ -2,15 +2,15 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path, Rect } from 'react-native-svg';
 
-import { bandSpan, spectrumPaths, withGain, xOfHz } from './spectrumPlot';
 import { Icon } from '@/src/components/common/Icon';
 import { Label } from '@/src/components/common/Label';
 import type { Render } from '@/src/storage/records';
 import { ISSUE_STYLES } from '@/src/theme/issueStyles';
 import { CARD_RADIUS } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
-
 import { formatHz, type Band, type Issue, type TrackReport } from 'audio-engine';
+
+import { bandSpan, spectrumPaths, withGain, xOfHz } from './spectrumPlot';
 
 const HEIGHT = 120;
 const GRID_HZ = [100, 1000, 10000];

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Disclosure } from './Disclosure';
-import { Fact } from './Fact';
-import { TuningSteps } from './TuningSteps';
 import { Icon } from '@/src/components/common/Icon';
 import { Label } from '@/src/components/common/Label';
 import type { ProjectView, Render } from '@/src/storage/records';
-
 import { describeMastering, PRESETS, type TrackReport } from 'audio-engine';
+
+import { Disclosure } from './Disclosure';
+import { Fact } from './Fact';
+import { TuningSteps } from './TuningSteps';
 
 function headingOf({ project, chain }: ProjectView, { tuning }: Render): { title: string; detail: string } {
   if (tuning) {

@@ -2,14 +2,6 @@ import { router } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ActionStrip } from './ActionStrip';
-import { Diagnosis, type IssueFocus } from './Diagnosis';
-import { MeterGrid } from './MeterGrid';
-import { useOpenProject } from './OpenProject';
-import { PresetChips } from './PresetChips';
-import { ProjectError } from './ProjectError';
-import { ShortfallCallout } from './ShortfallCallout';
-import { SpectrumChart } from './SpectrumChart';
 import { Screen } from '@/src/components/common/Screen';
 import { CompareSwitch } from '@/src/components/compare/CompareSwitch';
 import { Transport } from '@/src/components/compare/Transport';
@@ -18,8 +10,16 @@ import { Timeline } from '@/src/components/timeline/Timeline';
 import { useIsTablet } from '@/src/hooks/useIsTablet';
 import { GUTTER, SIDE_COLUMN_WIDTH } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
-
 import { clamp } from 'audio-engine';
+
+import { ActionStrip } from './ActionStrip';
+import { Diagnosis, type IssueFocus } from './Diagnosis';
+import { MeterGrid } from './MeterGrid';
+import { useOpenProject } from './OpenProject';
+import { PresetChips } from './PresetChips';
+import { ProjectError } from './ProjectError';
+import { ShortfallCallout } from './ShortfallCallout';
+import { SpectrumChart } from './SpectrumChart';
 
 /** Under this window height a tablet gets the phone's lower waveform and one-row transport. */
 const SHORT_TABLET = 900;

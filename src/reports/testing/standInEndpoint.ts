@@ -1,5 +1,6 @@
-import type { Courier, Delivery } from '../report';
 import type { QueuedReport } from '@/src/storage/records';
+
+import type { Courier, Delivery } from '../report';
 
 /** An in-memory endpoint for tests. A slow one answers only once `answer()` is called. */
 export class StandInEndpoint {

@@ -2,11 +2,12 @@ import { File, Paths } from 'expo-file-system';
 import { deleteAsync, getFreeDiskStorageAsync, getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
 
+import { EngineError, readFailure } from 'audio-engine';
+
 import type { AppFiles, AppPath } from './appFiles';
 import { adopt, decline, describe, pickAudio, sweepInbox } from './incomingFiles';
 import { draftsUri, privateUri, uriOf } from './phonePaths';
 import { moveTo, writing } from './phoneWrites';
-import { EngineError, readFailure } from 'audio-engine';
 
 /** A share sheet that cannot open says so well within this time. */
 const SHEET_OPENS_MS = 1500;

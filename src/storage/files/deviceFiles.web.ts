@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { AppFiles, AppPath, IncomingFile } from './appFiles';
+
 import { EngineError } from 'audio-engine';
 import {
   createDraft,
@@ -14,6 +14,8 @@ import {
   unlessMissing,
   writing,
 } from 'audio-engine/worker/opfs';
+
+import type { AppFiles, AppPath, IncomingFile } from './appFiles';
 
 /** Browsers know some audio files only by their extension. */
 const AUDIO_TYPES = ['audio/*', '.wav', '.aif', '.aiff', '.aifc', '.flac', '.mp3', '.m4a', '.aac'];

@@ -3,10 +3,11 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { copyAsync, getInfoAsync } from 'expo-file-system/legacy';
 
+import { EngineError, noSpace } from 'audio-engine';
+
 import type { AppPath, IncomingFile } from './appFiles';
 import { childUri, PRIVATE_FOLDER } from './phonePaths';
 import { deleteFile, isDiskFull, moveTo, newDraftUri, writing } from './phoneWrites';
-import { EngineError, noSpace } from 'audio-engine';
 
 /** A copy younger than this may be the one that the app was started to open. */
 const STALE_MS = 60 * 60 * 1000;

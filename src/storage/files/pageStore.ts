@@ -2,13 +2,14 @@
 import { File } from 'expo-file-system';
 import { readAsStringAsync } from 'expo-file-system/legacy';
 
+import { readFailure, writeFailure } from 'audio-engine';
+import { Chunk, type ChunkStore } from 'audio-engine/worker/protocol';
+
 import type { AppPath } from './appFiles';
 import { deviceFiles } from './deviceFiles';
 import { PhoneDraft } from './phoneDraft';
 import { uriOf } from './phonePaths';
 import { deleteFile, newDraftUri, writing } from './phoneWrites';
-import { readFailure, writeFailure } from 'audio-engine';
-import { Chunk, type ChunkStore } from 'audio-engine/worker/protocol';
 
 /** Android takes the position of a ranged read as a 32-bit integer. */
 const MAX_READ_POSITION = 2 ** 31 - 1;

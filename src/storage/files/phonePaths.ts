@@ -1,8 +1,9 @@
 // Where app paths lie on a phone. Nothing here is stored, because the iOS container moves on update.
 import { Paths } from 'expo-file-system';
 
-import type { AppPath } from './appFiles';
 import { parseAppPath, type StorageArea } from 'audio-engine/worker/appPath';
+
+import type { AppPath } from './appFiles';
 
 /** The Files app shows all of Documents except its dot-folders. */
 export const PRIVATE_FOLDER = '.audio-cleanup';

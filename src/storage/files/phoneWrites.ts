@@ -2,10 +2,11 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
-import type { AppPath } from './appFiles';
-import { childUri, draftsUri, uriOf } from './phonePaths';
 import { EngineError, nameTaken, noSpace, writeFailure } from 'audio-engine';
 import { parseAppPath } from 'audio-engine/worker/appPath';
+
+import type { AppPath } from './appFiles';
+import { childUri, draftsUri, uriOf } from './phonePaths';
 
 /** Native errors carry no reliable code for a full disk, so a failed write with less than this free counts as one. */
 const NEARLY_FULL_BYTES = 16 * 1024 ** 2;

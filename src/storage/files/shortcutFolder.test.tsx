@@ -1,5 +1,5 @@
-import { filesAppFolder } from './shortcutFolderInFiles';
 import { grantedFolder } from './shortcutFolderGranted';
+import { filesAppFolder } from './shortcutFolderInFiles';
 
 const DOCUMENTS = 'file:///Documents';
 const TREE = 'content://com.android.externalstorage.documents/tree/primary%3AMusic%2FDrop';

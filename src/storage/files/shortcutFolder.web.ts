@@ -1,7 +1,8 @@
 // A browser has no folder that other apps can reach, so this one lies in the site's own storage.
-import { deviceFiles } from './deviceFiles';
 import type { ShortcutFolder, ShortcutFolderAccess } from '@/src/shortcuts/folder';
 import { fileAt } from 'audio-engine/worker/opfs';
+
+import { deviceFiles } from './deviceFiles';
 
 const FOLDER = 'data/shortcuts';
 

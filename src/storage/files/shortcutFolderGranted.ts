@@ -2,9 +2,10 @@
 import { File, Paths } from 'expo-file-system';
 import { StorageAccessFramework } from 'expo-file-system/legacy';
 
+import type { ShortcutFolder, ShortcutFolderAccess } from '@/src/shortcuts/folder';
+
 import { childUri, uriOf } from './phonePaths';
 import { deleteFile, writing } from './phoneWrites';
-import type { ShortcutFolder, ShortcutFolderAccess } from '@/src/shortcuts/folder';
 
 /** The only provider that expo-file-system lists, and the only one whose URIs end in the file's name. */
 const DEVICE_STORAGE = 'content://com.android.externalstorage.documents/';

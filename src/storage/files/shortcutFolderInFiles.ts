@@ -3,9 +3,10 @@ import Constants from 'expo-constants';
 import { File, Paths } from 'expo-file-system';
 import { readDirectoryAsync } from 'expo-file-system/legacy';
 
+import type { ShortcutFolder, ShortcutFolderAccess } from '@/src/shortcuts/folder';
+
 import { childUri, uriOf } from './phonePaths';
 import { writing } from './phoneWrites';
-import type { ShortcutFolder, ShortcutFolderAccess } from '@/src/shortcuts/folder';
 
 const fileNamed = (name: string): File => new File(childUri(Paths.document.uri, name));
 
