@@ -18,8 +18,8 @@ const LOW_CUT_HZ: Record<Content, [number, number]> = { music: [25, 60], speech:
 const EVEN_SPEECH_LU = 6.5;
 const WIDEST_SIDE_DB = 0;
 const NARROWED_SIDE_DB = -2;
-/** At this correlation one channel is the other upside down, and narrowing would only turn both down. */
-const INVERTED_CORRELATION = -0.9;
+/** Under this correlation the side is 6 dB over the middle: a channel is upside down, and narrowing would thin it. */
+const INVERTED_CORRELATION = -0.6;
 const DENSE_PEAK_TO_LOUDNESS_DB = 11;
 const HOT_LUFS = -9;
 
