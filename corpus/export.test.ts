@@ -104,7 +104,9 @@ describe('odd sources still verify', () => {
   const cases = Object.keys(SOURCES).flatMap((name) =>
     SETTINGS.flatMap((_, setting) => EXPORT_FORMAT_IDS.map((format) => ({ name, setting, format }))),
   );
-  for (const [index, { name, setting, format }] of sampleOf(cases, 24, 5).entries()) {
+  // Its loudness hangs on where the gating blocks fall, so it shows whether the M4A loop measures as verification does.
+  const onTheGate = { name: 'bass drums in silence', setting: 0, format: 'm4a' };
+  for (const [index, { name, setting, format }] of [...sampleOf(cases, 24, 5), onTheGate].entries()) {
     test(`${name}, setting ${setting}, ${format}`, async () => {
       const file = join(folder, `odd-${index}.wav`);
       await ffmpeg('-f', 'lavfi', '-i', SOURCES[name], '-c:a', 'pcm_f32le', file);

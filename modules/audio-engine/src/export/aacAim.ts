@@ -24,7 +24,7 @@ const UNCLIPPED_DB = gainToDb(CLIP_LEVEL) - 0.02;
 const MOST_DECODER_SPREAD_DB = 0.5;
 const CLOSE_ENOUGH_LU = 0.4;
 const MOST_EXTRA_LU = 1.5;
-/** The priming and padding of a shorter clip change its reading. */
+/** The padding of a shorter clip changes its reading. */
 const STEADY_READING_MS = 5000;
 
 export interface Attempt {

@@ -3,10 +3,11 @@ import { LoudnessMeter } from '../dsp/loudness';
 import { TruePeakMeter } from '../dsp/truePeak';
 import { BATCH_PACKETS, decodeAac, parseAacConfig } from '../formats/aac/aacConfig';
 import type { AacDecoding } from '../formats/aac/aacDecoding';
+import { keepSpans } from '../formats/keepSpans';
 import { EngineError } from '../model/errors';
 import type { Levels } from './aacAim';
 
-/** The levels that a player will get from these packets. They take in the priming and the padding. */
+/** The levels that a player will get from these packets. They take in the padding at the end. */
 export async function meterAac(
   aac: AacDecoding,
   description: Uint8Array,
@@ -21,8 +22,10 @@ export async function meterAac(
   const config = parseAacConfig(description, [], 0);
   const truePeak = new TruePeakMeter(config.sampleRate, config.channels);
   const loudness = new LoudnessMeter(config.sampleRate, config.channels);
+  // Without the priming packet, the gating blocks fall where verification's do.
+  const afterPriming = [{ start: config.packetFrames, end: Infinity }];
   try {
-    for await (const block of decodeAac(aac, config, batches())) {
+    for await (const block of keepSpans(decodeAac(aac, config, batches()), afterPriming)) {
       truePeak.push(block);
       loudness.push(block);
     }
