@@ -33,9 +33,16 @@ export default defineConfig([
   globalIgnores(['dist', '.expo', 'expo-env.d.ts', 'test-results', 'modules/audio-engine/generated']),
   expo,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^(@/|audio-engine)' },
     rules: {
-      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       // These re-parse every imported package to find what tsc finds already.
       'import/namespace': 'off',
       'import/default': 'off',
@@ -54,20 +61,6 @@ export default defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/switch-exhaustiveness-check': ['error', { considerDefaultExhaustiveForUnions: true }],
-    },
-  },
-  {
-    files: ['app/**', 'src/**', 'scripts/**'],
-    settings: { 'import/internal-regex': '^(@/|audio-engine)' },
-    rules: {
-      'import/order': [
-        'error',
-        {
-          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
-          'newlines-between': 'always',
-          alphabetize: { order: 'asc', caseInsensitive: true },
-        },
-      ],
     },
   },
   forbid(['src/**'], [PLAYER, FILES, SQL, ENGINE_INSIDES, SCREENS]),

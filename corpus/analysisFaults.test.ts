@@ -3,6 +3,10 @@ import assert from 'node:assert/strict';
 import { basename } from 'node:path';
 import { before, test } from 'node:test';
 
+import { seededRandom } from 'audio-engine/dsp/random';
+import { median } from 'audio-engine/dsp/statistics';
+import { analyzed } from 'audio-engine/testing/analyzed';
+
 import {
   BELLS,
   excerpt,
@@ -17,9 +21,6 @@ import {
 } from './support/faults';
 import { decode } from './support/ffmpeg';
 import { cleanRecordings } from './support/recordings';
-import { seededRandom } from 'audio-engine/dsp/random';
-import { median } from 'audio-engine/dsp/statistics';
-import { analyzed } from 'audio-engine/testing/analyzed';
 
 const VARIATIONS = process.env.CORPUS_FULL ? 2 : 1;
 const outcomes = new Map();

@@ -3,11 +3,12 @@ import assert from 'node:assert/strict';
 import { basename, join } from 'node:path';
 import { test } from 'node:test';
 
-import { saveFloatWav } from './support/faults';
-import { recordings, scratchFolder } from './support/recordings';
 import { EngineError } from 'audio-engine/model/errors';
 import { createNodeEngine } from 'audio-engine/node/nodeEngine';
 import { sine } from 'audio-engine/testing/signals';
+
+import { saveFloatWav } from './support/faults';
+import { recordings, scratchFolder } from './support/recordings';
 
 const engine = createNodeEngine();
 

@@ -2,11 +2,12 @@ import assert from 'node:assert/strict';
 import { basename } from 'node:path';
 import { test } from 'node:test';
 
+import { analyzed } from 'audio-engine/testing/analyzed';
+import { concat, mix } from 'audio-engine/testing/signals';
+
 import { BELLS, excerpt, withBell, withGain } from './support/faults';
 import { decode, ffmpeg, meter } from './support/ffmpeg';
 import { cleanRecordings, recordings, sampleOf } from './support/recordings';
-import { analyzed } from 'audio-engine/testing/analyzed';
-import { concat, mix } from 'audio-engine/testing/signals';
 
 async function monoAt(file, sampleRate) {
   const bytes = await ffmpeg('-i', file, '-vn', '-ac', '1', '-ar', String(sampleRate), '-f', 'f32le', '-');

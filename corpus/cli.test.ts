@@ -3,10 +3,11 @@ import { copyFileSync, readdirSync, readFileSync, symlinkSync, writeFileSync } f
 import { join } from 'node:path';
 import { before, test } from 'node:test';
 
+import { CONTROL_IDS, PRESETS } from 'audio-engine';
+
 import { ffmpeg, ffprobe, meter } from './support/ffmpeg';
 import { cleanRecordings, scratchFolder } from './support/recordings';
 import { wash } from './support/washCommand';
-import { CONTROL_IDS, PRESETS } from 'audio-engine';
 
 // Every run starts in this folder, away from the project, and names its files relative to it.
 const folder = scratchFolder();

@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { basename, join } from 'node:path';
 import { describe, test } from 'node:test';
 
+import { EXPORT_FORMAT_IDS } from 'audio-engine';
+
 import { assertSound, exportOf } from './support/exporting';
 import { ffmpeg } from './support/ffmpeg';
 import { recordings, sampleOf, scratchFolder } from './support/recordings';
-import { EXPORT_FORMAT_IDS } from 'audio-engine';
 
 const folder = scratchFolder();
 const SECOND_PRESET = { music: 'social-preview', speech: 'voice-clean' };

@@ -3,12 +3,13 @@ import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { describe, test } from 'node:test';
 
+import { LoudnessMeter } from 'audio-engine/dsp/loudness';
+import { blocksOf } from 'audio-engine/testing/signals';
+
 import { generate, generateHeAac, PACKINGS, saved } from './formats/generated';
 import { assertReadsLikeFfmpeg, readWhole } from './formats/reading';
 import { ffprobe, meter } from './support/ffmpeg';
 import { recordings } from './support/recordings';
-import { LoudnessMeter } from 'audio-engine/dsp/loudness';
-import { blocksOf } from 'audio-engine/testing/signals';
 
 describe('files as real tools save them', { concurrency: 2 }, () => {
   for (const file of recordings('formats')) {

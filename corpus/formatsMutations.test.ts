@@ -2,13 +2,14 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
-import { generate, PACKINGS } from './formats/generated';
 import { seededRandom } from 'audio-engine/dsp/random';
 import { nodeAac } from 'audio-engine/formats/aac/nodeAac';
 import { TrackStore } from 'audio-engine/formats/trackStore';
 import { EngineError } from 'audio-engine/model/errors';
 import { MAX_BLOCK_FRAMES } from 'audio-engine/ports';
 import { MemoryFiles } from 'audio-engine/testing/memoryFiles';
+
+import { generate, PACKINGS } from './formats/generated';
 
 const MUTATIONS = Number(process.env.MUTATIONS ?? 2000);
 const EDGE_NUMBERS = [0, 1, 0x7fffffff, 0x80000000, 0xffffffff, 0x00ffffff, 0xffff];

@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { generate } from './formats/generated';
-import { assertReadsLikeFfmpeg } from './formats/reading';
 import { nodeAac } from 'audio-engine/formats/aac/nodeAac';
 import { TrackStore } from 'audio-engine/formats/trackStore';
 import { nodeFiles } from 'audio-engine/node/nodeFiles';
+
+import { generate } from './formats/generated';
+import { assertReadsLikeFfmpeg } from './formats/reading';
 
 // The smaller its frames, the more of them a frame's data can reach back through.
 for (const packing of ['long-vbr.mp3 -q:a 5 -ar 48000', 'long-small.mp3 -b:a 8k -ar 24000']) {

@@ -4,10 +4,11 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { before, describe, test } from 'node:test';
 
+import { verifyExport } from 'audio-engine/verify/verifyExport';
+
 import { engine, exportOf } from './support/exporting';
 import { ffmpeg } from './support/ffmpeg';
 import { recordings, sampleOf, scratchFolder } from './support/recordings';
-import { verifyExport } from 'audio-engine/verify/verifyExport';
 
 const folder = scratchFolder();
 let files = 0;

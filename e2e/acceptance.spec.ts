@@ -1,9 +1,6 @@
 // Checks 6 and 7 are in compare.spec.ts; 1, 11 and 12 are with the Library and Support tests.
 import { join } from 'node:path';
 
-import { excerpt, onlyDuring, saveFloatWav, withClipping, withGain } from '../corpus/support/faults';
-import { decode, ffmpeg, ffprobe, meter } from '../corpus/support/ffmpeg';
-import { recordings, scratchFolder } from '../corpus/support/recordings';
 import {
   autoWash,
   button,
@@ -15,6 +12,9 @@ import {
   saveExport,
   test,
 } from './support/app';
+import { excerpt, onlyDuring, saveFloatWav, withClipping, withGain } from '../corpus/support/faults';
+import { decode, ffmpeg, ffprobe, meter } from '../corpus/support/ffmpeg';
+import { recordings, scratchFolder } from '../corpus/support/recordings';
 
 const folder = scratchFolder();
 const song = recordings('music').find((file) => file.includes('vocal'))!;

@@ -4,12 +4,13 @@ import { join } from 'node:path';
 
 import { test as base, expect, type Page } from '@playwright/test';
 
-import { chromiumView } from './support/chromiumView';
-import { startPhone, type Phone, type PhoneOptions } from './support/phoneHarness';
-import { nodeExport, tune, washJob } from './support/washJob';
 import { ffmpeg, meter } from '@/corpus/support/ffmpeg';
 import { cleanRecordings, scratchFolder } from '@/corpus/support/recordings';
 import { createNodeEngine } from 'audio-engine/node/nodeEngine';
+
+import { chromiumView } from './support/chromiumView';
+import { startPhone, type Phone, type PhoneOptions } from './support/phoneHarness';
+import { nodeExport, tune, washJob } from './support/washJob';
 
 const SOURCE = 'data/projects/one/source.wav';
 const OUTPUT = 'data/projects/one/Song [final] #1 100% 夜';

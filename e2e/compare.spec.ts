@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { meter } from '../corpus/support/ffmpeg';
 import { button, expect, exportAs, jobsDone, meterReading, saveExport, test } from './support/app';
 import { record } from './support/listen';
 import { choose, dragAlong, pointAt, secondsOf, seekTo, slider, washedNoise } from './support/listenControls';
+import { meter } from '../corpus/support/ffmpeg';
 
 const POSITION = 'Playback position';
 

@@ -4,12 +4,14 @@ import { basename, join } from 'node:path';
 
 import { expect, test } from '@playwright/test';
 import { buildSync } from 'esbuild';
-import { generateHeAac } from '../corpus/formats/generated';
-import { recordings, scratchFolder } from '../corpus/support/recordings';
-import { summarize } from './formats/summary';
+
 import { nodeAac } from 'audio-engine/formats/aac/nodeAac';
 import { TrackStore } from 'audio-engine/formats/trackStore';
 import { nodeFiles } from 'audio-engine/node/nodeFiles';
+
+import { summarize } from './formats/summary';
+import { generateHeAac } from '../corpus/formats/generated';
+import { recordings, scratchFolder } from '../corpus/support/recordings';
 
 /** Long enough for several runs of `decodeAudioData`, and without the noise bands on which decoders differ. */
 function longAac(): string {

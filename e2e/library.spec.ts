@@ -1,10 +1,11 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { scratchFolder } from '../corpus/support/recordings';
+import { formatBytes } from 'audio-engine';
+
 import { autoWash, button, expect, exportAs, importFile, pickFile, test } from './support/app';
 import { addProject, rows, shortTrack, storedFiles } from './support/library';
-import { formatBytes } from 'audio-engine';
+import { scratchFolder } from '../corpus/support/recordings';
 
 const EMPTY = 'Import an audio file to start';
 

@@ -1,11 +1,12 @@
 // A song-length MP3 is decoded on workers that the engine's worker starts, from code that has been through the minifier.
 import { expect, test } from '@playwright/test';
 
+import { generate } from '@/corpus/formats/generated';
+import { createNodeEngine } from 'audio-engine/node/nodeEngine';
+
 import { chromiumView } from './support/chromiumView';
 import { startPhone } from './support/phoneHarness';
 import { webkitView } from './support/webkitView';
-import { generate } from '@/corpus/formats/generated';
-import { createNodeEngine } from 'audio-engine/node/nodeEngine';
 
 test('a long MP3 measures as in Node, in Chromium and in WebKit', async ({ browser }) => {
   const song = await generate('long.mp3 -compression_level 9', 95);

@@ -1,9 +1,11 @@
 // A reload is the browser's kill: the page and its workers stop wherever they are.
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
+
 import type { Page } from '@playwright/test';
-import { scratchFolder } from '../corpus/support/recordings';
+
 import { autoWash, button, expect, importFile, jobsDone, meterReading, test } from './support/app';
+import { scratchFolder } from '../corpus/support/recordings';
 
 function noise(seconds: number) {
   const file = join(scratchFolder(), 'Noise.wav');

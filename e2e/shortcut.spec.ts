@@ -1,10 +1,10 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { ffprobe, meter } from '../corpus/support/ffmpeg';
-import { scratchFolder } from '../corpus/support/recordings';
 import { button, expect, test } from './support/app';
 import { addProject, rows, shortTrack, storedFiles } from './support/library';
+import { ffprobe, meter } from '../corpus/support/ffmpeg';
+import { scratchFolder } from '../corpus/support/recordings';
 
 const CALLBACKS = { 'x-success': 'caller://x-callback-url/done', 'x-error': 'caller://x-callback-url/failed' };
 

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 
-import { type LoopbackEndpoint, startLoopbackEndpoint } from '../src/reports/testing/loopbackEndpoint';
 import { test as appTest, button, expect } from './support/app';
 import { addProject, shortTrack, storedFiles } from './support/library';
+import { type LoopbackEndpoint, startLoopbackEndpoint } from '../src/reports/testing/loopbackEndpoint';
 
 /** Serves the ordinary build with `extra.reportEndpoint` set, which the web bundle holds as text. */
 const test = appTest.extend<{ endpoint: LoopbackEndpoint }>({

@@ -5,10 +5,11 @@ import { join } from 'node:path';
 
 import { expect, test } from '@playwright/test';
 
-import { tune } from './support/washJob';
-import { openWebHost } from './support/webHost';
 import { cleanRecordings, scratchFolder } from '@/corpus/support/recordings';
 import { createNodeEngine } from 'audio-engine/node/nodeEngine';
+
+import { tune } from './support/washJob';
+import { openWebHost } from './support/webHost';
 
 test('a picked file renders as in Node, and no file is replaced or left over', async ({ page }) => {
   const song = cleanRecordings('music').find((file) => !file.endsWith('.m4a'))!;

@@ -4,11 +4,12 @@ import { join } from 'node:path';
 
 import { expect, test } from '@playwright/test';
 
+import { ffmpeg } from '@/corpus/support/ffmpeg';
+import { cleanRecordings, scratchFolder } from '@/corpus/support/recordings';
+
 import { startPhone } from './support/phoneHarness';
 import { nodeExport, washJob } from './support/washJob';
 import { webkitView } from './support/webkitView';
-import { ffmpeg } from '@/corpus/support/ffmpeg';
-import { cleanRecordings, scratchFolder } from '@/corpus/support/recordings';
 
 test('WebKit writes the same WAV as Node, and an M4A that verifies', async () => {
   const song = join(scratchFolder(), 'song.mp3');

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 
-import { decode } from '../support/ffmpeg';
 import { nodeAac } from 'audio-engine/formats/aac/nodeAac';
 import { TrackStore } from 'audio-engine/formats/trackStore';
 import { nodeFiles } from 'audio-engine/node/nodeFiles';
 import { concat } from 'audio-engine/testing/signals';
+
+import { decode } from '../support/ffmpeg';
 
 export function readWhole(file: string) {
   return new TrackStore(nodeFiles, nodeAac).useFresh(file, async (track) => {

@@ -3,12 +3,13 @@ import assert from 'node:assert/strict';
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { decode, ffprobe, meter } from './ffmpeg';
-import { scratchFolder } from './recordings';
 import { PRESETS, profileOf } from 'audio-engine';
 import { createNodeEngine } from 'audio-engine/node/nodeEngine';
 import { verifyExport } from 'audio-engine/verify/verifyExport';
 import { planAutoWash } from 'audio-engine/wash/plan';
+
+import { decode, ffprobe, meter } from './ffmpeg';
+import { scratchFolder } from './recordings';
 
 const TAGS = { title: '夜の歌 🎵', artist: 'Zoë "Ω" / <b>', explicit: true, aiNote: 'ドラム by a model 🤖' };
 const CODECS = { wav16: 'pcm_s16le', wav24: 'pcm_s24le', m4a: 'aac' };

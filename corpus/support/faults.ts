@@ -1,10 +1,11 @@
 // Faults to plant in clean recordings. Each takes decoded audio and gives a changed copy, never clamped.
 import { writeFileSync } from 'node:fs';
 
-import type { Decoded } from './ffmpeg';
 import { dbToGain } from 'audio-engine/dsp/level';
 import { seededRandom } from 'audio-engine/dsp/random';
 import { whiteNoise } from 'audio-engine/testing/signals';
+
+import type { Decoded } from './ffmpeg';
 
 export interface Span {
   startSeconds: number;

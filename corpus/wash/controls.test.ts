@@ -3,14 +3,15 @@ import assert from 'node:assert/strict';
 import { basename } from 'node:path';
 import { test } from 'node:test';
 
-import { excerpt, withBassOutOfPhase, withClipping, withGain, withRumble, withWideImage } from '../support/faults';
-import { decode, ffprobe, meter } from '../support/ffmpeg';
-import { cleanRecordings, sampleOf } from '../support/recordings';
-import { analyzed, between, middleOf, saved, soundOf, washed } from './washing';
 import { PRESETS } from 'audio-engine';
 import { median } from 'audio-engine/dsp/statistics';
 import { concat } from 'audio-engine/testing/signals';
 import { planAutoWash } from 'audio-engine/wash/plan';
+
+import { analyzed, between, middleOf, saved, soundOf, washed } from './washing';
+import { excerpt, withBassOutOfPhase, withClipping, withGain, withRumble, withWideImage } from '../support/faults';
+import { decode, ffprobe, meter } from '../support/ffmpeg';
+import { cleanRecordings, sampleOf } from '../support/recordings';
 
 const MID = 'pan=mono|c0=0.5*c0+0.5*c1';
 const SIDE = 'pan=mono|c0=0.5*c0-0.5*c1';

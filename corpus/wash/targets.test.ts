@@ -3,12 +3,13 @@ import assert from 'node:assert/strict';
 import { basename } from 'node:path';
 import { test } from 'node:test';
 
-import { decode, ffmpeg, meter } from '../support/ffmpeg';
-import { recordings, sampleOf } from '../support/recordings';
-import { analyzed, middleOf, saved, washed } from './washing';
 import { CONTROLS, PRESET_IDS, PRESETS } from 'audio-engine';
 import { sine, whiteNoise } from 'audio-engine/testing/signals';
 import { mastered } from 'audio-engine/wash/testing/bench';
+
+import { analyzed, middleOf, saved, washed } from './washing';
+import { decode, ffmpeg, meter } from '../support/ffmpeg';
+import { recordings, sampleOf } from '../support/recordings';
 
 const FIXED_PRESETS = PRESET_IDS.filter((id) => id !== 'auto');
 const LOUDEST = { ...PRESETS.auto.base, targetLufs: CONTROLS.targetLufs.max, ceilingDbtp: CONTROLS.ceilingDbtp.max };

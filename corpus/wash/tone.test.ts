@@ -3,12 +3,13 @@ import assert from 'node:assert/strict';
 import { basename } from 'node:path';
 import { test } from 'node:test';
 
+import { PRESET_IDS, PRESETS } from 'audio-engine';
+import { median } from 'audio-engine/dsp/statistics';
+
+import { between, middleOf, saved, soundOf, thirdOctave, washed } from './washing';
 import { BELLS, varied, withBell, withShimmer } from '../support/faults';
 import { ffprobe } from '../support/ffmpeg';
 import { cleanRecordings, sampleOf } from '../support/recordings';
-import { between, middleOf, saved, soundOf, thirdOctave, washed } from './washing';
-import { PRESET_IDS, PRESETS } from 'audio-engine';
-import { median } from 'audio-engine/dsp/statistics';
 
 const OCTAVES_HZ = [125, 250, 500, 1000, 2000, 4000, 8000];
 const BANDS_HZ = Array.from({ length: 20 }, (_, band) => Math.round(125 * 2 ** (band / 3)));

@@ -4,12 +4,13 @@ import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-import { excerpt, saveFloatWav } from '../support/faults';
-import { decode, type Decoded } from '../support/ffmpeg';
-import { scratchFolder } from '../support/recordings';
 import { profileOf, type ChainControls, type RenderResult, type TrackReport } from 'audio-engine';
 import { createNodeEngine } from 'audio-engine/node/nodeEngine';
 import { planAutoWash } from 'audio-engine/wash/plan';
+
+import { excerpt, saveFloatWav } from '../support/faults';
+import { decode, type Decoded } from '../support/ffmpeg';
+import { scratchFolder } from '../support/recordings';
 
 const engine = createNodeEngine();
 const folder = scratchFolder();

@@ -1,7 +1,9 @@
 import type { Browser, Page } from '@playwright/test';
+
 import { enginePage } from 'audio-engine/generated/enginePage';
-import type { OpenView } from './phoneHarness';
 import { PAGE_URL } from 'audio-engine/worker/bridgeText';
+
+import type { OpenView } from './phoneHarness';
 
 /** The engine page in Chromium, wired as react-native-webview wires it on Android. */
 export function chromiumView(browser: Browser, prepare?: (page: Page) => Promise<unknown>): OpenView {

@@ -2,9 +2,9 @@ import { join } from 'node:path';
 
 import type { Page } from '@playwright/test';
 
+import { button, expect, importFile } from './app';
 import { ffmpeg } from '../../corpus/support/ffmpeg';
 import { scratchFolder } from '../../corpus/support/recordings';
-import { button, expect, importFile } from './app';
 
 /** Four seconds of stereo noise, for tests in which the sound does not matter. */
 export async function shortTrack(name: string, ...tags: string[]) {

@@ -1,9 +1,9 @@
 // The timeline and the compare switch, as a listener works them.
 import type { Page } from '@playwright/test';
 
-import { END_ROOM } from '../../src/components/timeline/measures';
 import { autoWash, importFile } from './app';
 import { noiseFile, tapSound } from './listen';
+import { END_ROOM } from '../../src/components/timeline/measures';
 
 export const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
 export const slider = (page: Page, name: string) => page.getByRole('slider', { name, exact: true });

@@ -4,8 +4,9 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
 import { enginePage } from 'audio-engine/generated/enginePage';
-import type { OpenView } from './phoneHarness';
 import { PAGE_URL } from 'audio-engine/worker/bridgeText';
+
+import type { OpenView } from './phoneHarness';
 
 /** The engine page in WebKitGTK, which shares its JavaScript engine with iOS. Needs xvfb, gjs and WebKit2 4.1. */
 export const webkitView: OpenView = async (onMessage) => {

@@ -33,12 +33,12 @@ export function configure(bytes: i32, channelCount: i32, float: bool, bigEndian:
 
 function doubleAt(from: usize): f32 {
   const bits = load<u64>(from);
-  return <f32>reinterpret<f64>(isBigEndian ? bswap<u64>(bits) : bits);
+  return reinterpret<f64>(isBigEndian ? bswap<u64>(bits) : bits) as f32;
 }
 
 function fourSamples(from: usize, order: v128): v128 {
   const lanes =
-    sampleBytes == 8
+    sampleBytes === 8
       ? f32x4(doubleAt(from), doubleAt(from + 8), doubleAt(from + 16), doubleAt(from + 24))
       : i8x16.swizzle(v128.load(from), order);
   if (isFloat) return v128.and(lanes, f32x4.le(f32x4.abs(lanes), f32x4.splat(LARGEST_SAMPLE)));
@@ -47,10 +47,10 @@ function fourSamples(from: usize, order: v128): v128 {
 
 export function unpack(frames: i32): void {
   const order = v128.load(byteOrder);
-  const step = <usize>(4 * sampleBytes);
-  const end = <usize>(4 * frames);
+  const step = (4 * sampleBytes) as usize;
+  const end = (4 * frames) as usize;
   let from = input;
-  if (channels == 1) {
+  if (channels === 1) {
     for (let to: usize = 0; to < end; to += 16, from += step)
       v128.store(left + to, inline.always(fourSamples(from, order)));
     return;

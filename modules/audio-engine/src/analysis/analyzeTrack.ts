@@ -1,8 +1,8 @@
 import type { Track } from '../formats/track';
 import type { Job } from '../job';
+import { Analyzer } from './analyzer';
 import type { TrackReport } from '../model/analysis';
 import type { AnalyzeRequest } from '../model/engine';
-import { Analyzer } from './analyzer';
 
 export async function analyzeTrack(track: Track, { content }: AnalyzeRequest, job: Job): Promise<TrackReport> {
   const analyzer = new Analyzer(track.info);

@@ -3,12 +3,12 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
+import { passageLufs } from './passage';
+import { verdictOf } from './verdict';
 import { peakBetween } from '../model/waveform';
 import { analyzed } from '../testing/analyzed';
 import { assertNear } from '../testing/assertNear';
 import { concat, mix, sine, whiteNoise } from '../testing/signals';
-import { passageLufs } from './passage';
-import { verdictOf } from './verdict';
 
 const RATE = 48000;
 const tone = (db, seconds, hz = 1000, sampleRate = RATE) => sine({ hz, db, seconds, sampleRate });

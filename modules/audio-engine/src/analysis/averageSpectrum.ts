@@ -1,6 +1,6 @@
+import { BASS_GRID, sumOver, TONE_GRID } from './bandGrid';
 import { powerToDb } from '../dsp/level';
 import type { Spectrum } from '../model/analysis';
-import { BASS_GRID, sumOver, TONE_GRID } from './bandGrid';
 import type { BassLog } from './gather/bassLog';
 import type { ToneLog } from './gather/toneLog';
 

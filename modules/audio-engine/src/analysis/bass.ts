@@ -1,8 +1,8 @@
 // What lies at the bottom of the spectrum: where the wanted sound starts, rumble under it, and bass that cancels.
+import { BASS_GRID, sumOver } from './bandGrid';
 import { powerToDb } from '../dsp/level';
 import { mean, percentile, sum } from '../dsp/statistics';
 import type { Content, Traits } from '../model/analysis';
-import { BASS_GRID, sumOver } from './bandGrid';
 import type { BassLog } from './gather/bassLog';
 import type { Step } from './gather/levelLog';
 

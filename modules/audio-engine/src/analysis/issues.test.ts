@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { clamp } from '../dsp/level';
-import { analyzed } from '../testing/analyzed';
-import { concat, mix, sine, whiteNoise } from '../testing/signals';
 import { METERS } from './meters';
 import { issueOutcomes } from './outcomes';
 import { verdictOf } from './verdict';
+import { clamp } from '../dsp/level';
+import { analyzed } from '../testing/analyzed';
+import { concat, mix, sine, whiteNoise } from '../testing/signals';
 
 const RATE = 32000;
 const tone = (db, seconds, hz = 1000) => sine({ hz, db, seconds, sampleRate: RATE });

@@ -3,6 +3,7 @@ import { lstat, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, parse } from 'node:path';
 
+import type { WashOptions } from './options';
 import { planExport } from '../export/plan';
 import { suggestedTags } from '../export/tags';
 import { profileOf, type TrackReport } from '../model/analysis';
@@ -13,7 +14,6 @@ import { PRESETS } from '../model/presets';
 import type { TuningStep } from '../model/render';
 import { verifyExport } from '../verify/verifyExport';
 import { planAutoWash } from '../wash/plan';
-import type { WashOptions } from './options';
 
 export interface Washed {
   controls: ChainControls;

@@ -1,6 +1,6 @@
-import type { TrackReport } from '../model/analysis';
 import type { Outcome } from './jobs';
 import type { WashOptions } from './options';
+import type { TrackReport } from '../model/analysis';
 
 function analyzed({ source, content, analysis, issues }: TrackReport): object {
   const { format, durationMs, frames, sampleRate, channels } = source;

@@ -1,9 +1,9 @@
 // The `wash` command. docs/wash-command.md has its contract.
-import { createNodeEngine } from '../node/nodeEngine';
 import { runJob } from './jobs';
 import { toJson } from './json';
 import { parseOptions, USAGE } from './options';
 import { toText } from './text';
+import { createNodeEngine } from '../node/nodeEngine';
 
 const EXIT = { success: 0, failedVerification: 1, refusal: 2 };
 

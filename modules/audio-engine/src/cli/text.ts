@@ -1,12 +1,12 @@
 // The command's output for a person.
+import type { Outcome, Washed } from './jobs';
+import type { WashOptions } from './options';
 import { formatRate } from '../export/formatRate';
 import type { TrackReport } from '../model/analysis';
 import { CONTROL_IDS, CONTROLS, formatControl } from '../model/controls';
 import type { Verification } from '../model/export';
 import { PRESETS } from '../model/presets';
 import { formatLevel, formatTime } from '../model/wording';
-import type { Outcome, Washed } from './jobs';
-import type { WashOptions } from './options';
 
 /** Indented rows, with each column as wide as its longest cell. */
 function table(rows: string[][]): string[] {

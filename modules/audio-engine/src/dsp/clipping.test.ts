@@ -3,8 +3,8 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { blocksOf } from '../testing/signals';
 import { ClippingMeter } from './clipping';
+import { blocksOf } from '../testing/signals';
 
 function clipped(channels, sizes?) {
   const meter = new ClippingMeter(channels.length);

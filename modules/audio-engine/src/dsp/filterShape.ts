@@ -1,5 +1,5 @@
-import type { Band } from '../model/analysis';
 import { dbToGain } from './level';
+import type { Band } from '../model/analysis';
 
 /**
  * A second-order state-variable filter: (high·s² + band·s + low) / (s² + damping·s + 1).

@@ -3,10 +3,10 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { assertNear } from '../testing/assertNear';
-import { blocksOf, concat, sine, whiteNoise } from '../testing/signals';
 import { LoudnessMeter } from './loudness';
 import { loudnessRangeLu } from './loudnessScale';
+import { assertNear } from '../testing/assertNear';
+import { blocksOf, concat, sine, whiteNoise } from '../testing/signals';
 
 function measured(channels, sampleRate, sizes?) {
   const meter = new LoudnessMeter(sampleRate, channels.length);

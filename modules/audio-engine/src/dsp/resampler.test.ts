@@ -4,9 +4,9 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import { MAX_BLOCK_FRAMES } from '../ports';
+import { resampled } from './resampler';
 import { sine, whiteNoise } from '../testing/signals';
 import { collect, streamOf } from '../testing/streams';
-import { resampled } from './resampler';
 
 const SECONDS = 0.25;
 

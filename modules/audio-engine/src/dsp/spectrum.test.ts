@@ -3,8 +3,8 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { sine, whiteNoise } from '../testing/signals';
 import { BandSpectrum } from './spectrum';
+import { sine, whiteNoise } from '../testing/signals';
 
 function firstFrame(channels, setup) {
   const frames = [];

@@ -3,9 +3,9 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { blocksOf, sine, whiteNoise } from '../testing/signals';
 import { gainToDb } from './level';
 import { TruePeakMeter } from './truePeak';
+import { blocksOf, sine, whiteNoise } from '../testing/signals';
 
 function truePeak(channels, sampleRate = 48000, sizes?) {
   const meter = new TruePeakMeter(sampleRate, channels.length);

@@ -1,3 +1,5 @@
+import { correctedAim, FIRST_AAC_AIM, PLAIN_AIM, type Aim } from './aacAim';
+import { planExport } from './plan';
 import type { AacDecoding } from '../formats/aac/aacDecoding';
 import type { Track } from '../formats/track';
 import type { AudioSpec } from '../formats/write/audioSpec';
@@ -6,11 +8,9 @@ import type { Job } from '../job';
 import { EngineError } from '../model/errors';
 import type { EncodeRequest, EncodeResult } from '../model/export';
 import type { FilePorts } from '../ports';
+import { meterAac } from './meterAac';
 import { solveMaster } from '../wash/master';
 import { reported } from '../wash/reported';
-import { correctedAim, FIRST_AAC_AIM, PLAIN_AIM, type Aim } from './aacAim';
-import { meterAac } from './meterAac';
-import { planExport } from './plan';
 
 export interface EnginePorts {
   files: FilePorts;

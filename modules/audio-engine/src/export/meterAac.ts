@@ -1,3 +1,4 @@
+import type { Levels } from './aacAim';
 import { finiteOrNull, gainToDb } from '../dsp/level';
 import { LoudnessMeter } from '../dsp/loudness';
 import { TruePeakMeter } from '../dsp/truePeak';
@@ -5,7 +6,6 @@ import { BATCH_PACKETS, decodeAac, parseAacConfig } from '../formats/aac/aacConf
 import type { AacDecoding } from '../formats/aac/aacDecoding';
 import { keepSpans } from '../formats/keepSpans';
 import { EngineError } from '../model/errors';
-import type { Levels } from './aacAim';
 
 /** The levels that a player will get from these packets. They take in the padding at the end. */
 export async function meterAac(

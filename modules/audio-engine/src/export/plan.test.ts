@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { STAND_IN_SOURCE } from '../testing/standInReport';
 import { planExport } from './plan';
+import { STAND_IN_SOURCE } from '../testing/standInReport';
 
 function plan({ sampleRate = 44_100, channels = 2, seconds = 10 }, choices) {
   const source = { ...STAND_IN_SOURCE, sampleRate, channels, frames: seconds * sampleRate };

@@ -1,8 +1,8 @@
+import { formatRate } from './formatRate';
 import { resampledLength } from '../dsp/resampledLength';
 import { AAC_BIT_RATE, MAX_WAV_BYTES, type ExportChoices, type ExportFormat, type ExportPlan } from '../model/export';
 import type { SourceInfo } from '../model/source';
 import { formatBytes } from '../model/wording';
-import { formatRate } from './formatRate';
 
 const HEADER_AND_TAG_BYTES = 2048;
 /** An M4A's index, and the encoder's habit of running a little over its rate. */

@@ -1,6 +1,6 @@
-import type { EngineError } from '../model/errors';
 import { codeAt } from './bytes';
 import { notAudio, unsupported } from './refusals';
+import type { EngineError } from '../model/errors';
 
 /** Enough for three packets of a transport stream. */
 export const SIGNATURE_BYTES = 400;

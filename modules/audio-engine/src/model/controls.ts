@@ -1,5 +1,5 @@
-import { clamp } from '../dsp/level';
 import { formatLevel } from './wording';
+import { clamp } from '../dsp/level';
 
 export interface ControlSpec {
   label: string;

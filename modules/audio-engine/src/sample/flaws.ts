@@ -1,10 +1,10 @@
 // What a hurried mix does to a song, so that there is something to find and to wash.
-import { bell } from '../dsp/filterShape';
-import { clamp, dbToGain } from '../dsp/level';
 import type { Stereo } from './band';
 import { filtered } from './filtered';
 import { framesIn, SAMPLE_RATE } from './instruments';
 import { BEAT_SECONDS, CLIMAX_BEAT } from './score';
+import { bell } from '../dsp/filterShape';
+import { clamp, dbToGain } from '../dsp/level';
 
 const MUD = bell({ centreHz: 300, widthOctaves: 1.2 }, 9, SAMPLE_RATE);
 const HARSHNESS = bell({ centreHz: 3500, widthOctaves: 1 }, 6, SAMPLE_RATE);

@@ -1,6 +1,6 @@
+import { filtered } from './filtered';
 import { bandPass, highPass, highShelf, type FilterShape } from '../dsp/filterShape';
 import { seededRandom } from '../dsp/random';
-import { filtered } from './filtered';
 
 export const SAMPLE_RATE = 44100;
 

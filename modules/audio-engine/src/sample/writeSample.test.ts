@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createEngine } from '../createEngine';
+import { writeSample } from './writeSample';
 import { nodeAac } from '../formats/aac/nodeAac';
 import { MemoryFiles } from '../testing/memoryFiles';
 import { planAutoWash } from '../wash/plan';
-import { writeSample } from './writeSample';
 
 test('the sample is music that is muddy, harsh, too loud and clipped once, and Auto Wash cleans it', async () => {
   const files = new MemoryFiles();

@@ -2,6 +2,7 @@
 import { planExport } from '../export/plan';
 import { storableTags } from '../export/tags';
 import { PauseGate } from '../job';
+import { STAND_IN_ANALYSIS, STAND_IN_SOURCE, standInReport } from './standInReport';
 import type { TrackReport } from '../model/analysis';
 import type { ChainControls } from '../model/controls';
 import type { AnalyzeRequest, AudioEngine, EngineCall, JobOptions, JobStage, MeasureRequest } from '../model/engine';
@@ -10,7 +11,6 @@ import type { EncodeRequest, EncodeResult, Measurement } from '../model/export';
 import type { MasterFigures, PlayableCopy, PlayableCopyRequest, RenderRequest, RenderResult } from '../model/render';
 import type { SourceInfo } from '../model/source';
 import { WRITTEN_AS } from '../verify/fileChecks';
-import { STAND_IN_ANALYSIS, STAND_IN_SOURCE, standInReport } from './standInReport';
 
 function onTarget({ targetLufs, ceilingDbtp }: ChainControls): MasterFigures & { lufs: number } {
   const untouched = { limiterMaxDb: 0, limiterShare: 0, stoppedShort: false };

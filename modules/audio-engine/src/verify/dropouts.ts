@@ -1,6 +1,6 @@
-import type { Stretch } from '../model/export';
 import type { ChannelOutline, OutlinePair } from './outline';
 import { extendStretches } from './stretches';
+import type { Stretch } from '../model/export';
 
 // A bin has dropped out where the file is under -60 dBFS, the source at the file's gain is over -55 dBFS, and they
 // are 35 dB apart. No setting of the chain takes that much away.

@@ -1,9 +1,9 @@
 // The checks on what kind of file it is.
+import { EXPORT_AGAIN, finding, passed, type Finding } from './finding';
 import { formatRate } from '../export/formatRate';
 import { EXPORT_FORMATS, type ExportFormat, type Measurement, type VerifyRequest } from '../model/export';
 import type { SourceInfo } from '../model/source';
 import { formatLevel, formatTime } from '../model/wording';
-import { EXPORT_AGAIN, finding, passed, type Finding } from './finding';
 
 const DURATION_TOLERANCE_MS = 50;
 

@@ -1,3 +1,7 @@
+import { bitRateKbps, checkChannels, checkDuration, checkFormat, checkSampleRate, durationDeltaMs } from './fileChecks';
+import { EXPORT_AGAIN, type Finding } from './finding';
+import { checkClipping, checkContent, checkLoudness, checkTruePeak } from './signalChecks';
+import { checkMetadata, leftOut } from './tagChecks';
 import {
   EXPORT_FORMATS,
   type CheckId,
@@ -6,10 +10,6 @@ import {
   type Verification,
   type VerifyRequest,
 } from '../model/export';
-import { bitRateKbps, checkChannels, checkDuration, checkFormat, checkSampleRate, durationDeltaMs } from './fileChecks';
-import { EXPORT_AGAIN, type Finding } from './finding';
-import { checkClipping, checkContent, checkLoudness, checkTruePeak } from './signalChecks';
-import { checkMetadata, leftOut } from './tagChecks';
 
 /** In the order of the report. */
 const CHECKS: Record<CheckId, { label: string; run: (file: Measurement, request: VerifyRequest) => Finding }> = {

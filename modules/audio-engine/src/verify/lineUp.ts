@@ -1,8 +1,8 @@
+import { BIN_SAMPLES, type ChannelOutline, type OutlinePair } from './outline';
+import { extendStretches, overlaps } from './stretches';
 import { clamp } from '../dsp/level';
 import { mean, sum } from '../dsp/statistics';
 import type { Stretch } from '../model/export';
-import { BIN_SAMPLES, type ChannelOutline, type OutlinePair } from './outline';
-import { extendStretches, overlaps } from './stretches';
 
 /** The chain's filters turn a tone's phase, which looks like a shift of up to this much. */
 const SLACK_MS = 2;

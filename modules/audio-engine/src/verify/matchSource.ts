@@ -1,9 +1,9 @@
-import { resampled } from '../dsp/resampler';
-import type { Track } from '../formats/track';
-import type { SourceMatch } from '../model/export';
 import { DropoutFinder } from './dropouts';
 import { LineUp } from './lineUp';
 import { BIN_SAMPLES, outlineSampleMs, outlinesOf, pairOutlines } from './outline';
+import { resampled } from '../dsp/resampler';
+import type { Track } from '../formats/track';
+import type { SourceMatch } from '../model/export';
 
 /** Bounds what is stored with a report. */
 const MAX_STRETCHES = 100;

@@ -1,4 +1,5 @@
 import { drain } from '../drain';
+import { matchSource } from './matchSource';
 import { ClippingMeter } from '../dsp/clipping';
 import { finiteOrNull, gainToDb } from '../dsp/level';
 import { LoudnessMeter } from '../dsp/loudness';
@@ -8,7 +9,6 @@ import type { Job } from '../job';
 import type { Measurement } from '../model/export';
 import type { Block } from '../ports';
 import { reported } from '../wash/reported';
-import { matchSource } from './matchSource';
 
 /** Meters a file in one pass, and in the same pass compares it with `source` where one is given. */
 export async function measureTrack(track: Track, source: Track | null, job: Job): Promise<Measurement> {

@@ -1,7 +1,7 @@
 // The checks on what a file sounds like.
+import { EXPORT_AGAIN, finding, passed, type Finding } from './finding';
 import type { Measurement, Stretch, VerifyRequest } from '../model/export';
 import { formatLevel, formatTime } from '../model/wording';
-import { EXPORT_AGAIN, finding, passed, type Finding } from './finding';
 
 const PEAK_TOLERANCE_DB = 0.1;
 const LOUDNESS_TOLERANCE_LU = 0.5;

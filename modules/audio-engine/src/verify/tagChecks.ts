@@ -1,8 +1,8 @@
 // The checks on a file's tags.
+import { finding, listOf, passed, type Finding } from './finding';
 import { storableTags } from '../export/tags';
 import type { ExportMetadata, Measurement, VerifyRequest } from '../model/export';
 import type { SourceTags } from '../model/source';
-import { finding, listOf, passed, type Finding } from './finding';
 
 /** The tags that are set, by their plain names. */
 function namedTags({ title, artist, explicit, aiNote }: ExportMetadata): Map<string, string> {

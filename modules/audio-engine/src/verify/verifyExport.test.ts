@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import { createEngine } from '../createEngine';
+import { verifyExport } from './verifyExport';
 import { seededRandom } from '../dsp/random';
 import { resampled } from '../dsp/resampler';
 import { planExport } from '../export/plan';
@@ -12,7 +13,6 @@ import { writeAudio } from '../formats/write/writeAudio';
 import { MemoryFiles } from '../testing/memoryFiles';
 import { concat, mix, sine, whiteNoise } from '../testing/signals';
 import { collect, streamOf } from '../testing/streams';
-import { verifyExport } from './verifyExport';
 
 const RATE = 44_100;
 const TAGS = { title: '夜の歌 🎵', artist: 'Ana "Q" <b>', explicit: true, aiNote: 'Drums by a model' };

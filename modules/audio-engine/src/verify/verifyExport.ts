@@ -1,7 +1,7 @@
+import { judge, judgeUnreadable } from './judge';
 import type { AudioEngine, JobOptions } from '../model/engine';
 import { EngineError, type EngineErrorCode } from '../model/errors';
 import type { Verification, VerifyRequest } from '../model/export';
-import { judge, judgeUnreadable } from './judge';
 
 /** These say that the bytes are wrong. Any other failure says nothing about the file, and gives no verdict. */
 const UNREADABLE: EngineErrorCode[] = [

@@ -1,8 +1,8 @@
+import type { Survey } from './survey';
 import { dbToGain, gainToDb } from '../dsp/level';
 import { LimiterGain } from '../dsp/limiterGain';
 import { gatedLufs, MOMENTARY_STEPS, powerToLufs, STEPS_PER_SECOND } from '../dsp/loudnessScale';
 import { sum } from '../dsp/statistics';
-import type { Survey } from './survey';
 
 export interface Forecast {
   lufs: number | null;

@@ -6,12 +6,12 @@ import fc from 'fast-check';
 import { dbToGain, gainToDb } from '../dsp/level';
 import { resampledLength } from '../dsp/resampledLength';
 import { Job } from '../job';
+import { solveMaster } from './master';
 import { CONTROL_IDS, CONTROLS, snapControl } from '../model/controls';
 import { PRESETS } from '../model/presets';
 import { assertNear } from '../testing/assertNear';
 import { concat, mix, sine, whiteNoise } from '../testing/signals';
 import { collect } from '../testing/streams';
-import { solveMaster } from './master';
 import { mastered, reportOf, toneIn, trackOf } from './testing/bench';
 
 const RATE = 44100;

@@ -3,10 +3,10 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
+import { planAutoWash } from './plan';
 import { CONTROL_IDS, snapControl } from '../model/controls';
 import { PRESETS } from '../model/presets';
 import { STAND_IN_ANALYSIS, STAND_IN_SOURCE, standInReport } from '../testing/standInReport';
-import { planAutoWash } from './plan';
 
 const CLEAN = { ...STAND_IN_ANALYSIS, integratedLufs: -18, lowMidEnergyRatio: 0.2 };
 

@@ -1,11 +1,11 @@
 // Auto Wash's first half: each control from its own metric, with the reason in plain words.
+import { hasOffset, isBrittle, shelfHzFor, STANDARD_LUFS } from './findings';
 import { clamp, dbToGain } from '../dsp/level';
 import type { Content, TrackProfile } from '../model/analysis';
 import { CONTROL_IDS, CONTROLS, formatControl, snapControl, type ControlId } from '../model/controls';
 import { PRESETS } from '../model/presets';
 import type { WashPlan } from '../model/render';
 import { formatHz, formatLevel } from '../model/wording';
-import { hasOffset, isBrittle, shelfHzFor, STANDARD_LUFS } from './findings';
 
 /** What a control should do, or why it stays where the Auto preset has it. */
 type Decision = { wanted: number; because: (value: number) => string } | { leave: string };

@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { Job } from '../job';
+import { copyPlayable } from './playableCopy';
+import { renderTrack } from './render';
 import { isCancellation } from '../model/errors';
 import { PRESETS } from '../model/presets';
 import { assertNear } from '../testing/assertNear';
 import { MemoryFiles } from '../testing/memoryFiles';
 import { mix, sine, whiteNoise } from '../testing/signals';
-import { copyPlayable } from './playableCopy';
-import { renderTrack } from './render';
 import { reportOf, trackOf } from './testing/bench';
 
 function songAt(sampleRate, db) {

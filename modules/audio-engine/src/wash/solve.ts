@@ -1,7 +1,7 @@
 // Finds the gain that lands on the target once the limiter has done its work.
-import { clamp, gainToDb } from '../dsp/level';
 import { forecast, type Forecast } from './forecast';
 import type { Survey } from './survey';
+import { clamp, gainToDb } from '../dsp/level';
 
 export interface Goal {
   targetLufs: number;

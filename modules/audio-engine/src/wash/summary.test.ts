@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { describeMastering } from './summary';
 import { PRESETS } from '../model/presets';
 import { STAND_IN_ANALYSIS, STAND_IN_SOURCE, standInReport } from '../testing/standInReport';
-import { describeMastering } from './summary';
 
 function reportWith(integratedLufs, noiseFloorDbfs) {
   const report = standInReport(STAND_IN_SOURCE, 'speech', { ...STAND_IN_ANALYSIS, integratedLufs });

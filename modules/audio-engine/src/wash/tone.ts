@@ -1,4 +1,5 @@
 // Turns the seven controls ahead of the gain into stages, aimed by what analysis found.
+import { hasOffset, isBrittle, shelfHzFor } from './findings';
 import { Compressor } from '../dsp/compressor';
 import { DynamicCut, earOf, type Aim } from '../dsp/dynamicCut';
 import { Filter } from '../dsp/filter';
@@ -21,7 +22,6 @@ import { StereoImage } from '../dsp/stereoImage';
 import type { Band, TrackProfile } from '../model/analysis';
 import { CONTROLS, type ChainControls } from '../model/controls';
 import type { MasterRequest } from '../model/render';
-import { hasOffset, isBrittle, shelfHzFor } from './findings';
 
 const OFFSET_FILTER_HZ = 4;
 /** How far under the track's loudness a passage counts as a pause. */

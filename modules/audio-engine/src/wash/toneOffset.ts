@@ -1,13 +1,13 @@
 // The loudest sounds of a track have a tone of their own, such as a kick drum's or an open vowel's, so a limiter that
 // turns them down shifts the tone of the whole. This forecasts the shift, and fits a gentle equalizer against it.
+import { entryGains } from './forecast';
+import { SPECTRA_GRID, type Moment } from './spectra';
+import type { Survey } from './survey';
 import { bellShape } from '../analysis/tone/bellGain';
 import { bell, HIGHEST_CORNER, type FilterShape } from '../dsp/filterShape';
 import { clamp, powerToDb } from '../dsp/level';
 import { mean, sum } from '../dsp/statistics';
 import type { Band } from '../model/analysis';
-import { entryGains } from './forecast';
-import { SPECTRA_GRID, type Moment } from './spectra';
-import type { Survey } from './survey';
 
 /** Where no band moves by more than this against the loudness, the tone is left as it is. */
 const NOTICEABLE_DB = 0.8;

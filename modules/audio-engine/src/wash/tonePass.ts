@@ -1,3 +1,4 @@
+import { toneStages } from './tone';
 import { Filter } from '../dsp/filter';
 import type { FilterShape } from '../dsp/filterShape';
 import { CHUNK_FRAMES, Rack, type Lane } from '../dsp/rack';
@@ -5,7 +6,6 @@ import { resampled } from '../dsp/resampler';
 import { sum } from '../dsp/statistics';
 import type { Track } from '../formats/track';
 import type { MasterRequest } from '../model/render';
-import { toneStages } from './tone';
 
 export interface Chunk {
   lanes: readonly Lane[];

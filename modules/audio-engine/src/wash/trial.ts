@@ -1,11 +1,11 @@
 import { LoudnessMeter } from '../dsp/loudness';
 import type { Job } from '../job';
-import type { Round } from '../model/render';
 import { forecast } from './forecast';
 import { limited } from './limitedPass';
 import { reported } from './reported';
 import { Surveyor, type Survey } from './survey';
 import type { Chunk, TonePass } from './tonePass';
+import type { Round } from '../model/render';
 
 interface TrialSetup {
   pass: TonePass;

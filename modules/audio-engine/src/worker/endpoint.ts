@@ -1,7 +1,7 @@
 import { createBirpc, type BirpcReturn } from 'birpc';
 
-import { EngineError, type EngineErrorCode } from '../model/errors';
 import { Chunk, type Frame } from './protocol';
+import { EngineError, type EngineErrorCode } from '../model/errors';
 
 /** birpc's message: a request has arguments, and a response has a result or an error. */
 interface Message {

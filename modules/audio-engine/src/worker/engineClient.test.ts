@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate as settle } from 'node:timers/promises';
 
-import { EngineError } from '../model/errors';
 import { createEndpoint } from './endpoint';
 import { createEngineClient } from './engineClient';
+import { EngineError } from '../model/errors';
 
 /** A client whose workers do only what the test tells them. */
 function rig() {

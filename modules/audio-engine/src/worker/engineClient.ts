@@ -1,8 +1,8 @@
 import { PauseGate } from '../job';
-import type { AudioEngine, EngineCall, JobOptions } from '../model/engine';
-import { cancellation, EngineError } from '../model/errors';
 import type { WorkerCall, WorkerFault } from './protocol';
 import { WorkerLost, WorkerSession, type Launch } from './workerSession';
+import type { AudioEngine, EngineCall, JobOptions } from '../model/engine';
+import { cancellation, EngineError } from '../model/errors';
 
 /** A job that takes its worker down this often will do so again. */
 const MAX_RUNS = 3;

@@ -1,6 +1,6 @@
 // The browser's private file system, as both the web app and its worker use it.
-import { EngineError, nameTaken, noSpace, readFailure, writeFailure } from '../model/errors';
 import { parseAppPath } from './appPath';
+import { EngineError, nameTaken, noSpace, readFailure, writeFailure } from '../model/errors';
 
 export const DRAFTS_FOLDER = 'drafts';
 

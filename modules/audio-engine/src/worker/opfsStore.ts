@@ -1,6 +1,6 @@
-import { noSpace, writeFailure } from '../model/errors';
 import { createDraft, fileAt, moveTo, reading, removeAt, removeDraft, writing } from './opfs';
 import { Chunk, type ChunkStore } from './protocol';
+import { noSpace, writeFailure } from '../model/errors';
 
 /** Only workers have these, so TypeScript's DOM types lack them. */
 interface SyncAccess {

@@ -1,8 +1,8 @@
 import type { AudioEngine, JobOptions, JobProgress } from '../model/engine';
 import type { FilePorts } from '../ports';
-import { writeSample } from '../sample/writeSample';
 import { CHUNK_BYTES } from './chunkedSource';
 import type { WorkerCall, WorkerFunctions } from './protocol';
+import { writeSample } from '../sample/writeSample';
 
 type Call = (file: string, request: never, options: JobOptions) => Promise<unknown>;
 

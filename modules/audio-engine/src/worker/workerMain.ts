@@ -1,6 +1,5 @@
 // The entry of the engine's worker, which scripts/build-engine-page.ts bundles for both hosts.
 import { createEngine } from '../createEngine';
-import { systemAac } from '../formats/aac/systemAac';
 import { chunkedFiles } from './chunkedFiles';
 import { createEndpoint } from './endpoint';
 import { opfsStore } from './opfsStore';
@@ -8,6 +7,7 @@ import { pageDecoder } from './pageAudio';
 import type { AppFunctions, ChunkStore, Frame } from './protocol';
 import { serveEngine } from './serveEngine';
 import type { WorkerSetup } from './startWorker';
+import { systemAac } from '../formats/aac/systemAac';
 
 function send(frame: Frame<Uint8Array>): void {
   self.postMessage(frame, { transfer: frame.body ? [frame.body.buffer] : [] });

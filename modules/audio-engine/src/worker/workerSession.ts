@@ -1,8 +1,8 @@
-import type { JobOptions } from '../model/engine';
-import { cancellation } from '../model/errors';
 import { createEndpoint, type Endpoint } from './endpoint';
 import type { AppFunctions, ChunkStore, WorkerCall, WorkerFault, WorkerFunctions } from './protocol';
 import type { WorkerHandle, WorkerListener } from './startWorker';
+import type { JobOptions } from '../model/engine';
+import { cancellation } from '../model/errors';
 
 const WATCH_MS = 5000;
 /** Counted in ticks and not by the clock, which runs on while the app is suspended. */

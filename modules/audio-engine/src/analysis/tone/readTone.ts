@@ -1,11 +1,11 @@
+import { balanceMeter, strongestBump } from './balance';
+import { FAULT_REGIONS, FAULT_RULES, type FaultRule, type ToneFault } from './faults';
+import { essLevelsOf, viewsOf, type Views } from './views';
 import { clamp, gainToDb, powerToDb } from '../../dsp/level';
 import { sum } from '../../dsp/statistics';
 import type { Band, Content } from '../../model/analysis';
 import { sumOver, TONE_GRID } from '../bandGrid';
 import { PROGRAMME_BANDS, type ToneLog } from '../gather/toneLog';
-import { balanceMeter, strongestBump } from './balance';
-import { FAULT_REGIONS, FAULT_RULES, type FaultRule, type ToneFault } from './faults';
-import { essLevelsOf, viewsOf, type Views } from './views';
 
 export interface ToneReading {
   /** How far the band stands above a typical good recording. */

@@ -1,5 +1,5 @@
-import type { Block } from '../../ports';
 import type { AacConfig } from './aacConfig';
+import type { Block } from '../../ports';
 
 /**
  * A host's AAC decoder. It turns batches of raw packets into blocks of any length at `config.sampleRate`, with

@@ -1,9 +1,9 @@
 import type { AudioStream } from '../audioStream';
 import { unsupported } from '../refusals';
 import type { FrameHeader, Framing, SyncedFrames } from '../syncedFrames';
-import type { RawTag } from '../tags/sourceTags';
 import { AAC_RATES, BATCH_PACKETS, decodeAac, parseAacConfig, SAMPLE_PACKETS, type AacConfig } from './aacConfig';
 import type { AacDecoding } from './aacDecoding';
+import type { RawTag } from '../tags/sourceTags';
 
 interface AdtsHeader extends FrameHeader {
   packets: number;

@@ -1,5 +1,5 @@
-import type { Block } from '../../ports';
 import type { AacConfig } from './aacConfig';
+import type { Block } from '../../ports';
 
 /** How far the system's decoder may run ahead of the caller. */
 const QUEUED_PACKETS = 128;

@@ -6,9 +6,9 @@ import type { ByteReader } from '../byteReader';
 import { BitReader, viewOf } from '../bytes';
 import { LibraryInput } from '../libraryInput';
 import { cutBeforeAudio } from '../refusals';
+import { FlacFrameDecoder } from './frameDecoder';
 import { readLibraryTags } from '../tags/libraryTags';
 import type { RawTag } from '../tags/sourceTags';
-import { FlacFrameDecoder } from './frameDecoder';
 
 const MOST_METADATA_BLOCKS = 1000;
 /** A file with no stated length is taken to be this share of its PCM size, which errs on the short side. */

@@ -10,9 +10,9 @@ import { codeAt, viewOf } from '../bytes';
 import { keepSpans } from '../keepSpans';
 import { LibraryInput } from '../libraryInput';
 import { copyProtected, noAudioTrack, unsupported } from '../refusals';
-import { readLibraryTags } from '../tags/libraryTags';
 import { boxAt, boxesIn, readIndex } from './boxes';
 import { readTimeline } from './timeline';
+import { readLibraryTags } from '../tags/libraryTags';
 
 const PROTECTED_ENTRIES = ['drms', 'enca', 'aavd'];
 const CODEC_NAMES: Record<string, string> = {

@@ -1,7 +1,7 @@
 import type { Input, MetadataTags } from 'mediabunny';
 
-import { EngineError } from '../../model/errors';
 import type { RawTag } from './sourceTags';
+import { EngineError } from '../../model/errors';
 
 function flatten({ title, artist, comment, images, raw = {} }: MetadataTags): RawTag[] {
   const tags: RawTag[] = [

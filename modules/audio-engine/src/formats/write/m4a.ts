@@ -1,13 +1,13 @@
 import { EncodedAudioPacketSource, EncodedPacket, Mp4OutputFormat, Output, StreamTarget } from 'mediabunny';
 import type { MetadataTags, StreamTargetChunk } from 'mediabunny';
 
+import { PACKET_FRAMES } from './aacEncoder';
+import { aacPackets } from './aacPackets';
+import type { AudioSpec } from './audioSpec';
 import { drain } from '../../drain';
 import type { ExportMetadata } from '../../model/export';
 import type { Block, ByteSink } from '../../ports';
 import { AAC_RATES } from '../aac/aacConfig';
-import { PACKET_FRAMES } from './aacEncoder';
-import { aacPackets } from './aacPackets';
-import type { AudioSpec } from './audioSpec';
 
 /** Nothing is written before this much is ready, so a song that must be encoded again has cost no writes. */
 const HELD_BYTES = 2 ** 24;

@@ -3,13 +3,13 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
+import { writeAudio } from './writeAudio';
 import { mean } from '../../dsp/statistics';
 import { noSpace } from '../../model/errors';
 import { MAX_BLOCK_FRAMES } from '../../ports';
 import { MemoryFiles } from '../../testing/memoryFiles';
 import { concat, whiteNoise } from '../../testing/signals';
 import { streamOf } from '../../testing/streams';
-import { writeAudio } from './writeAudio';
 
 const specOf = (format, channels) => ({ format, sampleRate: 44_100, channels, metadata: null });
 

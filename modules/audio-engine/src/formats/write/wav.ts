@@ -1,11 +1,11 @@
+import type { AudioSpec } from './audioSpec';
+import { chunk, bytesOf, littleEndian, padding } from './riff';
+import { wavTagChunks } from './wavTags';
 import * as binary from '../../../generated/kernels/packPcm';
 import { kernelFactory } from '../../dsp/kernel';
 import { EngineError } from '../../model/errors';
 import { MAX_WAV_BYTES } from '../../model/export';
 import { MAX_BLOCK_FRAMES, type Block, type ByteSink } from '../../ports';
-import type { AudioSpec } from './audioSpec';
-import { chunk, bytesOf, littleEndian, padding } from './riff';
-import { wavTagChunks } from './wavTags';
 
 const HEADER_BYTES = 44;
 const PLAIN_PCM = 1;

@@ -1,5 +1,5 @@
-import type { ExportMetadata } from '../../model/export';
 import { chunk, bytesOf, type BytePart } from './riff';
+import type { ExportMetadata } from '../../model/export';
 
 const UTF8 = [3];
 

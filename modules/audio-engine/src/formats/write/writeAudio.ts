@@ -1,8 +1,8 @@
-import { storableTags } from '../../export/tags';
-import type { Block, FilePorts } from '../../ports';
 import type { AudioSpec } from './audioSpec';
 import { writeM4a } from './m4a';
 import { writeWav } from './wav';
+import { storableTags } from '../../export/tags';
+import type { Block, FilePorts } from '../../ports';
 
 /** Writes a file that appears whole, or on any failure not at all. */
 export async function writeAudio(
