@@ -16,6 +16,8 @@ const SETTLING_FRAMES = 2;
 /** How far back a frame's data can start, in the bodies of earlier frames. */
 const RESERVOIR_BYTES = 511;
 const CHECKSUM_BYTES = 2;
+/** A run takes a few hundredths of a second. */
+const SILENT_SECONDS = 20;
 const OPTIONS = { enableGapless: false };
 
 /** The file's MP3 frames, `count` at a time. */
@@ -43,27 +45,21 @@ function leadInFrom(frames: Uint8Array[], { bodyStart }: Mp3Header): Uint8Array[
 class DecoderThread {
   /** The library's class extends Worker, which its types leave out. */
   private readonly worker = new MPEGDecoderWebWorker(OPTIONS) as MPEGDecoderWebWorker & Worker;
-  private failure: EngineError | null = null;
-  private onFailure: (error: EngineError) => void = () => {};
   private readonly ready = this.worker.ready;
 
-  constructor() {
-    // The library leaves its calls waiting when the thread dies.
-    this.worker.addEventListener('error', () => {
-      this.failure = new EngineError('read-failed', 'The MP3 decoder stopped. Try again.');
-      this.onFailure(this.failure);
-    });
-  }
-
-  /** One call at a time. Gives the last `frames` samples of each channel. */
+  /** Gives the last `frames` samples of each channel. The library leaves its calls waiting when the thread fails. */
   decode(bytes: Uint8Array, frames: number): Promise<Float32Array[]> {
-    return new Promise((resolve, reject) => {
-      if (this.failure) throw this.failure;
-      this.onFailure = reject;
+    let watch: ReturnType<typeof setInterval>;
+    return new Promise<Float32Array[]>((resolve, reject) => {
+      // Counted in ticks, so that time in which the app was suspended is left out.
+      let seconds = 0;
+      watch = setInterval(() => {
+        if (++seconds > SILENT_SECONDS) reject(new EngineError('read-failed', 'The MP3 decoder stopped. Try again.'));
+      }, 1000);
       this.ready
         .then(() => this.worker.decode(bytes))
         .then(({ channelData }) => resolve(channelData.map((samples) => samples.subarray(-frames))), reject);
-    });
+    }).finally(() => clearInterval(watch));
   }
 
   close(): void {
