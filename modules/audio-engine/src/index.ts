@@ -4,6 +4,7 @@ export * from './analysis/outcomes';
 export * from './analysis/passage';
 export * from './analysis/verdict';
 export * from './dsp/level';
+export { median } from './dsp/statistics';
 export * from './export/formatRate';
 export * from './export/plan';
 export * from './export/tags';

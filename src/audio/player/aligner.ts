@@ -1,3 +1,5 @@
+import { median } from 'audio-engine';
+
 import type { Voice } from './voice';
 
 /** Android reports its position in steps of about 10 ms, so anything finer would chase noise. */
@@ -11,10 +13,6 @@ const SLIDE_MS = 300;
 const SLIDE_SETTLE_MS = 500;
 const MAX_JOIN_SEEKS = 4;
 const READINGS = 3;
-
-export function median(values: number[]): number {
-  return [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)];
-}
 
 interface Progress {
   skewsMs: number[];

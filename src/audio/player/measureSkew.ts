@@ -1,6 +1,6 @@
 import type { AppPath } from '@/src/storage/files/appFiles';
+import { median } from 'audio-engine';
 
-import { median } from './aligner';
 import { ComparePlayer } from './comparePlayer';
 import { openExpoSound } from './expoSound';
 import { takesOf } from './matchedLevel';

@@ -1,5 +1,6 @@
 import { BIN_SAMPLES, type ChannelOutline, type OutlinePair } from './outline';
-import { extendStretches, overlaps } from './stretches';
+import { extendStretches } from './stretches';
+import { overlaps } from '../analysis/spans';
 import { clamp } from '../dsp/level';
 import { mean, sum } from '../dsp/statistics';
 import type { Stretch } from '../model/export';

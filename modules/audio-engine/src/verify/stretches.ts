@@ -6,7 +6,3 @@ export function extendStretches(stretches: Stretch[], startMs: number, endMs: nu
   if (last && startMs - last.endMs < 1) last.endMs = endMs;
   else stretches.push({ startMs, endMs });
 }
-
-export function overlaps(a: Stretch, b: Stretch): boolean {
-  return a.startMs < b.endMs && b.startMs < a.endMs;
-}
