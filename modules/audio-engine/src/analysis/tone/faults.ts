@@ -19,6 +19,8 @@ export interface BalanceClue extends Balance, Clue {
 
 export interface FaultRule {
   balances: BalanceClue[];
+  /** For a fault that can lie in several places: only the strongest of these counts. */
+  places?: BalanceClue[];
   /** How loud the S sounds are against the track. From `aloneFromDb` on they are a fault without any other clue. */
   ess?: Clue & { aloneFromDb: number };
   /** The rise over typical at which good recordings end. */
@@ -34,7 +36,6 @@ export const FAULT_REGIONS: Record<ToneFault, { search: Range; usualHz: number }
 
 const LOW_MIDS: Range = [200, 445];
 const PRESENCE: Range = [2500, 5000];
-const ESS: Range = [5000, 8000];
 const AIR: Range = [8000, 16000];
 
 function clue(
@@ -90,9 +91,13 @@ export const FAULT_RULES: Record<Content, Record<ToneFault, FaultRule>> = {
     },
     brittle: { balances: [clue('constant', AIR, [2000, 7200], 0, -7, 1)], normalDb: 14 },
     sibilance: {
-      balances: [clue('quiet', ESS, [2000, 16000], 3, -0.7, 0.87), clue('quiet', ESS, [2000, 10000], 3, 0.4, 0.87)],
-      ess: { typicalDb: -19.3, weight: 0.26, aloneFromDb: -9 },
-      normalDb: 3.8,
+      balances: [clue('constant', [5600, 9000], [2800, 16000], 3, -3.6, 0.4)],
+      places: [
+        clue('quiet', [5000, 8000], [2000, 16000], 3, -0.7, 1.3),
+        clue('quiet', [7100, 10000], [4000, 12500], 3, 1.2, 1.3),
+      ],
+      ess: { typicalDb: -19.3, weight: 0.2, aloneFromDb: -11 },
+      normalDb: 4.5,
     },
   },
 };

@@ -1,5 +1,5 @@
 import { balanceMeter, strongestBump } from './balance';
-import { FAULT_REGIONS, FAULT_RULES, type FaultRule, type ToneFault } from './faults';
+import { FAULT_REGIONS, FAULT_RULES, type BalanceClue, type FaultRule, type ToneFault } from './faults';
 import { essLevelsOf, viewsOf, type Views } from './views';
 import { clamp, gainToDb, powerToDb } from '../../dsp/level';
 import { sum } from '../../dsp/statistics';
@@ -34,11 +34,13 @@ const NARROWEST_OCTAVES = 1;
 const SHORTEST_MS = 1000;
 const NO_RISE_DB = -10;
 
-function riseOf({ balances, ess, normalDb }: FaultRule, views: Views, essDb: number, sampleRate: number): number {
-  const rise = balances.reduce((total, clue) => {
+function riseOf(rule: FaultRule, views: Views, essDb: number, sampleRate: number): number {
+  const { balances, places, ess, normalDb } = rule;
+  const weigh = (clue: BalanceClue): number => {
     const overDb = balanceMeter(clue, sampleRate)(views[clue.view]) - clue.typicalDb;
-    return total + clue.weight * clamp(overDb, CLUE_FLOOR_DB, clue.view === 'quiet' ? QUIET_CEILING_DB : Infinity);
-  }, 0);
+    return clue.weight * clamp(overDb, CLUE_FLOOR_DB, clue.view === 'quiet' ? QUIET_CEILING_DB : Infinity);
+  };
+  const rise = sum(balances.map(weigh)) + (places ? Math.max(...places.map(weigh)) : 0);
   if (!ess) return rise;
   const overDb = essDb - ess.typicalDb;
   const together = Math.min(rise + ess.weight * Math.max(CLUE_FLOOR_DB, overDb), normalDb + overDb + SOFT_ESS_DB);
@@ -46,8 +48,8 @@ function riseOf({ balances, ess, normalDb }: FaultRule, views: Views, essDb: num
 }
 
 /** The views that find a fault also place it, by the same weights. S sounds themselves show in the loud view. */
-function bandOf(fault: ToneFault, { balances, ess }: FaultRule, views: Views): Band {
-  const clues = ess ? [...balances, { view: 'loud', weight: 1 } as const] : balances;
+function bandOf(fault: ToneFault, { balances, places = [], ess }: FaultRule, views: Views): Band {
+  const clues = ess ? [...balances, ...places, { view: 'loud', weight: 1 } as const] : balances;
   const total = sum(clues.map(({ weight }) => weight));
   const levelsDb = TONE_GRID.centresHz.map(
     (_, band) => sum(clues.map(({ view, weight }) => weight * gainToDb(views[view][band] + 1e-20))) / total,
