@@ -46,8 +46,9 @@ function correlation({ pairs, fileEnergy, sourceEnergy }: Window, lag: number): 
     fileOutside += dot(fileEdge, fileEdge);
     sourceOutside += dot(sourceEdge, sourceEdge);
   }
-  // An overlap that leaves out most of the sound must not count as a full match.
-  const inside = (energy: number, outside: number): number => Math.max(energy - outside, energy / 2);
+  // An edge is excused only its share of the window. Else a lag that hides a reshaped attack would fit best.
+  const share = Math.max(0.5, 1 - Math.abs(lag) / pairs[0].file.samples.length);
+  const inside = (energy: number, outside: number): number => Math.max(energy - outside, share * energy);
   const perfect = Math.sqrt(inside(fileEnergy, fileOutside) * inside(sourceEnergy, sourceOutside));
   return perfect > 0 ? product / perfect : 0;
 }

@@ -147,6 +147,22 @@ test('a shift fails, with its size and direction', async () => {
   }
 });
 
+test('a dying note whose attack was compressed is not taken for a shift', async () => {
+  for (const hz of [440, 660, 1500]) {
+    for (const decayPerSecond of [10, 20, 40]) {
+      for (const most of [0.1, 0.2, 0.4]) {
+        const note = (level) =>
+          sine({ hz, db: -3, seconds: 0.28, sampleRate: RATE }).map(
+            (sample, frame) => sample * level(Math.exp((-decayPerSecond * frame) / RATE)),
+          );
+        const squashed = note((level) => Math.min(most, level));
+        const { overall, summary } = await verify([squashed], { source: [note((level) => level)] });
+        assert.equal(overall, 'pass', `${hz} Hz, ${decayPerSecond}, ${most}: ${summary}`);
+      }
+    }
+  }
+});
+
 test('other content fails, in the whole file or in one passage', async () => {
   const other = tune(2);
   assertVerdict(await verify(other), 'fail', ['content'], /does not line up/);
