@@ -13,7 +13,7 @@ export interface Aim {
 
 export const PLAIN_AIM: Aim = { extraHeadroomDb: 0, extraLu: 0 };
 /** This covers nearly every track, and more would mean more limiting. */
-export const FIRST_AAC_AIM: Aim = { extraHeadroomDb: 0.6, extraLu: 0 };
+export const FIRST_AAC_AIM: Aim = { extraHeadroomDb: 0.3, extraLu: 0 };
 
 /** The last encode stands whatever it measures, and its verification says so. */
 const MAX_ENCODES = 6;
@@ -21,7 +21,6 @@ const MAX_ENCODES = 6;
 const RETRY_MARGIN_DB = 0.2;
 /** A peak this high cannot count as clipping. */
 const UNCLIPPED_DB = gainToDb(CLIP_LEVEL) - 0.02;
-const MOST_DECODER_SPREAD_DB = 0.5;
 const CLOSE_ENOUGH_LU = 0.4;
 const MOST_EXTRA_LU = 1.5;
 /** The padding of a shorter clip changes its reading. */
@@ -41,10 +40,7 @@ export interface Attempt {
 export function correctedAim({ number, aim, master, decoded, durationMs }: Attempt, ceilingDbtp: number): Aim | null {
   if (number >= MAX_ENCODES || master.truePeakDbtp === null || decoded.truePeakDbtp === null) return null;
   const overshootDb = decoded.truePeakDbtp - master.truePeakDbtp;
-  // Each decoder makes up its own noise for the bands that AAC codes as noise, so the next one may peak higher than
-  // this one did. The difference grows with the overshoot, and verification's tolerance covers the first 0.1 dB.
-  const spreadDb = clamp(overshootDb - 0.1, 0, MOST_DECODER_SPREAD_DB);
-  const isOver = decoded.truePeakDbtp + spreadDb > Math.min(ceilingDbtp, UNCLIPPED_DB);
+  const isOver = decoded.truePeakDbtp > Math.min(ceilingDbtp, UNCLIPPED_DB);
 
   const lostLu =
     master.lufs === null || decoded.lufs === null || durationMs < STEADY_READING_MS

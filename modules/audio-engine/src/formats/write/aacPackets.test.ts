@@ -4,8 +4,9 @@ import { test } from 'node:test';
 import { seededRandom } from '../../dsp/random';
 import { sum } from '../../dsp/statistics';
 import { MemoryFiles } from '../../testing/memoryFiles';
-import { sine } from '../../testing/signals';
+import { sine, whiteNoise } from '../../testing/signals';
 import { collect, streamOf } from '../../testing/streams';
+import { parseAacConfig } from '../aac/aacConfig';
 import { nodeAac } from '../aac/nodeAac';
 import { BitReader } from '../bytes';
 import { TrackStore } from '../trackStore';
@@ -37,6 +38,17 @@ test('a tone crosses from run to run with no shift and no click', async () => {
     const errors = output.subarray(join - 4096, join + 4096).map((sample, at) => sample - input[join - 4096 + at]);
     assert.ok(Math.max(...errors.map(Math.abs)) < 0.002, `at ${join}`);
   }
+});
+
+test("nothing is left to a decoder's own noise, so every player gets the same peaks", async () => {
+  const hits = whiteNoise(3 * RATE, -6, 1).map((sample, at) => sample * Math.exp(-(at % 9000) / 500));
+  const packets = [];
+  for await (const { data } of aacPackets(streamOf([hits, hits.toReversed()]), RATE, 2)) packets.push(data);
+  // The second time through, the decoder's noise generator is in another state.
+  const config = parseAacConfig(Uint8Array.of(0x12, 0x10), [], 2);
+  const [twice] = await collect(nodeAac(config, [packets, packets]));
+  const half = twice.length / 2;
+  assert.deepEqual(twice.subarray(half + 2 * PACKET_FRAMES), twice.subarray(2 * PACKET_FRAMES, half));
 });
 
 /** A mono packet's window: 0 is long, 1 leads into the short ones, 2 is short, and 3 leads out of them. */

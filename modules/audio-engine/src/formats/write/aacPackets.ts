@@ -33,31 +33,29 @@ function interleave(block: Block, start: number, target: Float32Array): void {
   }
 }
 
-/** Cuts a track into overlapping runs. Each run's samples stay valid while ENCODERS further runs are cut. */
+/** Cuts a track into overlapping runs. A run's samples are valid until the next is asked for. */
 async function* runsOf(blocks: AsyncIterable<Block>, channels: number): AsyncGenerator<Run> {
   const leadIn = LEAD_IN_PACKETS * PACKET_FRAMES;
   const overlap = leadIn + LOOK_AHEAD_PACKETS * PACKET_FRAMES;
   const full = overlap + RUN_PACKETS * PACKET_FRAMES;
-  const buffers = Array.from({ length: ENCODERS + 1 }, () => new Float32Array((full + 2 * PACKET_FRAMES) * channels));
+  const samples = new Float32Array((full + 2 * PACKET_FRAMES) * channels);
   let filled = leadIn;
   for await (const block of blocks) {
     for (let taken = 0; taken < block[0].length;) {
-      const [samples] = buffers;
       const count = Math.min(block[0].length - taken, full - filled);
       interleave(block, taken, samples.subarray(filled * channels, (filled + count) * channels));
       taken += count;
       filled += count;
       if (filled < full) break;
       yield { samples: samples.subarray(0, full * channels), frames: RUN_PACKETS * PACKET_FRAMES };
-      buffers.push(...buffers.splice(0, 1));
-      buffers[0].set(samples.subarray((full - overlap) * channels, full * channels));
+      samples.copyWithin(0, (full - overlap) * channels, full * channels);
       filled = overlap;
     }
   }
   // The packets run one behind the samples, so the last run has one more.
   const frames = filled - leadIn + PACKET_FRAMES;
   const length = overlap + PACKET_FRAMES * Math.ceil(frames / PACKET_FRAMES);
-  yield { samples: buffers[0].subarray(0, length * channels).fill(0, filled * channels), frames };
+  yield { samples: samples.subarray(0, length * channels).fill(0, filled * channels), frames };
 }
 
 async function encodeRun(encoder: AacEncoder, { samples, frames }: Run): Promise<AacPacket[]> {
@@ -77,7 +75,6 @@ export async function* aacPackets(
   try {
     for await (const packets of sideBySide(runsOf(blocks, channels), ENCODERS, encode)) yield* packets;
   } finally {
-    // Only now, since an encoder that is closed in mid-run never releases what it was fed.
-    await Promise.all(encoders.map((encoder) => encoder.close()));
+    encoders.forEach((encoder) => encoder.close());
   }
 }
