@@ -84,7 +84,7 @@ export class Analyzer {
 
     const stepMs = this.ms(slicer.sliceFrames * SLICES_PER_STEP);
     const findings = [
-      ...clippingFindings(this.clips, source),
+      ...clippingFindings(this.clips, source, total.peak),
       ...levelFindings({ analysis, steps: levels.steps, stepMs, durationMs, noiseFloorDbfs: noiseFloor }),
       ...(analysis.integratedLufs === null ? [] : toneFindings(readings, passages, content)),
       ...(analysis.integratedLufs !== null && stereo

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import fc from 'fast-check';
+
 import { METERS } from './meters';
 import { issueOutcomes } from './outcomes';
 import { verdictOf } from './verdict';
@@ -50,6 +52,45 @@ test('flat tops are found after turning down and dithering to 16 bits; a round b
     ['turned-down', 'high', 2000, 2300],
   ]);
   for (const db of [-1, -20, -38]) assert.deepEqual(issuesOf(reportOn(dithered(tone(db, 3, 41))), 'clipping'), []);
+});
+
+test("flat tops are still found under a codec's ripple, at any level and in one channel", () => {
+  const noise = (seconds, db, seed) => mix(...[0, 1, 2].map((part) => whiteNoise(seconds * RATE, db, 3 * seed + part)));
+  const cut = noise(1, 0, 1).map((sample) => clamp(sample, -1.4, 1.4));
+  const signal = mix(concat([noise(2, -20, 2), cut, noise(2, -20, 3)]), noise(5, -32, 4));
+  for (const gain of [0.5, 0.05]) {
+    const [issue, ...others] = issuesOf(reportOn(scaled(noise(5, -20, 5), gain), scaled(signal, gain)), 'clipping');
+    assert.deepEqual(briefly([issue, ...others]), [['turned-down', 'high', 2000, 3000]]);
+    assert.match(issue.evidence, gain === 0.5 ? /at .3\.\d dBFS/ : /at .23\.\d dBFS/);
+  }
+});
+
+test('the few values of a quiet 8-bit file are not clipping', () => {
+  for (const steps of [1, 2, 4, 8, 16]) {
+    const coarse = whiteNoise(2 * RATE, 0, steps).map((sample) => Math.round(steps * sample) / 128);
+    assert.deepEqual(issuesOf(analyzed({ channels: [coarse], sampleRate: RATE }, { codec: 'pcm-u8' }), 'clipping'), []);
+  }
+});
+
+test('plain synthesizer notes and saturated kick drums are not clipping', () => {
+  const waves = [
+    Math.sin,
+    (phase) => Math.asin(Math.sin(phase)),
+    (phase) => Math.sign(Math.sin(phase)),
+    (phase) => (Math.sin(phase) > 0.7 ? 1 : -0.4),
+    (phase) => Math.sin(phase) + Math.sin(3 * phase) / 9,
+  ];
+  const hiss = whiteNoise(2 * RATE, -45, 1);
+  const played = (note) => hiss.map((sample, at) => sample + 0.3 * note((at / RATE) % 0.5));
+  const isClean = (signal) => issuesOf(reportOn(signal), 'clipping').length === 0;
+  fc.assert(
+    fc.property(fc.constantFrom(...waves), fc.integer({ min: 40, max: 2000 }), (wave, hz) =>
+      isClean(played((time) => wave(2 * Math.PI * hz * time) * Math.min(1, time / 0.03, (0.5 - time) / 0.12))),
+    ),
+    { seed: 1, numRuns: 40, examples: waves.flatMap((wave) => [1000, 1600].map((hz) => [wave, hz])) },
+  );
+  const kick = (time) => Math.tanh(12 * Math.exp(-25 * time) * Math.sin(2 * Math.PI * 55 * time));
+  assert.ok(isClean(played(kick)));
 });
 
 test('many clipped places make a short list that leaves none out', () => {

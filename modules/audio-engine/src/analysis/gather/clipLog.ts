@@ -1,3 +1,4 @@
+import { PileLog } from './pileLog';
 import type { Slicer } from './slicer';
 import { CLIP_LEVEL, ClippingMeter } from '../../dsp/clipping';
 import { dbToGain } from '../../dsp/level';
@@ -60,12 +61,15 @@ export class ClipLog {
   readonly overs: BurstList;
   /** A clipper cuts at one level again and again, so a top that is flat by chance stays in a burst of its own. */
   readonly flats: BurstList;
+  /** Flat tops that a codec or a resampler has rippled. */
+  readonly rippled: PileLog;
   private wasHot = false;
 
   constructor(sampleRate: number, channels: number) {
     this.meter = new ClippingMeter(channels);
     this.overs = new BurstList(BURST_GAP_SECONDS.overs * sampleRate, Infinity);
     this.flats = new BurstList(BURST_GAP_SECONDS.flats * sampleRate, SAME_LEVEL);
+    this.rippled = new PileLog(channels, LEAST_FLAT_LEVEL);
   }
 
   add(slice: Slicer): void {
@@ -78,5 +82,6 @@ export class ClipLog {
     const flat = slice.flatTops(Math.max(LEAST_FLAT_LEVEL, slice.peak / 2));
     if (flat) this.flats.add(slice, flat.samples, flat.longest, flat.level);
     if (clipped > 0) this.overs.add(slice, clipped, 0, slice.peak);
+    this.rippled.add(slice);
   }
 }

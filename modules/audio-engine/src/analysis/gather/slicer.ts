@@ -85,8 +85,11 @@ export class Slicer {
   }
 
   get peak(): number {
-    const { figures } = this;
-    return Math.max(figures[0], -figures[1], figures[4], -figures[5]);
+    return Math.max(this.peakOf(0), this.peakOf(1));
+  }
+
+  peakOf(channel: number): number {
+    return Math.max(this.figures[4 * channel], -this.figures[4 * channel + 1]);
   }
 
   /** The sum of left times right. */
