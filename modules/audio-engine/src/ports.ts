@@ -27,7 +27,7 @@ export interface FilePorts {
 export type StartThread = (
   source: string,
   listener: { onMessage(message: unknown): void; onFailure(reason: string): void },
-) => { post(message: unknown): void; stop(): void };
+) => { post(message: unknown, transfer: ArrayBuffer[]): void; stop(): void };
 
 /** One array of equal length for each channel. Read-only, and valid until the next block is asked for. */
 export type Block = readonly Float32Array[];

@@ -7,5 +7,5 @@ export const startThread: StartThread = (source, { onMessage, onFailure }) => {
   // Without this process's loaders, which a bundled script does not need.
   const worker = new Worker(script, { eval: true, execArgv: [] });
   worker.on('message', onMessage).on('error', (error) => onFailure(error.message));
-  return { post: (message) => worker.postMessage(message), stop: () => void worker.terminate() };
+  return { post: (message, transfer) => worker.postMessage(message, transfer), stop: () => void worker.terminate() };
 };

@@ -6,7 +6,7 @@ export const startThread: StartThread = (source, { onMessage, onFailure }) => {
   worker.onmessage = ({ data }) => onMessage(data);
   worker.onerror = ({ message }) => onFailure(message);
   return {
-    post: (message) => worker.postMessage(message),
+    post: (message, transfer) => worker.postMessage(message, transfer),
     stop: () => {
       worker.terminate();
       URL.revokeObjectURL(url);

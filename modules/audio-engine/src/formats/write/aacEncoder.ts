@@ -9,6 +9,7 @@ export const PACKET_FRAMES = 1024;
 /** One libavcodec encoder, on a thread of its own until `close`. */
 export class AacEncoder {
   private onReply: (reply: AacReply) => void = () => {};
+  private buffer = new ArrayBuffer(0);
   private failure: AacReply | null = null;
   private readonly thread = startThread(aacThreadSource, {
     onMessage: (reply) => this.onReply(reply as AacReply),
@@ -27,12 +28,16 @@ export class AacEncoder {
   async encode(samples: Float32Array): Promise<Uint8Array[]> {
     const { sampleRate, channels } = this;
     const count = samples.length / channels / PACKET_FRAMES - 1;
-    this.thread.post({ samples, sampleRate, channels } satisfies AacRequest);
+    if (this.buffer.byteLength < samples.byteLength) this.buffer = new ArrayBuffer(samples.byteLength);
+    const copy = new Float32Array(this.buffer, 0, samples.length);
+    copy.set(samples);
+    this.thread.post({ samples: copy, sampleRate, channels } satisfies AacRequest, [this.buffer]);
     const reply = this.failure ?? (await new Promise<AacReply>((resolve) => (this.onReply = resolve)));
     if ('failure' in reply) {
       const message = 'The M4A encoder stopped. Try again, or choose WAV.';
       throw new EngineError('write-failed', message, { cause: reply.failure });
     }
+    this.buffer = reply.buffer;
     // From the second call on, the first packet is left over from the call before.
     return reply.packets.slice(-count);
   }

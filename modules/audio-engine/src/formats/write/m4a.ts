@@ -9,8 +9,8 @@ import type { ExportMetadata } from '../../model/export';
 import type { Block, ByteSink } from '../../ports';
 import { AAC_RATES } from '../aac/aacConfig';
 
-/** Nothing is written before this much is ready, so a song that must be encoded again has cost no writes. */
-const HELD_BYTES = 2 ** 24;
+/** Nothing is written before this much is ready, so an encode that is discarded has cost few writes. */
+const HELD_BYTES = 2 ** 22;
 const LOW_COMPLEXITY = 2;
 
 function audioSpecificConfig({ sampleRate, channels }: AudioSpec): Uint8Array {
