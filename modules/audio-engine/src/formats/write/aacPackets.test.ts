@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { drain } from '../../drain';
 import { seededRandom } from '../../dsp/random';
 import { sum } from '../../dsp/statistics';
 import { MemoryFiles } from '../../testing/memoryFiles';
@@ -49,6 +50,13 @@ test("nothing is left to a decoder's own noise, so every player gets the same pe
   const [twice] = await collect(nodeAac(config, [packets, packets]));
   const half = twice.length / 2;
   assert.deepEqual(twice.subarray(half + 2 * PACKET_FRAMES), twice.subarray(2 * PACKET_FRAMES, half));
+});
+
+test('an encoder that fails says so, and its thread ends', async () => {
+  await assert.rejects(drain(aacPackets(streamOf([tone(100)]), 12_345, 1)), {
+    code: 'write-failed',
+    message: /choose WAV/,
+  });
 });
 
 /** A mono packet's window: 0 is long, 1 leads into the short ones, 2 is short, and 3 leads out of them. */
