@@ -135,8 +135,7 @@ test('most clean recordings get no passage marker at all', (context) =>
 const TONE_TRIALS = ['mud', 'harshness', 'sibilance'].flatMap((type) => [`${type}, usual`, `${type}, varied`]);
 for (const trial of [...TONE_TRIALS, 'shimmer', 'mud passage', 'harshness passage', 'rumble', 'out-of-phase bass']) {
   test(`at least 80% of planted faults are found: ${trial}`, (context) =>
-    assert.ok(shareOf(context, trial, false) >= 0.8),
-  );
+    assert.ok(shareOf(context, trial, false) >= 0.8));
 }
 
 for (const trial of ['clipping', 'clipping, turned down']) {
