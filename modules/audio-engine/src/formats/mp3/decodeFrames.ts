@@ -6,6 +6,7 @@ import { EngineError } from '../../model/errors';
 import { MAX_BLOCK_FRAMES, type Block } from '../../ports';
 import { joinBytes } from '../bytes';
 import { sideBySide } from '../sideBySide';
+import { unlessSilent } from '../unlessSilent';
 import type { Mp3Header } from './frameHeader';
 
 /** Fixed, not taken from the core count, so that every device gets the same samples. */
@@ -47,19 +48,14 @@ class DecoderThread {
   private readonly worker = new MPEGDecoderWebWorker(OPTIONS) as MPEGDecoderWebWorker & Worker;
   private readonly ready = this.worker.ready;
 
-  /** Gives the last `frames` samples of each channel. The library leaves its calls waiting when the thread fails. */
-  decode(bytes: Uint8Array, frames: number): Promise<Float32Array[]> {
-    let watch: ReturnType<typeof setInterval>;
-    return new Promise<Float32Array[]>((resolve, reject) => {
-      // Counted in ticks, so that time in which the app was suspended is left out.
-      let seconds = 0;
-      watch = setInterval(() => {
-        if (++seconds > SILENT_SECONDS) reject(new EngineError('read-failed', 'The MP3 decoder stopped. Try again.'));
-      }, 1000);
-      this.ready
-        .then(() => this.worker.decode(bytes))
-        .then(({ channelData }) => resolve(channelData.map((samples) => samples.subarray(-frames))), reject);
-    }).finally(() => clearInterval(watch));
+  /** Gives the last `frames` samples of each channel. */
+  async decode(bytes: Uint8Array, frames: number): Promise<Float32Array[]> {
+    const { channelData } = await unlessSilent(
+      this.ready.then(() => this.worker.decode(bytes)),
+      SILENT_SECONDS,
+      () => new EngineError('read-failed', 'The MP3 decoder stopped. Try again.'),
+    );
+    return channelData.map((samples) => samples.subarray(-frames));
   }
 
   close(): void {
