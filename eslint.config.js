@@ -48,8 +48,6 @@ export default defineConfig([
       'import/default': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
-      // The engine's build resolves this name.
-      'import/no-unresolved': ['error', { ignore: ['^libav-aac$'] }],
       'react-hooks/exhaustive-deps': 'error',
     },
   },

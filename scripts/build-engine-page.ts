@@ -1,17 +1,16 @@
-// Bundles the AAC encoder's thread, the engine's worker for the web app, and the phone's page around that worker.
+// Bundles the engine's worker for the web app, and the phone's inline page around the same worker.
 import { createHash } from 'node:crypto';
-import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
+import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { build, type BuildOptions, type Plugin } from 'esbuild';
+import { build, type BuildOptions } from 'esbuild';
 
 const engine = join(import.meta.dirname, '../modules/audio-engine');
 const generated = join(engine, 'generated');
 
 async function bundle(entry: string, options: BuildOptions): Promise<string> {
   const { outputFiles, metafile } = await build({
-    entryPoints: [join(engine, 'src', entry)],
+    entryPoints: [join(engine, 'src/worker', entry)],
     bundle: true,
     minify: true,
     format: 'iife',
@@ -42,37 +41,20 @@ function pageAround(script: string): string {
 
 /** Renamed into place, so that a running bundler never reads half a file. */
 function writeModule(name: string, text: string): void {
-  const file = join(generated, `${name}.ts`);
-  const part = `${file}.${process.pid}`;
+  const target = join(generated, `${name}.ts`);
+  const part = `${target}.${process.pid}`;
   writeFileSync(part, `export const ${name}: string = ${JSON.stringify(text)};\n`);
-  renameSync(part, file);
+  renameSync(part, target);
 }
 
-/** The encoder's package ships its WebAssembly loader as CommonJS, with one `import.meta` that nothing needs. */
-const libavAac: Plugin = {
-  name: 'libav-aac',
-  setup({ onResolve, onLoad }) {
-    const main = createRequire(join(engine, 'package.json')).resolve('@mediabunny/aac-encoder');
-    const path = join(main, '../../modules/build/aac.js');
-    onResolve({ filter: /^libav-aac$/ }, () => ({ path, namespace: 'libav-aac' }));
-    onLoad({ filter: /./, namespace: 'libav-aac' }, () => ({
-      contents: `${readFileSync(path, 'utf8').replace('import.meta.url', '""')}\nmodule.exports = exports.default;`,
-    }));
-  },
-};
-
-const target = ['safari16.4', 'chrome110'];
-const aacThreadSource = await bundle('formats/write/aacThreadMain.ts', { target, plugins: [libavAac] });
-mkdirSync(generated, { recursive: true });
-writeModule('aacThreadSource', aacThreadSource);
-
-const workerSource = await bundle('worker/workerMain.ts', { target });
+const workerSource = await bundle('workerMain.ts', { target: ['safari16.4', 'chrome110'] });
 // The page must still parse in a WebView that is too old for the worker, so that it can say so.
-const pageScript = await bundle('worker/pageMain.ts', {
+const pageScript = await bundle('pageMain.ts', {
   target: 'es2015',
   supported: { 'template-literal': false },
   define: { WORKER_SOURCE: JSON.stringify(workerSource) },
 });
 
+mkdirSync(generated, { recursive: true });
 writeModule('workerSource', workerSource);
 writeModule('enginePage', pageAround(pageScript));

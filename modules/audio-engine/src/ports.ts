@@ -23,12 +23,6 @@ export interface FilePorts {
   remove(path: string): Promise<void>;
 }
 
-/** Runs a bundled script on its own thread, where it talks through `self`. `#startThread` names the host's one. */
-export type StartThread = (
-  source: string,
-  listener: { onMessage(message: unknown): void; onFailure(reason: string): void },
-) => { post(message: unknown, transfer: ArrayBuffer[]): void; stop(): void };
-
 /** One array of equal length for each channel. Read-only, and valid until the next block is asked for. */
 export type Block = readonly Float32Array[];
 

@@ -13,7 +13,7 @@ export interface Aim {
 
 export const PLAIN_AIM: Aim = { extraHeadroomDb: 0, extraLu: 0 };
 /** This covers nearly every track, and more would mean more limiting. */
-export const FIRST_AAC_AIM: Aim = { extraHeadroomDb: 0.3, extraLu: 0 };
+export const FIRST_AAC_AIM: Aim = { extraHeadroomDb: 0.5, extraLu: 0 };
 
 /** The last encode stands whatever it measures, and its verification says so. */
 const MAX_ENCODES = 6;

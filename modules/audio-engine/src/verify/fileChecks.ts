@@ -75,7 +75,7 @@ export function checkFormat({ source: file }: Measurement, { plan }: VerifyReque
       },
     );
   }
-  const thrift = plan.format === 'm4a' ? ' Simple sound needs fewer bits than AAC is offered, which is no fault.' : '';
+  const thrift = plan.format === 'm4a' ? ' Mono or simple sound needs fewer bits, which is no fault.' : '';
   return passed(values, `The bytes inside are the format that you chose.${thrift}`);
 }
 

@@ -20,7 +20,7 @@ export interface AacConfig {
 export const AAC_RATES = [96000, 88200, 64000, 48000, 44100, 32000, 24000, 22050, 16000, 12000, 11025, 8000, 7350];
 const LAYOUT_CHANNELS = [0, 1, 2, 3, 4, 5, 6, 8, 0, 0, 0, 7, 8, 24, 8];
 const OBJECT_TYPE = { lowComplexity: 2, sbr: 5, parametricStereo: 29 };
-const FILL_ELEMENT = 6;
+export const FILL_ELEMENT = 6;
 const SBR_PAYLOADS = [13, 14];
 /** Enough packets to tell SBR data from chance. */
 export const SAMPLE_PACKETS = 16;

@@ -1,48 +1,45 @@
-import { startThread } from '#startThread';
-
-import type { AacReply, AacRequest } from './aacThreadMain';
-import { aacThreadSource } from '../../../generated/aacThreadSource';
+import { AacThread, MAX_PACKET_BITS, PACKET_FRAMES } from './aacThread';
 import { EngineError } from '../../model/errors';
+import { AAC_BIT_RATE } from '../../model/export';
 
-export const PACKET_FRAMES = 1024;
+/** Offered more of a packet than this, the encoder often overfills one. It holds mono at 44.1 kHz to 238 kbps. */
+const MOST_PACKET_SHARE = 0.9;
+/** Leaves room in a packet for all that the encoder spends on a sudden sound. */
+const CAREFUL_BIT_RATE = 160_000;
 
-/** One libavcodec encoder, on a thread of its own until `close`. */
+/**
+ * Encodes runs of a track, one at a time. When a sudden sound does not fit a packet, FFmpeg's encoder overfills it or
+ * never finishes it, so that run is encoded again at a lower bit rate.
+ */
 export class AacEncoder {
-  private onReply: (reply: AacReply) => void = () => {};
-  private buffer = new ArrayBuffer(0);
-  private failure: AacReply | null = null;
-  private readonly thread = startThread(aacThreadSource, {
-    onMessage: (reply) => this.onReply(reply as AacReply),
-    onFailure: (failure) => this.onReply((this.failure = { failure })),
-  });
+  private thread: AacThread | null = null;
 
   constructor(
     private readonly sampleRate: number,
     private readonly channels: number,
   ) {}
 
-  /**
-   * Takes a copy of a whole number of packets' worth of interleaved samples, one call at a time. The encoder looks one
-   * packet ahead, so it gives one packet fewer than that. Packet n decodes to the samples fed as n - 1.
-   */
   async encode(samples: Float32Array): Promise<Uint8Array[]> {
     const { sampleRate, channels } = this;
-    const count = samples.length / channels / PACKET_FRAMES - 1;
-    if (this.buffer.byteLength < samples.byteLength) this.buffer = new ArrayBuffer(samples.byteLength);
-    const copy = new Float32Array(this.buffer, 0, samples.length);
-    copy.set(samples);
-    this.thread.post({ samples: copy, sampleRate, channels } satisfies AacRequest, [this.buffer]);
-    const reply = this.failure ?? (await new Promise<AacReply>((resolve) => (this.onReply = resolve)));
-    if ('failure' in reply) {
-      const message = 'The M4A encoder stopped. Try again, or choose WAV.';
-      throw new EngineError('write-failed', message, { cause: reply.failure });
-    }
-    this.buffer = reply.buffer;
-    // From the second call on, the first packet is left over from the call before.
-    return reply.packets.slice(-count);
+    const mostBitRate = Math.floor((MOST_PACKET_SHARE * MAX_PACKET_BITS * channels * sampleRate) / PACKET_FRAMES);
+    this.thread ??= new AacThread(sampleRate, channels, Math.min(AAC_BIT_RATE, mostBitRate));
+    return this.thread.encode(samples).catch(() => this.encodeCarefully(samples));
   }
 
-  close(): void {
-    this.thread.stop();
+  async close(): Promise<void> {
+    await this.thread?.close();
+    this.thread = null;
+  }
+
+  private async encodeCarefully(samples: Float32Array): Promise<Uint8Array[]> {
+    await this.close();
+    const thread = new AacThread(this.sampleRate, this.channels, CAREFUL_BIT_RATE);
+    try {
+      return await thread.encode(samples);
+    } catch (cause) {
+      throw new EngineError('write-failed', 'The M4A encoder stopped. Try again, or choose WAV.', { cause });
+    } finally {
+      await thread.close();
+    }
   }
 }

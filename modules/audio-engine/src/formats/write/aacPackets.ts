@@ -1,15 +1,19 @@
 // AAC encoding is the slowest step of an export, so a track is cut into runs that are encoded side by side.
-// A packet depends on its neighbours only through its window, which the encoder picks from the last few packets'
-// audio. Each run therefore starts with a lead-in whose packets are dropped, and the runs join without a seam.
+// Each starts with a lead-in, the end of the run before, in which its encoder settles and the two are joined.
+import { seededRandom } from '../../dsp/random';
 import type { Block } from '../../ports';
 import { sideBySide } from '../sideBySide';
-import { AacEncoder, PACKET_FRAMES } from './aacEncoder';
+import { AacEncoder } from './aacEncoder';
+import { joined } from './aacJoin';
+import { PACKET_FRAMES } from './aacThread';
 
 /** Fixed, not taken from the core count, so that every device writes the same bytes. */
 const ENCODERS = 3;
 export const RUN_PACKETS = 256;
 const LEAD_IN_PACKETS = 8;
 const LOOK_AHEAD_PACKETS = 1;
+/** A sudden sound after digital silence can jam the encoder. Noise of this peak prevents it, and is 0 in 16 bits. */
+const FLOOR_PEAK = 2 ** -17;
 
 export interface AacPacket {
   data: Uint8Array;
@@ -20,46 +24,48 @@ export interface AacPacket {
 interface Run {
   /** Interleaved: the lead-in, the run, and the look-ahead. */
   samples: Float32Array;
-  /** What its packets stand for. */
+  /** What its packets stand for, the lead-in's included. */
   frames: number;
 }
 
-/** Fills `target` with the block's frames from `start` on. */
-function interleave(block: Block, start: number, target: Float32Array): void {
-  const { length: channels } = block;
-  for (let channel = 0; channel < channels; channel++) {
-    const plane = block[channel];
-    for (let from = start, to = channel; to < target.length; to += channels) target[to] = plane[from++];
+/** Fills `target` with the block's frames from `start` on, over the noise floor. */
+function interleave(block: Block, start: number, target: Float32Array, random: () => number): void {
+  for (let from = start, to = 0; to < target.length; from++) {
+    const floor = FLOOR_PEAK * (2 * random() - 1);
+    for (const plane of block) target[to++] = plane[from] + floor;
   }
 }
 
-/** Cuts a track into overlapping runs. A run's samples are valid until the next is asked for. */
+/** Cuts a track into overlapping runs. Each run's samples stay valid while ENCODERS further runs are cut. */
 async function* runsOf(blocks: AsyncIterable<Block>, channels: number): AsyncGenerator<Run> {
   const leadIn = LEAD_IN_PACKETS * PACKET_FRAMES;
   const overlap = leadIn + LOOK_AHEAD_PACKETS * PACKET_FRAMES;
   const full = overlap + RUN_PACKETS * PACKET_FRAMES;
-  const samples = new Float32Array((full + 2 * PACKET_FRAMES) * channels);
+  const buffers = Array.from({ length: ENCODERS + 1 }, () => new Float32Array((full + 2 * PACKET_FRAMES) * channels));
+  const random = seededRandom(1);
   let filled = leadIn;
   for await (const block of blocks) {
     for (let taken = 0; taken < block[0].length;) {
+      const [samples] = buffers;
       const count = Math.min(block[0].length - taken, full - filled);
-      interleave(block, taken, samples.subarray(filled * channels, (filled + count) * channels));
+      interleave(block, taken, samples.subarray(filled * channels, (filled + count) * channels), random);
       taken += count;
       filled += count;
       if (filled < full) break;
-      yield { samples: samples.subarray(0, full * channels), frames: RUN_PACKETS * PACKET_FRAMES };
-      samples.copyWithin(0, (full - overlap) * channels, full * channels);
+      yield { samples: samples.subarray(0, full * channels), frames: leadIn + RUN_PACKETS * PACKET_FRAMES };
+      buffers.push(...buffers.splice(0, 1));
+      buffers[0].set(samples.subarray((full - overlap) * channels, full * channels));
       filled = overlap;
     }
   }
   // The packets run one behind the samples, so the last run has one more.
-  const frames = filled - leadIn + PACKET_FRAMES;
-  const length = overlap + PACKET_FRAMES * Math.ceil(frames / PACKET_FRAMES);
-  yield { samples: samples.subarray(0, length * channels).fill(0, filled * channels), frames };
+  const frames = filled + PACKET_FRAMES;
+  const length = PACKET_FRAMES * (Math.ceil(frames / PACKET_FRAMES) + LOOK_AHEAD_PACKETS);
+  yield { samples: buffers[0].subarray(0, length * channels).fill(0, filled * channels), frames };
 }
 
 async function encodeRun(encoder: AacEncoder, { samples, frames }: Run): Promise<AacPacket[]> {
-  const packets = (await encoder.encode(samples)).slice(LEAD_IN_PACKETS);
+  const packets = await encoder.encode(samples);
   return packets.map((data, at) => ({ data, frames: Math.min(PACKET_FRAMES, frames - at * PACKET_FRAMES) }));
 }
 
@@ -73,8 +79,9 @@ export async function* aacPackets(
   const encode = (run: Run, lane: number): Promise<AacPacket[]> =>
     encodeRun((encoders[lane] ??= new AacEncoder(sampleRate, channels)), run);
   try {
-    for await (const packets of sideBySide(runsOf(blocks, channels), ENCODERS, encode)) yield* packets;
+    yield* joined(sideBySide(runsOf(blocks, channels), ENCODERS, encode), LEAD_IN_PACKETS);
   } finally {
-    encoders.forEach((encoder) => encoder.close());
+    // Only now, since an encoder that is closed in mid-run never releases what it was fed.
+    await Promise.all(encoders.map((encoder) => encoder.close()));
   }
 }

@@ -1,8 +1,8 @@
 import { EncodedAudioPacketSource, EncodedPacket, Mp4OutputFormat, Output, StreamTarget } from 'mediabunny';
 import type { MetadataTags, StreamTargetChunk } from 'mediabunny';
 
-import { PACKET_FRAMES } from './aacEncoder';
 import { aacPackets } from './aacPackets';
+import { PACKET_FRAMES } from './aacThread';
 import type { AudioSpec } from './audioSpec';
 import { drain } from '../../drain';
 import type { ExportMetadata } from '../../model/export';
