@@ -6,6 +6,13 @@ export function sum(values: ArrayLike<number>): number {
   return total;
 }
 
+/** Over the length of the shorter. */
+export function dot(a: ArrayLike<number>, b: ArrayLike<number>): number {
+  let total = 0;
+  for (let at = Math.min(a.length, b.length) - 1; at >= 0; at--) total += a[at] * b[at];
+  return total;
+}
+
 export function mean(values: ArrayLike<number>): number {
   return values.length > 0 ? sum(values) / values.length : 0;
 }

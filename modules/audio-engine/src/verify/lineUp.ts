@@ -2,7 +2,7 @@ import { BIN_SAMPLES, type ChannelOutline, type OutlinePair } from './outline';
 import { extendStretches } from './stretches';
 import { overlaps } from '../analysis/spans';
 import { clamp } from '../dsp/level';
-import { mean, sum } from '../dsp/statistics';
+import { dot, mean, sum } from '../dsp/statistics';
 import type { Stretch } from '../model/export';
 
 /** The chain's filters turn a tone's phase, which looks like a shift of up to this much. */
@@ -21,12 +21,6 @@ interface Window {
   pairs: OutlinePair[];
   fileEnergy: number;
   sourceEnergy: number;
-}
-
-function dot(a: Float32Array, b: Float32Array): number {
-  let total = 0;
-  for (let at = Math.min(a.length, b.length) - 1; at >= 0; at--) total += a[at] * b[at];
-  return total;
 }
 
 /** The part of a signal that still overlaps the other once it is moved back by `lag`, and the part that does not. */

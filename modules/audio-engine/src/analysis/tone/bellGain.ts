@@ -1,7 +1,7 @@
 // Estimates, moment by moment, the gain of a bell-shaped boost in a track's spectrum. Notes and instruments move
 // the spectrum too, so each band is weighed by how the track itself varies: a generalised least-squares fit.
 import { clamp } from '../../dsp/level';
-import { mean, median } from '../../dsp/statistics';
+import { dot, mean, median } from '../../dsp/statistics';
 import type { Band } from '../../model/analysis';
 
 /** Variance, in dB², that every band is given on top of its own, so that a slightly different bell still counts. */
@@ -14,12 +14,6 @@ const SWING_LIMIT = 4;
 /** The height of a bell `octaves` from its centre, from 1 down to 0. */
 export function bellShape(octaves: number, widthOctaves: number): number {
   return 1 / (1 + ((2 * octaves) / widthOctaves) ** 2);
-}
-
-function dot(a: ArrayLike<number>, b: ArrayLike<number>): number {
-  let total = 0;
-  for (let at = 0; at < a.length; at++) total += a[at] * b[at];
-  return total;
 }
 
 /** Gauss-Jordan without pivoting, which a positive definite matrix does not need. */
