@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { analyzed } from 'audio-engine/testing/analyzed';
 import { concat, mix } from 'audio-engine/testing/signals';
 
-import { BELLS, excerpt, withBell, withGain } from './support/faults';
+import { BELLS, excerpt, withBell, withClipping, withGain, withHiss } from './support/faults';
 import { decode, ffmpeg, meter } from './support/ffmpeg';
 import { cleanRecordings, recordings, sampleOf } from './support/recordings';
 
@@ -48,6 +48,25 @@ test('music or speech is right on every recording, and on music folded to mono',
     }
   }
 });
+
+const ROOM = 'aecho=0.8:0.8:23|41|67|97|131|173:0.4|0.3|0.22|0.15|0.1|0.06';
+const HARD_VOICES = {
+  'in a live room': (file) => decode(file, ROOM),
+  'under loud hiss': async (file) => withHiss(await decode(file), -8),
+  'levelled like a phone memo': async (file) =>
+    withHiss(await decode(file, `${ROOM},acompressor=threshold=0.005:ratio=4:attack=10:release=60`), -15),
+  'badly clipped': async (file) => withClipping(await decode(file)),
+  'at 8 kHz': (file) => monoAt(file, 8000),
+};
+for (const [condition, spoiled] of Object.entries(HARD_VOICES)) {
+  test(`a voice ${condition} is still speech`, async () => {
+    const takenForMusic = [];
+    for (const file of cleanRecordings('speech')) {
+      if (analyzed(await spoiled(file)).content === 'music') takenForMusic.push(basename(file));
+    }
+    assert.deepEqual(takenForMusic, []);
+  });
+}
 
 test('an episode of voices with a music intro is speech', async () => {
   const voices = await Promise.all(recordings('speech').map((file) => monoAt(file, 44100)));

@@ -111,11 +111,20 @@ export function withShimmer(audio: Decoded, db = -14, seed = 1): Decoded {
   });
 }
 
+function withNoise(audio: Decoded, noise: Float32Array, db: number): Decoded {
+  const gain = (dbToGain(db) * rms(audio.channels[0])) / rms(noise);
+  return mapChannels(audio, (samples) => plus(samples, noise, gain));
+}
+
 /** Steady noise under `belowHz`, `db` against the recording. */
 export function withRumble(audio: Decoded, db = -6, belowHz = 30, seed = 1): Decoded {
-  const rumble = passOnly('below', belowHz, whiteNoise(audio.channels[0].length, 0, seed), audio.sampleRate);
-  const gain = (dbToGain(db) * rms(audio.channels[0])) / rms(rumble);
-  return mapChannels(audio, (samples) => plus(samples, rumble, gain));
+  const noise = whiteNoise(audio.channels[0].length, 0, seed);
+  return withNoise(audio, passOnly('below', belowHz, noise, audio.sampleRate), db);
+}
+
+/** White noise, `db` against the recording. */
+export function withHiss(audio: Decoded, db: number): Decoded {
+  return withNoise(audio, whiteNoise(audio.channels[0].length, 0, 1), db);
 }
 
 /** Driven until `share` of the samples pass `level`, and cut off there. */

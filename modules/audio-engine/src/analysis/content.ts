@@ -1,6 +1,7 @@
-// Speech swells and fades with its syllables and stops between words. Music, even staccato, rings on.
+// Speech swells and fades with its syllables and stops between words, and its S sounds take turns with its vowels.
+// Music, even staccato, rings on, and its highs hit together with the rest.
 import { powerToDb } from '../dsp/level';
-import { mean, percentile, sum } from '../dsp/statistics';
+import { dot, mean, percentile, sum } from '../dsp/statistics';
 import type { Content } from '../model/analysis';
 import type { ToneLog } from './gather/toneLog';
 import type { StereoImage } from './stereoImage';
@@ -9,11 +10,12 @@ const WINDOW_MS = 3000;
 const SHORTEST_MS = 600;
 /** Smoothing over these two lengths brackets the 2 to 8 Hz of syllables. */
 const SYLLABLE_MS = { fast: 60, slow: 500 };
-/** A window with this much level modulation, and gaps this deep, scores 1. */
-const MODULATION_DB = 5.5;
-const GAP_DB = 15;
 const DEEPEST_GAP_DB = 20;
-const LEAST_SCORE = { monoLike: 0.92, wide: 1.15 };
+/** A room, noise or a compressor fills the gaps, but leaves the turns. So highs that move with the rest weigh much. */
+const IN_STEP_WEIGHT_DB = 18;
+/** The highs of a distorted voice move with it too. */
+const MOST_IN_STEP = 0.6;
+const LEAST_SCORE_DB = { monoLike: 12.5, wide: 17 };
 const LEAST_VOICE_SHARE = 0.3;
 const AUDIBLE_SHARE = 10 ** -2.5;
 
@@ -27,14 +29,25 @@ function smoothed(values: number[], length: number): number[] {
   });
 }
 
-function syllableScore(powers: number[], hopMs: number): number {
-  const average = mean(powers);
-  const levels = powers.map((power) => powerToDb(power / average + 1e-4));
+function levelsOf(powers: number[]): number[] {
+  const average = mean(powers) || 1;
+  return powers.map((power) => powerToDb(power / average + 1e-4));
+}
+
+function syllableSwings(levels: number[], hopMs: number): number[] {
   const fast = smoothed(levels, Math.max(1, Math.round(SYLLABLE_MS.fast / hopMs)));
   const slow = smoothed(levels, Math.max(1, Math.round(SYLLABLE_MS.slow / hopMs)));
-  const modulationDb = Math.sqrt(mean(fast.map((level, at) => (level - slow[at]) ** 2)));
+  return fast.map((level, at) => level - slow[at]);
+}
+
+function speechScoreDb(voicePowers: number[], essPowers: number[], hopMs: number): number {
+  const levels = levelsOf(voicePowers);
+  const voice = syllableSwings(levels, hopMs);
+  const ess = syllableSwings(levelsOf(essPowers), hopMs);
+  const modulationDb = Math.sqrt(dot(voice, voice) / voice.length);
   const gapDb = Math.min(DEEPEST_GAP_DB, -percentile(levels, 0.1));
-  return (modulationDb / MODULATION_DB + gapDb / GAP_DB) / 2;
+  const inStep = dot(voice, ess) / Math.sqrt(1 + dot(voice, voice) * dot(ess, ess));
+  return modulationDb + gapDb - IN_STEP_WEIGHT_DB * Math.min(MOST_IN_STEP, inStep);
 }
 
 /** One voice is mono-like also with a channel inverted or dead. */
@@ -43,19 +56,21 @@ function isMonoLike(image: StereoImage | null): boolean {
 }
 
 /** Each 3 s of sound votes, so an episode with a music intro is speech and a song with a spoken line is music. */
-export function detectContent({ voicePowers, powerSums, hopMs }: ToneLog, image: StereoImage | null): Content {
+export function detectContent(
+  { voicePowers, essPowers, powerSums, hopMs }: ToneLog,
+  image: StereoImage | null,
+): Content {
   if (sum(voicePowers) <= LEAST_VOICE_SHARE * sum(powerSums)) return 'music';
   const audible = mean(voicePowers) * AUDIBLE_SHARE;
-  const sounding = voicePowers.slice(
-    voicePowers.findIndex((power) => power > audible),
-    voicePowers.findLastIndex((power) => power > audible) + 1,
-  );
-  if (sounding.length * hopMs < SHORTEST_MS) return 'music';
-  const windows = Math.max(1, Math.round((sounding.length * hopMs) / WINDOW_MS));
-  const length = sounding.length / windows;
-  const scores = Array.from({ length: windows }, (_, at) => sounding.slice(at * length, (at + 1) * length))
-    .filter((powers) => mean(powers) > audible)
-    .map((powers) => syllableScore(powers, hopMs));
-  const leastScore = isMonoLike(image) ? LEAST_SCORE.monoLike : LEAST_SCORE.wide;
+  const start = voicePowers.findIndex((power) => power > audible);
+  const frames = voicePowers.findLastIndex((power) => power > audible) + 1 - start;
+  if (frames * hopMs < SHORTEST_MS) return 'music';
+  const windows = Math.max(1, Math.round((frames * hopMs) / WINDOW_MS));
+  const length = frames / windows;
+  const scores = Array.from({ length: windows }, (_, at) => start + at * length).flatMap((from) => {
+    const voice = voicePowers.slice(from, from + length);
+    return mean(voice) > audible ? [speechScoreDb(voice, essPowers.slice(from, from + length), hopMs)] : [];
+  });
+  const leastScore = isMonoLike(image) ? LEAST_SCORE_DB.monoLike : LEAST_SCORE_DB.wide;
   return 2 * scores.filter((score) => score > leastScore).length > scores.length ? 'speech' : 'music';
 }
