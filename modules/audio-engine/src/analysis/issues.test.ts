@@ -118,6 +118,19 @@ test('loudness, peaks and silence turn into issues just past their limits', () =
   ]);
 });
 
+test('the headroom card says under, at or over full scale', () => {
+  const cards = [-0.5, -0.01, 0.01, 2].map((db) => issuesOf(reportOn(tone(db, 2)), 'headroom')[0]);
+  assert.deepEqual(
+    cards.map(({ title, evidence }) => [title, evidence.split('sample is ')[1]]),
+    [
+      ['Little headroom', '0.5 dB under full scale.'],
+      ['No headroom', 'at full scale.'],
+      ['No headroom', 'at full scale.'],
+      ['No headroom', '2.0 dB over full scale.'],
+    ],
+  );
+});
+
 test('stereo: an inverted passage, an inverted side, a weak side and a silent one', () => {
   const left = musicLike(12);
   const stereoIssues = (right) => briefly(issuesOf(reportOn(left, right), 'stereo'));

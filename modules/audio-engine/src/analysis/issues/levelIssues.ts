@@ -51,13 +51,14 @@ function headroomFinding(facts: LevelFacts): Finding | null {
   const { headroomDb } = facts.analysis;
   if (headroomDb === null || headroomDb >= HEADROOM_LIMIT_DB) return null;
   const { span, often } = extentOf(facts, (step) => step.peak > dbToGain(-HEADROOM_LIMIT_DB));
-  const room = headroomDb > 0 ? `${formatLevel(headroomDb, 'dB')} under` : `${formatLevel(-headroomDb, 'dB')} over`;
+  const shownDb = Number(headroomDb.toFixed(1));
+  const room = shownDb === 0 ? 'at' : `${formatLevel(Math.abs(shownDb), 'dB')} ${shownDb > 0 ? 'under' : 'over'}`;
   return {
     type: 'headroom',
     kind: 'sample-peak',
     severity: severityOf(-headroomDb, 1, 6),
     span,
-    title: headroomDb > 0 ? 'Little headroom' : 'No headroom',
+    title: shownDb > 0 ? 'Little headroom' : 'No headroom',
     note: 'Nothing is heard from this alone, but any boost in an editor or a player would push the track into distortion.',
     evidence: `Less than ${HEADROOM_LIMIT_DB} dB is left${often}; the highest sample is ${room} full scale.`,
     fix: 'Peak ceiling makes room. Auto Wash and every preset do that.',
