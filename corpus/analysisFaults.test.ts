@@ -50,15 +50,21 @@ function placeIn(audio, seconds, seed) {
 }
 
 function plantInSong(file, audio, opening, seed) {
-  note('shimmer', file, Boolean(serious(analyzed(withShimmer(opening, -14 - 2 * (seed % 4), seed)), 'harshness')));
-  for (const type of ['mud', 'harshness']) {
-    const span = placeIn(audio, 4, seed + type.length);
-    const { issues } = analyzed(onlyDuring(audio, span, (part) => withBell(part, varied(BELLS[type], seed))));
+  const shimmering = (part) => withShimmer(part, -14 - 2 * (seed % 4), seed);
+  note('shimmer', file, Boolean(serious(analyzed(shimmering(opening)), 'harshness')));
+  const passages = [
+    ['mud', 'mud', (part) => withBell(part, varied(BELLS.mud, seed))],
+    ['harshness', 'harshness', (part) => withBell(part, varied(BELLS.harshness, seed))],
+    ['shimmer', 'harshness', shimmering],
+  ];
+  for (const [fault, type, plant] of passages) {
+    const span = placeIn(audio, 4, seed + fault.length);
+    const { issues } = analyzed(onlyDuring(audio, span, plant));
     const middleMs = 1000 * span.startSeconds + 2000;
     const isOnIt = ({ wholeTrack, startMs, endMs }) =>
       !wholeTrack && startMs < middleMs && middleMs < endMs && endMs - startMs < 15_000;
     note(
-      `${type} passage`,
+      `${fault} passage`,
       file,
       issues.some((issue) => issue.type === type && isOnIt(issue)),
     );
@@ -137,6 +143,9 @@ for (const trial of [...TONE_TRIALS, 'shimmer', 'mud passage', 'harshness passag
   test(`at least 80% of planted faults are found: ${trial}`, (context) =>
     assert.ok(shareOf(context, trial, false) >= 0.8));
 }
+
+test('most short passages of shimmer get a marker', (context) =>
+  assert.ok(shareOf(context, 'shimmer passage', false) > 0.5));
 
 for (const trial of ['clipping', 'clipping, turned down']) {
   test(`${trial} is high and within 50 ms every time`, (context) => assert.equal(shareOf(context, trial, false), 1));
