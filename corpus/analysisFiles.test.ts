@@ -5,6 +5,8 @@ import { test } from 'node:test';
 
 import { EngineError } from 'audio-engine/model/errors';
 import { createNodeEngine } from 'audio-engine/node/nodeEngine';
+import { assertNear } from 'audio-engine/testing/assertNear';
+import { LOUDNESS_CASES, peakTone, RANGE_CASES, steppedTone, TRUE_PEAK_CASES } from 'audio-engine/testing/ebuCases';
 import { sine } from 'audio-engine/testing/signals';
 
 import { excerpt, saveFloatWav, withClipping, withGain } from './support/faults';
@@ -20,14 +22,50 @@ function assertFinite(report, name) {
   });
 }
 
+const signalFile = join(scratchFolder(), 'signal.wav');
+
+/** The report on a stereo float file with the signal in both channels. */
+async function reportOn(signal, sampleRate = 48000) {
+  saveFloatWav(signalFile, { sampleRate, channels: [signal, signal] });
+  const report = await createNodeEngine().analyze(signalFile, {});
+  assertFinite(report, 'signal.wav');
+  return report;
+}
+
+const tone = (db, seconds = 3, sampleRate = 48000) => sine({ hz: 1000, db, seconds, sampleRate });
+const kindsOf = ({ issues }) => issues.map(({ kind }) => kind);
+
+for (const rate of [44100, 48000, 96000]) {
+  test(`the EBU Tech 3341 and 3342 cases pass as files at ${rate} Hz`, async () => {
+    for (const { steps, lufs } of LOUDNESS_CASES)
+      assertNear((await reportOn(steppedTone(steps, rate), rate)).analysis.integratedLufs, lufs, 0.1);
+    for (const { steps, lu } of RANGE_CASES)
+      assertNear((await reportOn(steppedTone(steps, rate), rate)).detail.loudnessRangeLu, lu, 1);
+    for (const peakCase of TRUE_PEAK_CASES)
+      assertNear((await reportOn(peakTone(peakCase, rate), rate)).analysis.truePeakDbtp, peakCase.dbtp, 0.2);
+  });
+}
+
+test('silent, very short, and 8 and 192 kHz files have sensible readings', async () => {
+  assert.deepEqual(kindsOf(await reportOn(new Float32Array(48000))), ['silent']);
+  assertNear((await reportOn(tone(-12, 0.28))).analysis.integratedLufs, -12, 0.1);
+  assertNear((await reportOn(Float32Array.of(0, 0.5, -0.5, 0))).analysis.samplePeakDbfs, -6.02, 0.01);
+  for (const rate of [8000, 192000])
+    assertNear((await reportOn(tone(-18, 3, rate), rate)).analysis.integratedLufs, -18, 0.25);
+});
+
+test('a square wave, +20 dBFS, DC and one full-scale sample are each named for what they are', async () => {
+  assert.equal(kindsOf(await reportOn(tone(0).map((sample) => (sample < 0 ? -1 : 1))))[0], 'flat-tops');
+  assertNear((await reportOn(tone(20))).analysis.truePeakDbtp, 20, 0.2);
+  assertNear((await reportOn(tone(-14).map((sample) => sample + 0.2))).detail.dcOffset, 0.2, 0.001);
+  assert.deepEqual(kindsOf(await reportOn(tone(-14).fill(1, 96100, 96101))), ['true-peak', 'sample-peak']);
+});
+
 test('NaN and infinite samples in a float file leave the readings as they were', async () => {
-  const tone = sine({ hz: 1000, db: -14, seconds: 3, sampleRate: 48000 });
-  [NaN, Infinity, -Infinity].forEach((sample, at) => (tone[48000 + 480 * at] = sample));
-  const file = join(scratchFolder(), 'nan.wav');
-  saveFloatWav(file, { sampleRate: 48000, channels: [tone, tone] });
-  const report = await engine.analyze(file, {});
-  assertFinite(report, 'nan.wav');
-  assert.ok(Math.abs(report.analysis.integratedLufs + 14) < 0.1);
+  const signal = tone(-14);
+  [NaN, Infinity, -Infinity].forEach((sample, at) => (signal[48000 + 480 * at] = sample));
+  const report = await reportOn(signal);
+  assertNear(report.analysis.integratedLufs, -14, 0.1);
   assert.deepEqual(report.issues, []);
 });
 

@@ -6,7 +6,8 @@ import fc from 'fast-check';
 import { LoudnessMeter } from './loudness';
 import { loudnessRangeLu } from './loudnessScale';
 import { assertNear } from '../testing/assertNear';
-import { blocksOf, concat, sine, whiteNoise } from '../testing/signals';
+import { LOUDNESS_CASES, RANGE_CASES, steppedTone } from '../testing/ebuCases';
+import { blocksOf, sine, whiteNoise } from '../testing/signals';
 
 function measured(channels, sampleRate, sizes?) {
   const meter = new LoudnessMeter(sampleRate, channels.length);
@@ -14,31 +15,18 @@ function measured(channels, sampleRate, sizes?) {
   return meter;
 }
 
-/** Stereo 1 kHz, as [dBFS, seconds] parts. */
-function toneSteps(sampleRate, ...parts) {
-  const signal = concat(
-    parts.flatMap(([db, seconds]) =>
-      new Array(Math.round(seconds * 10)).fill(sine({ hz: 1000, db, seconds: 0.1, sampleRate })),
-    ),
-  );
+function toneSteps(sampleRate, ...steps) {
+  const signal = steppedTone(steps, sampleRate);
   return measured([signal, signal], sampleRate);
 }
 
 for (const rate of [44100, 48000, 96000]) {
   test(`EBU Tech 3341 loudness cases at ${rate} Hz`, () => {
-    assertNear(toneSteps(rate, [-23, 20]).integratedLufs(), -23, 0.1);
-    assertNear(toneSteps(rate, [-33, 20]).integratedLufs(), -33, 0.1);
-    assertNear(toneSteps(rate, [-36, 10], [-23, 60], [-36, 10]).integratedLufs(), -23, 0.1);
-    assertNear(toneSteps(rate, [-72, 10], [-36, 10], [-23, 60], [-36, 10], [-72, 10]).integratedLufs(), -23, 0.1);
-    assertNear(toneSteps(rate, [-26, 20], [-20, 20.1], [-26, 20]).integratedLufs(), -23, 0.1);
+    for (const { steps, lufs } of LOUDNESS_CASES) assertNear(toneSteps(rate, ...steps).integratedLufs(), lufs, 0.1);
   });
 
   test(`EBU Tech 3342 range cases at ${rate} Hz`, () => {
-    const rangeOf = (...levels) => loudnessRangeLu(toneSteps(rate, ...levels.map((db) => [db, 20])).stepPowers);
-    assertNear(rangeOf(-20, -30), 10, 1);
-    assertNear(rangeOf(-20, -15), 5, 1);
-    assertNear(rangeOf(-40, -20), 20, 1);
-    assertNear(rangeOf(-50, -35, -20, -35, -50), 15, 1);
+    for (const { steps, lu } of RANGE_CASES) assertNear(loudnessRangeLu(toneSteps(rate, ...steps).stepPowers), lu, 1);
   });
 }
 

@@ -5,6 +5,7 @@ import fc from 'fast-check';
 
 import { gainToDb } from './level';
 import { TruePeakMeter } from './truePeak';
+import { peakTone, TRUE_PEAK_CASES } from '../testing/ebuCases';
 import { blocksOf, sine, whiteNoise } from '../testing/signals';
 
 function truePeak(channels, sampleRate = 48000, sizes?) {
@@ -19,19 +20,10 @@ function faded(signal) {
 
 for (const sampleRate of [44100, 48000, 96000]) {
   test(`EBU Tech 3341 true-peak cases at ${sampleRate} Hz`, () => {
-    const cases = [
-      [0.5, 4, 0, -6],
-      [0.5, 4, 45, -6],
-      [0.5, 6, 60, -6],
-      [0.5, 8, 67.5, -6],
-      [1.41, 4, 45, 3],
-    ];
-    for (const [amplitude, divisor, phaseDegrees, expected] of cases) {
-      const tone = faded(
-        sine({ hz: sampleRate / divisor, db: gainToDb(amplitude), seconds: 0.5, sampleRate, phaseDegrees }),
-      );
-      const error = gainToDb(truePeak([tone, tone], sampleRate)) - expected;
-      assert.ok(error <= 0.2 && error >= -0.4, `fs/${divisor} at ${phaseDegrees}° is off by ${error} dB`);
+    for (const peakCase of TRUE_PEAK_CASES) {
+      const tone = peakTone(peakCase, sampleRate);
+      const error = gainToDb(truePeak([tone, tone], sampleRate)) - peakCase.dbtp;
+      assert.ok(error <= 0.2 && error >= -0.4, `${JSON.stringify(peakCase)} is off by ${error} dB`);
     }
   });
 }
