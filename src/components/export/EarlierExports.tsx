@@ -5,7 +5,7 @@ import { Badge } from '@/src/components/common/Badge';
 import { InsetGroup } from '@/src/components/common/InsetGroup';
 import { InsetRow } from '@/src/components/common/InsetRow';
 import type { ExportRecord } from '@/src/storage/records';
-import { formatDate } from '@/src/utils/formatDate';
+import { dayAndTime } from '@/src/utils/dayAndTime';
 import { EXPORT_FORMATS } from 'audio-engine';
 
 import { VERDICT_WORDS } from './verdictWords';
@@ -19,7 +19,7 @@ export function EarlierExports({ exports }: { exports: readonly ExportRecord[] }
           key={id}
           testID="earlier-export"
           title={fileName}
-          detail={`${formatDate(createdAt)} · ${EXPORT_FORMATS[format].label}`}
+          detail={`${dayAndTime(createdAt)} · ${EXPORT_FORMATS[format].label}`}
           trailing={<Badge tone={overall} text={VERDICT_WORDS[overall]} />}
           onPress={() => router.navigate(`/project/${projectId}/report/${id}`)}
         />

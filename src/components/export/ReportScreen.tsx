@@ -16,7 +16,7 @@ import { ScrollColumn } from '@/src/components/common/ScrollColumn';
 import { useOpenProject } from '@/src/components/workspace/OpenProject';
 import { useAttempt } from '@/src/hooks/useAttempt';
 import { TONES } from '@/src/theme/tones';
-import { formatDate } from '@/src/utils/formatDate';
+import { dayAndTime } from '@/src/utils/dayAndTime';
 import { formatBytes } from 'audio-engine';
 
 import { CheckRow } from './CheckRow';
@@ -59,7 +59,7 @@ export function ReportScreen({ exportId }: { exportId: string }): ReactElement {
         >
           <InsetRow title="Size" value={formatBytes(record.sizeBytes)} />
           {bitRateKbps !== null && <InsetRow title="Bit rate" value={`${Math.round(bitRateKbps)} kbps`} />}
-          <InsetRow title="Exported" value={formatDate(record.createdAt)} />
+          <InsetRow title="Exported" value={dayAndTime(record.createdAt)} />
           {leftOut.length > 0 && <InsetRow title="In the source, not in this file" detail={leftOut.join(', ')} />}
         </InsetGroup>
       </ScrollColumn>

@@ -11,7 +11,7 @@ import type { Project, ProjectStatus } from '@/src/storage/records';
 import { GUTTER, TOUCH_SIZE } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 import type { Tone } from '@/src/theme/tones';
-import { formatDate } from '@/src/utils/formatDate';
+import { dayAndTime } from '@/src/utils/dayAndTime';
 import { formatTime } from 'audio-engine';
 
 import type { ProjectStep } from './ProjectDialog';
@@ -39,7 +39,7 @@ export const ProjectRow = memo(function ProjectRow({ project, onStep, onSwipe }:
   // A swiped row ignores presses, since on the web letting go of the swipe is one.
   const [isSwiped, setSwiped] = useState(false);
   const badge = BADGES[project.status];
-  const facts = `${formatDate(project.updatedAt)} · ${formatTime(project.durationMs)}`;
+  const facts = `${dayAndTime(project.updatedAt)} · ${formatTime(project.durationMs)}`;
   const choose = (step: ProjectStep): void => onStep(project, step);
 
   return (

@@ -10,7 +10,7 @@ import { SwitchRow } from '@/src/components/common/SwitchRow';
 import { TextField } from '@/src/components/common/TextField';
 import { deviceInfo } from '@/src/reports/appReports';
 import type { Project } from '@/src/storage/records';
-import { formatDate } from '@/src/utils/formatDate';
+import { dayAndTime } from '@/src/utils/dayAndTime';
 
 import type { SupportFormValues } from './supportForm';
 
@@ -55,7 +55,7 @@ export function SupportFields({ control, offered }: SupportFieldsProps): ReactEl
           footnote="These are the projects that you edited last. You confirm before any audio is sent."
           choices={[
             { value: null, label: 'No audio' },
-            ...offered.map(({ id, name, updatedAt }) => ({ value: id, label: name, detail: formatDate(updatedAt) })),
+            ...offered.map(({ id, name, updatedAt }) => ({ value: id, label: name, detail: dayAndTime(updatedAt) })),
           ]}
           value={audio.value}
           onChange={audio.onChange}

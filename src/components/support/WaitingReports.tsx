@@ -8,7 +8,7 @@ import { InsetGroup } from '@/src/components/common/InsetGroup';
 import { Label } from '@/src/components/common/Label';
 import type { SupportDetails } from '@/src/reports/report';
 import { GUTTER } from '@/src/theme/measures';
-import { formatDate } from '@/src/utils/formatDate';
+import { dayAndTime } from '@/src/utils/dayAndTime';
 
 import type { Sending } from './useSending';
 
@@ -34,7 +34,7 @@ export function WaitingReports({ sending }: { sending: Sending }): ReactElement 
             <View key={id} testID="waiting-report" style={styles.report}>
               <Label numberOfLines={2}>{(JSON.parse(body) as SupportDetails).message}</Label>
               <Label look="secondary" color="mutedInk" style={styles.facts}>
-                {`${formatDate(createdAt)}${audioUri === null ? '' : ' · with audio'}\n`}
+                {`${dayAndTime(createdAt)}${audioUri === null ? '' : ' · with audio'}\n`}
                 {REASONS[isSending ? 'sending' : (failure ?? 'offline')]}
               </Label>
               <ButtonRow>
