@@ -3,7 +3,7 @@ import { measureSkew } from '@/src/audio/player/measureSkew';
 import type { CheckLine } from '@/src/reports/report';
 import { EXPORT_FORMATS, isCancellation, type JobOptions, type Verdict } from 'audio-engine';
 
-import { messageOf } from './rules/failure';
+import { explainFailure } from './rules/failure';
 import { keepingAwake } from './steps/keepingAwake';
 
 /** How much of the test signal the two players are given. */
@@ -47,7 +47,7 @@ export async function runEngineCheck(options: JobOptions): Promise<CheckLine[] |
     latest = await keepingAwake(() => checkLines(options));
   } catch (error) {
     if (!isCancellation(error))
-      latest = [{ label: 'Audio engine', value: 'Failed', verdict: 'fail', detail: messageOf(error) }];
+      latest = [{ label: 'Audio engine', value: 'Failed', verdict: 'fail', detail: explainFailure(error) }];
   }
   return latest;
 }

@@ -13,7 +13,7 @@ import type { JobOptions, Verification } from 'audio-engine';
 import { EngineError, EXPORT_FORMATS, formatBytes, planExport, suggestedTags } from 'audio-engine';
 
 import { presetChain } from './rules/chain';
-import { messageOf } from './rules/failure';
+import { explainFailure } from './rules/failure';
 import { exportFileName, projectNameOf } from './rules/names';
 import { currentSettings } from './settings';
 import { keepingAwake } from './steps/keepingAwake';
@@ -75,7 +75,7 @@ async function wash(request: WashRequest, options: JobOptions): Promise<Washed> 
 /** The system's errors quote paths, so only our own wording leaves the app. */
 function forCaller(error: unknown): ShortcutError {
   if (error instanceof ShortcutError) return error;
-  return new ShortcutError(error instanceof EngineError ? error.code : 'failed', messageOf(error));
+  return new ShortcutError(error instanceof EngineError ? error.code : 'failed', explainFailure(error));
 }
 
 function answerTo({ success, error, cancel }: Callbacks, outcome: ShortcutOutcome): string | null {

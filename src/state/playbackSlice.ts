@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Passage } from '@/src/audio/player/listening';
+import type { Span } from 'audio-engine';
 
 /** The position is not here: it changes every frame, so it lives on the UI thread. */
 export interface Playback {
@@ -8,7 +8,7 @@ export interface Playback {
   /** Why playback stopped or cannot start, for the user. */
   problem: string | null;
   /** Kept while looping is off, so that it can be switched on again. */
-  loop: Passage | null;
+  loop: Span | null;
   looping: boolean;
 }
 

@@ -16,6 +16,7 @@ export * from './model/export';
 export * from './model/presets';
 export * from './model/render';
 export * from './model/source';
+export * from './model/span';
 export * from './model/waveform';
 export * from './model/wording';
 export * from './verify/verifyExport';

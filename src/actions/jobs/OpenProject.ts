@@ -6,7 +6,7 @@ import type { ProjectState } from '@/src/storage/records';
 import { writeProject } from '@/src/storage/writeProjects';
 import { cancellation } from 'audio-engine';
 
-import { messageOf } from '../rules/failure';
+import { explainFailure } from '../rules/failure';
 import { withError, withStatus } from '../rules/status';
 
 export type Change = (state: ProjectState) => ProjectState;
@@ -64,7 +64,7 @@ export class OpenProject {
 
   /** The error is shown even if it cannot be stored. */
   async fail(error: unknown): Promise<void> {
-    this.show(withError(this.shown, messageOf(error)));
+    this.show(withError(this.shown, explainFailure(error)));
     await this.commit((state) => state).catch(() => {});
   }
 

@@ -1,16 +1,13 @@
+import type { Span } from 'audio-engine';
+
 export type Side = 'before' | 'after';
 export type CompareMode = Side | 'split';
-
-export interface Passage {
-  startMs: number;
-  endMs: number;
-}
 
 /** What the listener has asked to hear. */
 export interface Listening {
   mode: CompareMode;
   dividerMs: number;
-  loop: Passage | null;
+  loop: Span | null;
 }
 
 /** Shorter than this, a loop is mostly the pause that its own seek makes. */
@@ -24,12 +21,12 @@ export function sideAt({ mode, dividerMs }: Listening, positionMs: number): Side
   return positionMs < dividerMs ? 'before' : 'after';
 }
 
-export function contains({ startMs, endMs }: Passage, positionMs: number): boolean {
+export function contains({ startMs, endMs }: Span, positionMs: number): boolean {
   return positionMs >= startMs && positionMs < endMs;
 }
 
 /** The passage, widened where it is too short to judge, and moved to lie inside the track. */
-export function loopAround({ startMs, endMs }: Passage, durationMs: number): Passage {
+export function loopAround({ startMs, endMs }: Span, durationMs: number): Span {
   const lengthMs = Math.min(durationMs, Math.max(CONTEXT_MS, endMs - startMs));
   const fromMs = Math.max(0, Math.min(durationMs - lengthMs, (startMs + endMs - lengthMs) / 2));
   return { startMs: fromMs, endMs: fromMs + lengthMs };

@@ -1,17 +1,17 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { CompareMode, Passage } from '@/src/audio/player/listening';
+import type { CompareMode } from '@/src/audio/player/listening';
 import { describeMatch, describePassage } from '@/src/audio/player/matchedLevel';
 import { Label } from '@/src/components/common/Label';
 import type { ProjectView } from '@/src/storage/records';
 import { BAR_TEXT_SCALE, GUTTER } from '@/src/theme/measures';
-import { passageLufs } from 'audio-engine';
+import { passageLufs, type Span } from 'audio-engine';
 
 import { Segments, type Segment } from './Segments';
 import { useComparison, usePlayback, usePlayer } from './usePlayer';
 
-function captionOf({ report, before, render }: ProjectView, loop: Passage | null): string[] {
+function captionOf({ report, before, render }: ProjectView, loop: Span | null): string[] {
   if (!before) return ['Preparing playback…'];
   if (!render || !report) return ['Run Auto Wash to hear the difference'];
   const inLoop =

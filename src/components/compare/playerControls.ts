@@ -1,10 +1,10 @@
 import type { Store } from '@reduxjs/toolkit';
 
 import type { ComparePlayer } from '@/src/audio/player/comparePlayer';
-import { contains, loopAround, type CompareMode, type Passage, type Side } from '@/src/audio/player/listening';
+import { contains, loopAround, type CompareMode, type Side } from '@/src/audio/player/listening';
 import { comparisonChanged, selectComparison, type Comparison } from '@/src/state/compareSlice';
 import { playbackChanged, selectPlayback, type Playback } from '@/src/state/playbackSlice';
-import { clamp } from 'audio-engine';
+import { clamp, type Span } from 'audio-engine';
 
 export type PlayerStore = Store<Parameters<typeof selectComparison>[0] & Parameters<typeof selectPlayback>[0]>;
 
@@ -20,7 +20,7 @@ export interface PlayerControls {
   /** Is heard at once and renders nothing, for the course of a drag. */
   previewDivider(dividerMs: number): void;
   setDivider(dividerMs: number): void;
-  setLoop(loop: Passage): void;
+  setLoop(loop: Span): void;
   /** Switches the loop off, or on again; the first one is laid around the playhead. */
   toggleLoop(): void;
   /** Loops a card's passage and plays it. */
@@ -50,7 +50,7 @@ export function createPlayerControls({ player, store, projectId, durationMs, onS
     player.listen({ mode: blindSide ?? mode, dividerMs: dividerShare * durationMs });
     store.dispatch(comparisonChanged({ projectId, ...change }));
   };
-  const changeLoop = (loop: Passage | null, looping: boolean): void => {
+  const changeLoop = (loop: Span | null, looping: boolean): void => {
     player.listen({ loop: looping ? loop : null });
     store.dispatch(playbackChanged({ projectId, loop, looping }));
   };

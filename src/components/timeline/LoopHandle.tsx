@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import type { PanGesture } from 'react-native-gesture-handler';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
-import type { Passage } from '@/src/audio/player/listening';
 import { usePlayer } from '@/src/components/compare/usePlayer';
 import { TOUCH_SIZE } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
+import type { Span } from 'audio-engine';
 
 import { withEdgeAt, type LoopEdge } from './loopEdits';
 import { STRIP_HEIGHT } from './measures';
@@ -18,8 +18,8 @@ const OUTWARD = 14;
 
 interface LoopHandleProps {
   edge: LoopEdge;
-  loop: Passage;
-  liveLoop: SharedValue<Passage | null>;
+  loop: Span;
+  liveLoop: SharedValue<Span | null>;
   viewport: SharedValue<Viewport>;
   over: PanGesture;
 }

@@ -4,11 +4,11 @@ import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-
 import Animated, { useAnimatedStyle, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Passage } from '@/src/audio/player/listening';
 import { Label } from '@/src/components/common/Label';
 import { usePlayback, usePlayer } from '@/src/components/compare/usePlayer';
 import { MOTION_MS } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
+import type { Span } from 'audio-engine';
 
 import { drawnBetween, movedTo } from './loopEdits';
 import { LoopHandle } from './LoopHandle';
@@ -31,7 +31,7 @@ export function LoopStrip({ viewport, over }: LoopStripProps): ReactElement {
 
   const height = useSharedValue(STRIP_HEIGHT);
   const grow = useAnimatedStyle(() => ({ height: height.value }));
-  const grip = useSharedValue<{ ms: number; held: Passage | null }>({ ms: 0, held: null });
+  const grip = useSharedValue<{ ms: number; held: Span | null }>({ ms: 0, held: null });
 
   const gesture = useMemo(() => {
     const drag = Gesture.Pan()

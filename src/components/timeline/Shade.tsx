@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import type { Passage } from '@/src/audio/player/listening';
+import type { Span } from 'audio-engine';
 
 import { xOf, type Viewport } from './viewport';
 
@@ -11,7 +11,7 @@ const OVERHANG = 4;
 
 interface ShadeProps extends ViewProps {
   viewport: SharedValue<Viewport>;
-  passage: Readonly<SharedValue<Passage | null>>;
+  passage: Readonly<SharedValue<Span | null>>;
 }
 
 /** A box over a passage, cut to the screen so that a zoomed-in hour never makes a huge view. */

@@ -4,12 +4,11 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import Svg, { Line } from 'react-native-svg';
 
-import type { Passage } from '@/src/audio/player/listening';
 import { useComparison, usePlayer } from '@/src/components/compare/usePlayer';
 import type { ProjectView } from '@/src/storage/records';
 import { ISSUE_STYLES } from '@/src/theme/issueStyles';
 import { usePalette } from '@/src/theme/palette';
-import type { Issue } from 'audio-engine';
+import type { Issue, Span } from 'audio-engine';
 
 import { AtTime } from './AtTime';
 import { Divider } from './Divider';
@@ -59,7 +58,7 @@ export const Timeline = memo(function Timeline(props: TimelineProps): ReactEleme
 
   const issues = report?.issues ?? NO_ISSUES;
   const selected = selectedIssue === null ? undefined : issues[selectedIssue];
-  const selectedPassage = useDerivedValue<Passage | null>(() => (selected && !selected.wholeTrack ? selected : null));
+  const selectedPassage = useDerivedValue<Span | null>(() => (selected && !selected.wholeTrack ? selected : null));
 
   return (
     <View

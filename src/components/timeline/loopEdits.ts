@@ -1,9 +1,10 @@
-import { MIN_LOOP_MS, type Passage } from '@/src/audio/player/listening';
+import { MIN_LOOP_MS } from '@/src/audio/player/listening';
+import type { Span } from 'audio-engine';
 
-export type LoopEdge = keyof Passage;
+export type LoopEdge = keyof Span;
 
 /** One edge moved, as far as the other edge and the shortest loop allow. */
-export function withEdgeAt({ startMs, endMs }: Passage, edge: LoopEdge, ms: number, durationMs: number): Passage {
+export function withEdgeAt({ startMs, endMs }: Span, edge: LoopEdge, ms: number, durationMs: number): Span {
   'worklet';
   return edge === 'startMs'
     ? { startMs: Math.max(0, Math.min(ms, endMs - MIN_LOOP_MS)), endMs }
@@ -11,7 +12,7 @@ export function withEdgeAt({ startMs, endMs }: Passage, edge: LoopEdge, ms: numb
 }
 
 /** The same length from another start, inside the track. */
-export function movedTo({ startMs, endMs }: Passage, fromMs: number, durationMs: number): Passage {
+export function movedTo({ startMs, endMs }: Span, fromMs: number, durationMs: number): Span {
   'worklet';
   const lengthMs = Math.min(durationMs, endMs - startMs);
   const movedMs = Math.max(0, Math.min(durationMs - lengthMs, fromMs));
@@ -19,7 +20,7 @@ export function movedTo({ startMs, endMs }: Passage, fromMs: number, durationMs:
 }
 
 /** The loop that a drag draws, in either direction. */
-export function drawnBetween(oneMs: number, otherMs: number, durationMs: number): Passage {
+export function drawnBetween(oneMs: number, otherMs: number, durationMs: number): Span {
   'worklet';
   const lengthMs = Math.max(MIN_LOOP_MS, Math.abs(otherMs - oneMs));
   return movedTo({ startMs: 0, endMs: lengthMs }, Math.min(oneMs, otherMs), durationMs);

@@ -1,8 +1,8 @@
 import { BASS_GRID, sumOver, TONE_GRID } from './bandGrid';
+import type { BassLog } from './bassLog';
 import { powerToDb } from '../dsp/level';
 import type { Spectrum } from '../model/analysis';
-import type { BassLog } from './gather/bassLog';
-import type { ToneLog } from './gather/toneLog';
+import type { ToneLog } from './tone/toneLog';
 
 const CENTRES_HZ = [
   20, 25, 31.5, 40, 50, 63, 80, 100, 125, 160, 200, 250, 315, 400, 500, 630, 800, 1000, 1250, 1600, 2000, 2500, 3150,

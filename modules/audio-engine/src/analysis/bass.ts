@@ -1,10 +1,10 @@
 // What lies at the bottom of the spectrum: where the wanted sound starts, rumble under it, and bass that cancels.
 import { BASS_GRID, sumOver } from './bandGrid';
+import type { BassLog } from './bassLog';
 import { powerToDb } from '../dsp/level';
 import { mean, percentile, sum } from '../dsp/statistics';
 import type { Content, Traits } from '../model/analysis';
-import type { BassLog } from './gather/bassLog';
-import type { Step } from './gather/levelLog';
+import type { Step } from './level/levelLog';
 
 const { centresHz, edgesHz } = BASS_GRID;
 /** No voice or instrument has its pitch under `never`. Up to `steady`, a sound that never rests is rumble too. */

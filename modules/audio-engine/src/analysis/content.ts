@@ -3,8 +3,8 @@
 import { powerToDb } from '../dsp/level';
 import { dot, mean, percentile, sum } from '../dsp/statistics';
 import type { Content } from '../model/analysis';
-import type { ToneLog } from './gather/toneLog';
-import type { StereoImage } from './stereoImage';
+import type { StereoImage } from './stereo/stereoImage';
+import type { ToneLog } from './tone/toneLog';
 
 const WINDOW_MS = 3000;
 const SHORTEST_MS = 600;

@@ -1,6 +1,6 @@
-import { highestOf, overlaps } from './spans';
 import type { Issue, TrackReport } from '../model/analysis';
 import type { IssueOutcome } from '../model/render';
+import { highestOf, overlaps } from '../model/span';
 
 /** A smaller change than this is not heard. */
 const HEARD_DB = 1;

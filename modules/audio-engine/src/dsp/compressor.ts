@@ -50,7 +50,9 @@ export class Compressor implements Stage {
   private follow(powers: Lane): void {
     const { gains, makeupDb } = this;
     const { thresholdLufs, slope, pauseLufs, attackMs } = this.settings;
-    const [window, attack, release] = [2 * attackMs, attackMs, RELEASE_MS].map((ms) => this.rack.pace(ms));
+    const [window, attack, release] = [2 * attackMs, attackMs, RELEASE_MS].map((ms) =>
+      this.rack.smoothingCoefficient(ms),
+    );
     const threshold = lufsToPower(thresholdLufs);
     const pause = lufsToPower(pauseLufs);
     let { power, takenDb } = this;

@@ -3,7 +3,7 @@ import { removedBy, type FilterShape } from './filterShape';
 import { dbToGain } from './level';
 import { CHUNK_CELLS, settled, type Lane, type Rack, type Stage } from './rack';
 
-export interface Aim {
+export interface CutShape {
   /** The filter at its deepest, where it takes off `maxDb`. */
   cut: FilterShape;
   maxDb: number;
@@ -11,7 +11,7 @@ export interface Aim {
   focus: FilterShape;
 }
 
-export interface DynamicCutSettings extends Aim {
+export interface DynamicCutSettings extends CutShape {
   /** The band's share of the whole signal's power, in dB, above which it is held. */
   thresholdDb: number;
   /** Counts as part of the whole signal, so that hiss in a pause is not taken for a sharp sound. */
@@ -23,7 +23,7 @@ export interface DynamicCutSettings extends Aim {
 const WINDOW_MS = 4;
 
 /** The filters through which a dynamic cut hears its band, with unity gain where the cut is deepest. */
-export function earOf({ cut, maxDb, focus }: Aim): FilterShape[] {
+export function sidechainFilters({ cut, maxDb, focus }: CutShape): FilterShape[] {
   const scale = 1 / (1 - dbToGain(-maxDb));
   return [removedBy(cut), { ...focus, high: scale * focus.high, band: scale * focus.band, low: scale * focus.low }];
 }
@@ -46,7 +46,7 @@ export class DynamicCut implements Stage {
     private readonly rack: Rack,
     private readonly settings: DynamicCutSettings,
   ) {
-    const [remover, focus] = earOf(settings);
+    const [remover, focus] = sidechainFilters(settings);
     this.remover = new Filter(rack, [remover]);
     this.removed = rack.allocateLanes();
     this.band = new PowerDetector(rack, [focus]);
@@ -63,7 +63,7 @@ export class DynamicCut implements Stage {
 
   private follow(band: Lane, whole: Lane): void {
     const { maxDb, thresholdDb, floorPower, attackMs, releaseMs } = this.settings;
-    const [window, attack, release] = [WINDOW_MS, attackMs, releaseMs].map((ms) => this.rack.pace(ms));
+    const [window, attack, release] = [WINDOW_MS, attackMs, releaseMs].map((ms) => this.rack.smoothingCoefficient(ms));
     const threshold = dbToGain(thresholdDb) ** 2;
     const fullLoss = 1 - dbToGain(-maxDb);
     let { bandPower, wholePower, depth } = this;

@@ -53,7 +53,7 @@ export class Rack {
   }
 
   /** The share of the way that a smoother with this time constant goes in one cell. */
-  pace(ms: number): number {
+  smoothingCoefficient(ms: number): number {
     return 1 - Math.exp((-1000 * CELL_FRAMES) / (this.sampleRate * ms));
   }
 

@@ -66,14 +66,14 @@ class MonoBass {
     rack.addProducts(bass[MID], bass[MID], mids);
     rack.addProducts(bass[SIDE], bass[SIDE], sides);
     rack.addProducts(bass[MID], bass[SIDE], crossed);
-    const pace = rack.pace(WINDOW_MS);
-    const glide = rack.pace(WINDOW_MS / 10);
+    const smoothing = rack.smoothingCoefficient(WINDOW_MS);
+    const glide = rack.smoothingCoefficient(WINDOW_MS / 10);
     let { midPower, sidePower, leaning } = this;
     gains[0] = gains[CHUNK_CELLS];
     for (let cell = 0; cell < CHUNK_CELLS; cell++) {
-      midPower += pace * (mids[cell] - midPower);
-      sidePower += pace * (sides[cell] - sidePower);
-      leaning += pace * (crossed[cell] - leaning);
+      midPower += smoothing * (mids[cell] - midPower);
+      sidePower += smoothing * (sides[cell] - sidePower);
+      leaning += smoothing * (crossed[cell] - leaning);
       const total = midPower + sidePower || 1;
       const fold = clamp((sidePower / total - FOLD_FROM) / (FOLD_FULLY - FOLD_FROM), 0, 1);
       // Follows the stronger channel, so that the two basses add. It changes sides only on a clear lead.

@@ -1,5 +1,6 @@
 import type { MasterFigures, MasterRequest } from './render';
 import type { ChannelCount, SourceInfo } from './source';
+import type { Span } from './span';
 
 export const EXPORT_FORMAT_IDS = ['wav16', 'wav24', 'm4a'] as const;
 export type ExportFormat = (typeof EXPORT_FORMAT_IDS)[number];
@@ -65,20 +66,15 @@ export interface Measurement {
   match: SourceMatch | null;
 }
 
-export interface Stretch {
-  startMs: number;
-  endMs: number;
-}
-
 export interface SourceMatch {
   /** The file carries the source's content, at the source's timing. */
   linesUp: boolean;
   /** How much later it runs than the source; 0 within 2 ms. */
   shiftMs: number;
   /** Where it has sound that is not the source's. */
-  differences: Stretch[];
+  differences: Span[];
   /** Where it is silent and the source is not. */
-  dropouts: Stretch[];
+  dropouts: Span[];
 }
 
 export type Verdict = 'pass' | 'warn' | 'fail';

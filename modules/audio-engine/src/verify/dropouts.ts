@@ -1,6 +1,6 @@
 import type { ChannelOutline, OutlinePair } from './outline';
 import { extendStretches } from './stretches';
-import type { Stretch } from '../model/export';
+import type { Span } from '../model/span';
 
 // A bin has dropped out where the file is under -60 dBFS, the source at the file's gain is over -55 dBFS, and they
 // are 35 dB apart. No setting of the chain takes that much away.
@@ -45,9 +45,9 @@ export class DropoutFinder {
     if (gains.some(Number.isFinite)) this.suspects.push({ startMs, gains });
   }
 
-  finish(lengthMs: number): Stretch[] {
+  finish(lengthMs: number): Span[] {
     const gain = this.sourceEnergy > 0 ? this.fileEnergy / this.sourceEnergy : 1;
-    const dropouts: Stretch[] = [];
+    const dropouts: Span[] = [];
     for (const { startMs, gains } of this.suspects) {
       gains.forEach((limit, bin) => {
         if (gain > limit) extendStretches(dropouts, startMs + bin * this.binMs, startMs + (bin + 1) * this.binMs);

@@ -1,9 +1,8 @@
 import { BIN_SAMPLES, type ChannelOutline, type OutlinePair } from './outline';
 import { extendStretches } from './stretches';
-import { overlaps } from '../analysis/spans';
 import { clamp } from '../dsp/level';
 import { dot, mean, sum } from '../dsp/statistics';
-import type { Stretch } from '../model/export';
+import { overlaps, type Span } from '../model/span';
 
 /** The chain's filters turn a tone's phase, which looks like a shift of up to this much. */
 const SLACK_MS = 2;
@@ -59,7 +58,7 @@ function lagsWithin(reach: number): number[] {
 /** Tells, window by window, whether a file's waveform is its source's, and how far it has moved if not. */
 export class LineUp {
   private readonly nearLags: number[];
-  private readonly differences: Stretch[] = [];
+  private readonly differences: Span[] = [];
   private alikeMs = 0;
   private windowMs = 0;
   /** The windows that fit worst show a shift best. */
@@ -69,7 +68,7 @@ export class LineUp {
     this.nearLags = lagsWithin(Math.ceil(SLACK_MS / sampleMs));
   }
 
-  push(pairs: OutlinePair[], { startMs, endMs }: Stretch): void {
+  push(pairs: OutlinePair[], { startMs, endMs }: Span): void {
     this.windowMs = Math.max(this.windowMs, endMs - startMs);
     const isTelling = pairs.some(
       ({ file, source }) => mean(file.binPowers) > TELLING_POWER && holdsEnough(file) && holdsEnough(source),
@@ -84,8 +83,8 @@ export class LineUp {
     this.worst = [...this.worst, { ...window, fit }].sort((a, b) => a.fit - b.fit).slice(0, SEARCHED_WINDOWS);
   }
 
-  finish(dropouts: Stretch[]): { shiftMs: number; differences: Stretch[] } {
-    const lengthOf = ({ startMs, endMs }: Stretch): number => endMs - startMs;
+  finish(dropouts: Span[]): { shiftMs: number; differences: Span[] } {
+    const lengthOf = ({ startMs, endMs }: Span): number => endMs - startMs;
     const isMostlyAlike = this.alikeMs >= sum(this.differences.map(lengthOf));
     const differences = this.differences.filter((stretch) => {
       const windows = Math.ceil((lengthOf(stretch) - 1) / this.windowMs);

@@ -1,6 +1,7 @@
 // The checks on what a file sounds like.
 import { EXPORT_AGAIN, finding, passed, type Finding } from './finding';
-import type { Measurement, Stretch, VerifyRequest } from '../model/export';
+import type { Measurement, VerifyRequest } from '../model/export';
+import type { Span } from '../model/span';
 import { formatLevel, formatTime } from '../model/wording';
 
 const PEAK_TOLERANCE_DB = 0.1;
@@ -32,7 +33,7 @@ export function checkClipping({ clippedSamples }: Measurement): Finding {
   });
 }
 
-function describeStretches(stretches: Stretch[]): string {
+function describeStretches(stretches: Span[]): string {
   const listed = stretches.slice(0, LISTED_STRETCHES).map(({ startMs, endMs }) => {
     const lengthMs = Math.round(endMs - startMs);
     return `${formatTime(startMs)} for ${lengthMs < 1000 ? `${lengthMs} ms` : formatLevel(lengthMs / 1000, 's')}`;

@@ -1,6 +1,6 @@
 import { ISSUE_TYPES, SEVERITIES, type Issue, type IssueType, type Severity } from '../../model/analysis';
+import type { Span } from '../../model/span';
 import { formatTime } from '../../model/wording';
-import type { Span } from '../spans';
 
 /** An issue before it is fitted to the track. One without a span is a trait of the whole track. */
 export type Finding = Omit<Issue, keyof Span | 'wholeTrack' | 'band'> & { span?: Span; band?: Issue['band'] };

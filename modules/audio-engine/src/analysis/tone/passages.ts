@@ -1,13 +1,13 @@
 // A passage is judged against the track's own habit: its band has to stand out more than usual, and not be quieter.
-import { gainToDb, powerToDb } from '../../dsp/level';
-import { mean, median, percentile } from '../../dsp/statistics';
-import type { Band, Content } from '../../model/analysis';
-import { sumOver, TONE_GRID } from '../bandGrid';
-import { PROGRAMME_BANDS, type Cell, type ToneLog } from '../gather/toneLog';
-import { grouped, highestOf, spanOf, type Span } from '../spans';
 import { strongestBump } from './balance';
 import { bellGains } from './bellGain';
 import { FAULT_REGIONS, type ToneFault } from './faults';
+import { PROGRAMME_BANDS, type Cell, type ToneLog } from './toneLog';
+import { gainToDb, powerToDb } from '../../dsp/level';
+import { mean, median, percentile } from '../../dsp/statistics';
+import type { Band, Content } from '../../model/analysis';
+import { grouped, highestOf, spanOf, type Span } from '../../model/span';
+import { sumOver, TONE_GRID } from '../bandGrid';
 
 export interface TonePassage extends Span {
   fault: ToneFault;

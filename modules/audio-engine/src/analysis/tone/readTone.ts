@@ -5,7 +5,7 @@ import { clamp, gainToDb, powerToDb } from '../../dsp/level';
 import { sum } from '../../dsp/statistics';
 import type { Band, Content } from '../../model/analysis';
 import { sumOver, TONE_GRID } from '../bandGrid';
-import { PROGRAMME_BANDS, type ToneLog } from '../gather/toneLog';
+import { PROGRAMME_BANDS, type ToneLog } from './toneLog';
 
 export interface ToneReading {
   /** How far the band stands above a typical good recording. */

@@ -3,7 +3,7 @@
 import { powerToDb } from '../../dsp/level';
 import { mean, percentile } from '../../dsp/statistics';
 import { sumOver, TONE_GRID } from '../bandGrid';
-import { heldPower, PROGRAMME_BANDS, type ToneLog } from '../gather/toneLog';
+import { heldPower, PROGRAMME_BANDS, type ToneLog } from './toneLog';
 
 /** Each is an amplitude per band of TONE_GRID. Only its shape has meaning. */
 export interface Views {

@@ -1,5 +1,5 @@
-import { clamp, powerToDb } from '../dsp/level';
-import type { Step } from './gather/levelLog';
+import { clamp, powerToDb } from '../../dsp/level';
+import type { Step } from '../level/levelLog';
 
 /** The most that one level is said to lie above or below another. */
 const SPAN_DB = 60;

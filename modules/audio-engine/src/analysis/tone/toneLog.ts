@@ -1,6 +1,6 @@
 import { BandSpectrum } from '../../dsp/spectrum';
 import { sumOver, TONE_GRID } from '../bandGrid';
-import { FrameSample } from './frameSample';
+import { FrameSample } from '../frameSample';
 
 const FRAME_MS = 48;
 const CELL_MS = 500;

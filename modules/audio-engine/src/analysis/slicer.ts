@@ -1,7 +1,7 @@
-import * as binary from '../../../generated/kernels/slice';
-import { kernelFactory } from '../../dsp/kernel';
-import { clamp } from '../../dsp/level';
-import { MAX_BLOCK_FRAMES, type Block } from '../../ports';
+import * as binary from '../../generated/kernels/slice';
+import { kernelFactory } from '../dsp/kernel';
+import { clamp } from '../dsp/level';
+import { MAX_BLOCK_FRAMES, type Block } from '../ports';
 
 interface SliceKernel {
   left: WebAssembly.Global;

@@ -1,9 +1,9 @@
-import { severityOf, type Finding } from './finding';
+import type { ToneFault } from './faults';
+import type { TonePassage } from './passages';
+import type { ToneReadings } from './readTone';
 import type { Content, Issue } from '../../model/analysis';
 import { formatHz, formatLevel } from '../../model/wording';
-import type { ToneFault } from '../tone/faults';
-import type { TonePassage } from '../tone/passages';
-import type { ToneReadings } from '../tone/readTone';
+import { severityOf, type Finding } from '../issues/finding';
 
 interface Wording extends Pick<Issue, 'type' | 'control' | 'title'> {
   passageTitle: string;

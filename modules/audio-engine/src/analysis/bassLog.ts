@@ -1,6 +1,6 @@
-import { BandSpectrum } from '../../dsp/spectrum';
-import { BASS_GRID } from '../bandGrid';
+import { BASS_GRID } from './bandGrid';
 import { FrameSample } from './frameSample';
+import { BandSpectrum } from '../dsp/spectrum';
 
 /** Long enough to tell 20 Hz from 25 Hz. */
 const FRAME_MS = 340;

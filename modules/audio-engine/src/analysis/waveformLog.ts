@@ -1,4 +1,4 @@
-import { peakCode, type Waveform } from '../../model/waveform';
+import { peakCode, type Waveform } from '../model/waveform';
 
 /** An hour then has buckets of 40 ms. */
 const MAX_BUCKETS = 2 ** 17;

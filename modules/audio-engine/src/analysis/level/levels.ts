@@ -1,10 +1,10 @@
 // Readings of level over time: the loudness curves, their spread, and the noise between the sounds.
-import { powerToDb } from '../dsp/level';
-import { lufsToPower, powerToLufs, SHORT_TERM_STEPS, windowPowers } from '../dsp/loudnessScale';
-import { mean, median, percentile } from '../dsp/statistics';
-import type { Content, Series } from '../model/analysis';
-import type { Step } from './gather/levelLog';
-import { stereoImageOf } from './stereoImage';
+import type { Step } from './levelLog';
+import { powerToDb } from '../../dsp/level';
+import { lufsToPower, powerToLufs, SHORT_TERM_STEPS, windowPowers } from '../../dsp/loudnessScale';
+import { mean, median, percentile } from '../../dsp/statistics';
+import type { Content, Series } from '../../model/analysis';
+import { stereoImageOf } from '../stereo/stereoImage';
 
 /** A series gets longer steps rather than more values, since it is stored and crosses the phone bridge. */
 const MAX_SERIES_VALUES = 3600;

@@ -1,7 +1,7 @@
-import type { Slicer } from './slicer';
+import { findPile, HEIGHTS, type Pile } from './pile';
 import * as binary from '../../../generated/kernels/heights';
 import { kernelFactory } from '../../dsp/kernel';
-import { findPile, HEIGHTS, type Pile } from '../pile';
+import type { Slicer } from '../slicer';
 
 const createKernel = kernelFactory<{
   CAPACITY: WebAssembly.Global;

@@ -1,7 +1,7 @@
 import { PileLog } from './pileLog';
-import type { Slicer } from './slicer';
 import { CLIP_LEVEL, ClippingMeter } from '../../dsp/clipping';
 import { dbToGain } from '../../dsp/level';
+import type { Slicer } from '../slicer';
 
 /** Quieter than this, rounding alone makes tops flat. */
 const LEAST_FLAT_LEVEL = dbToGain(-40);

@@ -1,12 +1,12 @@
+import type { ClipLog } from './clipLog';
 import { MERGE_GAP_MS, placesOf, type Place } from './clipPlaces';
-import type { Finding } from './finding';
 import { gainToDb, powerToDb } from '../../dsp/level';
 import { sum } from '../../dsp/statistics';
 import { SEVERITIES, type Severity } from '../../model/analysis';
 import type { SourceInfo } from '../../model/source';
+import { grouped, highestOf, spanOf } from '../../model/span';
 import { formatChange, formatLevel } from '../../model/wording';
-import type { ClipLog } from '../gather/clipLog';
-import { grouped, highestOf, spanOf } from '../spans';
+import type { Finding } from '../issues/finding';
 
 const MOST_PLACES: Record<Severity, number> = { high: 10, medium: 4, low: 1 };
 

@@ -1,10 +1,10 @@
+import type { Step } from './levelLog';
 import { dbToGain } from '../../dsp/level';
 import type { Analysis } from '../../model/analysis';
+import { grouped, spanOf, timed, type Span } from '../../model/span';
 import { formatChange, formatLevel } from '../../model/wording';
-import type { Step } from '../gather/levelLog';
+import { formatLength, severityOf, type Finding } from '../issues/finding';
 import { HEADROOM_LIMIT_DB, LOUDNESS_RANGE_LUFS, PEAK_LIMIT_DBTP, SILENCE_DBFS, SILENCE_LIMIT_MS } from '../limits';
-import { grouped, spanOf, timed, type Span } from '../spans';
-import { formatLength, severityOf, type Finding } from './finding';
 
 const PLACE_GAP_MS = 1000;
 

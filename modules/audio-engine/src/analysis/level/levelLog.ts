@@ -2,7 +2,7 @@ import { dbToGain } from '../../dsp/level';
 import { TruePeakMeter } from '../../dsp/truePeak';
 import type { Block } from '../../ports';
 import { PEAK_LIMIT_DBTP, SILENCE_DBFS } from '../limits';
-import type { Slicer } from './slicer';
+import type { Slicer } from '../slicer';
 
 export const SLICES_PER_STEP = 10;
 const SILENCE = dbToGain(SILENCE_DBFS);

@@ -1,6 +1,6 @@
 // A codec or a resampler ripples flat tops, so they are no longer level. Their samples still pile up at one height,
 // where unclipped sound only thins out.
-import { mean, sum } from '../dsp/statistics';
+import { mean, sum } from '../../dsp/statistics';
 
 /** Heights from zero to the highest sample. A pile is three of them wide. */
 export const HEIGHTS = 40;

@@ -1,10 +1,10 @@
+import { stereoImageOf, type StereoImage } from './stereoImage';
 import { powerToDb } from '../../dsp/level';
+import { grouped, lengthOf, spanOf, timed, type Span } from '../../model/span';
 import { formatHz, formatLevel } from '../../model/wording';
 import type { BassReading } from '../bass';
-import { pooled, type Step } from '../gather/levelLog';
-import { grouped, lengthOf, spanOf, timed, type Span } from '../spans';
-import { stereoImageOf, type StereoImage } from '../stereoImage';
-import { formatLength, severityOf, type Finding } from './finding';
+import { formatLength, severityOf, type Finding } from '../issues/finding';
+import { pooled, type Step } from '../level/levelLog';
 
 const INVERTED_CORRELATION = -0.9;
 const WEAK_SIDE_DB = { low: 6, medium: 9, silent: 30 };
