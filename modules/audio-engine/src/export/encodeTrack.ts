@@ -1,4 +1,4 @@
-import { correctedAim, FIRST_AAC_AIM, PLAIN_AIM, type Aim } from './aacAim';
+import { correctedAllowance, FIRST_AAC_ALLOWANCE, NO_ALLOWANCE, type CodecAllowance } from './aacAllowance';
 import { planExport } from './plan';
 import type { AacDecoding } from '../formats/aac/aacDecoding';
 import type { Track } from '../formats/track';
@@ -19,7 +19,7 @@ export interface EnginePorts {
 
 /** Discards an M4A whose decoded levels are off. */
 class Miss extends Error {
-  constructor(readonly nextAim: Aim) {
+  constructor(readonly nextAllowance: CodecAllowance) {
     super('The encoded file missed its levels.');
   }
 }
@@ -36,17 +36,28 @@ export async function encodeTrack(
   const { format, sampleRate, channels } = plan;
 
   const { profile, controls } = request;
-  let aim = format === 'm4a' ? FIRST_AAC_AIM : PLAIN_AIM;
+  let allowance = format === 'm4a' ? FIRST_AAC_ALLOWANCE : NO_ALLOWANCE;
   for (let encodes = 1; ; encodes++) {
-    const aimed = { profile, controls: { ...controls, targetLufs: controls.targetLufs + aim.extraLu } };
-    const master = await solveMaster(track, aimed, { sampleRate, channels, extraHeadroomDb: aim.extraHeadroomDb }, job);
+    const aimed = { profile, controls: { ...controls, targetLufs: controls.targetLufs + allowance.extraLu } };
+    const master = await solveMaster(
+      track,
+      aimed,
+      { sampleRate, channels, extraHeadroomDb: allowance.extraHeadroomDb },
+      job,
+    );
     let { lufs, truePeakDbtp } = master.figures;
     const readBack: AudioSpec['readBack'] = async (description, packets) => {
       const decoded = await meterAac(aac, description, packets);
       await job.checkpoint({ stage: 'encoding', fraction: 1 });
-      const attempt = { number: encodes, aim, master: master.figures, decoded, durationMs: profile.source.durationMs };
-      const nextAim = correctedAim(attempt, controls.ceilingDbtp);
-      if (nextAim) throw new Miss(nextAim);
+      const attempt = {
+        number: encodes,
+        allowance,
+        master: master.figures,
+        decoded,
+        durationMs: profile.source.durationMs,
+      };
+      const nextAllowance = correctedAllowance(attempt, controls.ceilingDbtp);
+      if (nextAllowance) throw new Miss(nextAllowance);
       ({ lufs, truePeakDbtp } = decoded);
     };
     try {
@@ -55,7 +66,7 @@ export async function encodeTrack(
       return { ...master.figures, lufs, truePeakDbtp, plan, encodes };
     } catch (error) {
       if (!(error instanceof Miss)) throw error;
-      aim = error.nextAim;
+      allowance = error.nextAllowance;
     }
   }
 }

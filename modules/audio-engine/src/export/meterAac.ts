@@ -1,4 +1,4 @@
-import type { Levels } from './aacAim';
+import type { Levels } from './aacAllowance';
 import { finiteOrNull, gainToDb } from '../dsp/level';
 import { LoudnessMeter } from '../dsp/loudness';
 import { TruePeakMeter } from '../dsp/truePeak';

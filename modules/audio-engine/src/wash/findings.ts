@@ -9,19 +9,19 @@ const BRITTLE_HZ = 8000;
 /** A smaller mean is just the wander of a short or bass-heavy signal. */
 const OFFSET_UNDER_LOUDNESS_DB = 40;
 /** A long track is not worth another pass: on a phone, each one crosses the bridge. */
-const TRIAL_UNDER_MS = 10 * 60 * 1000;
+const CHECK_UNDER_MS = 10 * 60 * 1000;
 
 export function hasOffset({ analysis, detail }: TrackProfile): boolean {
   return Math.abs(detail.dcOffset) > dbToGain((analysis.integratedLufs ?? -60) - OFFSET_UNDER_LOUDNESS_DB);
 }
 
-export function allowsTrial({ source }: TrackProfile): boolean {
-  return source.durationMs < TRIAL_UNDER_MS;
+export function allowsCheckRender({ source }: TrackProfile): boolean {
+  return source.durationMs < CHECK_UNDER_MS;
 }
 
-/** Whether the limiter's effect on the tone may be offset. That takes a trial, and would partly undo a cut. */
+/** Whether the limiter's effect on the tone may be offset. That takes a check render, and would partly undo a cut. */
 export function keepsTone({ profile, controls }: MasterRequest): boolean {
-  return allowsTrial(profile) && controls.mudCutDb + controls.harshCutDb + controls.deEssDb === 0;
+  return allowsCheckRender(profile) && controls.mudCutDb + controls.harshCutDb + controls.deEssDb === 0;
 }
 
 /** Brittle highs get a shelf, and a harsh presence region a bell. */

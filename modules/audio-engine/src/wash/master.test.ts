@@ -41,7 +41,7 @@ const anyControls = fc.record(
   ),
 );
 
-test('any controls keep the ceiling and the length, and measure as forecast', async () => {
+test('any controls keep the ceiling and the length, and measure as predicted', async () => {
   const rates = fc.constantFrom(8000, 16000, 44100, 96000);
   const lengths = fc.oneof(fc.integer({ min: 1000, max: 40000 }), fc.integer({ min: 7800, max: 8300 }));
   await fc.assert(
@@ -66,7 +66,7 @@ test('the output does not depend on block size', async () => {
   await fc.assert(
     fc.asyncProperty(anyControls, sizes, async (controls, blockSizes) => {
       const whole = await mastered(audio, controls, { report });
-      // Another track in between, so that the survey is made afresh.
+      // Another track in between, so that the envelope is made afresh.
       await mastered(mono(tone(500, -20, 0.01)));
       assert.deepEqual(await mastered(audio, controls, { report, blockSizes }), whole);
     }),
@@ -183,7 +183,7 @@ test('extra headroom lowers the peaks and keeps the loudness, also where it stop
   }
 });
 
-test('a new loudness reuses the survey, and a new tone does not', async () => {
+test('a new loudness reuses the envelope, and a new tone does not', async () => {
   const audio = mono(beats(1, 6, 77));
   const profile = reportOf(audio);
   const track = countedTrackOf(audio);
@@ -197,8 +197,8 @@ test('a new loudness reuses the survey, and a new tone does not', async () => {
   assert.equal(track.passes, 2);
 });
 
-test('hard limiting is checked by a trial render, with the same result when that is remembered', async () => {
-  // Limited sub-bass is what the forecast tells least well.
+test('hard limiting is checked by a check render, with the same result when that is remembered', async () => {
+  // Limited sub-bass is what the prediction tells least well.
   const kicks = tone(45, -3, 4).map((sample, at) => sample * Math.exp(-(at % (RATE / 2)) / (0.08 * RATE)));
   const audio = mono(mix(kicks, whiteNoise(kicks.length, -35, 1)));
   const first = await mastered(audio, { targetLufs: -16 });
@@ -207,7 +207,7 @@ test('hard limiting is checked by a trial render, with the same result when that
   assert.deepEqual(await mastered(audio, { targetLufs: -16 }), first);
 });
 
-test('the forecast holds when the chain takes most of the level away', async () => {
+test('the prediction holds when the chain takes most of the level away', async () => {
   const thuds = tone(55, -3, 3).map((sample, at) => (at % (RATE / 2) < RATE / 10 ? sample : 0));
   const output = await mastered(mono(thuds), { lowCutHz: 150, compAmount: 1, targetLufs: -9, ceilingDbtp: -2 });
   const { analysis } = reportOf(output);
@@ -216,7 +216,7 @@ test('the forecast holds when the chain takes most of the level away', async () 
   assert.ok(output.figures.stoppedShort);
 });
 
-test('a long chain reads its source once, and gives the same output from a remembered survey', async () => {
+test('a long chain reads its source once, and gives the same output from a remembered envelope', async () => {
   const audio = { sampleRate: RATE, channels: [beats(1, 6, 8), beats(1, 6, 9)] };
   const request = { profile: reportOf(audio), controls: PRESETS['deep-clean'].base };
   const track = countedTrackOf(audio);

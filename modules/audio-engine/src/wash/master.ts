@@ -3,14 +3,13 @@ import type { Track } from '../formats/track';
 import type { Job } from '../job';
 import type { MasterFigures, MasterRequest, Round } from '../model/render';
 import type { Block } from '../ports';
-import { allowsTrial, STANDARD_LUFS } from './findings';
-import { forecast } from './forecast';
-import { limited } from './limitedPass';
-import { allowedLimitingDb, solve } from './solve';
-import { surveyOf } from './survey';
+import { allowsCheckRender, STANDARD_LUFS } from './findings';
+import { predictLoudness } from './loudness/prediction';
+import { allowedLimitingDb, solve } from './loudness/solve';
+import { envelopeOf } from './loudness/envelope';
 import { OFFSET_SPAN_DB, toneOffset } from './toneOffset';
-import { TonePass } from './tonePass';
-import { trialOf } from './trial';
+import { limited, Premaster } from './premaster';
+import { checkRender } from './loudness/checkRender';
 
 export interface MasterShape {
   sampleRate: number;
@@ -21,7 +20,7 @@ export interface MasterShape {
 }
 
 export interface Master {
-  /** Forecast from the survey. Whoever measures the output has the last word on loudness and true peak. */
+  /** Predicted from the envelope. Whoever measures the output has the last word on loudness and true peak. */
   figures: MasterFigures;
   /** The rounds that are finished before the final pass. */
   rounds: Round[];
@@ -32,7 +31,7 @@ export interface Master {
 /** Covers dither and the differences between true-peak meters, and keeps a -0.1 ceiling clear of the clipping rule. */
 const CEILING_MARGIN_DB = 0.08;
 
-/** Where the limiter costs more loudness than this, the forecast is checked by a render that is not written. */
+/** Where the limiter costs more loudness than this, the prediction is checked by a render that is not written. */
 const CHECK_ABOVE_LU = 1;
 /** Where it costs less than this, it has taken too little to shift the tone. */
 const COLOURS_ABOVE_LU = 0.2;
@@ -41,9 +40,9 @@ const COLOURS_ABOVE_LU = 0.2;
 export async function solveMaster(track: Track, request: MasterRequest, shape: MasterShape, job: Job): Promise<Master> {
   const { profile, controls } = request;
   const { sampleRate, channels, extraHeadroomDb = 0 } = shape;
-  const pass = new TonePass(track, request, sampleRate);
-  const survey = await surveyOf(pass, job);
-  let peakDb = gainToDb(survey.highestPeak);
+  const premaster = new Premaster(track, request, sampleRate);
+  const envelope = await envelopeOf(premaster, job);
+  let peakDb = gainToDb(envelope.highestPeak);
   // Mono is processed as mono, and reads 3 LU louder once it is on both channels.
   const doublingLu = powerToDb(channels / track.info.channels);
   const goal = {
@@ -59,26 +58,26 @@ export async function solveMaster(track: Track, request: MasterRequest, shape: M
 
   // The first round is the plain guess: the gain that the source's loudness calls for, and no limiter.
   const guessDb = goal.targetLufs - (profile.analysis.integratedLufs ?? goal.targetLufs);
-  const guessLufs = forecast(survey, guessDb, Infinity).lufs;
+  const guessLufs = predictLoudness(envelope, guessDb, Infinity).lufs;
   const rounds = [roundOf(guessLufs, guessDb, Infinity)];
   await job.checkpoint({ stage: 'tuning', fraction: 1, rounds: [...rounds] });
 
-  const surveyLufs = guessLufs === null ? null : guessLufs - guessDb;
+  const premasterLufs = guessLufs === null ? null : guessLufs - guessDb;
   const limitDb = goal.ceilingDb - extraHeadroomDb;
-  let solution = solve(survey, surveyLufs, goal);
-  const limitingCostLu = (surveyLufs ?? 0) + solution.gainDb - (solution.lufs ?? 0);
+  let solution = solve(envelope, premasterLufs, goal);
+  const limitingCostLu = (premasterLufs ?? 0) + solution.gainDb - (solution.lufs ?? 0);
   // Keeping the tone must not cost the target.
   const hasRoom = solution.limiterMaxDb + OFFSET_SPAN_DB <= allowedLimitingDb(goal);
-  const offset = hasRoom && limitingCostLu > COLOURS_ABOVE_LU ? toneOffset(survey, solution.gainDb, limitDb) : [];
+  const offset = hasRoom && limitingCostLu > COLOURS_ABOVE_LU ? toneOffset(envelope, solution.gainDb, limitDb) : [];
   const isOffset = offset.length > 0;
-  const finalPass = isOffset ? new TonePass(track, request, sampleRate, offset) : pass;
-  if (isOffset || (limitingCostLu > CHECK_ABOVE_LU && allowsTrial(profile))) {
+  const finalPremaster = isOffset ? new Premaster(track, request, sampleRate, offset) : premaster;
+  if (isOffset || (limitingCostLu > CHECK_ABOVE_LU && allowsCheckRender(profile))) {
     const { gainDb } = solution;
-    const setup = { pass: finalPass, gainDb, limitDb, resurveys: isOffset };
-    const trial = await trialOf(survey, setup, job, rounds);
-    rounds.push(roundOf(trial.lufs, gainDb, limitDb));
-    peakDb = gainToDb(trial.survey.highestPeak);
-    solution = solve(trial.survey, trial.surveyLufs ?? surveyLufs, goal, trial.biasLu);
+    const setup = { premaster: finalPremaster, gainDb, limitDb, remeasures: isOffset };
+    const check = await checkRender(envelope, setup, job, rounds);
+    rounds.push(roundOf(check.lufs, gainDb, limitDb));
+    peakDb = gainToDb(check.envelope.highestPeak);
+    solution = solve(check.envelope, check.premasterLufs ?? premasterLufs, goal, check.biasLu);
   }
 
   return {
@@ -90,8 +89,8 @@ export async function solveMaster(track: Track, request: MasterRequest, shape: M
     },
     rounds,
     blocks: () => {
-      const rack = finalPass.newRack();
-      return limited(rack, finalPass.chunks(rack), solution.gainDb, limitDb, channels);
+      const rack = finalPremaster.newRack();
+      return limited(rack, finalPremaster.chunks(rack), solution.gainDb, limitDb, channels);
     },
   };
 }

@@ -1,8 +1,8 @@
 // The loudest sounds of a track have a tone of their own, such as a kick drum's or an open vowel's, so a limiter that
-// turns them down shifts the tone of the whole. This forecasts the shift, and fits a gentle equalizer against it.
-import { entryGains } from './forecast';
+// turns them down shifts the tone of the whole. This predicts the shift, and fits a gentle equalizer against it.
+import { entryGains } from './loudness/prediction';
 import { SPECTRA_GRID, type Moment } from './spectra';
-import type { Survey } from './survey';
+import type { LevelEnvelope } from './loudness/envelope';
 import { bellShape } from '../analysis/tone/bellGain';
 import { bell, HIGHEST_CORNER, type FilterShape } from '../dsp/filterShape';
 import { clamp, powerToDb } from '../dsp/level';
@@ -33,25 +33,25 @@ interface Shift {
 }
 
 /** The power at one moment before and after the limiter, seen through the spectrum's window. */
-function powersAt({ startFrame, frames }: Moment, survey: Survey, gains: Float32Array): [number, number] {
-  const first = startFrame / survey.entryFrames;
-  const entries = frames / survey.entryFrames;
+function powersAt({ startFrame, frames }: Moment, envelope: LevelEnvelope, gains: Float32Array): [number, number] {
+  const first = startFrame / envelope.entryFrames;
+  const entries = frames / envelope.entryFrames;
   let [before, after] = [0, 0];
   for (let at = 0; at < entries && first + at < gains.length; at++) {
     const window = Math.sin((Math.PI * (at + 0.5)) / entries) ** 2;
-    const power = survey.powers[first + at] * window * window;
+    const power = envelope.powers[first + at] * window * window;
     before += power;
     after += power * gains[first + at] * gains[first + at];
   }
   return [before, after];
 }
 
-function shiftsOf(survey: Survey, gains: Float32Array): Shift[] {
+function shiftsOf(envelope: LevelEnvelope, gains: Float32Array): Shift[] {
   const before = new Float64Array(SPECTRA_GRID.count);
   const after = new Float64Array(SPECTRA_GRID.count);
   let [wholeBefore, wholeAfter] = [0, 0];
-  for (const moment of survey.moments) {
-    const [plain, limited] = powersAt(moment, survey, gains);
+  for (const moment of envelope.moments) {
+    const [plain, limited] = powersAt(moment, envelope, gains);
     const kept = plain > 0 ? limited / plain : 1;
     wholeBefore += plain;
     wholeAfter += limited;
@@ -63,7 +63,7 @@ function shiftsOf(survey: Survey, gains: Float32Array): Shift[] {
   const [total, wholeDb] = [sum(before), powerToDb(wholeAfter / wholeBefore)];
   return SPECTRA_GRID.centresHz
     .map((hz, band) => ({ hz, share: before[band] / total, db: powerToDb(after[band] / before[band]) - wholeDb }))
-    .filter(({ hz, share }) => share > EMPTY_SHARE && hz < HIGHEST_CORNER * survey.sampleRate);
+    .filter(({ hz, share }) => share > EMPTY_SHARE && hz < HIGHEST_CORNER * envelope.sampleRate);
 }
 
 function isNoticeable(shifts: Shift[]): boolean {
@@ -101,9 +101,9 @@ function bellsFor(centresHz: number[], curveDb: number[]): (Band & { db: number 
 }
 
 /** The filters to put ahead of the gain so that limiting keeps the tone. Mostly there are none. */
-export function toneOffset(survey: Survey, gainDb: number, ceilingDb: number): FilterShape[] {
-  if (survey.moments.length === 0 || survey.frames < SHORTEST_SECONDS * survey.sampleRate) return [];
-  const shifts = shiftsOf(survey, entryGains(survey, gainDb, ceilingDb));
+export function toneOffset(envelope: LevelEnvelope, gainDb: number, ceilingDb: number): FilterShape[] {
+  if (envelope.moments.length === 0 || envelope.frames < SHORTEST_SECONDS * envelope.sampleRate) return [];
+  const shifts = shiftsOf(envelope, entryGains(envelope, gainDb, ceilingDb));
   if (!isNoticeable(shifts)) return [];
   const centresHz = shifts.map(({ hz }) => hz);
   const bells = bellsFor(
@@ -115,5 +115,5 @@ export function toneOffset(survey: Survey, gainDb: number, ceilingDb: number): F
     sum(bells.map(({ centreHz, widthOctaves, db }) => db * bellShape(Math.log2(hz / centreHz), widthOctaves))),
   );
   const scale = Math.min(1, OFFSET_SPAN_DB / (Math.max(...heightsDb) - Math.min(...heightsDb)));
-  return bells.map((band) => bell(band, scale * band.db, survey.sampleRate));
+  return bells.map((band) => bell(band, scale * band.db, envelope.sampleRate));
 }

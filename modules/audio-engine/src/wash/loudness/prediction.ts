@@ -1,10 +1,10 @@
-import type { Survey } from './survey';
-import { dbToGain, gainToDb } from '../dsp/level';
-import { LimiterGain } from '../dsp/limiterGain';
-import { gatedLufs, MOMENTARY_STEPS, powerToLufs, STEPS_PER_SECOND } from '../dsp/loudnessScale';
-import { sum } from '../dsp/statistics';
+import type { LevelEnvelope } from './envelope';
+import { dbToGain, gainToDb } from '../../dsp/level';
+import { LimiterGain } from '../../dsp/limiterGain';
+import { gatedLufs, MOMENTARY_STEPS, powerToLufs, STEPS_PER_SECOND } from '../../dsp/loudnessScale';
+import { sum } from '../../dsp/statistics';
 
-export interface Forecast {
+export interface Prediction {
   lufs: number | null;
   limiterMaxDb: number;
   /** The share of the track in which the limiter takes off more than 1 dB. */
@@ -14,9 +14,9 @@ export interface Forecast {
 const WORKING_GAIN = dbToGain(-1);
 const BATCH = 4096;
 
-/** Gives the limiter's mean gain over each entry of a survey, a batch at a time. */
-function* limiterGains(survey: Survey, threshold: number): Generator<Float32Array> {
-  const { peaks, sampleRate, entryFrames, highestPeak } = survey;
+/** Gives the limiter's mean gain over each entry of an envelope, a batch at a time. */
+function* limiterGains(envelope: LevelEnvelope, threshold: number): Generator<Float32Array> {
+  const { peaks, sampleRate, entryFrames, highestPeak } = envelope;
   const limiter = highestPeak > threshold ? new LimiterGain(threshold, sampleRate / entryFrames) : null;
   const delay = limiter?.delayCells ?? 0;
   const batch = new Float32Array(BATCH).fill(1);
@@ -31,11 +31,11 @@ function* limiterGains(survey: Survey, threshold: number): Generator<Float32Arra
   }
 }
 
-/** The limiter's mean gain over every entry of a survey. */
-export function entryGains(survey: Survey, gainDb: number, ceilingDb: number): Float32Array {
-  const all = new Float32Array(survey.peaks.length);
+/** The limiter's mean gain over every entry of an envelope. */
+export function entryGains(envelope: LevelEnvelope, gainDb: number, ceilingDb: number): Float32Array {
+  const all = new Float32Array(envelope.peaks.length);
   let at = 0;
-  for (const gains of limiterGains(survey, dbToGain(ceilingDb - gainDb))) {
+  for (const gains of limiterGains(envelope, dbToGain(ceilingDb - gainDb))) {
     all.set(gains, at);
     at += gains.length;
   }
@@ -61,14 +61,14 @@ class Tally {
   workingEntries = 0;
   private entry = 0;
 
-  constructor(private readonly survey: Survey) {
-    this.stepFrames = Math.round(survey.sampleRate / STEPS_PER_SECOND);
-    this.energies = new Float64Array(Math.ceil((survey.powers.length * survey.entryFrames) / this.stepFrames) + 1);
+  constructor(private readonly envelope: LevelEnvelope) {
+    this.stepFrames = Math.round(envelope.sampleRate / STEPS_PER_SECOND);
+    this.energies = new Float64Array(Math.ceil((envelope.powers.length * envelope.entryFrames) / this.stepFrames) + 1);
   }
 
   add(gains: Float32Array): void {
     const { energies, stepFrames, entry } = this;
-    const { powers, entryFrames } = this.survey;
+    const { powers, entryFrames } = this.envelope;
     let { lowestGain, workingEntries } = this;
     let step = Math.floor((entry * entryFrames) / stepFrames);
     let room = (step + 1) * stepFrames - entry * entryFrames;
@@ -94,19 +94,19 @@ class Tally {
   }
 }
 
-/** Runs the limiter's own gain over a survey, and so tells what a render would measure without making one. */
-export function forecast(survey: Survey, gainDb: number, ceilingDb: number): Forecast {
-  const tally = new Tally(survey);
-  for (const gains of limiterGains(survey, dbToGain(ceilingDb - gainDb))) tally.add(gains);
+/** Runs the limiter's own gain over an envelope, and so tells what a render would measure without making one. */
+export function predictLoudness(envelope: LevelEnvelope, gainDb: number, ceilingDb: number): Prediction {
+  const tally = new Tally(envelope);
+  for (const gains of limiterGains(envelope, dbToGain(ceilingDb - gainDb))) tally.add(gains);
   const { energies, stepFrames } = tally;
   const boost = dbToGain(gainDb) ** 2;
-  const wholeSteps = energies.subarray(0, Math.floor(survey.frames / stepFrames));
+  const wholeSteps = energies.subarray(0, Math.floor(envelope.frames / stepFrames));
   return {
     lufs:
       wholeSteps.length < MOMENTARY_STEPS
-        ? powerToLufs((boost * sum(energies)) / survey.frames)
+        ? powerToLufs((boost * sum(energies)) / envelope.frames)
         : gatedLufs(wholeSteps.map((energy) => (boost * energy) / stepFrames)),
     limiterMaxDb: gainToDb(1 / tally.lowestGain),
-    limiterShare: tally.workingEntries / survey.powers.length,
+    limiterShare: tally.workingEntries / envelope.powers.length,
   };
 }

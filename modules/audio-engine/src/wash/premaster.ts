@@ -1,13 +1,16 @@
 import { toneStages } from './tone';
 import { Filter } from '../dsp/filter';
 import type { FilterShape } from '../dsp/filterShape';
+import { dbToGain } from '../dsp/level';
+import { Limiter } from '../dsp/limiter';
 import { CHUNK_FRAMES, Rack, type Lane } from '../dsp/rack';
 import { resampled } from '../dsp/resampler';
 import { sum } from '../dsp/statistics';
 import type { Track } from '../formats/track';
 import type { MasterRequest } from '../model/render';
+import type { Block } from '../ports';
 
-export interface Chunk {
+export interface PremasterChunk {
   lanes: readonly Lane[];
   /** How many of its frames are the track's. Silence follows them. */
   frames: number;
@@ -19,8 +22,8 @@ const RECORDING_BYTES = 104 * 2 ** 20;
 const RECORDING_STAGES = 3;
 
 /** A track as it leaves everything ahead of the gain. It lives for one job. */
-export class TonePass {
-  private recording: Chunk[] | null = null;
+export class Premaster {
+  private recording: PremasterChunk[] | null = null;
 
   constructor(
     private readonly track: Track,
@@ -38,7 +41,7 @@ export class TonePass {
    * Whole chunks, ending with a silent one in which a delay can run out. With `keeps`, a song on a long chain is
    * recorded, and later runs play it back.
    */
-  async *chunks(rack: Rack, { keeps = false } = {}): AsyncGenerator<Chunk> {
+  async *chunks(rack: Rack, { keeps = false } = {}): AsyncGenerator<PremasterChunk> {
     const lanes = rack.allocateLanes();
     if (this.recording) {
       for (const chunk of this.recording) {
@@ -50,7 +53,8 @@ export class TonePass {
     const stages = toneStages(rack, this.request);
     if (this.offset.length > 0) stages.push(new Filter(rack, this.offset));
     const bytes = (this.request.profile.source.durationMs / 1000) * rack.sampleRate * rack.channels * 4;
-    const recording = keeps && stages.length >= RECORDING_STAGES && bytes <= RECORDING_BYTES ? ([] as Chunk[]) : null;
+    const recording =
+      keeps && stages.length >= RECORDING_STAGES && bytes <= RECORDING_BYTES ? ([] as PremasterChunk[]) : null;
     const delayChunks = sum(stages.map((stage) => stage.delayChunks ?? 0));
     const inside: number[] = [];
     for await (const framesIn of this.fill(lanes, delayChunks + 1)) {
@@ -81,5 +85,27 @@ export class TonePass {
     }
     yield filled;
     for (let chunk = 0; chunk < emptyChunks; chunk++) yield 0;
+  }
+}
+
+/** The whole chain's output, with the limiter's delay taken out. Mono goes on both sides where `channels` is 2. */
+export async function* limited(
+  rack: Rack,
+  chunks: AsyncIterable<PremasterChunk>,
+  gainDb: number,
+  ceilingDb: number,
+  channels: number,
+): AsyncGenerator<Block> {
+  const limiter = new Limiter(rack, dbToGain(gainDb), dbToGain(ceilingDb));
+  let early = limiter.delayFrames;
+  let owed = 0;
+  for await (const { lanes, frames } of chunks) {
+    limiter.process(lanes);
+    owed += frames;
+    const count = Math.min(owed, CHUNK_FRAMES - early);
+    const block = lanes.map((lane) => lane.subarray(early, early + count));
+    if (count > 0) yield block.length < channels ? [block[0], block[0]] : block;
+    owed -= count;
+    early = 0;
   }
 }

@@ -1,7 +1,7 @@
 // Finds the gain that lands on the target once the limiter has done its work.
-import { forecast, type Forecast } from './forecast';
-import type { Survey } from './survey';
-import { clamp, gainToDb } from '../dsp/level';
+import { predictLoudness, type Prediction } from './prediction';
+import type { LevelEnvelope } from './envelope';
+import { clamp, gainToDb } from '../../dsp/level';
 
 export interface Goal {
   targetLufs: number;
@@ -13,13 +13,13 @@ export interface Goal {
   extraHeadroomDb: number;
 }
 
-export interface Solution extends Forecast {
+export interface Solution extends Prediction {
   gainDb: number;
   stoppedShort: boolean;
 }
 
-type Trial = Forecast & { gainDb: number; lufs: number };
-type Predict = (gainDb: number, ceilingDb: number) => Trial;
+type Candidate = Prediction & { gainDb: number; lufs: number };
+type Predict = (gainDb: number, ceilingDb: number) => Candidate;
 
 /** More peak limiting than this crushes the sound, so a loud target stops here. */
 const MAX_LIMITING_DB = 12;
@@ -27,20 +27,20 @@ const MAX_LIMITING_DB = 12;
 const MAX_STANDARD_LIMITING_DB = 24;
 const CLOSE_ENOUGH_LU = 0.01;
 const SHORT_LU = 0.1;
-const MAX_TRIALS = 8;
+const MAX_STEPS = 8;
 
 export function allowedLimitingDb({ targetLufs, standardLufs }: Goal): number {
   return targetLufs > standardLufs ? MAX_LIMITING_DB : MAX_STANDARD_LIMITING_DB;
 }
 
 /** Loudness rises with gain, ever more slowly as the limiter works, so secant steps close in from below. */
-function search(predict: Predict, targetLufs: number, ceilingDb: number, firstDb: number, mostDb: number): Trial {
-  const tryGain = (gainDb: number): Trial => predict(Math.min(gainDb, mostDb), ceilingDb);
-  const miss = ({ lufs }: Trial): number => Math.abs(targetLufs - lufs);
+function search(predict: Predict, targetLufs: number, ceilingDb: number, firstDb: number, mostDb: number): Candidate {
+  const tryGain = (gainDb: number): Candidate => predict(Math.min(gainDb, mostDb), ceilingDb);
+  const miss = ({ lufs }: Candidate): number => Math.abs(targetLufs - lufs);
   let last = tryGain(firstDb);
   let best = last;
   let slope = 1;
-  for (let trial = 1; trial < MAX_TRIALS && miss(best) > CLOSE_ENOUGH_LU; trial++) {
+  for (let step = 1; step < MAX_STEPS && miss(best) > CLOSE_ENOUGH_LU; step++) {
     if (last.gainDb === mostDb && last.lufs < targetLufs) break;
     const next = tryGain(last.gainDb + (targetLufs - last.lufs) / slope);
     slope = clamp((next.lufs - last.lufs) / (next.gainDb - last.gainDb), 0.05, 1);
@@ -51,22 +51,22 @@ function search(predict: Predict, targetLufs: number, ceilingDb: number, firstDb
 }
 
 /**
- * `surveyLufs` is the loudness at unity gain with no limiter. Silence, which has none, gets no gain.
- * `biasLu` is how much louder than its forecast a trial render measured.
+ * `premasterLufs` is the loudness at unity gain with no limiter. Silence, which has none, gets no gain.
+ * `biasLu` is how much louder than its prediction a check render measured.
  */
-export function solve(survey: Survey, surveyLufs: number | null, goal: Goal, biasLu = 0): Solution {
+export function solve(envelope: LevelEnvelope, premasterLufs: number | null, goal: Goal, biasLu = 0): Solution {
   const { targetLufs, standardLufs, ceilingDb, extraHeadroomDb } = goal;
   const loweredDb = ceilingDb - extraHeadroomDb;
-  if (surveyLufs === null) return { ...forecast(survey, 0, loweredDb), gainDb: 0, stoppedShort: false };
+  if (premasterLufs === null) return { ...predictLoudness(envelope, 0, loweredDb), gainDb: 0, stoppedShort: false };
 
   const predict: Predict = (gainDb, limitDb) => {
-    const result = forecast(survey, gainDb, limitDb);
+    const result = predictLoudness(envelope, gainDb, limitDb);
     return { ...result, gainDb, lufs: (result.lufs ?? -70) + biasLu };
   };
-  const unlimitedDb = ceilingDb - gainToDb(survey.highestPeak);
-  const reach = (lufs: number, limitingDb: number): Trial =>
-    search(predict, lufs, ceilingDb, lufs - surveyLufs, unlimitedDb + limitingDb);
-  const isShort = ({ lufs }: Trial): boolean => lufs < targetLufs - SHORT_LU;
+  const unlimitedDb = ceilingDb - gainToDb(envelope.highestPeak);
+  const reach = (lufs: number, limitingDb: number): Candidate =>
+    search(predict, lufs, ceilingDb, lufs - premasterLufs, unlimitedDb + limitingDb);
+  const isShort = ({ lufs }: Candidate): boolean => lufs < targetLufs - SHORT_LU;
 
   let found = reach(targetLufs, allowedLimitingDb(goal));
   // Asking for more must never give less than the standard loudness would.

@@ -1,17 +1,17 @@
-import { PowerDetector } from '../dsp/filter';
-import { dbToGain } from '../dsp/level';
-import { lufsToPower } from '../dsp/loudnessScale';
-import { PeakDetector } from '../dsp/peakDetector';
-import { CELL_FRAMES, CHUNK_CELLS, type Lane, type Rack } from '../dsp/rack';
-import { resampledLength } from '../dsp/resampledLength';
-import { sum } from '../dsp/statistics';
-import type { Job } from '../job';
-import { keepsTone } from './findings';
-import { Spectra, type Moment } from './spectra';
-import type { TonePass } from './tonePass';
+import { PowerDetector } from '../../dsp/filter';
+import { dbToGain } from '../../dsp/level';
+import { lufsToPower } from '../../dsp/loudnessScale';
+import { PeakDetector } from '../../dsp/peakDetector';
+import { CELL_FRAMES, CHUNK_CELLS, type Lane, type Rack } from '../../dsp/rack';
+import { resampledLength } from '../../dsp/resampledLength';
+import { sum } from '../../dsp/statistics';
+import type { Job } from '../../job';
+import { keepsTone } from '../findings';
+import { Spectra, type Moment } from '../spectra';
+import type { Premaster } from '../premaster';
 
 /** What reaches the gain, reduced to the two numbers per stretch that decide loudness after limiting. */
-export interface Survey {
+export interface LevelEnvelope {
   sampleRate: number;
   frames: number;
   /** The length of one entry: a cell, or several on a long track. */
@@ -30,9 +30,9 @@ const MAX_ENTRIES = 2 ** 21;
 /** The loudest target under the lowest ceiling leaves peaks 7 dB over the loudness, less what limiting takes. */
 const LOWEST_LIMITED = dbToGain(4);
 
-/** Makes a survey of the chunks that go through it. */
-export class Surveyor {
-  readonly survey: Survey;
+/** Makes an envelope of the chunks that go through it. */
+export class EnvelopeMeter {
+  readonly envelope: LevelEnvelope;
   private readonly cells: number;
   private readonly pooling: number;
   private readonly sourcePower: number;
@@ -41,7 +41,7 @@ export class Surveyor {
   private firstCell = 0;
   private powerSum = 0;
 
-  constructor({ request, sampleRate }: TonePass, rack: Rack) {
+  constructor({ request, sampleRate }: Premaster, rack: Rack) {
     const { source, analysis } = request.profile;
     const frames = resampledLength(source.frames, source.sampleRate, sampleRate);
     this.cells = Math.ceil(frames / CELL_FRAMES);
@@ -50,7 +50,7 @@ export class Surveyor {
     this.peakDetector = new PeakDetector(rack);
     this.powerDetector = PowerDetector.loudness(rack);
     const entries = (this.cells >> this.pooling) + 1;
-    this.survey = {
+    this.envelope = {
       sampleRate,
       frames,
       entryFrames: CELL_FRAMES << this.pooling,
@@ -70,15 +70,15 @@ export class Surveyor {
     this.powerSum += sum(cellPowers);
     // The chain can take most of the source's level away, so the floor also follows what has come through.
     const level = Math.sqrt(Math.min(this.sourcePower, this.powerSum / (this.firstCell + CHUNK_CELLS)));
-    this.record(this.peakDetector.read(lanes, Math.min(this.survey.highestPeak, level * LOWEST_LIMITED)), cellPowers);
+    this.record(this.peakDetector.read(lanes, Math.min(this.envelope.highestPeak, level * LOWEST_LIMITED)), cellPowers);
     this.firstCell += CHUNK_CELLS;
   }
 
   private record(cellPeaks: Float32Array, cellPowers: Float32Array): void {
     const { firstCell, cells, pooling } = this;
-    const { peaks, powers } = this.survey;
+    const { peaks, powers } = this.envelope;
     const weight = 2 ** -pooling;
-    let highest = this.survey.highestPeak;
+    let highest = this.envelope.highestPeak;
     for (let cell = 0; cell < CHUNK_CELLS && firstCell + cell <= cells; cell++) {
       const peak = cellPeaks[cell];
       const peakEntry = Math.max(0, firstCell + cell - PeakDetector.DELAY_CELLS) >> pooling;
@@ -86,37 +86,37 @@ export class Surveyor {
       if (peak > highest) highest = peak;
       powers[(firstCell + cell) >> pooling] += weight * cellPowers[cell];
     }
-    this.survey.highestPeak = highest;
+    this.envelope.highestPeak = highest;
   }
 }
 
-async function measure(pass: TonePass, job: Job): Promise<Survey> {
-  const rack = pass.newRack();
-  const surveyor = new Surveyor(pass, rack);
-  const { survey } = surveyor;
-  const spectra = keepsTone(pass.request) ? new Spectra(rack.sampleRate, rack.channels, survey.frames) : null;
-  for await (const { lanes } of pass.chunks(rack, { keeps: true })) {
-    await job.checkpoint({ stage: 'tuning', fraction: surveyor.fraction, rounds: [] });
-    surveyor.push(lanes);
+async function measure(premaster: Premaster, job: Job): Promise<LevelEnvelope> {
+  const rack = premaster.newRack();
+  const envelopeMeter = new EnvelopeMeter(premaster, rack);
+  const { envelope } = envelopeMeter;
+  const spectra = keepsTone(premaster.request) ? new Spectra(rack.sampleRate, rack.channels, envelope.frames) : null;
+  for await (const { lanes } of premaster.chunks(rack, { keeps: true })) {
+    await job.checkpoint({ stage: 'tuning', fraction: envelopeMeter.fraction, rounds: [] });
+    envelopeMeter.push(lanes);
     spectra?.push(lanes);
   }
-  return { ...survey, moments: spectra?.moments ?? [] };
+  return { ...envelope, moments: spectra?.moments ?? [] };
 }
 
-let latest: { key: string; survey: Survey } | null = null;
+let latest: { key: string; envelope: LevelEnvelope } | null = null;
 
 /**
- * Runs the track through everything ahead of the gain. The latest survey is kept, so that an export, or a new
+ * Runs the track through everything ahead of the gain. The latest envelope is kept, so that an export, or a new
  * loudness or ceiling, needs no second one. A profile's thousands of readings stand for the audio itself.
  */
-export async function surveyOf(pass: TonePass, job: Job): Promise<Survey> {
-  const { request, sampleRate } = pass;
+export async function envelopeOf(premaster: Premaster, job: Job): Promise<LevelEnvelope> {
+  const { request, sampleRate } = premaster;
   const { targetLufs, ceilingDbtp, ...tone } = request.controls;
   const { source, analysis, detail } = request.profile;
   const key = JSON.stringify([sampleRate, Object.entries(tone).sort(), source.frames, analysis, detail]);
-  if (latest?.key === key) return latest.survey;
+  if (latest?.key === key) return latest.envelope;
   latest = null;
-  const survey = await measure(pass, job);
-  latest = { key, survey };
-  return survey;
+  const envelope = await measure(premaster, job);
+  latest = { key, envelope };
+  return envelope;
 }

@@ -6,14 +6,14 @@ import type { MasterFigures } from '../model/render';
 export type Levels = Pick<MasterFigures, 'lufs' | 'truePeakDbtp'>;
 
 /** How far a master aims off its controls, so that the decoded file lands on them. */
-export interface Aim {
+export interface CodecAllowance {
   extraHeadroomDb: number;
   extraLu: number;
 }
 
-export const PLAIN_AIM: Aim = { extraHeadroomDb: 0, extraLu: 0 };
+export const NO_ALLOWANCE: CodecAllowance = { extraHeadroomDb: 0, extraLu: 0 };
 /** This covers nearly every track, and more would mean more limiting. */
-export const FIRST_AAC_AIM: Aim = { extraHeadroomDb: 0.5, extraLu: 0 };
+export const FIRST_AAC_ALLOWANCE: CodecAllowance = { extraHeadroomDb: 0.5, extraLu: 0 };
 
 /** The last encode stands whatever it measures, and its verification says so. */
 const MAX_ENCODES = 6;
@@ -29,7 +29,7 @@ const STEADY_READING_MS = 5000;
 export interface Attempt {
   /** Counted from 1. */
   number: number;
-  aim: Aim;
+  allowance: CodecAllowance;
   /** What went into the encoder, and what came out of the decoder. */
   master: Levels;
   decoded: Levels;
@@ -37,7 +37,10 @@ export interface Attempt {
 }
 
 /** Where to aim the next encode, or `null` when this one stands. */
-export function correctedAim({ number, aim, master, decoded, durationMs }: Attempt, ceilingDbtp: number): Aim | null {
+export function correctedAllowance(
+  { number, allowance, master, decoded, durationMs }: Attempt,
+  ceilingDbtp: number,
+): CodecAllowance | null {
   if (number >= MAX_ENCODES || master.truePeakDbtp === null || decoded.truePeakDbtp === null) return null;
   const overshootDb = decoded.truePeakDbtp - master.truePeakDbtp;
   const isOver = decoded.truePeakDbtp > Math.min(ceilingDbtp, UNCLIPPED_DB);
@@ -46,9 +49,9 @@ export function correctedAim({ number, aim, master, decoded, durationMs }: Attem
     master.lufs === null || decoded.lufs === null || durationMs < STEADY_READING_MS
       ? 0
       : clamp(master.lufs - decoded.lufs, 0, MOST_EXTRA_LU);
-  if (!isOver && Math.abs(lostLu - aim.extraLu) <= CLOSE_ENOUGH_LU) return null;
-  if (!isOver) return { ...aim, extraLu: lostLu };
+  if (!isOver && Math.abs(lostLu - allowance.extraLu) <= CLOSE_ENOUGH_LU) return null;
+  if (!isOver) return { ...allowance, extraLu: lostLu };
   // Denser sound overshoots more, so the limiter comes down in small steps rather than by the worst case.
-  const extraHeadroomDb = Math.max(aim.extraHeadroomDb + RETRY_MARGIN_DB, overshootDb) + RETRY_MARGIN_DB;
+  const extraHeadroomDb = Math.max(allowance.extraHeadroomDb + RETRY_MARGIN_DB, overshootDb) + RETRY_MARGIN_DB;
   return { extraHeadroomDb, extraLu: lostLu };
 }
