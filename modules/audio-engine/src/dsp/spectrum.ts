@@ -2,6 +2,7 @@ import * as binary from '../../generated/kernels/spectrum';
 import type { Block } from '../ports';
 import { kernelFactory } from './kernel';
 import { clamp } from './level';
+import { Reblocker } from './reblocker';
 
 interface SpectrumKernel {
   left: WebAssembly.Global;
@@ -36,11 +37,10 @@ export type FrameListener = (powers: Float32Array, crossPowers: Float32Array) =>
 export class BandSpectrum {
   readonly hopFrames: number;
   private readonly kernel = createKernel();
-  private readonly inputs: Float32Array[];
+  private readonly reblocker: Reblocker;
   private readonly powers: Float32Array;
   private readonly crossPowers: Float32Array;
   private readonly withCross: boolean;
-  private filled = 0;
   private hasEmitted = false;
 
   constructor(
@@ -54,7 +54,8 @@ export class BandSpectrum {
     const bands = edgesHz.length - 1;
     kernel.configure(size, bands);
     view(kernel.edges, bands + 1).set(edgesHz.map((hz) => Math.min(size / 2, (hz * size) / sampleRate) + 0.5));
-    this.inputs = [kernel.left, kernel.right].slice(0, channels).map((at) => view(at, size));
+    const inputs = [kernel.left, kernel.right].slice(0, channels).map((at) => view(at, size));
+    this.reblocker = new Reblocker(inputs, size / 2);
     this.powers = view(kernel.powers, bands);
     this.crossPowers = view(kernel.crossPowers, bands);
     this.hopFrames = size / 2;
@@ -62,16 +63,7 @@ export class BandSpectrum {
   }
 
   push(block: Block): void {
-    const { inputs, hopFrames } = this;
-    for (let at = 0; at < block[0].length;) {
-      const frames = Math.min(block[0].length - at, 2 * hopFrames - this.filled);
-      for (let channel = 0; channel < inputs.length; channel++) {
-        inputs[channel].set(block[channel].subarray(at, at + frames), this.filled);
-      }
-      this.filled += frames;
-      at += frames;
-      if (this.filled === 2 * hopFrames) this.emit();
-    }
+    for (const _ of this.reblocker.push(block)) this.emit();
   }
 
   /** A clip shorter than a frame still gets one. A longer one's last part is left out, since padding it would click. */
@@ -82,8 +74,6 @@ export class BandSpectrum {
   private emit(): void {
     this.kernel.transform(this.withCross);
     this.onFrame(this.powers, this.crossPowers);
-    for (const input of this.inputs) input.copyWithin(0, this.hopFrames);
-    this.filled = this.hopFrames;
     this.hasEmitted = true;
   }
 }

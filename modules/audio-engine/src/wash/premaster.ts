@@ -4,6 +4,7 @@ import type { FilterShape } from '../dsp/filterShape';
 import { dbToGain } from '../dsp/level';
 import { Limiter } from '../dsp/limiter';
 import { CHUNK_FRAMES, Rack, type Lane } from '../dsp/rack';
+import { Reblocker } from '../dsp/reblocker';
 import { resampled } from '../dsp/resampler';
 import { sum } from '../dsp/statistics';
 import type { Track } from '../formats/track';
@@ -73,17 +74,11 @@ export class Premaster {
   /** Fills the lanes from the track again and again, and gives the frames in them each time. */
   private async *fill(lanes: Lane[], emptyChunks: number): AsyncGenerator<number> {
     const { info } = this.track;
-    let filled = 0;
+    const reblocker = new Reblocker(lanes);
     for await (const block of resampled(this.track.blocks(), info.channels, info.sampleRate, this.sampleRate)) {
-      for (let at = 0; at < block[0].length;) {
-        const frames = Math.min(block[0].length - at, CHUNK_FRAMES - filled);
-        lanes.forEach((lane, channel) => lane.set(block[channel].subarray(at, at + frames), filled));
-        at += frames;
-        filled = (filled + frames) % CHUNK_FRAMES;
-        if (filled === 0) yield CHUNK_FRAMES;
-      }
+      for (const [lane] of reblocker.push(block)) yield lane.length;
     }
-    yield filled;
+    yield reblocker.filled;
     for (let chunk = 0; chunk < emptyChunks; chunk++) yield 0;
   }
 }
