@@ -63,7 +63,7 @@ export class BandSpectrum {
   }
 
   push(block: Block): void {
-    for (const _ of this.reblocker.push(block)) this.emit();
+    for (const frames = this.reblocker.push(block); !frames.next().done;) this.emit();
   }
 
   /** A clip shorter than a frame still gets one. A longer one's last part is left out, since padding it would click. */

@@ -1,4 +1,4 @@
-import { toneStages } from './tone';
+import { stagesOf } from './stages';
 import { Filter } from '../dsp/filter';
 import type { FilterShape } from '../dsp/filterShape';
 import { dbToGain } from '../dsp/level';
@@ -51,7 +51,7 @@ export class Premaster {
       }
       return;
     }
-    const stages = toneStages(rack, this.request);
+    const stages = stagesOf(rack, this.request);
     if (this.offset.length > 0) stages.push(new Filter(rack, this.offset));
     const bytes = (this.request.profile.source.durationMs / 1000) * rack.sampleRate * rack.channels * 4;
     const recording =

@@ -12,6 +12,7 @@ import { CONTROLS } from '../model/controls';
 import type { MasterRequest } from '../model/render';
 
 const OFFSET_FILTER_HZ = 4;
+
 const lowCut: StageMaker = (rack, profile, { lowCutHz }) => {
   const isOffset = hasOffset(profile);
   if (lowCutHz > CONTROLS.lowCutHz.min) return new LowCut(rack, steepHighPass(lowCutHz, rack.sampleRate), isOffset);
@@ -34,7 +35,7 @@ const stereoImage: StageMaker = (rack, _profile, { stereoWidth, monoBassHz }) =>
   rack.channels === 2 && (stereoWidth !== 1 || monoBassHz > 0) ? new StereoImage(rack, stereoWidth, monoBassHz) : null;
 
 /** In signal order. A control at its neutral value has no stage, and neither has a silent track. */
-export function toneStages(rack: Rack, { profile, controls }: MasterRequest): Stage[] {
+export function stagesOf(rack: Rack, { profile, controls }: MasterRequest): Stage[] {
   const lufs = profile.analysis.integratedLufs;
   const makers = lufs === null ? [lowCut] : [lowCut, mudCut, harshnessCut, deEsser, compressor, stereoImage];
   return makers.flatMap((make) => make(rack, profile, controls, lufs ?? 0) ?? []);
