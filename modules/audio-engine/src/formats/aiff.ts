@@ -1,7 +1,7 @@
 import type { AudioStream } from './audioStream';
 import type { ByteReader } from './byteReader';
 import { codeAt, viewOf } from './bytes';
-import { chunksIn, readChunk, type Chunk } from './chunks';
+import { chunksIn, readChunk, type IffChunk } from './chunks';
 import { imaQuickTimeCodec } from './pcm/adpcm';
 import { compandedCodec } from './pcm/companded';
 import { linearCodec, type LinearLayout } from './pcm/linear';
@@ -42,7 +42,7 @@ function extendedAt(view: DataView, at: number): number {
 /** Reads AIFF and AIFF-C. */
 export async function openAiff(reader: ByteReader, start: number): Promise<AudioStream> {
   const isCompressed = codeAt(await reader.read(start + 8, 4), 0) === 'AIFC';
-  const chunks: Chunk[] = [];
+  const chunks: IffChunk[] = [];
   for await (const chunk of chunksIn(reader, start + 12, reader.size, false)) {
     chunks.push(chunk);
     // Written to a pipe, so the size was never filled in.

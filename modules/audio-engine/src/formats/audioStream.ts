@@ -13,7 +13,7 @@ export interface AudioStream extends Omit<SourceInfo, 'channels' | 'durationMs' 
 }
 
 /** From `start` up to but not including `end`, in bytes or in frames. */
-export interface Span {
+export interface IndexRange {
   start: number;
   end: number;
 }

@@ -2,7 +2,7 @@ import type { ByteReader } from './byteReader';
 import { codeAt, viewOf } from './bytes';
 
 /** A chunk of a WAV or AIFF file. `size` is what its header says, and may reach past the end of the file. */
-export interface Chunk {
+export interface IffChunk {
   id: string;
   start: number;
   size: number;
@@ -13,7 +13,7 @@ const HEADER_BYTES = 8;
 const LARGEST_READ = 32 * 2 ** 20;
 const MOST_CHUNKS = 1000;
 
-async function chunkAt(reader: ByteReader, at: number, littleEndian: boolean): Promise<Chunk | null> {
+async function chunkAt(reader: ByteReader, at: number, littleEndian: boolean): Promise<IffChunk | null> {
   const header = await reader.read(at, HEADER_BYTES);
   const id = codeAt(header, 0);
   if (header.length < HEADER_BYTES || !/^[ -~]{4}$/.test(id)) return null;
@@ -26,7 +26,7 @@ export async function* chunksIn(
   start: number,
   end: number,
   littleEndian: boolean,
-): AsyncIterable<Chunk> {
+): AsyncIterable<IffChunk> {
   let at = start;
   for (let count = 0; count < MOST_CHUNKS && at < end; count++) {
     const chunk = await chunkAt(reader, at, littleEndian);
@@ -43,6 +43,6 @@ export async function startsWholeChunk(reader: ByteReader, at: number, littleEnd
   return chunk !== null && chunk.start + chunk.size <= reader.size;
 }
 
-export function readChunk(reader: ByteReader, { start, size }: Chunk): Promise<Uint8Array> {
+export function readChunk(reader: ByteReader, { start, size }: IffChunk): Promise<Uint8Array> {
   return reader.read(start, Math.min(size, LARGEST_READ));
 }

@@ -1,7 +1,7 @@
 import { CustomSource, EncodedPacketSink, Input, Logging, LogLevel } from 'mediabunny';
 import type { EncodedPacket, InputAudioTrack, InputFormat } from 'mediabunny';
 
-import type { Span } from './audioStream';
+import type { IndexRange } from './audioStream';
 import type { ByteReader } from './byteReader';
 
 // Its warnings are about things that these readers handle or refuse by name, such as Apple Lossless.
@@ -12,7 +12,7 @@ export class LibraryInput {
   readonly input: Input;
   private isStreaming = false;
 
-  constructor(reader: ByteReader, { start, end }: Span, format: InputFormat) {
+  constructor(reader: ByteReader, { start, end }: IndexRange, format: InputFormat) {
     const source = new CustomSource({
       getSize: () => end - start,
       read: (from, to) =>

@@ -1,5 +1,5 @@
 // MP3 and ADTS are rows of frames that each start with 0xFF, with nothing but their headers to find them by.
-import type { Span } from './audioStream';
+import type { IndexRange } from './audioStream';
 import type { ByteReader } from './byteReader';
 import { changesFormat } from './refusals';
 import { id3TagBytes } from './tags/id3';
@@ -42,7 +42,7 @@ function searchable(window: Uint8Array): number {
 
 export async function findFirstFrame<Header extends FrameHeader>(
   reader: ByteReader,
-  { start, end }: Span,
+  { start, end }: IndexRange,
   framing: Framing<Header>,
   junkBytes = MOST_LEADING_JUNK,
 ): Promise<SyncedFrames<Header> | null> {
@@ -63,14 +63,14 @@ export class SyncedFrames<Header extends FrameHeader> {
 
   constructor(
     private readonly reader: ByteReader,
-    readonly span: Span,
+    readonly range: IndexRange,
     private readonly framing: Framing<Header>,
     readonly first: Header,
   ) {}
 
   /** The whole frames of the first run that starts within `length` bytes from `offset`. */
   async sample(offset: number, length: number): Promise<Uint8Array[]> {
-    const bytes = await this.reader.read(offset, Math.min(length, this.span.end - offset));
+    const bytes = await this.reader.read(offset, Math.min(length, this.range.end - offset));
     const frames: Uint8Array[] = [];
     let at = findRun(this.framing, bytes, 0, bytes.length);
     for (let header; at >= 0 && (header = this.framing(bytes, at)) && at + header.bytes <= bytes.length;) {
@@ -81,7 +81,7 @@ export class SyncedFrames<Header extends FrameHeader> {
 
   /** From the frame sizes at places spread through the file, since a variable bit rate often starts low. */
   async estimateCount(): Promise<number> {
-    const { start, end } = this.span;
+    const { start, end } = this.range;
     const places = [0.1, 0.3, 0.5, 0.7, 0.9].map((share) => Math.floor(start + share * (end - start)));
     const frames = (await Promise.all(places.map((place) => this.sample(place, 16 * 1024)))).flat();
     const sampledBytes = frames.reduce((sum, frame) => sum + frame.length, 0);
@@ -90,11 +90,11 @@ export class SyncedFrames<Header extends FrameHeader> {
 
   /** Every frame from `start` on, a few at a time. Junk and tags between frames are passed over, as players do. */
   async *batches(start: number, batchFrames: number): AsyncIterable<Uint8Array[]> {
-    const { reader, framing, span, first } = this;
+    const { reader, framing, range, first } = this;
     let isInStep = true;
     let batch: Uint8Array[] = [];
-    for (let offset = start; offset < span.end;) {
-      const window = await reader.stream(offset, new Uint8Array(Math.min(WINDOW_BYTES, span.end - offset)));
+    for (let offset = start; offset < range.end;) {
+      const window = await reader.stream(offset, new Uint8Array(Math.min(WINDOW_BYTES, range.end - offset)));
       const limit = searchable(window);
       let at = 0;
       while (at < limit) {

@@ -1,7 +1,7 @@
 import type { AudioStream } from './audioStream';
 import type { ByteReader } from './byteReader';
 import { codeAt, viewOf } from './bytes';
-import { chunksIn, readChunk, startsWholeChunk, type Chunk } from './chunks';
+import { chunksIn, readChunk, startsWholeChunk, type IffChunk } from './chunks';
 import { MP3_FRAMING } from './mp3/frameHeader';
 import { openMp3 } from './mp3/mp3';
 import { imaWavCodec, microsoftAdpcmCodec } from './pcm/adpcm';
@@ -67,7 +67,7 @@ function codecOf({ code, channels, blockBytes, bits, bytes }: WavFormat, bigEndi
 export async function openWav(reader: ByteReader, start: number): Promise<AudioStream> {
   const form = codeAt(await reader.read(start, 4), 0);
   const littleEndian = form !== 'RIFX';
-  const chunks: Chunk[] = [];
+  const chunks: IffChunk[] = [];
   let longDataSize: number | undefined;
   let isSizeUnset = false;
   for await (const chunk of chunksIn(reader, start + 12, reader.size, littleEndian)) {
@@ -87,13 +87,13 @@ export async function openWav(reader: ByteReader, start: number): Promise<AudioS
   if (!data) throw cutBeforeAudio();
   if (!formatChunk) throw damaged('it does not say what kind of audio it holds');
   const format = parseFormat(await readChunk(reader, formatChunk), littleEndian);
-  const span = { start: data.start, end: data.start + data.size };
+  const range = { start: data.start, end: data.start + data.size };
   const tags = await readChunkTags(reader, chunks, littleEndian);
 
-  const mp3 = format.code === FORMAT.mp3 && (await findFirstFrame(reader, span, MP3_FRAMING));
+  const mp3 = format.code === FORMAT.mp3 && (await findFirstFrame(reader, range, MP3_FRAMING));
   if (mp3) return { ...(await openMp3(mp3, tags)), format: 'wav' };
 
-  const stream = packedStream(reader, span, codecOf(format, !littleEndian));
+  const stream = packedStream(reader, range, codecOf(format, !littleEndian));
   const { channels, sampleRate, bits } = format;
   const isPlain = start === 0 && form === 'RIFF' && !isSizeUnset && !stream.cutShort;
   const isCommon = (bits === 16 || bits === 24) && stream.codec === `pcm-s${bits}` && sampleRate <= 96_000;

@@ -40,13 +40,13 @@ export async function openAdts(
   tags: RawTag[],
   aac: AacDecoding,
 ): Promise<AudioStream> {
-  const { first, span } = synced;
-  const firstPackets = (await synced.sample(span.start, 32 * 1024)).slice(0, SAMPLE_PACKETS).map(packetOf);
+  const { first, range } = synced;
+  const firstPackets = (await synced.sample(range.start, 32 * 1024)).slice(0, SAMPLE_PACKETS).map(packetOf);
   const config = parseAacConfig(Uint8Array.of(first.kind >> 8, first.kind), firstPackets, 0);
   if (first.packets > 1 || config.channelLayout === 0) throw unsupported('an AAC stream with an unusual layout');
 
   async function* packetBatches(): AsyncIterable<Uint8Array[]> {
-    for await (const frames of synced.batches(span.start, BATCH_PACKETS)) yield frames.map(packetOf);
+    for await (const frames of synced.batches(range.start, BATCH_PACKETS)) yield frames.map(packetOf);
     stream.cutShort = synced.endsMidFrame;
   }
 
@@ -57,7 +57,7 @@ export async function openAdts(
     channels: config.channels,
     frames: (await synced.estimateCount()) * config.packetFrames,
     isEstimate: true,
-    audioBytes: span.end - span.start,
+    audioBytes: range.end - range.start,
     cutShort: false,
     playsAsIs: false,
     tags,

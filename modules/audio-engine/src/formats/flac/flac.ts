@@ -1,7 +1,7 @@
 import { FLAC } from 'mediabunny';
 
 import type { Block } from '../../ports';
-import type { AudioStream, Span } from '../audioStream';
+import type { AudioStream, IndexRange } from '../audioStream';
 import type { ByteReader } from '../byteReader';
 import { BitReader, viewOf } from '../bytes';
 import { LibraryInput } from '../libraryInput';
@@ -16,7 +16,7 @@ const TYPICAL_RATIO = 0.7;
 /** 65,536 stereo frames of 33 bits, stored plainly. */
 const LARGEST_FRAME_BYTES = 544 * 1024;
 
-async function findAudioStart(reader: ByteReader, { start, end }: Span): Promise<number> {
+async function findAudioStart(reader: ByteReader, { start, end }: IndexRange): Promise<number> {
   for (let at = start + 4, count = 0; at + 4 <= end && count < MOST_METADATA_BLOCKS; count++) {
     const header = viewOf(await reader.read(at, 4)).getInt32(0);
     at += 4 + (header & 0xffffff);
@@ -25,7 +25,7 @@ async function findAudioStart(reader: ByteReader, { start, end }: Span): Promise
   throw cutBeforeAudio();
 }
 
-export async function openFlac(reader: ByteReader, body: Span, outerTags: RawTag[]): Promise<AudioStream> {
+export async function openFlac(reader: ByteReader, body: IndexRange, outerTags: RawTag[]): Promise<AudioStream> {
   const audioStart = await findAudioStart(reader, body);
   const audioBytes = body.end - audioStart;
   const streamInfo = new BitReader(await reader.read(body.start + 18, 8));

@@ -6,7 +6,7 @@ import { EngineError } from '../../model/errors';
 import { MAX_BLOCK_FRAMES, type Block } from '../../ports';
 import { joinBytes } from '../bytes';
 import { sideBySide } from '../sideBySide';
-import { unlessSilent } from '../unlessSilent';
+import { withTimeout } from '../withTimeout';
 import type { Mp3Header } from './frameHeader';
 
 /** Fixed, not taken from the core count, so that every device gets the same samples. */
@@ -18,7 +18,7 @@ const SETTLING_FRAMES = 2;
 const RESERVOIR_BYTES = 511;
 const CHECKSUM_BYTES = 2;
 /** A run takes a few hundredths of a second. */
-const SILENT_SECONDS = 20;
+const TIMEOUT_SECONDS = 20;
 const OPTIONS = { enableGapless: false };
 
 /** The file's MP3 frames, `count` at a time. */
@@ -50,9 +50,9 @@ class DecoderThread {
 
   /** Gives the last `frames` samples of each channel. */
   async decode(bytes: Uint8Array, frames: number): Promise<Float32Array[]> {
-    const { channelData } = await unlessSilent(
+    const { channelData } = await withTimeout(
       this.ready.then(() => this.worker.decode(bytes)),
-      SILENT_SECONDS,
+      TIMEOUT_SECONDS,
       () => new EngineError('read-failed', 'The MP3 decoder stopped. Try again.'),
     );
     return channelData.map((samples) => samples.subarray(-frames));

@@ -1,5 +1,5 @@
 import type { AudioStream } from '../audioStream';
-import { keepSpans } from '../keepSpans';
+import { keepRanges } from '../keepRanges';
 import { unsupported } from '../refusals';
 import type { SyncedFrames } from '../syncedFrames';
 import type { RawTag } from '../tags/sourceTags';
@@ -14,17 +14,17 @@ const DECODER_DELAY = 529;
 const FEWEST_THREADED_FRAMES = 4_000_000;
 
 export async function openMp3(synced: SyncedFrames<Mp3Header>, tags: RawTag[]): Promise<AudioStream> {
-  const { first, span } = synced;
+  const { first, range } = synced;
   if (first.layer === 2) throw unsupported('an MP2 (MPEG Layer II) file');
-  const [firstFrame] = await synced.sample(span.start, first.bytes);
+  const [firstFrame] = await synced.sample(range.start, first.bytes);
   const stated = parseInfoFrame(firstFrame, first);
-  const audioBytes = span.end - span.start;
+  const audioBytes = range.end - range.start;
 
   const statedFrames = (stated?.count ?? 0) * first.frames;
   const start = stated?.gapless ? stated.gapless.delay + DECODER_DELAY : 0;
   const end = Math.max(start, statedFrames - Math.max(0, (stated?.gapless?.padding ?? 0) - DECODER_DELAY));
   // Files that were joined end to end keep the first one's header, so audio past its count is kept too.
-  const spans = [
+  const ranges = [
     { start, end },
     { start: Math.max(end, statedFrames), end: Infinity },
   ];
@@ -47,10 +47,10 @@ export async function openMp3(synced: SyncedFrames<Mp3Header>, tags: RawTag[]): 
     tags,
     async *decode() {
       const runsOf = (count: number): AsyncIterable<Uint8Array[]> =>
-        synced.batches(span.start + (stated ? first.bytes : 0), count);
+        synced.batches(range.start + (stated ? first.bytes : 0), count);
       const blocks = (isThreaded ? decodeSideBySide : decodeInTurn)(runsOf, first);
       let frames = 0;
-      for await (const block of keepSpans(blocks, spans)) {
+      for await (const block of keepRanges(blocks, ranges)) {
         frames += block[0].length;
         yield block;
       }

@@ -7,7 +7,7 @@ import { AlacDecoder, parseAlacConfig } from '../alac/alacDecoder';
 import type { AudioStream } from '../audioStream';
 import type { ByteReader } from '../byteReader';
 import { codeAt, viewOf } from '../bytes';
-import { keepSpans } from '../keepSpans';
+import { keepRanges } from '../keepRanges';
 import { LibraryInput } from '../libraryInput';
 import { copyProtected, noAudioTrack, unsupported } from '../refusals';
 import { boxAt, boxesIn, readIndex } from './boxes';
@@ -85,10 +85,11 @@ export async function openMp4(reader: ByteReader, start: number, aac: AacDecodin
   const { decode, packetFrames, ...format } = await codecOf(library, track, trak, aac);
   const tags = await readLibraryTags(library.input);
   const gaplessTag = tags.find(([name]) => name === 'iTunSMPB')?.[1] ?? '';
-  const { spans, indexedFrames } = readTimeline(moov, trak, { ...format, packetFrames }, gaplessTag);
-  const codedFrames = indexedFrames ?? Math.round((await track.computeDuration()) * format.sampleRate) + spans[0].start;
+  const { ranges, indexedFrames } = readTimeline(moov, trak, { ...format, packetFrames }, gaplessTag);
+  const codedFrames =
+    indexedFrames ?? Math.round((await track.computeDuration()) * format.sampleRate) + ranges[0].start;
   // The index ends the last packet early, where the recording ends.
-  if (indexedFrames !== null) for (const span of spans) span.end = Math.min(span.end, indexedFrames);
+  if (indexedFrames !== null) for (const range of ranges) range.end = Math.min(range.end, indexedFrames);
 
   async function* batches(track: InputAudioTrack): AsyncIterable<Uint8Array[]> {
     let batch: Uint8Array[] = [];
@@ -103,12 +104,12 @@ export async function openMp4(reader: ByteReader, start: number, aac: AacDecodin
   return {
     ...format,
     format: 'm4a',
-    frames: spans.reduce((sum, span) => sum + Math.max(0, Math.min(span.end, codedFrames) - span.start), 0),
+    frames: ranges.reduce((sum, range) => sum + Math.max(0, Math.min(range.end, codedFrames) - range.start), 0),
     isEstimate: indexedFrames === null,
     audioBytes: indexedFrames === null ? reader.size - moov.length : indexedBytes(trak),
     cutShort,
     playsAsIs: false,
     tags,
-    decode: () => keepSpans(decode(batches(track)), spans),
+    decode: () => keepRanges(decode(batches(track)), ranges),
   };
 }

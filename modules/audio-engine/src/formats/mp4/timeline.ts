@@ -1,4 +1,4 @@
-import type { Span } from '../audioStream';
+import type { IndexRange } from '../audioStream';
 import { viewOf } from '../bytes';
 import { boxAt } from './boxes';
 
@@ -42,7 +42,7 @@ function readPacketTimes(trak: Uint8Array): { count: number; ticks: number; last
 }
 
 /** iTunes' gapless tag is a row of hexadecimal numbers: zero, delay, padding, length. */
-function gaplessSpan(tag: string): Span | null {
+function gaplessRange(tag: string): IndexRange | null {
   const [, start, , length] = tag
     .trim()
     .split(/\s+/, 4)
@@ -52,7 +52,7 @@ function gaplessSpan(tag: string): Span | null {
 
 export interface Timeline {
   /** The decoded frames that are the recording, without encoder delay, padding or parts that were edited out. */
-  spans: Span[];
+  ranges: IndexRange[];
   /** The decoded frames that the index accounts for; unknown where the file comes in fragments. */
   indexedFrames: number | null;
 }
@@ -71,19 +71,19 @@ export function readTimeline(
   const lastFrames = Math.min(packetFrames, Math.round(lastTicks * framesPerMediaTick) || packetFrames);
   const indexedFrames = isFragmented ? null : (count - 1) * packetFrames + lastFrames;
 
-  let spans = readEdits(trak).map(({ mediaStart, duration }) => {
+  let ranges = readEdits(trak).map(({ mediaStart, duration }) => {
     const start = Math.round(mediaStart * framesPerMediaTick);
     const end = duration === 0 || indexedFrames === null ? Infinity : start + Math.round(duration * framesPerMovieTick);
     // The movie's clock is coarse, so an edit that ends within a tick of the audio means all of it.
     return { start, end: end + framesPerMovieTick > ticks * framesPerMediaTick ? Infinity : end };
   });
-  const gapless = gaplessSpan(gaplessTag);
-  const isUnedited = spans.every(({ start, end }) => start === 0 && end === Infinity);
+  const gapless = gaplessRange(gaplessTag);
+  const isUnedited = ranges.every(({ start, end }) => start === 0 && end === Infinity);
   if (gapless && isUnedited) {
     // The tag counts in the media's own time scale, and is stale if the audio has been encoded again since.
-    const span = { start: gapless.start * framesPerMediaTick, end: gapless.end * framesPerMediaTick };
-    const padding = (indexedFrames ?? Infinity) - span.end;
-    if (padding >= 0 && padding <= 8192) spans = [{ start: Math.round(span.start), end: Math.round(span.end) }];
+    const range = { start: gapless.start * framesPerMediaTick, end: gapless.end * framesPerMediaTick };
+    const padding = (indexedFrames ?? Infinity) - range.end;
+    if (padding >= 0 && padding <= 8192) ranges = [{ start: Math.round(range.start), end: Math.round(range.end) }];
   }
-  return { spans: spans.length > 0 ? spans : [{ start: 0, end: Infinity }], indexedFrames };
+  return { ranges: ranges.length > 0 ? ranges : [{ start: 0, end: Infinity }], indexedFrames };
 }

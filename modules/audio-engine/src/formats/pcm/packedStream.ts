@@ -1,5 +1,5 @@
 import { MAX_BLOCK_FRAMES, type Block } from '../../ports';
-import type { AudioStream, Span } from '../audioStream';
+import type { AudioStream, IndexRange } from '../audioStream';
 import type { ByteReader } from '../byteReader';
 
 /** A codec whose audio is a row of equal units: one frame of PCM, or one block of ADPCM. */
@@ -22,8 +22,8 @@ export interface PackedDecoder {
 
 type PackedStream = Pick<AudioStream, 'codec' | 'frames' | 'audioBytes' | 'cutShort' | 'isEstimate' | 'decode'>;
 
-/** The audio in `span`, which reaches past the end of a file that is cut short. */
-export function packedStream(reader: ByteReader, { start, end }: Span, codec: PackedCodec): PackedStream {
+/** The audio in `range`, which reaches past the end of a file that is cut short. */
+export function packedStream(reader: ByteReader, { start, end }: IndexRange, codec: PackedCodec): PackedStream {
   const { unitBytes, unitFrames } = codec;
   const audioBytes = Math.max(0, Math.min(end, reader.size) - start);
   const frames = Math.floor(audioBytes / unitBytes) * unitFrames + (codec.partialFrames?.(audioBytes % unitBytes) ?? 0);

@@ -1,6 +1,6 @@
 import { BufferSource, Input, MP3 } from 'mediabunny';
 
-import type { Span } from '../audioStream';
+import type { IndexRange } from '../audioStream';
 import type { ByteReader } from '../byteReader';
 import { codeAt, joinBytes, viewOf } from '../bytes';
 import { readLibraryTags } from './libraryTags';
@@ -28,7 +28,7 @@ export async function skipLeadingTags(reader: ByteReader): Promise<number> {
 }
 
 /** For a file with no container: the audio between its leading tags and any APE or ID3v1 tag, and what they say. */
-export async function readOuterTags(reader: ByteReader, start: number): Promise<{ body: Span; tags: RawTag[] }> {
+export async function readOuterTags(reader: ByteReader, start: number): Promise<{ body: IndexRange; tags: RawTag[] }> {
   const tail = await reader.read(Math.max(start, reader.size - ID3V1_BYTES), ID3V1_BYTES);
   const trailer = tail.length === ID3V1_BYTES && codeAt(tail, 0, 3) === 'TAG' ? tail : new Uint8Array();
   let end = reader.size - trailer.length;
