@@ -1,4 +1,4 @@
-import type { ChannelOutline, OutlinePair } from './outline';
+import type { DecimatedChannel, ChannelPair } from './decimated';
 import { extendStretches } from './stretches';
 import type { Span } from '../model/span';
 
@@ -12,8 +12,8 @@ const WEAK_SIDE = 0.1;
 /** A DC offset looks like a click where the source starts and ends, and the chain rightly removes it. */
 const EDGE_MS = 25;
 
-/** The outline's filter rings on after a sound stops, and the full range counts DC, so the lower one is right. */
-function powerAt({ binPowers, fullPowers }: ChannelOutline, bin: number): number {
+/** The decimator's filter rings on after a sound stops, and the full range counts DC, so the lower one is right. */
+function powerAt({ binPowers, fullPowers }: DecimatedChannel, bin: number): number {
   return Math.min(binPowers[bin], fullPowers[bin]);
 }
 
@@ -27,7 +27,7 @@ export class DropoutFinder {
 
   constructor(private readonly binMs: number) {}
 
-  push(pairs: OutlinePair[], startMs: number): void {
+  push(pairs: ChannelPair[], startMs: number): void {
     const gains = new Float32Array(pairs[0].file.binPowers.length).fill(Infinity);
     pairs.forEach(({ file, source }, channel) => {
       const otherSide = pairs[pairs.length - 1 - channel].source;

@@ -1,5 +1,5 @@
 // The checks on what kind of file it is.
-import { EXPORT_AGAIN, finding, passed, type Finding } from './finding';
+import { EXPORT_AGAIN, flagged, passed, type CheckResult } from './checkResult';
 import { formatRate } from '../export/formatRate';
 import { EXPORT_FORMATS, type ExportFormat, type Measurement, type VerifyRequest } from '../model/export';
 import type { SourceInfo } from '../model/source';
@@ -32,13 +32,13 @@ function formatLength(info: SourceInfo): string {
   return `${formatTime(ms)}.${String(ms % 1000).padStart(3, '0')}`;
 }
 
-export function checkDuration({ source: file }: Measurement, { source }: VerifyRequest): Finding {
+export function checkDuration({ source: file }: Measurement, { source }: VerifyRequest): CheckResult {
   const values = { measured: formatLength(file), expected: `${formatLength(source)} ±${DURATION_TOLERANCE_MS} ms` };
   const delta = durationDeltaMs(file, source);
   const size = Math.abs(delta);
   if (size <= DURATION_TOLERANCE_MS) return passed(values, 'It is as long as your recording.');
   const amount = size < 1000 ? `${size} ms` : formatLevel(size / 1000, 's');
-  return finding('fail', values, {
+  return flagged('fail', values, {
     problem: `it is ${amount} ${delta < 0 ? 'shorter' : 'longer'} than your recording`,
     meaning: delta < 0 ? 'The file is cut short, so part of the track is missing.' : 'The file runs on past its end.',
     fix: delta < 0 ? 'Check that the device has free space, then export again.' : EXPORT_AGAIN,
@@ -52,20 +52,20 @@ function describeFormat({ format, codec }: SourceInfo): string {
   return (codec === format ? format : `${format} ${codec}`).toUpperCase();
 }
 
-export function checkFormat({ source: file }: Measurement, { plan }: VerifyRequest): Finding {
+export function checkFormat({ source: file }: Measurement, { plan }: VerifyRequest): CheckResult {
   const { label } = EXPORT_FORMATS[plan.format];
   const { format, codec } = WRITTEN_AS[plan.format];
   const kbps = bitRateKbps(file);
   const values = { measured: `${describeFormat(file)}${kbps === null ? '' : `, ${kbps} kbps`}`, expected: label };
   if (file.format !== format || file.codec !== codec) {
-    return finding('fail', values, {
+    return flagged('fail', values, {
       problem: `it is ${describeFormat(file)} inside, not ${label}`,
       meaning: 'The file is not what its name says, so players and upload forms may refuse it.',
       fix: 'Export again in the format that you need. Renaming a file does not convert it.',
     });
   }
   if (file.cutShort) {
-    return finding(
+    return flagged(
       'fail',
       { ...values, measured: `${values.measured}, incomplete` },
       {
@@ -79,17 +79,17 @@ export function checkFormat({ source: file }: Measurement, { plan }: VerifyReque
   return passed(values, `The bytes inside are the format that you chose.${thrift}`);
 }
 
-export function checkSampleRate({ source: file }: Measurement, { plan }: VerifyRequest): Finding {
+export function checkSampleRate({ source: file }: Measurement, { plan }: VerifyRequest): CheckResult {
   const values = { measured: formatRate(file.sampleRate), expected: formatRate(plan.sampleRate) };
   if (file.sampleRate === plan.sampleRate) return passed(values, 'The file has the sample rate that was planned.');
-  return finding('fail', values, {
+  return flagged('fail', values, {
     problem: `its sample rate is ${values.measured}, not ${values.expected}`,
     meaning: 'An editor or an upload form that expects the other rate may convert or refuse it.',
     fix: `Export again at ${values.expected}.`,
   });
 }
 
-export function checkChannels({ source: file }: Measurement, { plan }: VerifyRequest): Finding {
+export function checkChannels({ source: file }: Measurement, { plan }: VerifyRequest): CheckResult {
   const [measured, expected] = [file.channels, plan.channels].map((count) => (count === 1 ? 'Mono' : 'Stereo'));
   const values = { measured, expected };
   if (file.channels === plan.channels) {
@@ -98,7 +98,7 @@ export function checkChannels({ source: file }: Measurement, { plan }: VerifyReq
       plan.channels === 1 ? 'One channel, as in your recording.' : 'Left and right are both there.',
     );
   }
-  return finding('fail', values, {
+  return flagged('fail', values, {
     problem: `it has the wrong channel count (${measured.toLowerCase()}, not ${expected.toLowerCase()})`,
     meaning: file.channels === 1 ? 'The difference between left and right is lost.' : 'It has a channel too many.',
     fix: EXPORT_AGAIN,

@@ -1,5 +1,5 @@
 import { bitRateKbps, checkChannels, checkDuration, checkFormat, checkSampleRate, durationDeltaMs } from './fileChecks';
-import { EXPORT_AGAIN, type Finding } from './finding';
+import { EXPORT_AGAIN, type CheckResult } from './checkResult';
 import { checkClipping, checkContent, checkLoudness, checkTruePeak } from './signalChecks';
 import { checkMetadata, leftOut } from './tagChecks';
 import {
@@ -12,7 +12,7 @@ import {
 } from '../model/export';
 
 /** In the order of the report. */
-const CHECKS: Record<CheckId, { label: string; run: (file: Measurement, request: VerifyRequest) => Finding }> = {
+const CHECKS: Record<CheckId, { label: string; run: (file: Measurement, request: VerifyRequest) => CheckResult }> = {
   duration: { label: 'Duration', run: checkDuration },
   truePeak: { label: 'True peak', run: checkTruePeak },
   clipping: { label: 'Clipping', run: checkClipping },
@@ -37,14 +37,14 @@ function summarize(overall: Verdict, problems: string[]): string {
 
 /** Holds what a file measured to what was asked for. */
 export function judge(measurement: Measurement, request: VerifyRequest): Verification {
-  const findings = (Object.keys(CHECKS) as CheckId[]).map((id) => ({
+  const results = (Object.keys(CHECKS) as CheckId[]).map((id) => ({
     id,
     label: CHECKS[id].label,
     ...CHECKS[id].run(measurement, request),
   }));
-  const passes = (id: CheckId): boolean => findings.some((check) => check.id === id && check.verdict === 'pass');
-  const overall = (['fail', 'warn'] as const).find((bad) => findings.some(({ verdict }) => verdict === bad)) ?? 'pass';
-  const problems = findings.flatMap(({ verdict, problem }) => (verdict === overall && problem ? [problem] : []));
+  const passes = (id: CheckId): boolean => results.some((check) => check.id === id && check.verdict === 'pass');
+  const overall = (['fail', 'warn'] as const).find((bad) => results.some(({ verdict }) => verdict === bad)) ?? 'pass';
+  const problems = results.flatMap(({ verdict, problem }) => (verdict === overall && problem ? [problem] : []));
   const { source: file, truePeakDbtp, clippedSamples, integratedLufs } = measurement;
   return {
     durationMatch: passes('duration'),
@@ -59,7 +59,7 @@ export function judge(measurement: Measurement, request: VerifyRequest): Verific
     summary: summarize(overall, problems),
     integratedLufs,
     bitRateKbps: bitRateKbps(file),
-    checks: findings.map(({ problem, ...check }) => check),
+    checks: results.map(({ problem, ...check }) => check),
     leftOut: leftOut(request.source.tags, file.tags),
   };
 }

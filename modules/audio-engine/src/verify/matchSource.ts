@@ -1,6 +1,6 @@
 import { DropoutFinder } from './dropouts';
-import { LineUp } from './lineUp';
-import { BIN_SAMPLES, outlineSampleMs, outlinesOf, pairOutlines } from './outline';
+import { Alignment } from './alignment';
+import { BIN_SAMPLES, decimatedSampleMs, decimatedWindows, pairChannels } from './decimated';
 import { resampled } from '../dsp/resampler';
 import type { Track } from '../formats/track';
 import type { SourceMatch } from '../model/export';
@@ -12,18 +12,22 @@ const MAX_STRETCHES = 100;
 export async function matchSource(file: Track, source: Track): Promise<SourceMatch> {
   const { sampleRate } = file.info;
   const { channels, sampleRate: sourceRate } = source.info;
-  const sampleMs = outlineSampleMs(sampleRate);
-  const lineUp = new LineUp(sampleMs);
+  const sampleMs = decimatedSampleMs(sampleRate);
+  const alignment = new Alignment(sampleMs);
   const dropoutFinder = new DropoutFinder(BIN_SAMPLES * sampleMs);
-  const originals = outlinesOf(resampled(source.blocks(), channels, sourceRate, sampleRate), sampleRate, channels);
+  const originals = decimatedWindows(
+    resampled(source.blocks(), channels, sourceRate, sampleRate),
+    sampleRate,
+    channels,
+  );
   let startMs = 0;
   try {
-    for await (const outline of outlinesOf(file.blocks(), sampleRate, file.info.channels)) {
+    for await (const window of decimatedWindows(file.blocks(), sampleRate, file.info.channels)) {
       const { value: original } = await originals.next();
       if (!original) continue;
-      const pairs = pairOutlines(outline, original);
+      const pairs = pairChannels(window, original);
       const endMs = startMs + pairs[0].file.samples.length * sampleMs;
-      lineUp.push(pairs, { startMs, endMs });
+      alignment.push(pairs, { startMs, endMs });
       dropoutFinder.push(pairs, startMs);
       startMs = endMs;
     }
@@ -31,7 +35,7 @@ export async function matchSource(file: Track, source: Track): Promise<SourceMat
     await originals.return();
   }
   const dropouts = dropoutFinder.finish(startMs).slice(0, MAX_STRETCHES);
-  const { shiftMs, differences } = lineUp.finish(dropouts);
+  const { shiftMs, differences } = alignment.finish(dropouts);
   return {
     linesUp: shiftMs === 0 && differences.length === 0,
     shiftMs,

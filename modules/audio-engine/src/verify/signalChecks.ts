@@ -1,5 +1,5 @@
 // The checks on what a file sounds like.
-import { EXPORT_AGAIN, finding, passed, type Finding } from './finding';
+import { EXPORT_AGAIN, flagged, passed, type CheckResult } from './checkResult';
 import type { Measurement, VerifyRequest } from '../model/export';
 import type { Span } from '../model/span';
 import { formatLevel, formatTime } from '../model/wording';
@@ -8,7 +8,7 @@ const PEAK_TOLERANCE_DB = 0.1;
 const LOUDNESS_TOLERANCE_LU = 0.5;
 const LISTED_STRETCHES = 3;
 
-export function checkTruePeak({ truePeakDbtp }: Measurement, { ceilingDbtp }: VerifyRequest): Finding {
+export function checkTruePeak({ truePeakDbtp }: Measurement, { ceilingDbtp }: VerifyRequest): CheckResult {
   const values = {
     measured: truePeakDbtp === null ? 'Silent' : formatLevel(truePeakDbtp, 'dBTP', 2),
     expected: `At most ${formatLevel(ceilingDbtp, 'dBTP')}`,
@@ -16,17 +16,17 @@ export function checkTruePeak({ truePeakDbtp }: Measurement, { ceilingDbtp }: Ve
   if (truePeakDbtp === null || truePeakDbtp <= ceilingDbtp + PEAK_TOLERANCE_DB) {
     return passed(values, 'The loudest moment stays within the ceiling, which leaves players room to play it cleanly.');
   }
-  return finding('fail', values, {
+  return flagged('fail', values, {
     problem: `it peaks ${formatLevel(truePeakDbtp - ceilingDbtp, 'dB', 2)} over the ceiling`,
     meaning: 'The loudest moments may crackle on some players, or after a streaming service converts the file.',
     fix: 'Export again. If it repeats, lower Loudness in Controls, or choose WAV.',
   });
 }
 
-export function checkClipping({ clippedSamples }: Measurement): Finding {
+export function checkClipping({ clippedSamples }: Measurement): CheckResult {
   const values = { measured: clippedSamples === 0 ? 'None' : `${clippedSamples} samples`, expected: 'None' };
   if (clippedSamples === 0) return passed(values, 'No part of the wave is cut flat at the top of the scale.');
-  return finding('fail', values, {
+  return flagged('fail', values, {
     problem: `${clippedSamples} samples are clipped`,
     meaning: 'The wave is cut flat where it ran out of room, which is heard as crackle or a hard edge.',
     fix: 'Lower Peak ceiling in Controls, then export again.',
@@ -42,14 +42,14 @@ function describeStretches(stretches: Span[]): string {
   return `at ${listed.join(', ')}${more > 0 ? ` and ${more} more` : ''}`;
 }
 
-export function checkContent({ match }: Measurement): Finding {
+export function checkContent({ match }: Measurement): CheckResult {
   const values = (measured: string): { measured: string; expected: string } => ({
     measured,
     expected: 'In step, no gaps',
   });
   if (match && match.shiftMs !== 0) {
     const offset = `${Math.abs(match.shiftMs)} ms ${match.shiftMs > 0 ? 'late' : 'early'}`;
-    return finding('fail', values(offset), {
+    return flagged('fail', values(offset), {
       problem: `it runs ${offset} against your recording`,
       meaning: 'It would sit out of step with a video or with other tracks, and may have lost its start or end.',
       fix: EXPORT_AGAIN,
@@ -57,7 +57,7 @@ export function checkContent({ match }: Measurement): Finding {
   }
   if (!match?.linesUp) {
     const where = match?.differences.length ? ` ${describeStretches(match.differences)}` : '';
-    return finding('fail', values(`Differs${where}`), {
+    return flagged('fail', values(`Differs${where}`), {
       problem: `its sound does not line up with your recording${where}`,
       meaning: 'What plays there is not what you imported.',
       fix: EXPORT_AGAIN,
@@ -65,7 +65,7 @@ export function checkContent({ match }: Measurement): Finding {
   }
   if (match.dropouts.length > 0) {
     const where = describeStretches(match.dropouts);
-    return finding('fail', values(`Silent ${where}`), {
+    return flagged('fail', values(`Silent ${where}`), {
       problem: `the sound drops out ${where}`,
       meaning: 'A dropout: listeners would hear a gap where your recording has sound.',
       fix: EXPORT_AGAIN,
@@ -74,7 +74,7 @@ export function checkContent({ match }: Measurement): Finding {
   return passed(values('In step, no gaps'), 'It follows your recording from start to end, and nothing drops out.');
 }
 
-export function checkLoudness({ integratedLufs }: Measurement, { targetLufs }: VerifyRequest): Finding {
+export function checkLoudness({ integratedLufs }: Measurement, { targetLufs }: VerifyRequest): CheckResult {
   const values = {
     measured: integratedLufs === null ? 'Silent' : formatLevel(integratedLufs, 'LUFS'),
     expected: targetLufs === null ? 'No target given' : `${formatLevel(targetLufs, 'LUFS')} ±${LOUDNESS_TOLERANCE_LU}`,
@@ -85,7 +85,7 @@ export function checkLoudness({ integratedLufs }: Measurement, { targetLufs }: V
   const miss = integratedLufs - targetLufs;
   if (Math.abs(miss) <= LOUDNESS_TOLERANCE_LU) return passed(values, 'It plays as loud as you asked for.');
   const direction = miss < 0 ? 'quieter' : 'louder';
-  return finding('warn', values, {
+  return flagged('warn', values, {
     problem: `it is ${formatLevel(Math.abs(miss), 'LU')} ${direction} than the target`,
     meaning: `It will play ${direction} than you asked for. That does no harm to the sound.`,
     fix:

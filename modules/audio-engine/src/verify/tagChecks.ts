@@ -1,5 +1,5 @@
 // The checks on a file's tags.
-import { finding, listOf, passed, type Finding } from './finding';
+import { flagged, listOf, passed, type CheckResult } from './checkResult';
 import { storableTags } from '../export/tags';
 import type { ExportMetadata, Measurement, VerifyRequest } from '../model/export';
 import type { SourceTags } from '../model/source';
@@ -15,20 +15,20 @@ function describeTags(tags: Map<string, string>): string {
   return text[0].toUpperCase() + text.slice(1);
 }
 
-export function checkMetadata({ source: { tags } }: Measurement, { metadata }: VerifyRequest): Finding {
+export function checkMetadata({ source: { tags } }: Measurement, { metadata }: VerifyRequest): CheckResult {
   const found = namedTags(storableTags({ ...tags, explicit: tags.explicit ?? false, aiNote: tags.comment }));
   const wanted = metadata ? namedTags(storableTags(metadata)) : new Map<string, string>();
   const values = { measured: describeTags(found), expected: describeTags(new Map([['title', ''], ...wanted])) };
   const lost = [...wanted.keys()].filter((name) => found.get(name) !== wanted.get(name));
   if (lost.length > 0) {
-    return finding('warn', values, {
+    return flagged('warn', values, {
       problem: `its ${listOf(lost)} did not read back as entered`,
       meaning: 'Players will show missing or different details. The sound is not affected.',
       fix: 'Export again, and check the tags in the form.',
     });
   }
   if (!found.has('title')) {
-    return finding('warn', values, {
+    return flagged('warn', values, {
       problem: 'it has no title tag',
       meaning: 'Players will show the file name instead of a title. The sound is not affected.',
       fix: 'Enter a title, then export again.',

@@ -5,19 +5,19 @@ export const EXPORT_AGAIN = 'Export again. If it happens again, send a support r
 type Values = Pick<VerificationCheck, 'measured' | 'expected'>;
 
 /** One check's result. `problem` is its clause in the verdict's sentence, and `null` on a pass. */
-export interface Finding extends Omit<VerificationCheck, 'id' | 'label'> {
+export interface CheckResult extends Omit<VerificationCheck, 'id' | 'label'> {
   problem: string | null;
 }
 
-export function passed(values: Values, meaning: string): Finding {
+export function passed(values: Values, meaning: string): CheckResult {
   return { verdict: 'pass', ...values, meaning, fix: null, problem: null };
 }
 
-export function finding(
+export function flagged(
   verdict: 'warn' | 'fail',
   values: Values,
   words: { problem: string; meaning: string; fix: string },
-): Finding {
+): CheckResult {
   return { verdict, ...values, ...words };
 }
 

@@ -1,12 +1,12 @@
-// An outline is a track reduced to what mastering leaves recognisable: about 4,000 samples a second, without the
+// A track decimated to what mastering leaves recognisable: about 4,000 samples a second, without the
 // bass, whose level and phase the low cut and mono bass change most. Higher sounds fold into it, alike in any file.
-import * as binary from '../../generated/kernels/outline';
+import * as binary from '../../generated/kernels/decimate';
 import { steepHighPass } from '../dsp/filterShape';
 import { kernelFactory } from '../dsp/kernel';
 import { clamp } from '../dsp/level';
 import type { Block } from '../ports';
 
-const OUTLINE_RATE = 4000;
+const DECIMATED_RATE = 4000;
 /** What the kernel has room for. */
 const MAX_STEP = 256;
 const LOWEST_HZ = 300;
@@ -15,7 +15,7 @@ export const BIN_SAMPLES = 40;
 const WINDOW_BINS = 50;
 const WINDOW_SAMPLES = WINDOW_BINS * BIN_SAMPLES;
 
-export interface ChannelOutline {
+export interface DecimatedChannel {
   samples: Float32Array;
   /** For each bin, the mean power of `samples`, and of the full-range signal. */
   binPowers: Float32Array;
@@ -23,25 +23,28 @@ export interface ChannelOutline {
 }
 
 /** One window of each channel. */
-export type Outline = ChannelOutline[];
+export type DecimatedWindow = DecimatedChannel[];
 
 function framesPerSample(sampleRate: number): number {
-  return clamp(Math.round(sampleRate / OUTLINE_RATE), 1, MAX_STEP);
+  return clamp(Math.round(sampleRate / DECIMATED_RATE), 1, MAX_STEP);
 }
 
-export function outlineSampleMs(sampleRate: number): number {
+export function decimatedSampleMs(sampleRate: number): number {
   return (1000 * framesPerSample(sampleRate)) / sampleRate;
 }
 
 const createKernel = kernelFactory<
   Record<'FRAMES' | 'SAMPLES' | 'BIN_POWERS' | 'FULL_POWERS', WebAssembly.Global> & {
     configure(corner: number, firstDamping: number, secondDamping: number): void;
-    outline(bins: number, binSamples: number, step: number): void;
+    decimate(bins: number, binSamples: number, step: number): void;
   }
 >(binary);
 
-/** Outlines the first `bins` of what was put in `frames`. Its filter carries on from call to call. */
-function createLane(sampleRate: number, step: number): { frames: Float32Array; outline(bins: number): ChannelOutline } {
+/** Decimates the first `bins` of what was put in `frames`. Its filter carries on from call to call. */
+function createLane(
+  sampleRate: number,
+  step: number,
+): { frames: Float32Array; decimate(bins: number): DecimatedChannel } {
   const kernel = createKernel();
   const view = ({ value }: WebAssembly.Global, length: number): Float32Array =>
     new Float32Array(kernel.memory.buffer, value, length);
@@ -49,8 +52,8 @@ function createLane(sampleRate: number, step: number): { frames: Float32Array; o
   kernel.configure(first.corner, first.damping, second.damping);
   return {
     frames: view(kernel.FRAMES, step * WINDOW_SAMPLES),
-    outline(bins) {
-      kernel.outline(bins, BIN_SAMPLES, step);
+    decimate(bins) {
+      kernel.decimate(bins, BIN_SAMPLES, step);
       return {
         samples: view(kernel.SAMPLES, bins * BIN_SAMPLES).slice(),
         binPowers: view(kernel.BIN_POWERS, bins).slice(),
@@ -61,16 +64,16 @@ function createLane(sampleRate: number, step: number): { frames: Float32Array; o
 }
 
 /** Back-to-back windows, of which the last may be short. */
-export async function* outlinesOf(
+export async function* decimatedWindows(
   blocks: AsyncIterable<Block>,
   sampleRate: number,
   channels: number,
-): AsyncGenerator<Outline, void> {
+): AsyncGenerator<DecimatedWindow, void> {
   const step = framesPerSample(sampleRate);
   const windowFrames = step * WINDOW_SAMPLES;
   const lanes = Array.from({ length: channels }, () => createLane(sampleRate, step));
   let filled = 0;
-  const outline = (): Outline => lanes.map((lane) => lane.outline(Math.floor(filled / step / BIN_SAMPLES)));
+  const decimate = (): DecimatedWindow => lanes.map((lane) => lane.decimate(Math.floor(filled / step / BIN_SAMPLES)));
   for await (const block of blocks) {
     for (let taken = 0; taken < block[0].length;) {
       const count = Math.min(block[0].length - taken, windowFrames - filled);
@@ -78,20 +81,20 @@ export async function* outlinesOf(
       taken += count;
       filled += count;
       if (filled < windowFrames) break;
-      yield outline();
+      yield decimate();
       filled = 0;
     }
   }
-  if (filled > 0) yield outline();
+  if (filled > 0) yield decimate();
 }
 
 /** The same window of one channel, in the file and in its source. */
-export interface OutlinePair {
-  file: ChannelOutline;
-  source: ChannelOutline;
+export interface ChannelPair {
+  file: DecimatedChannel;
+  source: DecimatedChannel;
 }
 
-function shortened({ samples, binPowers, fullPowers }: ChannelOutline, bins: number): ChannelOutline {
+function shortened({ samples, binPowers, fullPowers }: DecimatedChannel, bins: number): DecimatedChannel {
   return {
     samples: samples.subarray(0, bins * BIN_SAMPLES),
     binPowers: binPowers.subarray(0, bins),
@@ -100,10 +103,10 @@ function shortened({ samples, binPowers, fullPowers }: ChannelOutline, bins: num
 }
 
 /** Pairs each channel of the file with its source, over the bins that both have. */
-export function pairOutlines(file: Outline, source: Outline): OutlinePair[] {
+export function pairChannels(file: DecimatedWindow, source: DecimatedWindow): ChannelPair[] {
   const bins = Math.min(file[0].binPowers.length, source[0].binPowers.length);
-  return file.map((outline, channel) => ({
-    file: shortened(outline, bins),
+  return file.map((decimated, channel) => ({
+    file: shortened(decimated, bins),
     source: shortened(source[Math.min(channel, source.length - 1)], bins),
   }));
 }

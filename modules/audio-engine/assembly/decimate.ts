@@ -1,4 +1,4 @@
-// One channel's outline, a window at a time. verify/outline.ts says what an outline is.
+// Decimates one channel, a window at a time, for verify/decimated.ts.
 import { laneSum } from './shared/lanes';
 
 const MAX_SAMPLES: i32 = 2048;
@@ -27,7 +27,7 @@ function flushed(state: v128): v128 {
 }
 
 /** Averages each `step` frames into one sample, and filters it. */
-export function outline(bins: i32, binSamples: i32, step: i32): void {
+export function decimate(bins: i32, binSamples: i32, step: i32): void {
   const feedback = f64x2.add(corner, damping);
   const scale = f64x2.div(f64x2.splat(1), f64x2.add(f64x2.splat(1), f64x2.mul(corner, feedback)));
   const twice = f64x2.add(corner, corner);

@@ -1,4 +1,4 @@
-import { BIN_SAMPLES, type ChannelOutline, type OutlinePair } from './outline';
+import { BIN_SAMPLES, type DecimatedChannel, type ChannelPair } from './decimated';
 import { extendStretches } from './stretches';
 import { clamp } from '../dsp/level';
 import { dot, mean, sum } from '../dsp/statistics';
@@ -12,12 +12,12 @@ const ALIKE = 0.5;
 /** The least and the most by which a shift has to fit better than every other lag. */
 const SHIFT_MARGIN = { least: 0.02, most: 0.2 };
 const SEARCHED_WINDOWS = 3;
-/** A window tells nothing when the file is under -50 dBFS, or the outline is 35 dB under the full range. */
+/** A window tells nothing when the file is under -50 dBFS, or the decimated signal is 35 dB under the full range. */
 const TELLING_POWER = 10 ** -5;
 const TELLING_SHARE = 10 ** -3.5;
 
 interface Window {
-  pairs: OutlinePair[];
+  pairs: ChannelPair[];
   fileEnergy: number;
   sourceEnergy: number;
 }
@@ -46,7 +46,7 @@ function correlation({ pairs, fileEnergy, sourceEnergy }: Window, lag: number): 
   return perfect > 0 ? product / perfect : 0;
 }
 
-function holdsEnough({ binPowers, fullPowers }: ChannelOutline): boolean {
+function holdsEnough({ binPowers, fullPowers }: DecimatedChannel): boolean {
   return sum(binPowers) >= TELLING_SHARE * sum(fullPowers);
 }
 
@@ -56,7 +56,7 @@ function lagsWithin(reach: number): number[] {
 }
 
 /** Tells, window by window, whether a file's waveform is its source's, and how far it has moved if not. */
-export class LineUp {
+export class Alignment {
   private readonly nearLags: number[];
   private readonly differences: Span[] = [];
   private alikeMs = 0;
@@ -68,13 +68,13 @@ export class LineUp {
     this.nearLags = lagsWithin(Math.ceil(SLACK_MS / sampleMs));
   }
 
-  push(pairs: OutlinePair[], { startMs, endMs }: Span): void {
+  push(pairs: ChannelPair[], { startMs, endMs }: Span): void {
     this.windowMs = Math.max(this.windowMs, endMs - startMs);
     const isTelling = pairs.some(
       ({ file, source }) => mean(file.binPowers) > TELLING_POWER && holdsEnough(file) && holdsEnough(source),
     );
     if (!isTelling) return;
-    const energy = (side: keyof OutlinePair): number =>
+    const energy = (side: keyof ChannelPair): number =>
       BIN_SAMPLES * sum(pairs.map((pair) => sum(pair[side].binPowers)));
     const window = { pairs, fileEnergy: energy('file'), sourceEnergy: energy('source') };
     const fit = correlation(window, 0);
