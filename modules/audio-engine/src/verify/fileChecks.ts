@@ -53,11 +53,10 @@ function describeFormat({ format, codec }: SourceInfo): string {
 }
 
 export function checkFormat({ source: file }: Measurement, { plan }: VerifyRequest): CheckResult {
-  const { label } = EXPORT_FORMATS[plan.format];
-  const { format, codec } = WRITTEN_AS[plan.format];
+  const { label, extension, codec, sampleBytes } = EXPORT_FORMATS[plan.format];
   const kbps = bitRateKbps(file);
   const values = { measured: `${describeFormat(file)}${kbps === null ? '' : `, ${kbps} kbps`}`, expected: label };
-  if (file.format !== format || file.codec !== codec) {
+  if (file.format !== extension || file.codec !== codec) {
     return flagged('fail', values, {
       problem: `it is ${describeFormat(file)} inside, not ${label}`,
       meaning: 'The file is not what its name says, so players and upload forms may refuse it.',
@@ -75,7 +74,7 @@ export function checkFormat({ source: file }: Measurement, { plan }: VerifyReque
       },
     );
   }
-  const thrift = plan.format === 'm4a' ? ' Mono or simple sound needs fewer bits, which is no fault.' : '';
+  const thrift = sampleBytes === null ? ' Mono or simple sound needs fewer bits, which is no fault.' : '';
   return passed(values, `The bytes inside are the format that you chose.${thrift}`);
 }
 

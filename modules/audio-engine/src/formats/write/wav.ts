@@ -44,8 +44,12 @@ function header({ sampleRate, channels }: AudioSpec, sampleBytes: number, dataBy
 }
 
 /** Tags follow the audio, so that a simple reader finds its samples after the usual 44 bytes. */
-export async function writeWav(sink: ByteSink, spec: AudioSpec, blocks: AsyncIterable<Block>): Promise<void> {
-  const sampleBytes = spec.format === 'wav16' ? 2 : 3;
+export async function writeWav(
+  sink: ByteSink,
+  spec: AudioSpec,
+  sampleBytes: number,
+  blocks: AsyncIterable<Block>,
+): Promise<void> {
   const pack = createPacker(sampleBytes);
   // One buffer fills while the other is on its way out.
   let [filling, leaving] = [new Uint8Array(WRITE_BYTES), new Uint8Array(WRITE_BYTES)];

@@ -2,6 +2,7 @@ import type { AudioSpec } from './audioSpec';
 import { writeM4a } from './m4a';
 import { writeWav } from './wav';
 import { storableTags } from '../../export/tags';
+import { EXPORT_FORMATS } from '../../model/export';
 import type { Block, FilePorts } from '../../ports';
 
 /** Writes a file that appears whole, or on any failure not at all. */
@@ -11,10 +12,11 @@ export async function writeAudio(
   spec: AudioSpec,
   blocks: AsyncIterable<Block>,
 ): Promise<void> {
-  const write = spec.format === 'm4a' ? writeM4a : writeWav;
+  const { sampleBytes } = EXPORT_FORMATS[spec.format];
+  const storable = { ...spec, metadata: spec.metadata && storableTags(spec.metadata) };
   const sink = await files.create(path);
   try {
-    await write(sink, { ...spec, metadata: spec.metadata && storableTags(spec.metadata) }, blocks);
+    await (sampleBytes ? writeWav(sink, storable, sampleBytes, blocks) : writeM4a(sink, storable, blocks));
     await sink.commit();
   } catch (error) {
     await sink.discard();
