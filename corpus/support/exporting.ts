@@ -3,9 +3,8 @@ import assert from 'node:assert/strict';
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { PRESETS, profileOf } from 'audio-engine';
+import { exportAndVerify, PRESETS, profileOf } from 'audio-engine';
 import { createNodeEngine } from 'audio-engine/node/nodeEngine';
-import { verifyExport } from 'audio-engine/verify/verifyExport';
 import { planAutoWash } from 'audio-engine/wash/plan';
 
 import { decode, ffprobe, meter } from './ffmpeg';
@@ -23,9 +22,9 @@ export async function exportOf(sourceFile, { preset = 'auto', set = {}, ...chose
   const controls = { ...(preset === 'auto' ? planAutoWash(profile).controls : PRESETS[preset].base), ...set };
   const choices = { format: 'wav24', rate: 'keep', stereo: false, ...chosen };
   const output = join(folder, `${exports++}.${choices.format.slice(0, 3)}`);
-  const result = await engine.encode(sourceFile, { profile, controls, ...choices, metadata: TAGS, output });
-  const request = { sourceFile, source: profile.source, plan: result.plan, metadata: TAGS, ...controls };
-  return { output, request, result, verification: await verifyExport(engine, output, request) };
+  const request = { profile, controls, ...choices, metadata: TAGS, output };
+  const { expected, encoded, verification } = await exportAndVerify(engine, sourceFile, request);
+  return { output, request: expected, result: encoded, verification };
 }
 
 /** The lag, within ±2,200 frames, at which the two agree best over their first loud second. */

@@ -1,15 +1,8 @@
+/** These say that a file's bytes are wrong for the app, so that trying again cannot work. */
+const REFUSALS = ['unsupported-format', 'too-many-channels', 'too-large', 'too-long', 'empty', 'damaged'] as const;
+
 export type EngineErrorCode =
-  | 'unsupported-format'
-  | 'too-many-channels'
-  | 'too-large'
-  | 'too-long'
-  | 'empty'
-  | 'damaged'
-  | 'read-failed'
-  | 'write-failed'
-  | 'no-space'
-  | 'cancelled'
-  | 'engine-unavailable';
+  (typeof REFUSALS)[number] | 'read-failed' | 'write-failed' | 'no-space' | 'cancelled' | 'engine-unavailable';
 
 /** A failure with a known cause. Its message is a sentence for the user, and names no file. */
 export class EngineError extends Error {
@@ -30,6 +23,11 @@ export function cancellation(): EngineError {
 
 export function isCancellation(error: unknown): boolean {
   return error instanceof EngineError && error.code === 'cancelled';
+}
+
+/** The same call on the same file would fail again. */
+export function isRefusal(error: unknown): error is EngineError {
+  return error instanceof EngineError && REFUSALS.some((code) => code === error.code);
 }
 
 export function readFailure(cause?: unknown): EngineError {

@@ -1,17 +1,7 @@
 import { judge, judgeUnreadable } from './judge';
 import type { AudioEngine, JobOptions } from '../model/engine';
-import { EngineError, type EngineErrorCode } from '../model/errors';
-import type { Verification, VerifyRequest } from '../model/export';
-
-/** These say that the bytes are wrong. Any other failure says nothing about the file, and gives no verdict. */
-const UNREADABLE: EngineErrorCode[] = [
-  'unsupported-format',
-  'too-many-channels',
-  'too-large',
-  'too-long',
-  'empty',
-  'damaged',
-];
+import { isRefusal } from '../model/errors';
+import type { EncodeRequest, EncodeResult, Verification, VerifyRequest } from '../model/export';
 
 /** Reopens a written file through the import decoder, and judges what it measures. */
 export async function verifyExport(
@@ -23,7 +13,29 @@ export async function verifyExport(
   try {
     return judge(await engine.measure(file, { against: request.sourceFile }, options), request);
   } catch (error) {
-    if (error instanceof EngineError && UNREADABLE.includes(error.code)) return judgeUnreadable(error.message, request);
+    // Any other failure says nothing about the file, and gives no verdict.
+    if (isRefusal(error)) return judgeUnreadable(error.message, request);
     throw error;
   }
+}
+
+export interface VerifiedExport {
+  encoded: EncodeResult;
+  /** What the file was held to. */
+  expected: VerifyRequest;
+  verification: Verification;
+}
+
+/** Masters `sourceFile` into `request.output`, and verifies that. If verifying rejects, the output is still there. */
+export async function exportAndVerify(
+  engine: AudioEngine,
+  sourceFile: string,
+  request: EncodeRequest,
+  options?: JobOptions,
+): Promise<VerifiedExport> {
+  const encoded = await engine.encode(sourceFile, request, options);
+  const { profile, controls, metadata, output } = request;
+  const { ceilingDbtp, targetLufs } = controls;
+  const expected = { sourceFile, source: profile.source, plan: encoded.plan, ceilingDbtp, targetLufs, metadata };
+  return { encoded, expected, verification: await verifyExport(engine, output, expected, options) };
 }
