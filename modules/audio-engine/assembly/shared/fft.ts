@@ -1,0 +1,132 @@
+// A complex FFT in single precision. A buffer holds the real parts, and HALF bytes later the imaginary parts.
+
+export const MAX_SIZE = 8192;
+/** The padding keeps a buffer's two halves out of each other's cache sets. */
+export const HALF: usize = MAX_SIZE * 4 + 1088;
+export const BUFFER_BYTES = (HALF as i32) * 2;
+
+const turns: usize = memory.data(BUFFER_BYTES, 16);
+const laneTurns: usize = memory.data(BUFFER_BYTES, 16);
+let bytes: usize = 0;
+
+function storeTurn(at: usize, turn: f64): void {
+  store<f32>(at, Math.cos(2 * Math.PI * turn) as f32);
+  store<f32>(at, -Math.sin(2 * Math.PI * turn) as f32, HALF);
+}
+
+/** `size` is a power of two from 64 to MAX_SIZE. */
+export function configureFft(size: i32): void {
+  bytes = size * 4;
+  for (let at = 0; at < size; at++) {
+    storeTurn(turns + at * 4, (at as f64) / (size / 4));
+    storeTurn(laneTurns + at * 4, (((at >> 2) * (at & 3)) as f64) / size);
+  }
+}
+
+function storeTurned(at: usize, re: v128, im: v128, cos: v128, sin: v128): void {
+  v128.store(at, f32x4.sub(f32x4.mul(re, cos), f32x4.mul(im, sin)));
+  v128.store(at, f32x4.add(f32x4.mul(re, sin), f32x4.mul(im, cos)), HALF);
+}
+
+/** One Stockham radix-4 pass over whole vectors: each lane is a transform of every fourth sample. */
+function radix4Pass(from: usize, to: usize, stride: usize): void {
+  const quarter = bytes >> 2;
+  for (let group: usize = 0; group < quarter; group += stride) {
+    const turn = group >> 2;
+    const cos1 = v128.load32_splat(turns + turn);
+    const sin1 = v128.load32_splat(turns + turn, HALF);
+    const cos2 = v128.load32_splat(turns + 2 * turn);
+    const sin2 = v128.load32_splat(turns + 2 * turn, HALF);
+    const cos3 = v128.load32_splat(turns + 3 * turn);
+    const sin3 = v128.load32_splat(turns + 3 * turn, HALF);
+    let out = to + 4 * group;
+    for (let a = from + group, end = a + stride; a < end; a += 16, out += 16) {
+      const b = a + quarter;
+      const c = b + quarter;
+      const d = c + quarter;
+      const evenRe = f32x4.add(v128.load(a), v128.load(c));
+      const evenGapRe = f32x4.sub(v128.load(a), v128.load(c));
+      const evenIm = f32x4.add(v128.load(a, HALF), v128.load(c, HALF));
+      const evenGapIm = f32x4.sub(v128.load(a, HALF), v128.load(c, HALF));
+      const oddRe = f32x4.add(v128.load(b), v128.load(d));
+      const oddGapRe = f32x4.sub(v128.load(b), v128.load(d));
+      const oddIm = f32x4.add(v128.load(b, HALF), v128.load(d, HALF));
+      const oddGapIm = f32x4.sub(v128.load(b, HALF), v128.load(d, HALF));
+      v128.store(out, f32x4.add(evenRe, oddRe));
+      v128.store(out, f32x4.add(evenIm, oddIm), HALF);
+      storeTurned(out + 2 * stride, f32x4.sub(evenRe, oddRe), f32x4.sub(evenIm, oddIm), cos2, sin2);
+      storeTurned(out + stride, f32x4.add(evenGapRe, oddGapIm), f32x4.sub(evenGapIm, oddGapRe), cos1, sin1);
+      storeTurned(out + 3 * stride, f32x4.sub(evenGapRe, oddGapIm), f32x4.add(evenGapIm, oddGapRe), cos3, sin3);
+    }
+  }
+}
+
+/** The last pass where the size is an odd power of two. It needs no turns. */
+function radix2Pass(buffer: usize): void {
+  const half = bytes >> 1;
+  for (let at = buffer, end = buffer + half; at < end; at += 16) {
+    const first = v128.load(at);
+    const second = v128.load(at + half);
+    v128.store(at, f32x4.add(first, second));
+    v128.store(at + half, f32x4.sub(first, second));
+  }
+}
+
+/** Adds the four vectors at `from` across their lanes: lane 0 with lane 2, and lane 1 with lane 3. */
+function pairLanes(from: usize): void {
+  const low01 = v128.shuffle<f32>(v128.load(from), v128.load(from, 16), 0, 4, 1, 5);
+  const high01 = v128.shuffle<f32>(v128.load(from), v128.load(from, 16), 2, 6, 3, 7);
+  const low23 = v128.shuffle<f32>(v128.load(from, 32), v128.load(from, 48), 0, 4, 1, 5);
+  const high23 = v128.shuffle<f32>(v128.load(from, 32), v128.load(from, 48), 2, 6, 3, 7);
+  const sums01 = f32x4.add(low01, high01);
+  const sums23 = f32x4.add(low23, high23);
+  const gaps01 = f32x4.sub(low01, high01);
+  const gaps23 = f32x4.sub(low23, high23);
+  v128.store(from, v128.shuffle<f64>(sums01, sums23, 0, 2), 0);
+  v128.store(from, v128.shuffle<f64>(sums01, sums23, 1, 3), 16);
+  v128.store(from, v128.shuffle<f64>(gaps01, gaps23, 0, 2), 32);
+  v128.store(from, v128.shuffle<f64>(gaps01, gaps23, 1, 3), 48);
+}
+
+/** Joins the lanes' four transforms into one, in natural order. */
+function joinLanes(from: usize, to: usize): void {
+  const quarter = bytes >> 2;
+  for (let at: usize = 0; at < bytes; at += 16) {
+    const cos = v128.load(laneTurns + at);
+    storeTurned(from + at, v128.load(from + at), v128.load(from + at, HALF), cos, v128.load(laneTurns + at, HALF));
+  }
+  for (let re = from, out = to; re < from + bytes; re += 64, out += 16) {
+    const im = re + HALF;
+    pairLanes(re);
+    pairLanes(im);
+    v128.store(out, f32x4.add(v128.load(re), v128.load(re, 16)));
+    v128.store(out, f32x4.add(v128.load(im), v128.load(im, 16)), HALF);
+    v128.store(out + quarter, f32x4.add(v128.load(re, 32), v128.load(im, 48)));
+    v128.store(out + quarter, f32x4.sub(v128.load(im, 32), v128.load(re, 48)), HALF);
+    v128.store(out + 2 * quarter, f32x4.sub(v128.load(re), v128.load(re, 16)));
+    v128.store(out + 2 * quarter, f32x4.sub(v128.load(im), v128.load(im, 16)), HALF);
+    v128.store(out + 3 * quarter, f32x4.sub(v128.load(re, 32), v128.load(im, 48)));
+    v128.store(out + 3 * quarter, f32x4.add(v128.load(im, 32), v128.load(re, 48)), HALF);
+  }
+}
+
+/**
+ * The unscaled transform of `input`, in natural order. Both buffers are overwritten, and the one that holds the
+ * result is given back. For the inverse, swap the real and imaginary parts before and after, and divide by the size.
+ */
+export function fft(input: usize, scratch: usize): usize {
+  let from = input;
+  let to = scratch;
+  let stride: usize = 16;
+  for (; stride * 4 <= bytes; stride *= 4) {
+    radix4Pass(from, to, stride);
+    to = from;
+    from = input + scratch - to;
+  }
+  if (stride < bytes) {
+    radix2Pass(from);
+    radix2Pass(from + HALF);
+  }
+  joinLanes(from, to);
+  return to;
+}
