@@ -4,7 +4,7 @@ import { sameControls, type ChainControls, type ControlId, type PresetId } from 
 
 import { askProject } from './jobs/runJobs';
 import { chainWith, presetChain } from './rules/chain';
-import { askForSound } from './rules/requests';
+import { askForSetup } from './rules/requests';
 
 /** What a control's reset goes back to. */
 export function restingControls({ project, report }: ProjectView): ChainControls {
@@ -13,7 +13,7 @@ export function restingControls({ project, report }: ProjectView): ChainControls
 
 export function choosePreset(id: string, presetId: PresetId): Promise<void> {
   return askProject(id, (state) =>
-    askForSound(state, { presetId, chain: presetChain(presetId, state.report) }, presetId === 'auto'),
+    askForSetup(state, { presetId, chain: presetChain(presetId, state.report) }, presetId === 'auto'),
   );
 }
 
@@ -25,7 +25,7 @@ function withControl(state: ProjectState, control: ControlId, value: number): Pr
   if (!Number.isFinite(value)) return state;
   const chain = chainWith(state, control, value);
   if (sameControls(chain.controls, state.chain.controls)) return state;
-  return askForSound(state, { presetId: state.project.presetId, chain }, false);
+  return askForSetup(state, { presetId: state.project.presetId, chain }, false);
 }
 
 export function changeControl(id: string, control: ControlId, value: number): Promise<void> {

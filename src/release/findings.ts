@@ -2,15 +2,15 @@ import type { ExportRecord, ReleaseKey } from '@/src/storage/records';
 import { formatLevel, type Issue, type IssueType, type TrackReport } from 'audio-engine';
 
 /** What the app measured for an automatic item. */
-export interface Finding {
+export interface ReleaseFinding {
   state: 'todo' | 'ok' | 'warn';
   evidence: string;
 }
 
-type Rule = (report: TrackReport, latest: ExportRecord | null) => Finding;
+type Rule = (report: TrackReport, latest: ExportRecord | null) => ReleaseFinding;
 
-const ok = (evidence: string): Finding => ({ state: 'ok', evidence });
-const warn = (evidence: string): Finding => ({ state: 'warn', evidence });
+const ok = (evidence: string): ReleaseFinding => ({ state: 'ok', evidence });
+const warn = (evidence: string): ReleaseFinding => ({ state: 'warn', evidence });
 const seconds = (ms: number): string => formatLevel(ms / 1000, 's');
 
 function audibleIssue(issues: readonly Issue[], type: IssueType): Issue | undefined {
@@ -58,7 +58,11 @@ const metadata: Rule = (_report, latest) => {
 const RULES: Partial<Record<ReleaseKey, Rule>> = { clipping, stereo, silence, metadata };
 
 /** `null` for an item that only the user can judge. */
-export function findingFor(key: ReleaseKey, report: TrackReport | null, latest: ExportRecord | null): Finding | null {
+export function findingFor(
+  key: ReleaseKey,
+  report: TrackReport | null,
+  latest: ExportRecord | null,
+): ReleaseFinding | null {
   const rule = RULES[key];
   if (!rule) return null;
   return report ? rule(report, latest) : { state: 'todo', evidence: 'The recording is not analyzed yet.' };

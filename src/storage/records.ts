@@ -132,7 +132,7 @@ export interface ExportOrder {
 }
 
 /** The preset and controls that a project stands on. */
-export interface Sound {
+export interface Setup {
   presetId: PresetId;
   chain: ChainSettings;
 }
@@ -141,7 +141,7 @@ export interface RenderOrder {
   /** Auto Wash asked for it, not a preset or a slider. */
   isWash: boolean;
   /** What cancelling goes back to. */
-  previous: Sound;
+  previous: Setup;
 }
 
 /** Steps asked for and not finished. They are stored first, so Retry knows them after a failure or a kill. */

@@ -11,15 +11,15 @@ import { cancellation, planAutoWash, profileOf, sameControls } from 'audio-engin
 
 import type { Change, OpenProject } from './OpenProject';
 import { exportFileName } from '../rules/names';
-import { afterAnalysis, afterExport, afterRender, type Step, type StepOf } from '../rules/steps';
+import { afterAnalysis, afterExport, afterRender, type JobStep, type StepOf } from '../rules/steps';
 import { requireSpace } from '../steps/requireSpace';
 import { writeExport } from '../steps/writeExport';
 
 const PREVIEW_BYTES_PER_SAMPLE = 2;
 
 /** Auto Wash's reasons, for a render whose controls it set. */
-export function tuningOf({ sound, report }: StepOf<'render'>): TuningStep[] | null {
-  return sound.chain.source === 'auto' ? planAutoWash(report).steps : null;
+export function tuningOf({ setup, report }: StepOf<'render'>): TuningStep[] | null {
+  return setup.chain.source === 'auto' ? planAutoWash(report).steps : null;
 }
 
 /** An engine call can finish just as it is cancelled. */
@@ -69,7 +69,7 @@ async function analyze(open: OpenProject, step: StepOf<'analyze'>, options: JobO
 
 async function render(open: OpenProject, step: StepOf<'render'>, options: JobOptions): Promise<void> {
   const replaced = open.state.render;
-  const { controls } = step.sound.chain;
+  const { controls } = step.setup.chain;
   await makeAfter(open, step.report, controls, options, (result) => {
     const made = { ...result, controls, tuning: tuningOf(step), createdAt: new Date().toISOString() };
     return (state) => afterRender(state, step, made);
@@ -98,7 +98,7 @@ function exportFile(open: OpenProject, step: StepOf<'export'>, options: JobOptio
   const { project, exports } = open.state;
   const rendered = open.state.render ?? open.state.purgedRender;
   const { choices, metadata } = step.order;
-  const { controls } = step.sound.chain;
+  const { controls } = step.setup.chain;
   const id = newId();
   const takenNames = exports.map((earlier) => earlier.fileName);
   const fileName = exportFileName(step.order.fileName, choices.format, takenNames);
@@ -125,7 +125,7 @@ function exportFile(open: OpenProject, step: StepOf<'export'>, options: JobOptio
   });
 }
 
-export function performStep(open: OpenProject, step: Step, options: JobOptions): Promise<void> {
+export function performStep(open: OpenProject, step: JobStep, options: JobOptions): Promise<void> {
   switch (step.type) {
     case 'analyze':
       return analyze(open, step, options);

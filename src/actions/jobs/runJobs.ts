@@ -6,15 +6,15 @@ import type { JobProgress } from 'audio-engine';
 import type { Change, OpenProject } from './OpenProject';
 import { usingProject } from './openProjects';
 import { performStep, tuningOf } from './performStep';
-import { isStillWanted, nextStep, type Step } from '../rules/steps';
+import { isStillWanted, nextStep, type JobStep } from '../rules/steps';
 import { keepingAwake } from '../steps/keepingAwake';
 
 const PROGRESS_EVERY_MS = 100;
 
 const runs = new WeakMap<OpenProject, Promise<void>>();
-const running = new WeakMap<OpenProject, { step: Step; controller: AbortController }>();
+const running = new WeakMap<OpenProject, { step: JobStep; controller: AbortController }>();
 
-function kindOf(step: Step): JobKind {
+function kindOf(step: JobStep): JobKind {
   if (step.type === 'render') return step.order.isWash ? 'wash' : 'render';
   return step.type === 'analyze' || step.type === 'export' ? step.type : 'prepare';
 }
@@ -32,7 +32,7 @@ function progressReporter(id: string, signal: AbortSignal): (progress: JobProgre
   };
 }
 
-async function runStep(open: OpenProject, step: Step): Promise<void> {
+async function runStep(open: OpenProject, step: JobStep): Promise<void> {
   const { id } = open.state.project;
   const controller = new AbortController();
   const { signal } = controller;

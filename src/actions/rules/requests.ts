@@ -1,6 +1,6 @@
 // What each thing that a user asks for does to a project.
 import { releaseItemsFor } from '@/src/release/items';
-import type { ExportOrder, Pending, ProjectState, ReleaseKey, ReleaseState, Sound } from '@/src/storage/records';
+import type { ExportOrder, Pending, ProjectState, ReleaseKey, ReleaseState, Setup } from '@/src/storage/records';
 import type { Content, PresetId, SourceInfo } from 'audio-engine';
 
 import { presetChain } from './chain';
@@ -40,11 +40,11 @@ export function newProject({ source, ...fields }: Arrival): ProjectState {
   };
 }
 
-export function soundOf({ project, chain }: ProjectState): Sound {
+export function setupOf({ project, chain }: ProjectState): Setup {
   return { presetId: project.presetId, chain };
 }
 
-export function withSound(state: ProjectState, { presetId, chain }: Sound): ProjectState {
+export function withSetup(state: ProjectState, { presetId, chain }: Setup): ProjectState {
   return { ...withProject(state, { presetId }), chain };
 }
 
@@ -60,9 +60,9 @@ export function askForContent(state: ProjectState, content: Content): ProjectSta
 }
 
 /** Replaces any render that is still pending, and keeps that one's way back. */
-export function askForSound(state: ProjectState, sound: Sound, isWash: boolean): ProjectState {
-  const previous = state.pending.render?.previous ?? soundOf(state);
-  return asked(withSound(state, sound), { render: { isWash, previous } });
+export function askForSetup(state: ProjectState, setup: Setup, isWash: boolean): ProjectState {
+  const previous = state.pending.render?.previous ?? setupOf(state);
+  return asked(withSetup(state, setup), { render: { isWash, previous } });
 }
 
 /** A second tap while an export is under way asks for nothing more. */
@@ -74,7 +74,7 @@ export function askForExport(state: ProjectState, order: ExportOrder): ProjectSt
 /** Gives up every pending step, running or failed, and goes back to the last finished state. */
 export function cancelled(state: ProjectState): ProjectState {
   const previous = state.pending.render?.previous;
-  const restored = previous ? withSound(state, previous) : state;
+  const restored = previous ? withSetup(state, previous) : state;
   if (state.report) return withError({ ...restored, pending: NOTHING_PENDING }, null);
   // Before its first analysis a project has no finished state.
   const unanalyzed = { ...restored, pending: { ...NOTHING_PENDING, analyze: {} } };

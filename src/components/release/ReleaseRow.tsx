@@ -6,7 +6,7 @@ import { Badge } from '@/src/components/common/Badge';
 import { Icon } from '@/src/components/common/Icon';
 import { Label } from '@/src/components/common/Label';
 import { Tappable } from '@/src/components/common/Tappable';
-import type { Finding } from '@/src/release/findings';
+import type { ReleaseFinding } from '@/src/release/findings';
 import { ITEM_WORDING } from '@/src/release/wording';
 import type { ReleaseItem } from '@/src/storage/records';
 import { GUTTER, TOUCH_SIZE } from '@/src/theme/measures';
@@ -14,7 +14,7 @@ import { usePalette } from '@/src/theme/palette';
 import type { SymbolName } from '@/src/theme/symbols';
 import { TONES, type Tone } from '@/src/theme/tones';
 
-const FINDING_LOOKS: Record<Finding['state'], { tone: Tone; symbol: SymbolName; word: string }> = {
+const FINDING_LOOKS: Record<ReleaseFinding['state'], { tone: Tone; symbol: SymbolName; word: string }> = {
   ok: { tone: 'pass', symbol: 'pass', word: 'OK' },
   warn: { tone: 'warn', symbol: 'warn', word: 'Check' },
   todo: { tone: 'quiet', symbol: 'todo', word: 'To do' },
@@ -25,7 +25,7 @@ const MARK_GAP = 12;
 interface ReleaseRowProps {
   item: ReleaseItem;
   /** `null` for an item that the user ticks. */
-  finding: Finding | null;
+  finding: ReleaseFinding | null;
   onTick: (ticked: boolean) => void;
   onDismiss: () => void;
 }
