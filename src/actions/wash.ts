@@ -1,10 +1,10 @@
 // Each resolves when the project has finished rendering, has failed, or has been cancelled.
 import type { ProjectState, ProjectView } from '@/src/storage/records';
-import { sameControls, type ChainControls, type ControlId, type PresetId } from 'audio-engine';
+import { sameControls, type ChainControls, type Content, type ControlId, type PresetId } from 'audio-engine';
 
 import { askProject } from './jobs/runJobs';
 import { chainWith, presetChain } from './rules/chain';
-import { askForSetup } from './rules/requests';
+import { askForContent, askForSetup } from './rules/requests';
 
 /** What a control's reset goes back to. */
 export function restingControls({ project, report }: ProjectView): ChainControls {
@@ -34,4 +34,9 @@ export function changeControl(id: string, control: ControlId, value: number): Pr
 
 export function resetControl(id: string, control: ControlId): Promise<void> {
   return askProject(id, (state) => withControl(state, control, restingControls(state)[control]));
+}
+
+/** Analyzes the track again as music or speech, and then renders it again if it had been rendered. */
+export function correctContent(id: string, content: Content): Promise<void> {
+  return askProject(id, (state) => askForContent(state, content));
 }

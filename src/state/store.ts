@@ -1,4 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
+import { useSelector } from 'react-redux';
 
 import { compareReducer } from './compareSlice';
 import { libraryReducer } from './librarySlice';
@@ -12,3 +13,5 @@ export const store = configureStore({
 });
 
 export type RootState = ReturnType<typeof store.getState>;
+
+export const useAppSelector = useSelector.withTypes<RootState>();

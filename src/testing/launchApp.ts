@@ -35,7 +35,6 @@ export function launchApp() {
   const { store } = require('@/src/state/store');
   const { usingProject } = require('@/src/actions/jobs/openProjects');
   const app = {
-    ...require('@/src/actions/analyze'),
     ...require('@/src/actions/exportProject'),
     ...require('@/src/actions/importAudio'),
     ...require('@/src/actions/project'),

@@ -8,8 +8,8 @@ import { ComparePlayer } from '@/src/audio/player/comparePlayer';
 import { openExpoSound } from '@/src/audio/player/expoSound';
 import { takesOf } from '@/src/audio/player/matchedLevel';
 import { selectComparison } from '@/src/state/compareSlice';
-import { useAppSelector } from '@/src/state/hooks';
 import { playbackChanged, selectPlayback } from '@/src/state/playbackSlice';
+import { useAppSelector } from '@/src/state/store';
 import type { ProjectView } from '@/src/storage/records';
 
 import { createPlayerControls, restoreListening, type PlayerStore } from './playerControls';

@@ -2,8 +2,8 @@ import { createContext, useContext } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { selectComparison, type Comparison } from '@/src/state/compareSlice';
-import { useAppSelector } from '@/src/state/hooks';
 import { selectPlayback, type Playback } from '@/src/state/playbackSlice';
+import { useAppSelector } from '@/src/state/store';
 
 import type { PlayerControls } from './playerControls';
 

@@ -12,8 +12,8 @@ import { ScrollColumn } from '@/src/components/common/ScrollColumn';
 import { JobProgressLine } from '@/src/components/workspace/JobProgressLine';
 import { useOpenProject } from '@/src/components/workspace/OpenProject';
 import { ProjectError } from '@/src/components/workspace/ProjectError';
-import { useProjectJobKind } from '@/src/hooks/useProjectJob';
-import { useSettings } from '@/src/hooks/useSettings';
+import { useSettings } from '@/src/hooks/useLibrary';
+import { useProjectJobKind } from '@/src/hooks/useProject';
 import type { ProjectView } from '@/src/storage/records';
 import { formatBytes, planExport, PRESETS, type SourceInfo } from 'audio-engine';
 

@@ -7,7 +7,7 @@ import { FooterBar } from '@/src/components/common/FooterBar';
 import { RoundButton } from '@/src/components/common/RoundButton';
 import { Screen } from '@/src/components/common/Screen';
 import { useIsTablet } from '@/src/hooks/useIsTablet';
-import { useProjects } from '@/src/hooks/useProjects';
+import { useProjects } from '@/src/hooks/useLibrary';
 import { CARD_RADIUS, GUTTER, SIDE_COLUMN_WIDTH } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 

@@ -11,7 +11,7 @@ import { InsetRow } from '@/src/components/common/InsetRow';
 import { Screen } from '@/src/components/common/Screen';
 import { ScrollColumn } from '@/src/components/common/ScrollColumn';
 import { SwitchRow } from '@/src/components/common/SwitchRow';
-import { useSettings } from '@/src/hooks/useSettings';
+import { useSettings } from '@/src/hooks/useLibrary';
 import { canSendReports } from '@/src/reports/appReports';
 import type { Settings } from '@/src/storage/records';
 import { messageOf } from '@/src/utils/messageOf';

@@ -7,7 +7,7 @@ import { ConfirmDialog } from '@/src/components/common/ConfirmDialog';
 import { InsetGroup } from '@/src/components/common/InsetGroup';
 import { InsetRow } from '@/src/components/common/InsetRow';
 import { useAttempt } from '@/src/hooks/useAttempt';
-import { useProjects } from '@/src/hooks/useProjects';
+import { useProjects } from '@/src/hooks/useLibrary';
 import { formatBytes, NO_READING } from 'audio-engine';
 
 export function StorageGroup(): ReactElement {

@@ -7,7 +7,7 @@ import { Icon } from '@/src/components/common/Icon';
 import { Label } from '@/src/components/common/Label';
 import { Tappable } from '@/src/components/common/Tappable';
 import { BlindCheck } from '@/src/components/compare/BlindCheck';
-import { useProjectJobKind } from '@/src/hooks/useProjectJob';
+import { useProjectJobKind } from '@/src/hooks/useProject';
 import type { ProjectView } from '@/src/storage/records';
 import { GUTTER } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';

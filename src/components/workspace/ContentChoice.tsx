@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { correctContent } from '@/src/actions/analyze';
+import { correctContent } from '@/src/actions/wash';
 import { InsetGroup } from '@/src/components/common/InsetGroup';
 import { InsetRow } from '@/src/components/common/InsetRow';
 import { Label } from '@/src/components/common/Label';

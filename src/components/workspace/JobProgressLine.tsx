@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { cancelJob } from '@/src/actions/project';
 import { ProgressLine } from '@/src/components/common/ProgressLine';
-import { useProjectJob } from '@/src/hooks/useProjectJob';
+import { useProjectJob } from '@/src/hooks/useProject';
 
 /** The only part that redraws with each progress report. */
 export function JobProgressLine({ projectId }: { projectId: string }): ReactElement {

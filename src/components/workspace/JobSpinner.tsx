@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { useProjectJobKind } from '@/src/hooks/useProjectJob';
+import { useProjectJobKind } from '@/src/hooks/useProject';
 import { TOUCH_SIZE } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 

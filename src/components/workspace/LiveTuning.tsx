@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Label } from '@/src/components/common/Label';
-import { useProjectJob } from '@/src/hooks/useProjectJob';
+import { useProjectJob } from '@/src/hooks/useProject';
 import { formatLevel } from 'audio-engine';
 
 import { TuningSteps } from './TuningSteps';

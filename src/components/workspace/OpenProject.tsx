@@ -4,7 +4,7 @@ import { createContext, use, useEffect, type ReactElement, type ReactNode } from
 import { openProject } from '@/src/actions/project';
 import { Screen } from '@/src/components/common/Screen';
 import { PlayerProvider } from '@/src/components/compare/PlayerProvider';
-import { useProjectView } from '@/src/hooks/useProjectView';
+import { useProjectView } from '@/src/hooks/useProject';
 import type { ProjectView } from '@/src/storage/records';
 
 const ViewContext = createContext<ProjectView | null>(null);

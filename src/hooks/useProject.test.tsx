@@ -8,8 +8,7 @@ import { store } from '@/src/state/store';
 import { readyProject, renderApp } from '@/src/testing/renderApp';
 import { appEngine } from '@/src/testing/standInAppEngine';
 
-import { useProjectJobKind } from './useProjectJob';
-import { useProjectView } from './useProjectView';
+import { useProjectJobKind, useProjectView } from './useProject';
 
 const wrapper = ({ children }) => <Provider store={store}>{children}</Provider>;
 
