@@ -39,7 +39,7 @@ test('piped RF64 and AIFF, which ffmpeg cannot read back, match the plain file',
   const { channels } = await readWhole(await generate('plain.wav'));
   for (const packing of ['piped-rf64.wav -rf64 always -f wav', 'piped.aiff -f aiff']) {
     const piped = await readWhole(await generate(packing));
-    assert.deepEqual([piped.channels, piped.info.cutShort], [channels, false]);
+    assert.deepEqual([piped.channels, piped.info.notices], [channels, []]);
   }
 });
 
@@ -59,7 +59,7 @@ test('encoder delay and padding are trimmed to the sample', async () => {
 test('an M4A whose packet times drift from its samples keeps all of them', async () => {
   for (const speed of [0.9, 1.1]) {
     const { info } = await readWhole(await generate('drift.m4a', 1.5, '-bsf:a', `setts=ts=TS*${speed}`));
-    assert.ok(Math.abs(info.durationMs - 1500) < 30 && !info.cutShort, `${info.durationMs} ms`);
+    assert.ok(Math.abs(info.durationMs - 1500) < 30 && info.notices.length === 0, `${info.durationMs} ms`);
   }
 });
 
@@ -76,7 +76,7 @@ test('MP3 is found behind junk, inside WAV, and joined end to end', async () => 
   assert.deepEqual((await readWhole(saved('junk.mp3', junk, plain, junk))).channels, channels);
   await assertReadsLikeFfmpeg(await generate('mp3.wav -c:a libmp3lame'));
   const { info } = await readWhole(saved('joined.mp3', plain, await bytesOf('tagged.mp3')));
-  assert.ok(Math.abs(info.durationMs - 3000) < 100 && !info.cutShort, `${info.durationMs} ms`);
+  assert.ok(Math.abs(info.durationMs - 3000) < 100 && info.notices.length === 0, `${info.durationMs} ms`);
   const mixed = saved('mixed.mp3', plain, await bytesOf('other-rate.mp3 -ar 32000'));
   await assert.rejects(readWhole(mixed), /changes its sample rate/);
 });
@@ -94,7 +94,11 @@ test('tags in any script read back', async () => {
     't.aac -write_id3v2 1',
   ]) {
     const { info } = await readWhole(await generate(packing, 0.3, ...metadata));
-    assert.deepEqual(info.tags, { ...tags, explicit: null, hasArtwork: false, otherTags: ['album'] }, packing);
+    assert.deepEqual(
+      info.tags,
+      { ...tags, explicit: null, artwork: null, generatorNote: '', otherTags: ['album'] },
+      packing,
+    );
   }
   const wav = await bytesOf('latin1.wav -metadata title=Cafe');
   wav[wav.indexOf('Cafe') + 3] = 0xe9;
@@ -113,7 +117,10 @@ test('a file that is cut short gives what it has, and says so', async () => {
   ]) {
     const whole = await bytesOf(packing, 3);
     const { info } = await readWhole(saved('cut', whole.subarray(0, Math.floor(0.6 * whole.length))));
-    assert.ok(info.cutShort && info.durationMs > 1200 && info.durationMs < 2200, `${packing}: ${info.durationMs} ms`);
+    assert.ok(
+      info.notices[0].kind === 'cut-short' && info.durationMs > 1200 && info.durationMs < 2200,
+      `${packing}: ${info.durationMs} ms`,
+    );
   }
   await assert.rejects(readWhole(saved('cut', (await bytesOf('end.m4a')).subarray(0, 5000))), /cut short/);
 });

@@ -18,8 +18,8 @@ export function readWhole(file: string) {
 /** Lossless and ADPCM files must give ffmpeg's very samples, and MP3 nearly so. AAC's noise bands differ by design. */
 export async function assertReadsLikeFfmpeg(file: string) {
   const [ours, theirs] = await Promise.all([readWhole(file), decode(file)]);
-  const { codec, sampleRate, frames, cutShort } = ours.info;
-  assert.deepEqual([sampleRate, ours.channels.length, cutShort], [theirs.sampleRate, theirs.channels.length, false]);
+  const { codec, sampleRate, frames, notices } = ours.info;
+  assert.deepEqual([sampleRate, ours.channels.length, notices], [theirs.sampleRate, theirs.channels.length, []]);
   const extraFrames = frames - theirs.channels[0].length;
   assert.ok(Math.abs(extraFrames) <= (codec === 'aac' ? 1024 : 0), `${extraFrames} frames more than ffmpeg`);
   if (codec === 'aac') return ours;

@@ -20,11 +20,11 @@ describe('import', () => {
   test('a project takes the default preset, and its file the extension that its bytes call for', async () => {
     await app.changeSettings({ defaultPresetId: 'voice-clean' });
     app = launchApp();
-    app.engine.source = { ...app.engine.source, cutShort: true };
+    app.engine.source = { ...app.engine.source, notices: [{ kind: 'cut-short', message: 'Cut short.', places: [] }] };
     expect(await app.view(await app.imported('Take 1.mp3'))).toMatchObject({
       project: { name: 'Take 1', presetId: 'voice-clean', status: 'ready', sourceUri: expect.stringMatching(/\.wav$/) },
       chain: { controls: PRESETS['voice-clean'].base },
-      report: { source: { cutShort: true } },
+      report: { source: { notices: [{ kind: 'cut-short' }] } },
     });
   });
 

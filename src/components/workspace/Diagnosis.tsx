@@ -5,7 +5,7 @@ import { Callout } from '@/src/components/common/Callout';
 import { Label } from '@/src/components/common/Label';
 import type { ProjectView } from '@/src/storage/records';
 import { GUTTER } from '@/src/theme/measures';
-import { formatTime, issueOutcomes, verdictOf } from 'audio-engine';
+import { issueOutcomes, verdictOf } from 'audio-engine';
 
 import { ContentChoice } from './ContentChoice';
 import { IssueCard } from './IssueCard';
@@ -62,12 +62,9 @@ export function Diagnosis({ view, focus, onFocus, meters, spectrum }: DiagnosisP
           <Label look="strong" role="heading" testID="verdict" style={styles.verdict}>
             {outcomes ? resultSentence(outcomes) : verdictOf(report)}
           </Label>
-          {report.source.cutShort && (
-            <Callout
-              tone="warn"
-              message={`This file is cut short, as by an unfinished download or copy. Only its first ${formatTime(report.source.durationMs)} could be read.`}
-            />
-          )}
+          {report.source.notices.map(({ kind, message }) => (
+            <Callout key={kind} tone="warn" message={message} />
+          ))}
           <ShortfallCallout view={view} />
           {render && <WashSummary view={view} report={report} render={render} />}
           {meters}

@@ -6,6 +6,7 @@ import { NO_PROMISE_NOTICE } from '@/src/release/wording';
 import { device } from '@/src/testing/device';
 import { readyProject, renderApp } from '@/src/testing/renderApp';
 import { appEngine } from '@/src/testing/standInAppEngine';
+import { cutShortNotice } from 'audio-engine/formats/notices';
 import { STAND_IN_SOURCE } from 'audio-engine/testing/standInReport';
 
 const PATIENT = { timeout: 20_000 };
@@ -55,7 +56,7 @@ test('Auto Wash can be cancelled, and a failed one offers Retry', async () => {
 });
 
 test('a file that is cut short says so', async () => {
-  appEngine.source = { ...STAND_IN_SOURCE, cutShort: true };
+  appEngine.source = { ...STAND_IN_SOURCE, notices: [cutShortNotice(30_000)] };
   await open();
   await seen(/This file is cut short.*first 0:30/);
 });

@@ -18,7 +18,8 @@ function describeSource({ source, content, analysis }: TrackReport): string[] {
   const channels = source.channels === 1 ? 'mono' : 'stereo';
   const kind = [source.format.toUpperCase(), formatTime(source.durationMs), formatRate(source.sampleRate), channels];
   return [
-    `Source: ${kind.join(', ')}, ${content}${source.cutShort ? ' (the file is cut short)' : ''}`,
+    `Source: ${kind.join(', ')}, ${content}`,
+    ...source.notices.map(({ message }) => `  ${message}`),
     ...table([
       ['Loudness', formatLevel(analysis.integratedLufs, 'LUFS')],
       ['True peak', formatLevel(analysis.truePeakDbtp, 'dBTP')],

@@ -6,7 +6,7 @@ import type { AudioSpec } from '../formats/write/audioSpec';
 import { writeAudio } from '../formats/write/writeAudio';
 import type { Job } from '../job';
 import { EngineError } from '../model/errors';
-import type { EncodeRequest, EncodeResult } from '../model/export';
+import { EXPORT_FORMATS, type EncodeRequest, type EncodeResult } from '../model/export';
 import type { FilePorts } from '../ports';
 import { meterAac } from './meterAac';
 import { solveMaster } from '../wash/master';
@@ -36,7 +36,7 @@ export async function encodeTrack(
   const { format, sampleRate, channels } = plan;
 
   const { profile, controls } = request;
-  let allowance = format === 'm4a' ? FIRST_AAC_ALLOWANCE : NO_ALLOWANCE;
+  let allowance = EXPORT_FORMATS[format].sampleBytes === null ? FIRST_AAC_ALLOWANCE : NO_ALLOWANCE;
   for (let encodes = 1; ; encodes++) {
     const aimed = { profile, controls: { ...controls, targetLufs: controls.targetLufs + allowance.extraLu } };
     const master = await solveMaster(

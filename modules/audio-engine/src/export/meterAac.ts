@@ -4,7 +4,7 @@ import { LoudnessMeter } from '../dsp/loudness';
 import { TruePeakMeter } from '../dsp/truePeak';
 import { BATCH_PACKETS, decodeAac, parseAacConfig } from '../formats/aac/aacConfig';
 import type { AacDecoding } from '../formats/aac/aacDecoding';
-import { keepSpans } from '../formats/keepSpans';
+import { keepRanges } from '../formats/keepRanges';
 import { EngineError } from '../model/errors';
 
 /** The levels that a player will get from these packets. They take in the padding at the end. */
@@ -25,7 +25,7 @@ export async function meterAac(
   // Without the priming packet, the gating blocks fall where verification's do.
   const afterPriming = [{ start: config.packetFrames, end: Infinity }];
   try {
-    for await (const block of keepSpans(decodeAac(aac, config, batches()), afterPriming)) {
+    for await (const block of keepRanges(decodeAac(aac, config, batches()), afterPriming)) {
       truePeak.push(block);
       loudness.push(block);
     }

@@ -14,7 +14,12 @@ export function storableTags({ title, artist, explicit, aiNote }: ExportMetadata
   return { title: storableText(title), artist: storableText(artist), explicit, aiNote: storableText(aiNote) };
 }
 
-/** What an export carries unless the user says otherwise. A source's comment is not taken for an AI-use note. */
+/** What an export carries unless the user says otherwise. An ordinary comment is not taken for an AI-use note. */
 export function suggestedTags(tags: SourceTags, projectName: string): ExportMetadata {
-  return { title: tags.title || projectName, artist: tags.artist, explicit: tags.explicit ?? false, aiNote: '' };
+  return {
+    title: tags.title || projectName,
+    artist: tags.artist,
+    explicit: tags.explicit ?? false,
+    aiNote: tags.generatorNote,
+  };
 }

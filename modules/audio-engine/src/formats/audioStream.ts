@@ -3,7 +3,8 @@ import type { Block } from '../ports';
 import type { RawTag } from './tags/sourceTags';
 
 /** What a format's reader makes of a file, before it is held to the app's limits. */
-export interface AudioStream extends Omit<SourceInfo, 'channels' | 'durationMs' | 'sizeBytes' | 'tags'> {
+export interface AudioStream extends Omit<SourceInfo, 'channels' | 'durationMs' | 'sizeBytes' | 'tags' | 'notices'> {
+  cutShort: boolean;
   channels: number;
   tags: RawTag[];
   /** No header states the length, so `frames` is a guess. */

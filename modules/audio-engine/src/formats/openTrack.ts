@@ -5,6 +5,7 @@ import { MAX_BLOCK_FRAMES, type Block } from '../ports';
 import type { AacDecoding } from './aac/aacDecoding';
 import type { AudioStream } from './audioStream';
 import type { ByteReader } from './byteReader';
+import { cutShortNotice } from './notices';
 import { openStream } from './openStream';
 import * as refuse from './refusals';
 import { toSourceTags } from './tags/sourceTags';
@@ -33,8 +34,8 @@ function toMs(frames: number, sampleRate: number): number {
 }
 
 function checkedInfo(stream: AudioStream, sizeBytes: number): SourceInfo {
-  const { decode, isEstimate, channels, tags, ...facts } = stream;
-  const { sampleRate, frames, cutShort } = facts;
+  const { decode, isEstimate, channels, tags, cutShort, ...facts } = stream;
+  const { sampleRate, frames } = facts;
   if (channels > 2) throw refuse.tooManyChannels(channels);
   if (channels !== 1 && channels !== 2) throw refuse.damaged('its header gives no channels');
   if (!(sampleRate >= LOWEST_RATE && sampleRate <= HIGHEST_RATE)) {
@@ -44,7 +45,14 @@ function checkedInfo(stream: AudioStream, sizeBytes: number): SourceInfo {
   const durationMs = toMs(frames, sampleRate);
   if (durationMs > LONGEST_MS * (isEstimate ? ESTIMATE_MARGIN : 1))
     throw refuse.tooLong(isEstimate ? null : durationMs);
-  return { ...facts, channels, durationMs, sizeBytes, tags: toSourceTags(tags) };
+  return {
+    ...facts,
+    channels,
+    durationMs,
+    sizeBytes,
+    notices: cutShort ? [cutShortNotice(durationMs)] : [],
+    tags: toSourceTags(tags),
+  };
 }
 
 async function* checkedBlocks(stream: AudioStream, info: SourceInfo): AsyncIterable<Block> {
@@ -65,7 +73,8 @@ async function* checkedBlocks(stream: AudioStream, info: SourceInfo): AsyncItera
   }
   if (frames === 0)
     throw stream.cutShort ? refuse.cutBeforeAudio() : refuse.damaged('none of its audio can be decoded');
-  info.cutShort = stream.cutShort || (!stream.isEstimate && frames < stream.frames);
+  const cutShort = stream.cutShort || (!stream.isEstimate && frames < stream.frames);
   info.frames = frames;
   info.durationMs = toMs(frames, sampleRate);
+  info.notices = cutShort ? [cutShortNotice(info.durationMs)] : [];
 }

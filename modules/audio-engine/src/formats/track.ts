@@ -3,7 +3,7 @@ import type { Block } from '../ports';
 
 /** An opened audio file. */
 export interface Track {
-  /** What the headers say, until a full run of `blocks` makes `frames`, `durationMs` and `cutShort` exact. */
+  /** What the headers say, until a full run of `blocks` makes `frames`, `durationMs` and `notices` exact. */
   readonly info: SourceInfo;
   /** The audio from its start, as often as it is asked for. Samples are finite and never clamped. */
   blocks(): AsyncIterable<Block>;

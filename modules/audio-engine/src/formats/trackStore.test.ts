@@ -145,10 +145,10 @@ for (const format of ['wav16', 'wav24', 'm4a']) {
     await writeAudio(files, 'out', { format, sampleRate: 44100, channels: 2, metadata }, blocks);
     const store = new TrackStore(files, nodeAac);
     const [left] = await store.use('out', samplesOf);
-    const { tags, cutShort } = await store.probe('out');
+    const { tags, notices } = await store.probe('out');
     const { aiNote: comment, ...same } = metadata;
-    assert.deepEqual(tags, { ...same, comment, hasArtwork: false, otherTags: [] });
-    assert.deepEqual([left.length, cutShort], [tone.length, false]);
+    assert.deepEqual(tags, { ...same, comment, artwork: null, generatorNote: '', otherTags: [] });
+    assert.deepEqual([left.length, notices], [tone.length, []]);
     assert.ok(tone.subarray(2048, -2048).every((sample, at) => Math.abs(sample - left[at + 2048]) < 0.01));
   });
 }

@@ -7,10 +7,9 @@ import type { TrackReport } from '../model/analysis';
 import type { ChainControls } from '../model/controls';
 import type { AnalyzeRequest, AudioEngine, EngineCall, JobOptions, JobStage, MeasureRequest } from '../model/engine';
 import { cancellation, readFailure } from '../model/errors';
-import type { EncodeRequest, EncodeResult, Measurement } from '../model/export';
+import { EXPORT_FORMATS, type EncodeRequest, type EncodeResult, type Measurement } from '../model/export';
 import type { MasterFigures, PlayableCopy, PlayableCopyRequest, RenderRequest, RenderResult } from '../model/render';
 import type { SourceInfo } from '../model/source';
-import { WRITTEN_AS } from '../verify/fileChecks';
 
 function onTarget({ targetLufs, ceilingDbtp }: ChainControls): MasterFigures & { lufs: number } {
   const untouched = { limiterMaxDb: 0, limiterShare: 0, stoppedShort: false };
@@ -95,9 +94,10 @@ export class StandInEngine implements AudioEngine {
     this.exports.set(request.output, {
       ...this.measurementOf({
         ...source,
-        ...WRITTEN_AS[plan.format],
-        ...{ sampleRate, channels, frames, sizeBytes: estimatedBytes, audioBytes: estimatedBytes, cutShort: false },
-        tags: { ...STAND_IN_SOURCE.tags, ...tags, comment: aiNote },
+        format: EXPORT_FORMATS[plan.format].extension,
+        codec: EXPORT_FORMATS[plan.format].codec,
+        ...{ sampleRate, channels, frames, sizeBytes: estimatedBytes, audioBytes: estimatedBytes, notices: [] },
+        tags: { ...STAND_IN_SOURCE.tags, ...tags, comment: aiNote, artwork: source.tags.artwork },
       }),
       integratedLufs: figures.lufs,
       truePeakDbtp: figures.truePeakDbtp,
@@ -113,9 +113,10 @@ export class StandInEngine implements AudioEngine {
   }
 
   private measurementOf(source: SourceInfo): Measurement {
-    const { integratedLufs, truePeakDbtp } = this.analysis;
+    const { integratedLufs, truePeakDbtp, correlation, silenceLeadMs, silenceTailMs } = this.analysis;
+    const sound = { channels: source.channels, correlation, silenceLeadMs, silenceTailMs, issues: [] };
     const match = { linesUp: true, shiftMs: 0, differences: [], dropouts: [] };
-    return { source, integratedLufs, truePeakDbtp, clippedSamples: 0, match };
+    return { source, integratedLufs, truePeakDbtp, clippedSamples: 0, sound, match };
   }
 
   private async run(call: EngineCall, stage: JobStage, file: string, options: JobOptions = {}): Promise<void> {

@@ -2,20 +2,7 @@ import type { Analysis, Content, TrackReport } from '../model/analysis';
 import type { SourceInfo } from '../model/source';
 import { peakCode } from '../model/waveform';
 
-/** What the stand-in takes every file to be: 30 s of 16-bit stereo. */
-export const STAND_IN_SOURCE: SourceInfo = {
-  format: 'wav',
-  codec: 'pcm-s16',
-  sampleRate: 44_100,
-  channels: 2,
-  frames: 1_323_000,
-  durationMs: 30_000,
-  sizeBytes: 5_292_044,
-  audioBytes: 5_292_000,
-  cutShort: false,
-  playsAsIs: true,
-  tags: { title: '', artist: '', comment: '', explicit: null, hasArtwork: false, otherTags: [] },
-};
+export { STAND_IN_SOURCE } from './standInSource';
 
 /** A loud, slightly muddy song. */
 export const STAND_IN_ANALYSIS: Analysis = {

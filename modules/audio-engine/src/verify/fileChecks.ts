@@ -1,16 +1,17 @@
 // The checks on what kind of file it is.
-import { EXPORT_AGAIN, flagged, passed, type CheckResult } from './checkResult';
+import { capitalized, EXPORT_AGAIN, flagged, listOf, passed, type CheckResult } from './checkResult';
 import { formatRate } from '../export/formatRate';
-import { EXPORT_FORMATS, type ExportFormat, type Measurement, type VerifyRequest } from '../model/export';
-import type { SourceInfo } from '../model/source';
+import { EXPORT_FORMATS, type Measurement, type VerifyRequest } from '../model/export';
+import type { SourceInfo, SourceNotice } from '../model/source';
 import { formatLevel, formatTime } from '../model/wording';
 
 const DURATION_TOLERANCE_MS = 50;
 
-export const WRITTEN_AS: Record<ExportFormat, Pick<SourceInfo, 'format' | 'codec'>> = {
-  wav16: { format: 'wav', codec: 'pcm-s16' },
-  wav24: { format: 'wav', codec: 'pcm-s24' },
-  m4a: { format: 'm4a', codec: 'aac' },
+const NOTICE_WORDS: Record<SourceNotice['kind'], string> = {
+  'cut-short': 'cut short',
+  damaged: 'damaged',
+  'unread-data': 'only partly readable',
+  'unread-track': 'read without one of its sound tracks',
 };
 
 function exactMs({ frames, sampleRate }: SourceInfo): number {
@@ -30,6 +31,23 @@ export function bitRateKbps(file: SourceInfo): number | null {
 function formatLength(info: SourceInfo): string {
   const ms = Math.round(exactMs(info));
   return `${formatTime(ms)}.${String(ms % 1000).padStart(3, '0')}`;
+}
+
+/** The source is read by the same reader as the export, so what it lost on import shows only in its notices. */
+export function checkSource(_file: Measurement, { source: { notices } }: VerifyRequest): CheckResult {
+  const expected = 'Read whole';
+  if (notices.length === 0)
+    return passed({ measured: expected, expected }, 'Nothing in the file that you imported was lost.');
+  const faults = listOf(notices.map(({ kind }) => NOTICE_WORDS[kind]));
+  return flagged(
+    'warn',
+    { measured: capitalized(faults), expected },
+    {
+      problem: `the recording that you imported was ${faults}`,
+      meaning: `About the imported file: ${notices.map(({ message }) => message).join(' ')}`,
+      fix: 'Listen to check that nothing you need is missing. If something is, import a fresh copy of the recording.',
+    },
+  );
 }
 
 export function checkDuration({ source: file }: Measurement, { source }: VerifyRequest): CheckResult {
@@ -63,13 +81,14 @@ export function checkFormat({ source: file }: Measurement, { plan }: VerifyReque
       fix: 'Export again in the format that you need. Renaming a file does not convert it.',
     });
   }
-  if (file.cutShort) {
+  if (file.notices.length > 0) {
+    const isCut = file.notices.some(({ kind }) => kind === 'cut-short');
     return flagged(
       'fail',
-      { ...values, measured: `${values.measured}, incomplete` },
+      { ...values, measured: `${values.measured}, ${isCut ? 'incomplete' : 'damaged'}` },
       {
-        problem: 'it ends before its own header says that it should',
-        meaning: 'The file was cut off, and some players will refuse it.',
+        problem: isCut ? 'it ends before its own header says that it should' : 'part of it cannot be read',
+        meaning: `The file was ${isCut ? 'cut off' : 'damaged'}, and some players will refuse it.`,
         fix: 'Check that the device has free space, then export again.',
       },
     );

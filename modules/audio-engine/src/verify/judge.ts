@@ -1,4 +1,12 @@
-import { bitRateKbps, checkChannels, checkDuration, checkFormat, checkSampleRate, durationDeltaMs } from './fileChecks';
+import {
+  bitRateKbps,
+  checkChannels,
+  checkDuration,
+  checkFormat,
+  checkSampleRate,
+  checkSource,
+  durationDeltaMs,
+} from './fileChecks';
 import { EXPORT_AGAIN, type CheckResult } from './checkResult';
 import { checkClipping, checkContent, checkLoudness, checkTruePeak } from './signalChecks';
 import { checkMetadata, leftOut } from './tagChecks';
@@ -13,6 +21,7 @@ import {
 
 /** In the order of the report. */
 const CHECKS: Record<CheckId, { label: string; run: (file: Measurement, request: VerifyRequest) => CheckResult }> = {
+  source: { label: 'Recording', run: checkSource },
   duration: { label: 'Duration', run: checkDuration },
   truePeak: { label: 'True peak', run: checkTruePeak },
   clipping: { label: 'Clipping', run: checkClipping },
@@ -29,7 +38,8 @@ const NAMED_PROBLEMS = 2;
 function summarize(overall: Verdict, problems: string[]): string {
   if (overall === 'pass') return 'The file was read back and measured, and it passed every check.';
   const more = problems.length - NAMED_PROBLEMS;
-  const rest = more > 0 ? [`${more} more ${more === 1 ? 'check' : 'checks'} failed`] : [];
+  const rest =
+    more > 0 ? [`${more} more ${more === 1 ? 'check' : 'checks'} ${overall === 'warn' ? 'warned' : 'failed'}`] : [];
   // A clause can hold commas and lists of its own.
   const reasons = [...problems.slice(0, NAMED_PROBLEMS), ...rest].join('; ');
   return overall === 'warn' ? `The file is intact, but ${reasons}.` : `Don’t share this file yet: ${reasons}.`;

@@ -79,8 +79,14 @@ export function checkLoudness({ integratedLufs }: Measurement, { targetLufs }: V
     measured: integratedLufs === null ? 'Silent' : formatLevel(integratedLufs, 'LUFS'),
     expected: targetLufs === null ? 'No target given' : `${formatLevel(targetLufs, 'LUFS')} ±${LOUDNESS_TOLERANCE_LU}`,
   };
-  // Silence where the source has sound is the content check's to find.
-  if (integratedLufs === null) return passed(values, 'The file is too quiet to have a loudness.');
+  if (integratedLufs === null) {
+    // Where the source does have sound, the content check fails as well.
+    return flagged('warn', values, {
+      problem: 'it has no sound',
+      meaning: 'Listeners would hear nothing.',
+      fix: 'Play your recording. If it is silent too, import the right file.',
+    });
+  }
   if (targetLufs === null) return passed(values, 'This is how loud the file plays overall.');
   const miss = integratedLufs - targetLufs;
   if (Math.abs(miss) <= LOUDNESS_TOLERANCE_LU) return passed(values, 'It plays as loud as you asked for.');

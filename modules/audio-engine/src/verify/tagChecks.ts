@@ -1,5 +1,5 @@
 // The checks on a file's tags.
-import { flagged, listOf, passed, type CheckResult } from './checkResult';
+import { capitalized, flagged, listOf, passed, type CheckResult } from './checkResult';
 import { storableTags } from '../export/tags';
 import type { ExportMetadata, Measurement, VerifyRequest } from '../model/export';
 import type { SourceTags } from '../model/source';
@@ -11,12 +11,21 @@ function namedTags({ title, artist, explicit, aiNote }: ExportMetadata): Map<str
 }
 
 function describeTags(tags: Map<string, string>): string {
-  const text = listOf([...tags.keys()]) || 'none';
-  return text[0].toUpperCase() + text.slice(1);
+  return capitalized(listOf([...tags.keys()]) || 'none');
+}
+
+export function readBackTags({
+  title,
+  artist,
+  explicit,
+  comment,
+  artwork,
+}: SourceTags): ExportMetadata & Pick<SourceTags, 'artwork'> {
+  return { title, artist, explicit: explicit ?? false, aiNote: comment, artwork };
 }
 
 export function checkMetadata({ source: { tags } }: Measurement, { metadata }: VerifyRequest): CheckResult {
-  const found = namedTags(storableTags({ ...tags, explicit: tags.explicit ?? false, aiNote: tags.comment }));
+  const found = namedTags(storableTags(readBackTags(tags)));
   const wanted = metadata ? namedTags(storableTags(metadata)) : new Map<string, string>();
   const values = { measured: describeTags(found), expected: describeTags(new Map([['title', ''], ...wanted])) };
   const lost = [...wanted.keys()].filter((name) => found.get(name) !== wanted.get(name));
@@ -39,8 +48,8 @@ export function checkMetadata({ source: { tags } }: Measurement, { metadata }: V
 
 /** What the source carried and the export does not. */
 export function leftOut(source: SourceTags, file: SourceTags): string[] {
-  const carried = ({ hasArtwork, title, artist, comment, explicit, otherTags }: SourceTags): string[] => {
-    const main = { artwork: hasArtwork, title, artist, comment, 'explicit flag': explicit };
+  const carried = ({ artwork, title, artist, comment, explicit, otherTags }: SourceTags): string[] => {
+    const main = { artwork, title, artist, comment, 'explicit flag': explicit };
     return [...Object.entries(main).flatMap(([name, value]) => (value ? [name] : [])), ...otherTags];
   };
   // An export's comment is its AI-use note, which does not stand in for the source's own comment.

@@ -135,7 +135,12 @@ test('a DC offset that was taken out of a silent start and end is no dropout', a
 });
 
 test('a file of nothing but silence fails', async () => {
-  assertVerdict(await verify(edited((samples) => samples.fill(0))), 'fail', ['content'], /drops out at 0:00 for 6.0 s/);
+  assertVerdict(
+    await verify(edited((samples) => samples.fill(0))),
+    'fail',
+    ['content', 'loudness'],
+    /drops out at 0:00 for 6.0 s/,
+  );
 });
 
 test('a shift fails, with its size and direction', async () => {

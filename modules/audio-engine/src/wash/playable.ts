@@ -20,7 +20,7 @@ export function playableOf(source: SourceInfo): SourceInfo {
   const frames = resampledLength(source.frames, source.sampleRate, sampleRate);
   const bytes = frames * source.channels * BYTES_PER_SAMPLE;
   const sizes = { frames, sizeBytes: bytes, audioBytes: bytes };
-  return { ...source, ...sizes, format: 'wav', codec: 'pcm-s16', sampleRate, cutShort: false, playsAsIs: true };
+  return { ...source, ...sizes, format: 'wav', codec: 'pcm-s16', sampleRate, notices: [], playsAsIs: true };
 }
 
 export interface PlayableWork {

@@ -1,4 +1,5 @@
 import type { SourceTags } from '../../model/source';
+import { generatorNoteIn } from './generatorNote';
 
 /** A tag under the name that its format gives it. Its value is text, or `null` where it is something else. */
 export type RawTag = readonly [name: string, value: string | null];
@@ -39,9 +40,11 @@ const MEANINGS = new Map(
 /** Where a file says a thing twice, the first one counts. */
 export function toSourceTags(rawTags: readonly RawTag[]): SourceTags {
   const found = new Map<string, string>();
+  const credits: string[] = [];
   for (const [name, value] of rawTags) {
     const meaning = MEANINGS.get(name.trim().toUpperCase()) ?? (/^replaygain/i.test(name) ? 'ignored' : 'other tags');
     if (value !== '' && !found.get(meaning)) found.set(meaning, value ?? '');
+    if (value && !['title', 'album', 'lyrics'].includes(meaning)) credits.push(value);
   }
   const take = (meaning: string): string | undefined => {
     const value = found.get(meaning);
@@ -56,7 +59,8 @@ export function toSourceTags(rawTags: readonly RawTag[]): SourceTags {
     comment: take('comment') ?? '',
     // iTunes has 1 or 4 for explicit, 2 for a clean version and 0 for neither.
     explicit: advisory ? /^(1|4|true|yes)$/i.test(advisory) : null,
-    hasArtwork: take('artwork') !== undefined,
+    artwork: null,
+    generatorNote: generatorNoteIn(credits),
     otherTags: [...found.keys()],
   };
 }

@@ -1,7 +1,7 @@
 import { registerAacEncoder } from '@mediabunny/aac-encoder';
 import { AdtsOutputFormat, AudioSample, AudioSampleSource, NullTarget, Output } from 'mediabunny';
 
-import { unlessSilent } from '../unlessSilent';
+import { withTimeout } from '../withTimeout';
 
 export const PACKET_FRAMES = 1024;
 /** For each channel. A decoder may refuse a bigger packet. */
@@ -41,7 +41,7 @@ export class AacThread {
       await this.feed(samples.subarray(at, at + length));
       if (this.framesFed === PACKET_FRAMES) continue;
       // The library cannot end a thread that is stuck while more samples wait for it, so none are fed ahead.
-      const packet = await unlessSilent(next, SILENT_SECONDS, () => new Error('The AAC encoder gave no packet.'));
+      const packet = await withTimeout(next, SILENT_SECONDS, () => new Error('The AAC encoder gave no packet.'));
       // The first is left over from the call before.
       if (at === 0) continue;
       if (8 * packet.length > MAX_PACKET_BITS * this.channels) throw new Error('An AAC packet came out too big.');

@@ -1,1 +1,0 @@
-export { keepRanges as keepSpans } from './keepRanges';

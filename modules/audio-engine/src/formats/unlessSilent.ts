@@ -1,1 +1,0 @@
-export { withTimeout as unlessSilent } from './withTimeout';
