@@ -67,4 +67,16 @@ export const MIGRATIONS = [
     body TEXT NOT NULL, audioUri TEXT, failure TEXT
   );
   `,
+  `
+  ALTER TABLE verifications ADD COLUMN rest TEXT;
+  UPDATE verifications SET rest = json_object(
+    'summary', summary, 'integratedLufs', integratedLufs, 'bitRateKbps', bitRateKbps,
+    'checks', json(checks), 'leftOut', json(leftOut), 'tags', NULL, 'sound', NULL
+  );
+  ALTER TABLE verifications DROP COLUMN summary;
+  ALTER TABLE verifications DROP COLUMN integratedLufs;
+  ALTER TABLE verifications DROP COLUMN bitRateKbps;
+  ALTER TABLE verifications DROP COLUMN checks;
+  ALTER TABLE verifications DROP COLUMN leftOut;
+  `,
 ];

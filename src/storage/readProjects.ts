@@ -52,9 +52,9 @@ async function readExports(db: Database, id: string): Promise<ExportRecord[]> {
     .innerJoin(verifications, eq(verifications.exportId, exportRecords.id))
     .where(eq(exportRecords.projectId, id))
     .orderBy(desc(exportRecords.position));
-  return rows.map(({ exportRecords: { position, ...record }, verifications: { exportId, ...verification } }) => ({
+  return rows.map(({ exportRecords: { position, ...record }, verifications: { exportId, rest, ...verification } }) => ({
     ...record,
-    verification,
+    verification: { ...rest, ...verification },
   }));
 }
 

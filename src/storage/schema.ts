@@ -125,6 +125,17 @@ export const exportRecords = sqliteTable('exportRecords', {
   createdAt: word(),
 });
 
+type VerificationColumn =
+  | 'durationMatch'
+  | 'durationDeltaMs'
+  | 'truePeakDbtp'
+  | 'clippedSamples'
+  | 'formatOk'
+  | 'sampleRateOk'
+  | 'channelsOk'
+  | 'metadataPresent'
+  | 'overall';
+
 export const verifications = sqliteTable('verifications', {
   exportId: word(),
   durationMatch: flag(),
@@ -136,12 +147,8 @@ export const verifications = sqliteTable('verifications', {
   channelsOk: flag(),
   metadataPresent: flag(),
   overall: word<Verdict>(),
-  summary: word(),
-  integratedLufs: real(),
-  bitRateKbps: real(),
-  checks: json<Verification['checks']>(),
-  leftOut: json<string[]>(),
-} satisfies Record<keyof Verification | 'exportId', unknown>);
+  rest: json<Omit<Verification, VerificationColumn>>(),
+});
 
 export const releaseItems = sqliteTable('releaseItems', {
   projectId: word(),

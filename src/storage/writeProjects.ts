@@ -52,7 +52,7 @@ async function writeRender(db: Database, projectId: string, render: Render): Pro
 
 async function addExport(db: Database, { verification, ...record }: ExportRecord, position: number): Promise<void> {
   await db.insert(exportRecords).values({ ...record, position });
-  await db.insert(verifications).values({ ...verification, exportId: record.id });
+  await db.insert(verifications).values({ ...verification, rest: verification, exportId: record.id });
 }
 
 /** Writes the parts of `next` that are not the very objects in `saved`, in one transaction. `null` is a new project. */
