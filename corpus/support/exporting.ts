@@ -3,9 +3,8 @@ import assert from 'node:assert/strict';
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { exportAndVerify, PRESETS, profileOf } from 'audio-engine';
+import { exportAndVerify, profileOf, recipeFor } from 'audio-engine';
 import { createNodeEngine } from 'audio-engine/node/nodeEngine';
-import { planAutoWash } from 'audio-engine/wash/plan';
 
 import { decode, ffprobe, meter } from './ffmpeg';
 import { scratchFolder } from './recordings';
@@ -19,10 +18,11 @@ let exports = 0;
 
 export async function exportOf(sourceFile, { preset = 'auto', set = {}, ...chosen } = {}) {
   const profile = profileOf(await engine.analyze(sourceFile, {}));
-  const controls = { ...(preset === 'auto' ? planAutoWash(profile).controls : PRESETS[preset].base), ...set };
+  const recipe = recipeFor(profile, preset);
+  const controls = { ...recipe.controls, ...set };
   const choices = { format: 'wav24', rate: 'keep', stereo: false, ...chosen };
   const output = join(folder, `${exports++}.${choices.format.slice(0, 3)}`);
-  const request = { profile, controls, ...choices, metadata: TAGS, output };
+  const request = { profile, ...recipe, controls, ...choices, metadata: TAGS, output };
   const { expected, encoded, verification } = await exportAndVerify(engine, sourceFile, request);
   return { output, request: expected, result: encoded, verification };
 }

@@ -7,16 +7,20 @@ import { seededRandom } from 'audio-engine/dsp/random';
 
 const root = resolve(process.env.AUDIO_CORPUS ?? join(import.meta.dirname, '../../../shared/audio'));
 
-export type Shelf = 'music' | 'speech' | 'formats';
+export type Shelf = 'music' | 'speech' | 'generated' | 'spoken' | 'vocal' | 'noise' | 'formats' | 'faults';
 
 export function recordings(shelf: Shelf): string[] {
   const folder = join(root, shelf);
-  if (!existsSync(folder))
-    throw new Error(`${folder} is missing. Set AUDIO_CORPUS to a folder with music/, speech/ and formats/.`);
+  if (!existsSync(folder)) throw new Error(`${folder} is missing. Set AUDIO_CORPUS to the folder that holds it.`);
   return readdirSync(folder)
     .filter((name) => !name.endsWith('.tsv'))
     .sort()
     .map((name) => join(folder, name));
+}
+
+/** One file, as "faults/stale.wav". */
+export function recording(path: `${Shelf}/${string}`): string {
+  return join(root, path);
 }
 
 /** Recordings with no known fault. */

@@ -4,9 +4,8 @@ import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-import { profileOf, type ChainControls, type RenderResult, type TrackReport } from 'audio-engine';
+import { profileOf, recipeFor, type ChainControls, type RenderResult, type TrackReport } from 'audio-engine';
 import { createNodeEngine } from 'audio-engine/node/nodeEngine';
-import { planAutoWash } from 'audio-engine/wash/plan';
 
 import { excerpt, saveFloatWav } from '../support/faults';
 import { decode, type Decoded } from '../support/ffmpeg';
@@ -54,9 +53,10 @@ export interface Washed {
 /** Auto Wash, unless `chosen` gives the controls. */
 export async function washed(file: string, chosen?: ChainControls, report?: TrackReport): Promise<Washed> {
   const profile = profileOf(report ?? (await analyzed(file)));
-  const controls = chosen ?? planAutoWash(profile).controls;
+  const recipe = recipeFor(profile);
+  const controls = chosen ?? recipe.controls;
   const output = newFile();
-  return { output, controls, result: await engine.render(file, { profile, controls, output }) };
+  return { output, controls, result: await engine.render(file, { profile, ...recipe, controls, output }) };
 }
 
 export interface Sound {

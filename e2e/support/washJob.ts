@@ -2,14 +2,14 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { scratchFolder } from '@/corpus/support/recordings';
-import { planAutoWash, profileOf, verifyExport, type AudioEngine, type ExportFormat } from 'audio-engine';
+import { profileOf, recipeFor, verifyExport, type AudioEngine, type ExportFormat } from 'audio-engine';
 import { createNodeEngine } from 'audio-engine/node/nodeEngine';
 
 const metadata = { title: '夜の歌 </script> 🎧', artist: 'A "quoted"\u2028name', explicit: false, aiNote: '' };
 
 export async function tune(engine: AudioEngine, source: string) {
   const profile = profileOf(await engine.analyze(source, {}));
-  return { profile, controls: planAutoWash(profile).controls };
+  return { profile, ...recipeFor(profile) };
 }
 
 /** Analyzes, washes, exports and verifies, on any host. */

@@ -9,10 +9,9 @@ import { queryOf, readWashRequest, type WashRequest } from '@/src/shortcuts/wash
 import { shortcutFolder } from '@/src/storage/files/shortcutFolder';
 import { newWorkFolder } from '@/src/storage/paths';
 import { discard } from '@/src/storage/strayFiles';
-import type { JobOptions, Verification } from 'audio-engine';
+import { recipeFor, type JobOptions, type Verification } from 'audio-engine';
 import { EngineError, EXPORT_FORMATS, formatBytes, planExport, suggestedTags } from 'audio-engine';
 
-import { presetChain } from './rules/chain';
 import { explainFailure } from './rules/failure';
 import { exportFileName, projectNameOf } from './rules/names';
 import { currentSettings } from './settings';
@@ -55,8 +54,8 @@ async function wash(request: WashRequest, options: JobOptions): Promise<Washed> 
     const metadata = suggestedTags(profile.source.tags, name);
     const { extension, mimeType } = EXPORT_FORMATS[format];
     const output = `${scratch}/result.${extension}`;
-    const { controls } = presetChain(preset, profile);
-    const { verification } = await writeExport({ sourceUri, profile, controls, choices, metadata, output }, options);
+    const recipe = recipeFor(profile, preset);
+    const { verification } = await writeExport({ sourceUri, profile, ...recipe, choices, metadata, output }, options);
     const failed = verification.checks.filter(({ verdict }) => verdict === 'fail').map(({ label }) => label);
     if (failed.length > 0) {
       throw new ShortcutError(

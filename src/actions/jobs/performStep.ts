@@ -7,7 +7,7 @@ import type { ExportRecord } from '@/src/storage/records';
 import { discard } from '@/src/storage/strayFiles';
 import { successHaptic } from '@/src/utils/haptics';
 import type { ChainControls, JobOptions, RenderResult, TrackReport, TuningStep } from 'audio-engine';
-import { cancellation, planAutoWash, profileOf, sameControls } from 'audio-engine';
+import { cancellation, planAutoWash, profileOf, recipeFor, sameControls } from 'audio-engine';
 
 import type { Change, OpenProject } from './OpenProject';
 import { exportFileName } from '../rules/names';
@@ -57,7 +57,7 @@ function makeAfter(
   changeFor: (result: RenderResult & { fileUri: AppPath }) => Change,
 ): Promise<void> {
   return makePreview(open, report, options, async (output) => {
-    const request = { profile: profileOf(report), controls, output };
+    const request = { profile: profileOf(report), ...recipeFor(report, open.state.project.presetId), controls, output };
     return changeFor({ ...(await appEngine.render(open.state.project.sourceUri, request, options)), fileUri: output });
   });
 }
@@ -105,7 +105,15 @@ function exportFile(open: OpenProject, step: StepOf<'export'>, options: JobOptio
   const output = `${exportFolder(id)}/${fileName}`;
 
   return producing(exportFolder(id), async () => {
-    const task = { sourceUri: project.sourceUri, profile: step.report, controls, choices, metadata, output };
+    const task = {
+      sourceUri: project.sourceUri,
+      profile: step.report,
+      ...recipeFor(step.report, project.presetId),
+      controls,
+      choices,
+      metadata,
+      output,
+    };
     const { plan, ...written } = await writeExport(task, options);
     const record: ExportRecord = {
       ...written,

@@ -22,13 +22,13 @@ export interface WrittenExport {
 
 /** Masters the source into `output`, then reads that back and verifies it. On a failure the caller removes `output`. */
 export async function writeExport(task: ExportTask, options?: JobOptions): Promise<WrittenExport> {
-  const { sourceUri, profile, controls, choices, metadata, output } = task;
+  const { sourceUri, profile, presetId, controls, repairs, choices, metadata, output } = task;
   const { source } = profile;
   const { refusal, estimatedBytes } = planExport(source, choices);
   if (refusal) throw new EngineError('too-large', refusal);
   await requireSpace(estimatedBytes);
 
-  const request = { ...choices, profile: profileOf(profile), controls, metadata, output };
+  const request = { ...choices, profile: profileOf(profile), presetId, controls, repairs, metadata, output };
   const { plan, stoppedShort } = await appEngine.encode(sourceUri, request, options);
   const { ceilingDbtp, targetLufs } = controls;
   const expected = { sourceFile: sourceUri, source, plan, ceilingDbtp, targetLufs, metadata };

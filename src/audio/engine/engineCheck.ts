@@ -7,7 +7,7 @@ import { deviceFiles } from '@/src/storage/files/deviceFiles';
 import {
   EXPORT_FORMAT_IDS,
   EXPORT_FORMATS,
-  planAutoWash,
+  recipeFor,
   profileOf,
   verifyExport,
   type ExportFormat,
@@ -82,7 +82,7 @@ export async function checkEngine<Players>(
 
     const start = performance.now();
     const profile = profileOf(await appEngine.analyze(song, {}, options));
-    const master = { profile, controls: planAutoWash(profile).controls };
+    const master = { profile, ...recipeFor(profile) };
     await appEngine.render(song, { ...master, output: washed }, options);
     const engineSpeed = profile.source.durationMs / 1000 / secondsSince(start);
 

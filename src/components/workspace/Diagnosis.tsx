@@ -5,13 +5,12 @@ import { Callout } from '@/src/components/common/Callout';
 import { Label } from '@/src/components/common/Label';
 import type { ProjectView } from '@/src/storage/records';
 import { GUTTER } from '@/src/theme/measures';
-import { issueOutcomes, verdictOf } from 'audio-engine';
+import { diagnosisOf, outcomeOf, recipeFor } from 'audio-engine';
 
 import { ContentChoice } from './ContentChoice';
 import { IssueCard } from './IssueCard';
 import { LiveTuning } from './LiveTuning';
 import { ProjectError } from './ProjectError';
-import { resultSentence } from './resultSentence';
 import { ShortfallCallout } from './ShortfallCallout';
 import { WashSummary } from './WashSummary';
 
@@ -37,7 +36,10 @@ export function Diagnosis({ view, focus, onFocus, meters, spectrum }: DiagnosisP
   const { project, report, render } = view;
   const scroller = useRef<ScrollView>(null);
   const [revealTop, setRevealTop] = useState<number | null>(null);
-  const outcomes = useMemo(() => report && render && issueOutcomes(report, render.after), [report, render]);
+  const result = useMemo(
+    () => report && render && { after: render.after, recipe: { ...recipeFor(report), controls: render.controls } },
+    [report, render],
+  );
   const hasNews = project.status === 'processing' || project.status === 'error';
 
   useEffect(() => {
@@ -60,7 +62,7 @@ export function Diagnosis({ view, focus, onFocus, meters, spectrum }: DiagnosisP
       {report && (
         <>
           <Label look="strong" role="heading" testID="verdict" style={styles.verdict}>
-            {outcomes ? resultSentence(outcomes) : verdictOf(report)}
+            {diagnosisOf(report, result).verdict}
           </Label>
           {report.source.notices.map(({ kind, message }) => (
             <Callout key={kind} tone="warn" message={message} />
@@ -78,7 +80,7 @@ export function Diagnosis({ view, focus, onFocus, meters, spectrum }: DiagnosisP
               >
                 <IssueCard
                   issue={issue}
-                  outcome={outcomes?.[index]}
+                  outcome={result ? outcomeOf(issue, result) : undefined}
                   open={isOpen}
                   onToggle={() => onFocus(isOpen ? null : { index, reveal: false })}
                 />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/src/components/common/Icon';
 import { Label } from '@/src/components/common/Label';
 import type { ProjectView, Render } from '@/src/storage/records';
-import { describeMastering, PRESETS, type TrackReport } from 'audio-engine';
+import { describeMastering, PRESETS, recipeFor, type TrackReport } from 'audio-engine';
 
 import { Disclosure } from './Disclosure';
 import { Fact } from './Fact';
@@ -33,7 +33,11 @@ interface WashSummaryProps {
 export function WashSummary({ view, report, render }: WashSummaryProps): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const { title, detail } = headingOf(view, render);
-  const { level, limiter, noise } = describeMastering(report, render.controls, render);
+  const { level, limiter, noise } = describeMastering(
+    report,
+    { ...recipeFor(report), controls: render.controls },
+    render,
+  );
   const summary = (
     <>
       <View style={styles.tile}>

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import { passageLufs } from './passage';
-import { verdictOf } from './verdict';
+import { diagnosisOf } from '../faults/diagnosis';
 import { peakBetween } from '../model/waveform';
 import { analyzed } from '../testing/analyzed';
 import { assertNear } from '../testing/assertNear';
@@ -21,7 +21,7 @@ function sane(channels, sampleRate = RATE, options?) {
     assert.ok(typeof value !== 'number' || Number.isFinite(value), `${key} is ${value}`);
     return key === 'waveform' ? undefined : value;
   });
-  assert.doesNotMatch(text + verdictOf(report), /NaN|Infinity|undefined/);
+  assert.doesNotMatch(text + diagnosisOf(report, null).verdict, /NaN|Infinity|undefined/);
   for (const { startMs, endMs } of report.issues)
     assert.ok(startMs >= 0 && startMs <= endMs && endMs <= report.source.durationMs);
   return report;

@@ -1,5 +1,6 @@
 // Speech swells and fades with its syllables and stops between words, and its S sounds take turns with its vowels.
 // Music, even staccato, rings on, and its highs hit together with the rest.
+import type { Heard } from './detector';
 import { powerToDb } from '../dsp/level';
 import { dot, mean, percentile, sum } from '../dsp/statistics';
 import type { Content } from '../model/analysis';
@@ -56,10 +57,7 @@ function isMonoLike(image: StereoImage | null): boolean {
 }
 
 /** Each 3 s of sound votes, so an episode with a music intro is speech and a song with a spoken line is music. */
-export function detectContent(
-  { voicePowers, essPowers, powerSums, hopMs }: ToneLog,
-  image: StereoImage | null,
-): Content {
+function vote({ voicePowers, essPowers, powerSums, hopMs }: ToneLog, image: StereoImage | null): Content {
   if (sum(voicePowers) <= LEAST_VOICE_SHARE * sum(powerSums)) return 'music';
   const audible = mean(voicePowers) * AUDIBLE_SHARE;
   const start = voicePowers.findIndex((power) => power > audible);
@@ -73,4 +71,12 @@ export function detectContent(
   });
   const leastScore = isMonoLike(image) ? LEAST_SCORE_DB.monoLike : LEAST_SCORE_DB.wide;
   return 2 * scores.filter((score) => score > leastScore).length > scores.length ? 'speech' : 'music';
+}
+
+/** With less sound than one vote takes, the answer is a guess. */
+export function detectContent({ tone, stereo, source }: Omit<Heard, 'content'>): {
+  content: Content;
+  isGuess: boolean;
+} {
+  return { content: vote(tone, stereo), isGuess: source.durationMs < WINDOW_MS };
 }

@@ -12,8 +12,8 @@ import type { AudioEngine, JobOptions } from '../model/engine';
 import type { EncodeResult, Verification } from '../model/export';
 import { PRESETS } from '../model/presets';
 import type { TuningStep } from '../model/render';
-import { verifyExport } from '../verify/verifyExport';
-import { planAutoWash } from '../wash/plan';
+import { exportAndVerify, verifyExport } from '../verify/verifyExport';
+import { planAutoWash, recipeFor } from '../wash/plan';
 
 export interface Washed {
   controls: ChainControls;
@@ -63,14 +63,13 @@ async function washTo(
 ): Promise<Outcome> {
   const profile = profileOf(report);
   const { source } = profile;
-  const tuned = preset === 'auto' ? planAutoWash(profile) : { controls: PRESETS[preset].base, steps: [] };
-  const controls = { ...tuned.controls, ...overrides };
+  const recipe = recipeFor(profile, preset);
+  const controls = { ...recipe.controls, ...overrides };
   const metadata = { ...suggestedTags(source.tags, parse(input).name), ...tags };
-  const encoded = await engine.encode(input, { profile, controls, ...choices, metadata, output }, job);
-  const { ceilingDbtp, targetLufs } = controls;
-  const request = { sourceFile: input, source, plan: encoded.plan, ceilingDbtp, targetLufs, metadata };
-  const steps = tuned.steps.filter(({ control }) => !(control in overrides));
-  return { washed: { controls, steps, encoded }, verification: await verifyExport(engine, output, request, job) };
+  const request = { profile, ...recipe, controls, ...choices, metadata, output };
+  const { encoded, verification } = await exportAndVerify(engine, input, request, job);
+  const steps = preset === 'auto' ? planAutoWash(profile).steps.filter(({ control }) => !(control in overrides)) : [];
+  return { washed: { controls, steps, encoded }, verification };
 }
 
 async function inScratchFolder<Result>(work: (output: string) => Promise<Result>): Promise<Result> {

@@ -29,7 +29,17 @@ async function setUp(audio, sampleRate, aac = nodeAac) {
   await writeAudio(files, 'in', { format: 'wav24', sampleRate, channels: audio.length, metadata }, streamOf(audio));
   const profile = profileOf(await engine.analyze('in', {}));
   const controls = PRESETS.auto.base;
-  const request = { profile, controls, metadata, format: 'm4a', rate: 'keep', stereo: false, output: 'out' };
+  const request = {
+    profile,
+    presetId: 'auto',
+    controls,
+    repairs: [],
+    metadata,
+    format: 'm4a',
+    rate: 'keep',
+    stereo: false,
+    output: 'out',
+  };
   const encode = (changes = {}, options = {}) => engine.encode('in', { ...request, ...changes }, options);
   const verify = ({ plan }) =>
     verifyExport(createEngine({ files, aac: nodeAac }), 'out', {

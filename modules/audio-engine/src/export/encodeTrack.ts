@@ -38,7 +38,7 @@ export async function encodeTrack(
   const { profile, controls } = request;
   let allowance = EXPORT_FORMATS[format].sampleBytes === null ? FIRST_AAC_ALLOWANCE : NO_ALLOWANCE;
   for (let encodes = 1; ; encodes++) {
-    const aimed = { profile, controls: { ...controls, targetLufs: controls.targetLufs + allowance.extraLu } };
+    const aimed = { ...request, controls: { ...controls, targetLufs: controls.targetLufs + allowance.extraLu } };
     const master = await solveMaster(
       track,
       aimed,

@@ -1,6 +1,7 @@
 import type { TrackProfile, TrackReport } from './analysis';
 import type { ChainControls, ControlId } from './controls';
 import type { JobProgress } from './engine';
+import type { Recipe } from './recipe';
 
 /** One control's value as Auto Wash set it. */
 export interface TuningStep {
@@ -18,12 +19,9 @@ export interface WashPlan {
   steps: TuningStep[];
 }
 
-/** How a fault of the source measures after the chain. */
-export type IssueOutcome = 'fixed' | 'improved' | 'unchanged';
-
-export interface MasterRequest {
+/** The profile says whether it is music or speech. */
+export interface MasterRequest extends Omit<Recipe, 'content'> {
   profile: TrackProfile;
-  controls: ChainControls;
 }
 
 /** What one render of the loudness solve measured. */

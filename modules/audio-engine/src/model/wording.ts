@@ -39,3 +39,9 @@ export function formatBytes(bytes: number): string {
   if (bytes >= 1e6) return `${(bytes / 1e6).toFixed(1)} MB`;
   return `${Math.ceil(bytes / 1e3)} kB`;
 }
+
+/** "0.4 s", "12 s" or "2:05". */
+export function formatLength(ms: number): string {
+  if (ms >= 60_000) return formatTime(ms);
+  return `${(ms / 1000).toFixed(ms < 10_000 ? 1 : 0)} s`;
+}

@@ -24,7 +24,13 @@ test('the sample is music that is muddy, harsh, too loud and clipped once, and A
   );
 
   const { controls } = planAutoWash(report);
-  const { after } = await engine.render('sample', { profile: report, controls, output: 'after' });
+  const { after } = await engine.render('sample', {
+    profile: report,
+    presetId: 'auto',
+    controls,
+    repairs: [],
+    output: 'after',
+  });
   assert.deepEqual(
     after.issues.filter(({ type, severity }) => type !== 'clipping' && severity !== 'low'),
     [],

@@ -8,14 +8,19 @@ interface Options {
   content?: Content;
   codec?: string;
   blockSizes?: number[];
+  /** The source, where this is a result. */
+  before?: TrackReport;
 }
 
 /** The report on audio that is already in memory. */
 export function analyzed(
   { channels, sampleRate }: { channels: Block; sampleRate: number },
-  { content, codec = 'pcm-f32', blockSizes }: Options = {},
+  { content, codec = 'pcm-f32', blockSizes, before }: Options = {},
 ): TrackReport {
-  const analyzer = new Analyzer({ ...STAND_IN_SOURCE, codec, sampleRate, channels: channels.length === 1 ? 1 : 2 });
+  const analyzer = new Analyzer(
+    { ...STAND_IN_SOURCE, codec, sampleRate, channels: channels.length === 1 ? 1 : 2 },
+    before,
+  );
   for (const block of blocksOf(channels, blockSizes)) analyzer.push(block);
   return analyzer.finish(content);
 }

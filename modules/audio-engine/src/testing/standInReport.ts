@@ -1,4 +1,5 @@
-import type { Analysis, Content, TrackReport } from '../model/analysis';
+import { issuesFrom } from '../faults/table';
+import { ANALYSIS_VERSION, type Analysis, type Content, type TrackReport } from '../model/analysis';
 import type { SourceInfo } from '../model/source';
 import { peakCode } from '../model/waveform';
 
@@ -25,9 +26,12 @@ export function standInReport(source: SourceInfo, content: Content, analysis: An
   const centresHz = Array.from({ length: 30 }, (_, band) => 1000 * 2 ** ((band - 16) / 3));
   const steady = { stepMs: 1000, values: new Array(Math.ceil(source.durationMs / 1000)).fill(analysis.integratedLufs) };
   const level = (length: number): string => String.fromCharCode(peakCode(1)).repeat(length);
+  const mudDb = Math.round((analysis.lowMidEnergyRatio - 0.25) * 400) / 10;
   return {
+    version: ANALYSIS_VERSION,
     source,
     content,
+    guesses: [],
     analysis,
     detail: {
       loudnessRangeLu: 4,
@@ -47,26 +51,8 @@ export function standInReport(source: SourceInfo, content: Content, analysis: An
         bassOutOfPhaseHz: 0,
       },
     },
-    issues:
-      analysis.lowMidEnergyRatio > 0.25
-        ? [
-            {
-              type: 'mud',
-              kind: 'mud',
-              severity: 'medium',
-              startMs: 0,
-              endMs: source.durationMs,
-              wholeTrack: true,
-              title: 'Muddy low mids',
-              note: 'The track sounds thick and boxy.',
-              evidence: 'The low mids stand 3 dB above normal, around 320 Hz.',
-              fix: 'Raise Mud cut.',
-              control: 'mudCutDb',
-              band: mud,
-              excess: 3,
-            },
-          ]
-        : [],
+    issues: issuesFrom([{ kind: 'mud', excess: mudDb, band: mud }], content, source.durationMs),
+    remeasured: { mud: mudDb },
     waveform: { peak: 0.85, bucketMs: source.durationMs / 256, levels: [256, 128, 64].map(level) },
   };
 }

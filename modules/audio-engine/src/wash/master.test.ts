@@ -188,7 +188,12 @@ test('a new loudness reuses the envelope, and a new tone does not', async () => 
   const profile = reportOf(audio);
   const track = countedTrackOf(audio);
   const solved = (controls) =>
-    solveMaster(track, { profile, controls: { ...PRESETS.auto.base, ...controls } }, track.info, new Job());
+    solveMaster(
+      track,
+      { profile, presetId: 'auto', repairs: [], controls: { ...PRESETS.auto.base, ...controls } },
+      track.info,
+      new Job(),
+    );
   const first = await solved({});
   await solved({ targetLufs: -18, ceilingDbtp: -2 });
   assert.deepEqual((await solved({})).figures, first.figures);
@@ -218,7 +223,12 @@ test('the prediction holds when the chain takes most of the level away', async (
 
 test('a long chain reads its source once, and gives the same output from a remembered envelope', async () => {
   const audio = { sampleRate: RATE, channels: [beats(1, 6, 8), beats(1, 6, 9)] };
-  const request = { profile: reportOf(audio), controls: PRESETS['deep-clean'].base };
+  const request = {
+    profile: reportOf(audio),
+    presetId: 'deep-clean',
+    controls: PRESETS['deep-clean'].base,
+    repairs: [],
+  };
   const track = countedTrackOf(audio);
   const rendered = async () => collect((await solveMaster(track, request, track.info, new Job())).blocks());
   const first = await rendered();

@@ -4,15 +4,17 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import { planAutoWash } from './plan';
+import { issuesFrom } from '../faults/table';
 import { CONTROL_IDS, snapControl } from '../model/controls';
 import { PRESETS } from '../model/presets';
 import { STAND_IN_ANALYSIS, STAND_IN_SOURCE, standInReport } from '../testing/standInReport';
 
 const CLEAN = { ...STAND_IN_ANALYSIS, integratedLufs: -18, lowMidEnergyRatio: 0.2 };
 
-function planFor({ content = 'music', analysis = {}, traits = {}, channels = 2 } = {}) {
+function planFor({ content = 'music', analysis = {}, traits = {}, channels = 2, found = [] } = {}) {
   const report = standInReport({ ...STAND_IN_SOURCE, channels }, content, { ...CLEAN, ...analysis });
   Object.assign(report.detail.traits, traits);
+  report.issues.push(...issuesFrom(found, content, report.source.durationMs));
   return planAutoWash(report);
 }
 
@@ -30,15 +32,27 @@ test('a clean track gets only its loudness, and a reason for each control in ord
   assert.equal(planFor({ content: 'speech' }).controls.targetLufs, -16);
 });
 
+const tonal = (kind, excess, centreHz) => ({ found: [{ kind, excess, band: { centreHz, widthOctaves: 1 } }] });
+
 const FAULTS = [
   ['lowCutHz', 34, { traits: { rumbleDb: -8, lowestContentHz: 40 } }, /^Cut below 34 Hz: there was rumble/],
   ['mudCutDb', 2.5, { analysis: { lowMidEnergyRatio: 0.3125 } }, /^Cut 2.5 dB at 320 Hz: the low mids were thick$/],
   ['mudCutDb', 8, { analysis: { lowMidEnergyRatio: 0.9 } }, /^Cut 8.0 dB/],
-  ['harshCutDb', 4, { analysis: { harshnessIndex: 0.5 } }, /4.0 dB at 3.5 kHz: .* piercing/],
-  ['harshCutDb', 6, { analysis: { harshnessIndex: 0.75 }, traits: { harshness: { centreHz: 12000 } } }, /brittle/],
-  ['deEssDb', 4.2, { analysis: { sibilanceIndex: 0.42 } }, /4.2 dB at 7 kHz: S and T/],
-  ['stereoWidth', 0.56, { traits: { sideToMidDb: 3 } }, /^Narrowed to 56%/],
-  ['monoBassHz', 125, { traits: { bassOutOfPhaseHz: 125 } }, /below 125 Hz: it was out of phase/],
+  ['harshCutDb', 4, tonal('presence', 4, 3500), /4.0 dB at 3.5 kHz: .* piercing/],
+  ['harshCutDb', 6, tonal('brittle', 6, 12000), /brittle/],
+  ['deEssDb', 4.2, tonal('sibilance', 4.2, 7000), /4.2 dB at 7 kHz: S and T/],
+  [
+    'stereoWidth',
+    0.56,
+    { traits: { sideToMidDb: 3 }, found: [{ kind: 'out-of-phase', excess: 1.8, correlation: -0.33 }] },
+    /^Narrowed to 56%/,
+  ],
+  [
+    'monoBassHz',
+    125,
+    { traits: { bassOutOfPhaseHz: 125 }, found: [{ kind: 'bass-in-mono', excess: 6, underHz: 125 }] },
+    /below 125 Hz: it was out of phase/,
+  ],
   ['ceilingDbtp', -2, { analysis: { integratedLufs: -7, truePeakDbtp: 1 } }, /dense and hot/],
 ];
 
@@ -58,15 +72,9 @@ test('uneven level is evened out in speech, and kept in music', () => {
   assert.equal(planFor({ content: 'music', traits }).controls.compAmount, 0);
 });
 
-test('an inverted channel is named, and not narrowed', () => {
-  const { controls, steps } = planFor({ analysis: { correlation: -1 }, traits: { sideToMidDb: 60 } });
-  assert.equal(controls.stereoWidth, 1);
-  assert.match(steps[CONTROL_IDS.indexOf('stereoWidth')].reason, /upside down/);
-});
-
 test('silence changes nothing', () => {
-  const { steps } = planFor({ analysis: { integratedLufs: null, truePeakDbtp: null, lowMidEnergyRatio: 0.9 } });
-  assert.ok(steps.every(({ changed, reason }) => !changed && reason.includes('silent')));
+  const { steps } = planFor({ analysis: { lowMidEnergyRatio: 0.9 }, found: [{ kind: 'silent', excess: 0 }] });
+  assert.ok(steps.every(({ changed, reason }) => !changed && reason.includes('nothing to master')));
 });
 
 test('any readings give values that the controls can hold, and whole sentences', () => {

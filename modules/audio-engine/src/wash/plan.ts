@@ -1,35 +1,27 @@
 // Auto Wash's first half: each control from its own metric, with the reason in plain words.
-import { hasOffset, isBrittle, shelfHzFor, STANDARD_LUFS } from './findings';
-import { clamp, dbToGain } from '../dsp/level';
+import { hasOffset, STANDARD_LUFS } from './findings';
+import { clamp } from '../dsp/level';
+import type { Tuning } from '../faults/rule';
+import { nothingToClean, treatmentOf } from '../faults/table';
 import type { Content, TrackProfile } from '../model/analysis';
-import { CONTROL_IDS, CONTROLS, formatControl, snapControl, type ControlId } from '../model/controls';
-import { PRESETS } from '../model/presets';
+import { CONTROL_IDS, formatControl, snapControl, type ControlId } from '../model/controls';
+import { PRESETS, type PresetId } from '../model/presets';
+import type { Recipe } from '../model/recipe';
 import type { WashPlan } from '../model/render';
-import { formatHz, formatLevel } from '../model/wording';
+import { REPAIRS, repairsFor } from '../model/repairs';
+import { formatLevel } from '../model/wording';
 
 /** What a control should do, or why it stays where the Auto preset has it. */
-type Decision = { wanted: number; because: (value: number) => string } | { leave: string };
-type Rule = (profile: TrackProfile) => Decision;
+type Decision = Tuning | { leave: string };
 
-/** A smaller cut cannot be heard, and leaving it out keeps a clean track untouched. */
-const AUDIBLE_DB = 0.5;
 /** Rumble lies under these, so a higher cut would only thin the sound. */
 const LOW_CUT_HZ: Record<Content, [number, number]> = { music: [25, 60], speech: [50, 90] };
 const EVEN_SPEECH_LU = 6.5;
-const WIDEST_SIDE_DB = 0;
-const NARROWED_SIDE_DB = -2;
-/** Under this correlation the side is 6 dB over the middle: a channel is upside down, and narrowing would thin it. */
-const INVERTED_CORRELATION = -0.6;
 const DENSE_PEAK_TO_LOUDNESS_DB = 11;
 const HOT_LUFS = -9;
 
-const decibels = (value: number): string => formatLevel(value, 'dB');
-
-function cut(wanted: number, because: (value: number) => string, leave: string): Decision {
-  return wanted >= AUDIBLE_DB ? { wanted, because } : { leave };
-}
-
-const RULES: Record<ControlId, Rule> = {
+/** Where no card asks anything of the control. */
+const UNASKED: Record<ControlId, (profile: TrackProfile) => Decision> = {
   lowCutHz: (profile) => {
     const { rumbleDb, lowestContentHz } = profile.detail.traits;
     if (rumbleDb === null) {
@@ -44,29 +36,9 @@ const RULES: Record<ControlId, Rule> = {
     };
   },
 
-  mudCutDb: ({ analysis, detail }) =>
-    cut(
-      (analysis.lowMidEnergyRatio - 0.25) * 40,
-      (db) => `Cut ${decibels(db)} at ${formatHz(detail.traits.mud.centreHz)}: the low mids were thick`,
-      'The low mids are already clear',
-    ),
-
-  harshCutDb: ({ analysis, detail: { traits } }) =>
-    cut(
-      analysis.harshnessIndex * CONTROLS.harshCutDb.max,
-      (db) =>
-        isBrittle(traits.harshness)
-          ? `Cut up to ${decibels(db)} above ${formatHz(shelfHzFor(traits.harshness))}: the highs were brittle`
-          : `Cut up to ${decibels(db)} at ${formatHz(traits.harshness.centreHz)}: the upper mids were piercing`,
-      'Nothing piercing or brittle in the highs',
-    ),
-
-  deEssDb: ({ analysis, detail: { traits } }) =>
-    cut(
-      analysis.sibilanceIndex * 10,
-      (db) => `Cut up to ${decibels(db)} at ${formatHz(traits.sibilance.centreHz)}: S and T sounds were sharp`,
-      'No sharp S or T sounds',
-    ),
+  mudCutDb: () => ({ leave: 'The low mids are already clear' }),
+  harshCutDb: () => ({ leave: 'Nothing piercing or brittle in the highs' }),
+  deEssDb: () => ({ leave: 'No sharp S or T sounds' }),
 
   compAmount: ({ content, detail }) => {
     const spreadLu = detail.traits.levelSpreadLu;
@@ -80,29 +52,13 @@ const RULES: Record<ControlId, Rule> = {
     };
   },
 
-  stereoWidth: ({ analysis, detail, source }) => {
-    if (source.channels === 1) return { leave: 'A mono track has no width to set' };
-    if ((analysis.correlation ?? 1) < INVERTED_CORRELATION) {
-      return { leave: 'One channel is upside down, which width cannot repair: flip it in your editor' };
-    }
-    const sideDb = detail.traits.sideToMidDb ?? -Infinity;
-    if (sideDb <= WIDEST_SIDE_DB) return { leave: 'The width is fine as it is' };
-    return {
-      wanted: dbToGain(NARROWED_SIDE_DB - sideDb),
-      because: (width) =>
-        `Narrowed to ${formatControl('stereoWidth', width)}: so wide an image would thin out on one speaker`,
-    };
-  },
+  stereoWidth: ({ source }) => ({
+    leave: source.channels === 1 ? 'A mono track has no width to set' : 'The width needs no change',
+  }),
 
-  monoBassHz: ({ detail, source }) => {
-    const { bassOutOfPhaseHz } = detail.traits;
-    if (source.channels === 1) return { leave: 'The bass of a mono track is already centred' };
-    if (bassOutOfPhaseHz === 0) return { leave: 'The bass holds up on one speaker' };
-    return {
-      wanted: bassOutOfPhaseHz,
-      because: (hz) => `Centred the bass below ${hz} Hz: it was out of phase, and would vanish on one speaker`,
-    };
-  },
+  monoBassHz: ({ source }) => ({
+    leave: source.channels === 1 ? 'The bass of a mono track is already centred' : 'The bass needs no centring',
+  }),
 
   targetLufs: ({ content, analysis: { integratedLufs } }) => ({
     wanted: STANDARD_LUFS[content],
@@ -124,17 +80,38 @@ const RULES: Record<ControlId, Rule> = {
   },
 };
 
-const SILENT: Decision = { leave: 'The track is silent, so there is nothing to set' };
+/** The card that asks most of a control sets it. */
+function decide(control: ControlId, profile: TrackProfile): Decision {
+  if (nothingToClean(profile)) return { leave: 'There is nothing to master, so there is nothing to set' };
+  const issues = profile.issues.filter((issue) => issue.control === control);
+  const reach = ({ wanted }: Tuning): number => Math.abs(wanted - PRESETS.auto.base[control]);
+  const asked = issues.flatMap((issue) => {
+    const treatment = treatmentOf(issue);
+    return treatment && 'tune' in treatment ? treatment.tune(issue, profile) : [];
+  });
+  if (asked.length > 0) return asked.sort((a, b) => reach(b) - reach(a))[0];
+  const decision = UNASKED[control](profile);
+  const repair = issues.find((issue) => issue.repair)?.repair;
+  return repair && 'leave' in decision
+    ? { leave: `Left to ${REPAIRS[repair].label}, which acts only where it is needed` }
+    : decision;
+}
 
 /** Starts from the Auto preset and sets each of the nine controls in turn. */
 export function planAutoWash(profile: TrackProfile): WashPlan {
   const controls = { ...PRESETS.auto.base };
   const steps = CONTROL_IDS.map((control) => {
-    const decision = profile.analysis.integratedLufs === null ? SILENT : RULES[control](profile);
+    const decision = decide(control, profile);
     if ('leave' in decision) return { control, value: controls[control], changed: false, reason: decision.leave };
     const value = snapControl(control, decision.wanted);
     controls[control] = value;
     return { control, value, changed: true, reason: decision.because(value) };
   });
   return { controls, steps };
+}
+
+/** What a preset makes of a track, with every repair that analysis calls for. */
+export function recipeFor(profile: TrackProfile, presetId: PresetId = 'auto'): Recipe {
+  const controls = presetId === 'auto' ? planAutoWash(profile).controls : PRESETS[presetId].base;
+  return { presetId, controls, content: profile.content, repairs: repairsFor(profile) };
 }

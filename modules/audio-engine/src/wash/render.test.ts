@@ -17,7 +17,13 @@ function songAt(sampleRate, db) {
 }
 
 function requestFor(audio, content?) {
-  return { profile: reportOf(audio, content), controls: PRESETS.auto.base, output: 'out.wav' };
+  return {
+    profile: reportOf(audio, content),
+    presetId: 'auto',
+    controls: PRESETS.auto.base,
+    repairs: [],
+    output: 'out.wav',
+  };
 }
 
 function wavIn(files) {

@@ -18,7 +18,7 @@ export async function renderTrack(
   const playable = playableOf(profile.source);
   const { figures, rounds, blocks } = await solveMaster(track, request, playable, job);
 
-  const analyzer = new Analyzer(playable);
+  const analyzer = new Analyzer(playable, profile);
   let after!: TrackReport;
   async function* analyzed(): AsyncGenerator<Block> {
     for await (const block of blocks()) {

@@ -15,7 +15,7 @@ function summaryOf({ beforeLufs = -24, noise = [null, null], targetLufs = -14, .
   const after = reportWith(result.lufs, noise[1]);
   return describeMastering(
     reportWith(beforeLufs, noise[0]),
-    { ...PRESETS.auto.base, targetLufs },
+    { presetId: 'auto', content: 'speech', repairs: [], controls: { ...PRESETS.auto.base, targetLufs } },
     { ...result, after },
   );
 }

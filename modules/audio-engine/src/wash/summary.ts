@@ -1,10 +1,23 @@
 // The sentences of "What Auto Wash did" that come from measuring the result.
+import { judged, type MeasuredResult } from '../faults/outcomes';
+import { treatmentOf } from '../faults/table';
 import type { TrackProfile } from '../model/analysis';
 import type { ChainControls } from '../model/controls';
+import type { Recipe } from '../model/recipe';
 import type { RenderResult } from '../model/render';
+import { REPAIR_IDS, REPAIRS, type RepairId } from '../model/repairs';
 import { formatLevel } from '../model/wording';
 
+export interface RepairSummary {
+  id: RepairId;
+  label: string;
+  /** What it did, with the figures measured on the result. */
+  text: string;
+}
+
 export interface MasteringSummary {
+  /** Those that were switched on, in signal order. */
+  repairs: RepairSummary[];
   level: string;
   limiter: string;
   /** `null` where the level did not go up, or the track has no pause to measure noise in. */
@@ -42,8 +55,7 @@ function describeNoise(beforeDbfs: number | null, afterDbfs: number | null): str
   if (beforeDbfs === null || afterDbfs === null || afterDbfs - beforeDbfs < NOISE_RISE_DB) return null;
   const rise = `up ${formatLevel(afterDbfs - beforeDbfs, 'dB', 0)}, to ${formatLevel(afterDbfs, 'dBFS', 0)}`;
   return afterDbfs > AUDIBLE_NOISE_DBFS
-    ? `You may hear more background noise in the pauses: raising the level brought it ${rise}. ` +
-        'Mastering cannot remove it.'
+    ? `You may hear more background noise in the pauses: raising the level brought it ${rise}.`
     : `Background noise is still too quiet to notice, though raising the level brought it ${rise}.`;
 }
 
@@ -55,15 +67,28 @@ function describeShortfall({ targetLufs }: ChainControls, { lufs, limiterMaxDb }
   );
 }
 
-export function describeMastering(
-  before: TrackProfile,
-  controls: ChainControls,
-  result: RenderResult,
-): MasteringSummary {
+export function describeRepairs(before: TrackProfile, result: MeasuredResult): RepairSummary[] {
+  const measured = before.issues.flatMap((issue) => judged(issue, result) ?? []);
+  return REPAIR_IDS.filter((id) => result.recipe.repairs.includes(id)).flatMap((id) => {
+    const treated = measured.filter(({ issue }) => issue.repair === id);
+    const sentences = [...new Set(treated.map(({ issue }) => treatmentOf(issue)))].flatMap((treatment) =>
+      treatment && 'did' in treatment
+        ? treatment.did(
+            treated.filter(({ issue }) => treatmentOf(issue) === treatment),
+            before,
+          )
+        : [],
+    );
+    return sentences.length > 0 ? { id, label: REPAIRS[id].label, text: sentences.join(' ') } : [];
+  });
+}
+
+export function describeMastering(before: TrackProfile, recipe: Recipe, result: RenderResult): MasteringSummary {
   return {
+    repairs: describeRepairs(before, { recipe, after: result.after }),
     level: describeLevel(before.analysis.integratedLufs, result.lufs),
     limiter: describeLimiter(result) + (result.toneOffset ? TONE_OFFSET : ''),
     noise: describeNoise(before.detail.noiseFloorDbfs, result.after.detail.noiseFloorDbfs),
-    shortfall: result.stoppedShort ? describeShortfall(controls, result) : null,
+    shortfall: result.stoppedShort ? describeShortfall(recipe.controls, result) : null,
   };
 }

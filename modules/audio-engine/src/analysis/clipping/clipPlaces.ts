@@ -2,10 +2,10 @@ import type { ClipBurst, ClipLog } from './clipLog';
 import { CLIP_LEVEL } from '../../dsp/clipping';
 import { dbToGain, gainToDb } from '../../dsp/level';
 import { sum } from '../../dsp/statistics';
+import { severityOf } from '../../faults/rule';
 import { SEVERITIES, type Severity } from '../../model/analysis';
 import type { SourceInfo } from '../../model/source';
 import { grouped, highestOf, lengthOf, overlaps, spanOf, type Span } from '../../model/span';
-import { severityOf } from '../issues/finding';
 
 type ClipKind = 'flat-tops' | 'turned-down' | 'overs';
 export interface Place extends Span, Pick<ClipBurst, 'samples' | 'level'> {

@@ -1,15 +1,19 @@
+import type { StereoTraits } from './schema';
 import { stereoImageOf, type StereoImage } from './stereoImage';
 import { powerToDb } from '../../dsp/level';
-import { grouped, lengthOf, spanOf, timed, type Span } from '../../model/span';
-import { formatHz, formatLevel } from '../../model/wording';
-import type { BassReading } from '../bass';
-import { formatLength, severityOf, type Finding } from '../issues/finding';
+import { NORMAL_MONO_LOSS_DB, WEAK_SIDE_DB } from '../../faults/stereo';
+import type { Detection } from '../../faults/table';
+import { grouped, spanOf, timed, type Span } from '../../model/span';
+import { readBass, withoutBass, type BassReading } from '../bass';
+import type { Detector } from '../detector';
 import { pooled, type Step } from '../level/levelLog';
 
-const INVERTED_CORRELATION = -0.9;
-const WEAK_SIDE_DB = { low: 6, medium: 9, silent: 30 };
+/** Under this the side is 6 dB over the middle: a channel is upside down, and narrowing would only thin it. */
+const INVERTED_CORRELATION = -0.6;
 /** A step this far under the track's mean power is a pause, whose noise has a phase of its own. */
 const AUDIBLE_SHARE = 10 ** -2.5;
+/** A side this far under the middle is rounding, not width. */
+const IDENTICAL_SIDE_DB = -55;
 const BRIDGED_GAP_MS = 300;
 const MERGE_GAP_MS = 3000;
 const MOST_PASSAGES = 5;
@@ -27,66 +31,24 @@ function imageOf(run: TimedStep[]): StereoImage {
   return stereoImageOf(pooled(run.map(({ item }) => item)));
 }
 
-function phaseFinding({ correlation, sideToMidDb }: StereoImage, span?: Span): Finding {
-  const lossDb = powerToDb(1 + 10 ** (sideToMidDb / 10));
-  const isInverted = correlation <= INVERTED_CORRELATION;
-  const loss = lossDb > 30 ? 'almost nothing is left' : `it loses ${formatLevel(lossDb, 'dB')}`;
-  return {
-    type: 'stereo',
-    kind: 'out-of-phase',
-    severity: severityOf(-correlation, span ? 0.5 : 0.1, span ? 0.8 : 0.5),
-    span,
-    title: span ? 'Out-of-phase passage' : isInverted ? 'One side is inverted' : 'Out of phase',
-    note: 'Left and right work against each other. It sounds hollow on headphones, and thin or gone on a phone speaker.',
-    evidence: `The correlation is ${formatLevel(correlation, '', 2)}; played in mono, ${loss}.`,
-    fix: isInverted
-      ? 'Processing here cannot repair this. Flip the polarity of one channel in an editor, or check the cable that recorded it.'
-      : 'Lower Stereo width until it holds up in mono.',
-    control: isInverted ? null : 'stereoWidth',
-    excess: lossDb - 3,
-  };
+function phaseOf({ correlation, sideToMidDb }: StereoImage, span?: Span): Detection {
+  const kind = !span && correlation <= INVERTED_CORRELATION ? 'inverted' : 'out-of-phase';
+  return { kind, span, correlation, excess: powerToDb(1 + 10 ** (sideToMidDb / 10)) - NORMAL_MONO_LOSS_DB };
 }
 
-function sideFinding({ balanceDb }: StereoImage, span?: Span): Finding {
+function balanceOf({ balanceDb }: StereoImage, span?: Span): Detection {
   const gapDb = Math.abs(balanceDb);
-  const [weak, strong] = balanceDb > 0 ? ['right', 'left'] : ['left', 'right'];
-  const isSilent = gapDb >= WEAK_SIDE_DB.silent;
-  return {
-    type: 'stereo',
-    kind: isSilent ? 'silent-side' : 'weak-side',
-    severity: span ? 'low' : severityOf(gapDb, WEAK_SIDE_DB.medium, WEAK_SIDE_DB.silent),
-    span,
-    title: `The ${weak} side ${span ? 'drops out' : isSilent ? 'is silent' : 'is much weaker'}`,
-    note: isSilent ? `On headphones the sound is only in the ${strong} ear.` : `The sound leans to the ${strong}.`,
-    evidence: `The ${weak} side is ${isSilent ? `over ${WEAK_SIDE_DB.silent} dB` : formatLevel(gapDb, 'dB')} under the ${strong}${span ? ` for ${formatLength(lengthOf(span))}` : ''}.`,
-    fix: `Processing here cannot repair this. If it is not meant that way, ${isSilent ? `export the ${strong} side as mono` : 'centre the balance'} in an editor.`,
-    control: null,
-    excess: gapDb - WEAK_SIDE_DB.low,
-  };
+  const kind = gapDb >= WEAK_SIDE_DB.silent ? 'silent-side' : 'weak-side';
+  return { kind, span, weakSide: balanceDb > 0 ? 'right' : 'left', excess: gapDb - WEAK_SIDE_DB.low };
 }
 
-function bassFinding({ bassOutOfPhaseHz, monoLossDb }: BassReading): Finding {
-  return {
-    type: 'stereo',
-    kind: 'bass-in-mono',
-    severity: severityOf(monoLossDb, 5.5, 10),
-    title: 'Bass is lost in mono',
-    note: 'The low end thins out on one speaker or a subwoofer, and feels off-centre on headphones.',
-    evidence: `Under ${formatHz(bassOutOfPhaseHz)} left and right cancel; in mono that bass loses ${formatLevel(monoLossDb, 'dB', 0)}.`,
-    fix: 'Raise Mono bass to centre it. Auto Wash sets it for you.',
-    control: 'monoBassHz',
-    band: { centreHz: Math.round(bassOutOfPhaseHz / 2), widthOctaves: 2 },
-    excess: monoLossDb - 3,
-  };
+function bassOf({ bassOutOfPhaseHz: underHz, monoLossDb }: BassReading): Detection {
+  const band = { centreHz: Math.round(underHz / 2), widthOctaves: 2 };
+  return { kind: 'bass-in-mono', band, underHz, excess: monoLossDb - NORMAL_MONO_LOSS_DB };
 }
 
 /** `upper` is the image above any out-of-phase bass. */
-export function stereoFindings(
-  steps: readonly Step[],
-  stepMs: number,
-  bass: BassReading,
-  upper: StereoImage,
-): Finding[] {
+function detectionsOf(steps: readonly Step[], stepMs: number, bass: BassReading, upper: StereoImage): Detection[] {
   const whole = stereoImageOf(pooled(steps));
   /** Runs of audible steps that pass `isHit`, kept if they pass `isFault` as a whole, and merged. */
   const passages = (isHit: (image: StereoImage) => boolean, isFault: (run: TimedStep[]) => boolean): TimedStep[][] => {
@@ -97,29 +59,51 @@ export function stereoFindings(
     return grouped(grouped(hits, BRIDGED_GAP_MS).filter(isFault).flat(), MERGE_GAP_MS, MOST_PASSAGES);
   };
 
-  const findings: Finding[] = [];
+  const detections: Detection[] = [];
   const isOnlyBass = bass.bassOutOfPhaseHz > 0 && upper.correlation >= 0;
-  if (isOnlyBass) findings.push(bassFinding(bass));
-  else if (whole.correlation < 0) findings.push(phaseFinding(whole));
+  if (isOnlyBass) detections.push(bassOf(bass));
+  else if (whole.correlation < 0) detections.push(phaseOf(whole));
   else {
     const runs = passages(
       (image) => image.correlation < 0,
       (run) =>
         OUT_OF_PHASE.some(({ correlation, ms }) => run.length * stepMs >= ms && imageOf(run).correlation < correlation),
     );
-    findings.push(...runs.map((run) => phaseFinding(imageOf(run), spanOf(run))));
+    detections.push(...runs.map((run) => phaseOf(imageOf(run), spanOf(run))));
   }
-  if (Math.abs(whole.balanceDb) >= WEAK_SIDE_DB.low) findings.push(sideFinding(whole));
+  if (Math.abs(whole.balanceDb) >= WEAK_SIDE_DB.low) detections.push(balanceOf(whole));
   else {
     for (const side of [1, -1]) {
       const runs = passages(
         (image) => side * image.balanceDb >= DROPOUT.db,
         (run) => run.length * stepMs >= DROPOUT.ms,
       );
-      findings.push(...runs.map((run) => sideFinding(imageOf(run), spanOf(run))));
+      detections.push(...runs.map((run) => balanceOf(imageOf(run), spanOf(run))));
     }
   }
   if (bass.bassOutOfPhaseHz > 0 && !isOnlyBass && whole.correlation > INVERTED_CORRELATION)
-    findings.push(bassFinding(bass));
-  return findings;
+    detections.push(bassOf(bass));
+  return detections;
 }
+
+export const stereoDetector: Detector<StereoTraits, 'correlation'> = () => ({
+  finish: ({ levels: { steps }, stepMs, total, stereo, bass: bassLog, content }) => {
+    const bass = readBass(bassLog, stereoImageOf(total).power, content);
+    const { monoLossDb, ...bassTraits } = bass;
+    const upper = stereoImageOf(withoutBass(total, bassLog, bass.bassOutOfPhaseHz));
+    return {
+      traits: {
+        ...bassTraits,
+        sideToMidDb: stereo && stereo.sideToMidDb > IDENTICAL_SIDE_DB ? upper.sideToMidDb : null,
+      },
+      readings: { correlation: total.peak === 0 ? null : (stereo?.correlation ?? 1) },
+      detections: stereo ? detectionsOf(steps, stepMs, bass, upper) : [],
+      remeasure: ({ type, kind, startMs, endMs }) => {
+        if (type !== 'stereo') return null;
+        if (kind === 'bass-in-mono') return bassOf(bass).excess;
+        const image = stereoImageOf(pooled(steps.slice(Math.round(startMs / stepMs), Math.ceil(endMs / stepMs))));
+        return (kind === 'silent-side' || kind === 'weak-side' ? balanceOf : phaseOf)(image).excess;
+      },
+    };
+  },
+});

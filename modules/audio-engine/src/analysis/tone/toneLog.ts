@@ -37,9 +37,12 @@ export class ToneLog {
   /** The amplitudes of the last two frames. The older one does not overlap the next. */
   private readonly earlier = [new Float32Array(BANDS), new Float32Array(BANDS)];
 
-  constructor(sampleRate: number, channels: number) {
+  constructor(sampleRate: number, channels: number, onFrame?: (powers: Float32Array) => void) {
     const setup = { sampleRate, channels, frameMs: FRAME_MS, edgesHz: TONE_GRID.edgesHz };
-    this.spectrum = new BandSpectrum(setup, (powers) => this.add(powers));
+    this.spectrum = new BandSpectrum(setup, (powers) => {
+      this.add(powers);
+      onFrame?.(powers);
+    });
     this.hopMs = (1000 * this.spectrum.hopFrames) / sampleRate;
     this.cellFrames = Math.max(1, Math.round(CELL_MS / this.hopMs));
     this.cellMs = this.cellFrames * this.hopMs;

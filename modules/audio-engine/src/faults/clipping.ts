@@ -1,0 +1,57 @@
+import { beyondRepair, byLimit, type Facts, type FaultRule, type FaultRules } from './rule';
+import type { ClippingKind } from '../analysis/clipping/schema';
+import type { Severity } from '../model/analysis';
+import { formatChange, formatLevel } from '../model/wording';
+
+/** The excess is the number of clipped samples, in dB. How dense they are decides the severity. */
+type Clipped = Facts & { severity: Severity; places: number; levelDb: number };
+
+function sampleCount(excess: number): string {
+  const samples = excess > 0 ? Math.round(10 ** (excess / 10)) : 0;
+  return `${String(samples).replace(/\B(?=(\d{3})+$)/g, ',')} samples`;
+}
+
+const where = (places: number): string => (places > 1 ? `, in ${places} places` : '');
+
+/** Turning down or filtering a cut-off wave hides its flat tops from the meter but not from the ear. */
+function cutOff(title: string, level: (levelDb: number) => string): FaultRule<Clipped> {
+  return {
+    type: 'clipping',
+    phrase: 'clipping',
+    words: ({ excess, severity, places, levelDb }) => ({
+      title,
+      note:
+        severity === 'low'
+          ? 'A few peaks were cut off flat. They are short enough that you may not hear them.'
+          : 'The tops of the wave were cut off flat, which is heard as crackle or gritty distortion.',
+      evidence: `${sampleCount(excess)} are cut off at ${level(levelDb)}${where(places)}.`,
+      fix: 'This is in the recording. If you can, record or export it again at a lower level.',
+    }),
+    figure: sampleCount,
+    severity: ({ severity }) => severity,
+    treatment: null,
+    judge: beyondRepair,
+  };
+}
+
+export const CLIPPING_FAULTS = {
+  'flat-tops': cutOff('Clipping', () => 'full scale'),
+  'turned-down': cutOff('Clipping, turned down afterwards', (levelDb) => formatLevel(levelDb, 'dBFS')),
+  overs: {
+    type: 'clipping',
+    phrase: 'peaks that are too high',
+    words: ({ excess, severity, places, levelDb }: Clipped) => ({
+      title: severity === 'low' ? 'Stray peaks at full scale' : 'Louder than full scale',
+      note:
+        severity === 'low'
+          ? 'A few peaks run into the limit of what can be played. You are unlikely to hear it, and loud MP3 and AAC files often do this.'
+          : 'The wave is bigger than any player can put out, so it crackles and distorts on playback.',
+      evidence: `${sampleCount(excess)} reach full scale${where(places)}; the highest is at ${formatChange(levelDb, 'dBFS')}.`,
+      fix: 'Peak ceiling brings these peaks down whole. Auto Wash and every preset do that.',
+    }),
+    figure: sampleCount,
+    severity: ({ severity }: Clipped) => severity,
+    treatment: { control: 'ceilingDbtp' },
+    judge: byLimit,
+  },
+} satisfies FaultRules<ClippingKind>;
