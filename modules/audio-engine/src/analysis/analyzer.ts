@@ -1,6 +1,6 @@
 import { averageSpectrum } from './averageSpectrum';
 import { detectContent } from './content';
-import type { Heard } from './detector';
+import type { Heard, HeardWithNoise } from './detector';
 import { noiseFloorDbfs, passageSeries, shortTermSeries } from './level/levels';
 import { noiseDetector } from './noise/noiseDetector';
 import { SignalPass } from './signalPass';
@@ -82,8 +82,9 @@ export class Analyzer {
 
     const signal = this.signal.detect(heard);
     const noise = this.noise.finish(heard);
-    const voice = this.voice.finish({ ...heard, noise: noise.traits });
-    const tone = this.tone.finish({ ...heard, noise: noise.traits });
+    const withNoise: HeardWithNoise = { ...heard, noise: noise.traits };
+    const voice = this.voice.finish(withNoise);
+    const tone = this.tone.finish(withNoise);
     const families = [signal, noise, voice, tone];
     const remeasured = (before?.issues ?? []).flatMap((issue) =>
       families.flatMap(({ remeasure }) => remeasure(issue) ?? []).map((excess) => [issueKey(issue), excess] as const),
