@@ -1,7 +1,11 @@
-import type { TrackProfile, TrackReport } from './analysis';
+import { z } from 'zod';
+
+import type { TrackProfile } from './analysis';
 import type { ChainControls, ControlId } from './controls';
 import type { JobProgress } from './engine';
-import type { Recipe } from './recipe';
+import type { Recipe, StageId } from './recipe';
+import { trackReportSchema } from './report';
+import type { Span } from './span';
 
 /** One control's value as Auto Wash set it. */
 export interface TuningStep {
@@ -28,32 +32,67 @@ export interface MasterRequest extends Omit<Recipe, 'content'> {
 export type Round = NonNullable<JobProgress['rounds']>[number];
 
 /** How the loudness solve ended. */
-export interface MasterFigures {
-  lufs: number | null;
-  truePeakDbtp: number | null;
+const masterFiguresSchema = z.object({
+  lufs: z.number().nullable(),
+  truePeakDbtp: z.number().nullable(),
   /** Render-and-measure rounds, from 1 to 3. */
-  iterations: number;
+  iterations: z.number(),
   /** The gain ahead of the limiter. */
-  gainDb: number;
-  limiterMaxDb: number;
+  gainDb: z.number(),
+  limiterMaxDb: z.number(),
   /** The share of the track, 0 to 1, in which the limiter took off more than 1 dB. */
-  limiterShare: number;
-  /** An equalizer made up for what limiting did to the tone. Results that were stored without it had none. */
-  toneOffset?: boolean;
+  limiterShare: z.number(),
+  /** An equalizer made up for what limiting did to the tone. */
+  toneOffset: z.boolean().optional(),
   /** The target needed more limiting than the sound can take, so `lufs` is below it. */
-  stoppedShort: boolean;
-}
+  stoppedShort: z.boolean(),
+});
+export type MasterFigures = z.infer<typeof masterFiguresSchema>;
 
 export interface RenderRequest extends MasterRequest {
-  /** Where the playable WAV goes. */
-  output: string;
+  /** Where the playable WAV goes. With `null`, the result is measured and not written. */
+  output: string | null;
 }
 
-export interface RenderResult extends MasterFigures {
+export const renderResultSchema = masterFiguresSchema.extend({
   /** Before LUFS minus After LUFS, for playback only; 0 for silence. */
-  matchGainDb: number;
+  matchGainDb: z.number(),
   /** The result, analyzed as the source was. */
-  after: TrackReport;
+  after: trackReportSchema,
+});
+export type RenderResult = z.infer<typeof renderResultSchema>;
+
+/** A whole render, as far as it helps to predict the next. */
+export interface KnownRender extends Pick<MasterFigures, 'gainDb' | 'lufs'> {
+  controls: ChainControls;
+}
+
+export interface ExcerptRequest {
+  profile: TrackProfile;
+  /** A few seconds. The part that lies past the track's end is left out. */
+  span: Span;
+  /** Where the playable WAV goes. It has the rate and channels of After. */
+  output: string;
+  /** `null` gives the source as it is. */
+  recipe: Omit<Recipe, 'content'> | null;
+  /** The track's latest whole render, whatever its recipe. */
+  last?: KnownRender;
+  /** Writes only what this stage of the recipe took out. */
+  removedBy?: StageId;
+}
+
+export interface Excerpt {
+  /** Where the file's frames lie in the track, exactly. */
+  span: Span;
+  /**
+   * For After, the gain ahead of the limiter, as predicted for the whole render. For the source, what keeps it from
+   * clipping. For what was removed, the listening gain.
+   */
+  gainDb: number;
+  /** Played with this gain, it is at the level of the source, as with a render's `matchGainDb`. */
+  matchGainDb: number;
+  /** There is nothing to hear, as where a stage took nothing out. */
+  isSilent: boolean;
 }
 
 export interface PlayableCopyRequest {

@@ -66,7 +66,7 @@ export class StandInEngine implements AudioEngine {
     options?: JobOptions,
   ): Promise<RenderResult> {
     await this.run('render', 'rendering', file, options);
-    await this.copy(file, output);
+    if (output !== null) await this.copy(file, output);
     const figures = onTarget(controls);
     const { lufs, truePeakDbtp } = figures;
     const after = { ...profile.analysis, integratedLufs: lufs, truePeakDbtp, lowMidEnergyRatio: 0.25 };

@@ -1,3 +1,4 @@
+import { drain } from '../drain';
 import { resampledLength } from '../dsp/resampledLength';
 import { writeAudio } from '../formats/write/writeAudio';
 import type { Job } from '../job';
@@ -24,7 +25,8 @@ export function playableOf(source: SourceInfo): SourceInfo {
 }
 
 export interface PlayableWork {
-  output: string;
+  /** With `null`, the blocks are only run through. */
+  output: string | null;
   playable: SourceInfo;
   blocks: AsyncIterable<Block>;
   progress: Omit<JobProgress, 'fraction'>;
@@ -33,5 +35,6 @@ export interface PlayableWork {
 export function writePlayable(work: PlayableWork, files: FilePorts, job: Job): Promise<void> {
   const { sampleRate, channels, frames } = work.playable;
   const blocks = reported(work.blocks, frames, job, work.progress);
+  if (work.output === null) return drain(blocks);
   return writeAudio(files, work.output, { format: 'wav16', sampleRate, channels, metadata: null }, blocks);
 }
