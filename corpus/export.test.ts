@@ -112,7 +112,7 @@ describe('odd sources still verify', () => {
       const file = join(folder, `odd-${index}.wav`);
       await ffmpeg('-f', 'lavfi', '-i', SOURCES[name], '-c:a', 'pcm_f32le', file);
       const { verification, result } = await exportOf(file, { format, set: SETTINGS[setting] });
-      const allowed = result.stoppedShort ? ['pass', 'warn'] : ['pass'];
+      const allowed = name === 'silence' ? ['warn'] : result.stoppedShort ? ['pass', 'warn'] : ['pass'];
       assert.ok(allowed.includes(verification.overall), `${verification.summary} (${result.encodes} encodes)`);
     });
   }

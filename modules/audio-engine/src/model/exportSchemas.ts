@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { Issue } from './analysis';
 import { EXPORT_FORMAT_IDS, RATE_CHOICES } from './exportFormats';
-import { channelCountSchema } from './sourceInfo';
+import { artworkSchema, channelCountSchema } from './sourceInfo';
 
 export const exportMetadataSchema = z.object({
   title: z.string(),
@@ -76,5 +76,8 @@ export const verificationSchema = z.object({
   checks: z.array(checkSchema),
   /** What the source carried and the export does not, such as "album". */
   leftOut: z.array(z.string()),
+  /** Every tag as it read back. This and `sound` are `null` where the file was unreadable, or they were not stored. */
+  tags: exportMetadataSchema.extend({ artwork: artworkSchema.nullable() }).nullable(),
+  sound: exportedSoundSchema.nullable(),
 });
 export type Verification = z.infer<typeof verificationSchema>;

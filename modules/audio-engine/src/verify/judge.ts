@@ -9,7 +9,7 @@ import {
 } from './fileChecks';
 import { EXPORT_AGAIN, type CheckResult } from './checkResult';
 import { checkClipping, checkContent, checkLoudness, checkTruePeak } from './signalChecks';
-import { checkMetadata, leftOut } from './tagChecks';
+import { checkMetadata, leftOut, readBackTags } from './tagChecks';
 import {
   EXPORT_FORMATS,
   type CheckId,
@@ -55,7 +55,7 @@ export function judge(measurement: Measurement, request: VerifyRequest): Verific
   const passes = (id: CheckId): boolean => results.some((check) => check.id === id && check.verdict === 'pass');
   const overall = (['fail', 'warn'] as const).find((bad) => results.some(({ verdict }) => verdict === bad)) ?? 'pass';
   const problems = results.flatMap(({ verdict, problem }) => (verdict === overall && problem ? [problem] : []));
-  const { source: file, truePeakDbtp, clippedSamples, integratedLufs } = measurement;
+  const { source: file, truePeakDbtp, clippedSamples, integratedLufs, sound } = measurement;
   return {
     durationMatch: passes('duration'),
     durationDeltaMs: durationDeltaMs(file, request.source),
@@ -71,6 +71,8 @@ export function judge(measurement: Measurement, request: VerifyRequest): Verific
     bitRateKbps: bitRateKbps(file),
     checks: results.map(({ problem, ...check }) => check),
     leftOut: leftOut(request.source.tags, file.tags),
+    tags: readBackTags(file.tags),
+    sound,
   };
 }
 
@@ -103,5 +105,7 @@ export function judgeUnreadable(reason: string, { source, plan }: VerifyRequest)
       },
     ],
     leftOut: [],
+    tags: null,
+    sound: null,
   };
 }
