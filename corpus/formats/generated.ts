@@ -34,6 +34,10 @@ export const PACKINGS = [
   'aac-22k.m4a -ar 22050 -ac 1 -movflags faststart',
   'fragments.m4a -movflags empty_moov -frag_duration 200000 -f mp4',
   'adts.aac -ar 16000',
+  'note.opus -ac 1 -b:a 16k -page_duration 200000',
+  'opus.mp4 -c:a libopus',
+  'mp3.mp4 -c:a libmp3lame',
+  ...['s16le', 's24be', 'f32le', 'mulaw'].map((pcm) => `${pcm}.mov -c:a pcm_${pcm}`),
 ];
 
 export async function generate(packing: string, seconds = 1.5, ...more: string[]): Promise<string> {

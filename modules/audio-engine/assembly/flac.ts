@@ -11,7 +11,8 @@ const LEFT_SIDE = 8;
 const SIDE_RIGHT = 9;
 const MID_SIDE = 10;
 
-export const INPUT_BYTES = 1632 * 1024;
+/** The largest frame: 65,536 stereo samples of 33 bits, stored plainly. */
+export const INPUT_BYTES = 544 * 1024;
 export const input = memory.data(INPUT_BYTES + 8, 16);
 export const left = memory.data(4 * MOST_FRAMES, 16);
 export const right = memory.data(4 * MOST_FRAMES, 16);

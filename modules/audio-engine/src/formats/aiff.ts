@@ -1,12 +1,13 @@
-import type { AudioStream } from './audioStream';
+import type { AudioStream, IndexRange } from './audioStream';
 import type { ByteReader } from './byteReader';
 import { codeAt, viewOf } from './bytes';
-import { chunksIn, readChunk, type IffChunk } from './chunks';
+import { chunksIn, mainChunks, readChunk, type IffChunk } from './chunks';
 import { imaQuickTimeCodec } from './pcm/adpcm';
 import { compandedCodec } from './pcm/companded';
 import { linearCodec, type LinearLayout } from './pcm/linear';
 import { packedStream, type PackedCodec } from './pcm/packedStream';
-import { cutBeforeAudio, damaged, unsupported } from './refusals';
+import { cutBeforeAudio, tooManyChannels, unsupported } from './refusals';
+import { findSoundExtent } from './soundChunk';
 import { readChunkTags } from './tags/chunkTags';
 
 /** The sound chunk starts with an offset and a block size. */
@@ -40,29 +41,29 @@ function extendedAt(view: DataView, at: number): number {
 }
 
 /** Reads AIFF and AIFF-C. */
-export async function openAiff(reader: ByteReader, start: number): Promise<AudioStream> {
+export async function openAiff(reader: ByteReader, { start, end }: IndexRange): Promise<AudioStream> {
   const isCompressed = codeAt(await reader.read(start + 8, 4), 0) === 'AIFC';
+  const file = { reader, littleEndian: false, end };
   const chunks: IffChunk[] = [];
-  for await (const chunk of chunksIn(reader, start + 12, reader.size, false)) {
-    chunks.push(chunk);
-    // Written to a pipe, so the size was never filled in.
-    if (chunk.id === 'SSND' && (chunk.size === 0 || chunk.size >= 0x7f000000)) chunk.size = reader.size - chunk.start;
-  }
+  for await (const chunk of chunksIn(file, start + 12)) chunks.push(chunk);
 
-  const [commonChunk, sound] = ['COMM', 'SSND'].map((id) => chunks.find((chunk) => chunk.id === id));
-  if (!sound || sound.start + SOUND_HEADER_BYTES > reader.size) throw cutBeforeAudio();
-  if (!commonChunk) throw damaged('it does not say what kind of audio it holds');
-  const common = await readChunk(reader, commonChunk);
+  const { format, sound, leading } = mainChunks(chunks, 'COMM', 'SSND');
+  if (sound.start + SOUND_HEADER_BYTES > end) throw cutBeforeAudio();
+  const common = await readChunk(reader, format);
   const view = viewOf(common);
   const channels = view.getUint16(0);
+  if (channels > 2) throw tooManyChannels(channels);
   const codec = codecOf((isCompressed && codeAt(common, 18).toLowerCase()) || 'none', channels, view.getUint16(6));
   const audioStart = sound.start + SOUND_HEADER_BYTES + viewOf(await reader.read(sound.start, 4)).getUint32(0);
+  const stated = { start: audioStart, end: Math.max(audioStart, sound.start + sound.size) };
+  const { range, trailing, losses } = await findSoundExtent(file, stated, codec);
   return {
-    ...packedStream(reader, { start: audioStart, end: sound.start + sound.size }, codec),
+    ...packedStream(reader, range, codec),
     format: 'aiff',
     channels,
     sampleRate: Math.round(extendedAt(view, 8)),
+    losses,
     playsAsIs: false,
-    tags: await readChunkTags(reader, chunks, false),
+    tags: await readChunkTags(file, [...leading, ...trailing]),
   };
 }

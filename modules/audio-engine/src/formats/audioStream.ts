@@ -1,20 +1,35 @@
 import type { SourceInfo } from '../model/source';
 import type { Block } from '../ports';
+import type { Losses } from './notices';
 import type { RawTag } from './tags/sourceTags';
-
-/** What a format's reader makes of a file, before it is held to the app's limits. */
-export interface AudioStream extends Omit<SourceInfo, 'channels' | 'durationMs' | 'sizeBytes' | 'tags' | 'notices'> {
-  cutShort: boolean;
-  channels: number;
-  tags: RawTag[];
-  /** No header states the length, so `frames` is a guess. */
-  isEstimate: boolean;
-  /** Blocks of any length. It may set `cutShort`. */
-  decode(): AsyncIterable<Block>;
-}
 
 /** From `start` up to but not including `end`, in bytes or in frames. */
 export interface IndexRange {
   start: number;
   end: number;
+}
+
+/** Frames that are played as silence: a pause that the file states, or sound that damage has taken. */
+export interface Gap {
+  frames: number;
+  isDamage: boolean;
+}
+
+/** What a decoder gives. Its blocks may have any length. */
+export type Piece = Block | Gap;
+
+/** Decodable sound, from a whole file or from one of its tracks. */
+export interface SoundStream extends Pick<SourceInfo, 'codec' | 'sampleRate' | 'frames' | 'audioBytes'> {
+  channels: number;
+  /** No header states the exact length, so `frames` is a guess. */
+  isEstimate: boolean;
+  /** The losses that the headers show. */
+  losses: Partial<Losses>;
+  /** From frame `from` on. It adds to `losses` what only reading shows. Several runs may go on at once. */
+  decode(from: number, losses: Losses): AsyncIterable<Piece>;
+}
+
+/** What a format's reader makes of a file, before it is held to the app's limits. */
+export interface AudioStream extends SoundStream, Pick<SourceInfo, 'format' | 'playsAsIs'> {
+  tags: RawTag[];
 }

@@ -17,6 +17,19 @@ export function joinBytes(parts: readonly Uint8Array[]): Uint8Array {
   return whole;
 }
 
+const CRC_TABLE = new Int32Array(256).map((_, byte) => {
+  let crc = byte << 24;
+  for (let bit = 0; bit < 8; bit++) crc = (crc << 1) ^ (crc < 0 ? 0x04c11db7 : 0);
+  return crc;
+});
+
+/** Ogg's CRC-32, which unlike the common one is neither reflected nor inverted. */
+export function crc32(bytes: Uint8Array): number {
+  let crc = 0;
+  for (let at = 0; at < bytes.length; at++) crc = (crc << 8) ^ CRC_TABLE[(crc >>> 24) ^ bytes[at]];
+  return crc >>> 0;
+}
+
 /** Reads bits from the most significant down. Past the end it reads zeros. */
 export class BitReader {
   constructor(

@@ -1,29 +1,31 @@
+import { Reblocker } from '../dsp/reblocker';
 import { MAX_BLOCK_FRAMES, type Block } from '../ports';
+import { partOf } from './pieces';
 
 /** A whole track's samples, gathered into full blocks. */
 export class DecodedAudio {
-  private readonly stored: Float32Array[][] = [];
-  private frames = 0;
+  private readonly full: Block[] = [];
+  private readonly last: Block;
+  private readonly reblocker: Reblocker;
+
+  constructor(channels: number) {
+    this.last = Array.from({ length: channels }, () => new Float32Array(MAX_BLOCK_FRAMES));
+    this.reblocker = new Reblocker(this.last);
+  }
 
   get bytes(): number {
-    return this.frames * (this.stored[0]?.length ?? 0) * Float32Array.BYTES_PER_ELEMENT;
+    return this.full.length * this.last.length * this.last[0].byteLength;
   }
 
   append(block: Block): void {
-    for (let from = 0; from < block[0].length;) {
-      const filled = this.frames % MAX_BLOCK_FRAMES;
-      if (filled === 0) this.stored.push(block.map(() => new Float32Array(MAX_BLOCK_FRAMES)));
-      const count = Math.min(MAX_BLOCK_FRAMES - filled, block[0].length - from);
-      const last = this.stored[this.stored.length - 1];
-      block.forEach((samples, channel) => last[channel].set(samples.subarray(from, from + count), filled));
-      from += count;
-      this.frames += count;
-    }
+    for (const full of this.reblocker.push(block)) this.full.push(full.map((samples) => samples.slice()));
   }
 
-  async *blocks(): AsyncIterable<Block> {
-    for (const [index, block] of this.stored.entries()) {
-      yield block.map((samples) => samples.subarray(0, this.frames - index * MAX_BLOCK_FRAMES));
+  async *blocks(fromFrame: number): AsyncIterable<Block> {
+    let skipped = fromFrame % MAX_BLOCK_FRAMES;
+    for (let index = Math.floor(fromFrame / MAX_BLOCK_FRAMES); index <= this.full.length; index++, skipped = 0) {
+      const frames = index < this.full.length ? MAX_BLOCK_FRAMES : this.reblocker.filled;
+      if (skipped < frames) yield partOf(this.full[index] ?? this.last, skipped, frames);
     }
   }
 }

@@ -1,4 +1,3 @@
-import { codeAt } from './bytes';
 import { notAudio, unsupported } from './refusals';
 import type { EngineError } from '../model/errors';
 
@@ -6,7 +5,6 @@ import type { EngineError } from '../model/errors';
 export const SIGNATURE_BYTES = 400;
 
 const OTHER_MEDIA: [RegExp, string][] = [
-  [/^OggS.{24}OpusHead/s, 'an Ogg Opus file'],
   [/^OggS.{25}vorbis/s, 'an Ogg Vorbis file'],
   [/^OggS/, 'an Ogg file'],
   [/^\x1aE\xdf\xa3/, 'a WebM or Matroska file'],
@@ -34,8 +32,7 @@ const NOT_MEDIA: [RegExp, string][] = [
 ];
 
 /** The refusal for a kind of file that is known by its first bytes and is not read. */
-export function foreignRefusal(head: Uint8Array): EngineError | null {
-  const signature = codeAt(head, 0, SIGNATURE_BYTES);
+export function foreignRefusal(signature: string): EngineError | null {
   const kindIn = (kinds: [RegExp, string][]): string | undefined =>
     kinds.find(([pattern]) => pattern.test(signature))?.[1];
   const media = kindIn(OTHER_MEDIA);

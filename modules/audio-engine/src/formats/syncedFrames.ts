@@ -1,6 +1,11 @@
 // MP3 and ADTS are rows of frames that each start with 0xFF, with nothing but their headers to find them by.
+import { mean } from '../dsp/statistics';
+import { MAX_BLOCK_FRAMES } from '../ports';
 import type { IndexRange } from './audioStream';
 import type { ByteReader } from './byteReader';
+import { codeAt } from './bytes';
+import { unreadBytesIn, type Losses } from './notices';
+import { SeekPoints, type PacketRun, type RunsFrom } from './packets';
 import { changesFormat } from './refusals';
 import { id3TagBytes } from './tags/id3';
 
@@ -19,6 +24,9 @@ const RUN_FRAMES = 4;
 const RUN_BYTES = RUN_FRAMES * 8192;
 const WINDOW_BYTES = 128 * 1024;
 export const MOST_LEADING_JUNK = 2 ** 20;
+const SAMPLE_BYTES = 16 * 1024;
+/** What lies between files that were joined end to end. */
+const TAG_START = /^(ID3|TAG|APETAGEX|LYRICSBE)/;
 
 /** Where a run of frames starts in `bytes`, from `from` and before `to`, or -1. */
 function findRun(framing: Framing<FrameHeader>, bytes: Uint8Array, from: number, to: number): number {
@@ -51,22 +59,36 @@ export async function findFirstFrame<Header extends FrameHeader>(
     const window = await reader.read(offset, Math.min(WINDOW_BYTES, lastByte - offset));
     const at = findRun(framing, window, 0, Math.min(searchable(window), junkBytes + 1));
     const first = at < 0 ? null : framing(window, at);
-    if (first) return new SyncedFrames(reader, { start: offset + at, end: lastByte }, framing, first);
+    if (first) return new SyncedFrames(reader, { start: offset + at, end: lastByte }, framing, first, start);
     offset += searchable(window);
   }
   return null;
 }
 
 export class SyncedFrames<Header extends FrameHeader> {
-  /** Known once `batches` has reached the end. */
-  endsMidFrame = false;
+  private readonly points: SeekPoints<{ position: number; offset: number }>;
 
   constructor(
     private readonly reader: ByteReader,
     readonly range: IndexRange,
     private readonly framing: Framing<Header>,
     readonly first: Header,
-  ) {}
+    /** Where the search for the first frame began. */
+    private readonly junkStart = range.start,
+  ) {
+    this.points = new SeekPoints({ position: 0, offset: range.start });
+  }
+
+  /** For a stream whose first frame holds no audio. */
+  withoutFirst(): SyncedFrames<Header> {
+    const { reader, range, framing, first } = this;
+    return new SyncedFrames(reader, { ...range, start: range.start + first.bytes }, framing, first);
+  }
+
+  /** A capture of a stream starts inside a frame, which is no loss. */
+  unreadLeadingBytes(): Promise<number> {
+    return unreadBytesIn(this.reader, { start: this.junkStart, end: this.range.start - this.first.bytes });
+  }
 
   /** The whole frames of the first run that starts within `length` bytes from `offset`. */
   async sample(offset: number, length: number): Promise<Uint8Array[]> {
@@ -79,48 +101,59 @@ export class SyncedFrames<Header extends FrameHeader> {
     return frames;
   }
 
-  /** From the frame sizes at places spread through the file, since a variable bit rate often starts low. */
-  async estimateCount(): Promise<number> {
+  /** Frames from places spread through the file, since its parts may differ in bit rate and in channels. */
+  async spreadSample(): Promise<Uint8Array[]> {
     const { start, end } = this.range;
-    const places = [0.1, 0.3, 0.5, 0.7, 0.9].map((share) => Math.floor(start + share * (end - start)));
-    const frames = (await Promise.all(places.map((place) => this.sample(place, 16 * 1024)))).flat();
-    const sampledBytes = frames.reduce((sum, frame) => sum + frame.length, 0);
-    return Math.ceil((end - start) / (sampledBytes / frames.length || this.first.bytes));
+    const reach = Math.max(0, end - start - SAMPLE_BYTES);
+    const places = [0.1, 0.25, 0.4, 0.55, 0.7, 0.85, 1].map((share) => Math.floor(start + share * reach));
+    return (await Promise.all(places.map((place) => this.sample(place, SAMPLE_BYTES)))).flat();
   }
 
-  /** Every frame from `start` on, a few at a time. Junk and tags between frames are passed over, as players do. */
-  async *batches(start: number, batchFrames: number): AsyncIterable<Uint8Array[]> {
-    const { reader, framing, range, first } = this;
-    let isInStep = true;
-    let batch: Uint8Array[] = [];
-    for (let offset = start; offset < range.end;) {
+  estimateCount(sampled: Uint8Array[]): number {
+    return Math.ceil((this.range.end - this.range.start) / (mean(sampled.map(({ length }) => length)) || this.first.bytes));
+  }
+
+  /** The stream as runs of frames, each of which decodes to `packetFrames`. */
+  runs(packetFrames: number, losses: Losses): RunsFrom {
+    return (frame) => this.runsFrom(frame, packetFrames, losses);
+  }
+
+  /** Tags between frames are passed over. Other junk stands for as many frames as would have filled it. */
+  private async *runsFrom(frame: number, packetFrames: number, losses: Losses): AsyncIterable<PacketRun> {
+    const { reader, framing, range, first, points } = this;
+    let { position, offset } = points.atOrBefore(frame);
+    let junk: { start: number; isTag: boolean } | null = null;
+    while (offset < range.end) {
       const window = await reader.stream(offset, new Uint8Array(Math.min(WINDOW_BYTES, range.end - offset)));
       const limit = searchable(window);
       let at = 0;
       while (at < limit) {
-        if (!isInStep) {
-          const found = findRun(framing, window, at, limit);
-          isInStep = found >= 0;
-          at = isInStep ? found : limit;
-          if (isInStep && framing(window, at)?.kind !== first.kind) throw changesFormat();
-          continue;
+        if (junk) {
+          at = findRun(framing, window, at, limit);
+          if (at < 0) break;
+          if (framing(window, at)?.kind !== first.kind) throw changesFormat();
+          const meanBytes = position > 0 ? ((junk.start - range.start) * packetFrames) / position : first.bytes;
+          const frames = packetFrames * Math.max(1, Math.round((offset + at - junk.start) / meanBytes));
+          if (!junk.isTag) {
+            yield { position, frames, isDamage: true };
+            position += frames;
+          }
+          junk = null;
         }
-        const header = framing(window, at);
-        if (header?.kind !== first.kind) {
-          at += id3TagBytes(window, at);
-          isInStep = false;
-          continue;
+        points.add({ position, offset: offset + at });
+        const packets: Uint8Array[] = [];
+        while (!junk && at < limit && (packets.length + 1) * packetFrames <= MAX_BLOCK_FRAMES) {
+          const header = framing(window, at);
+          if (header?.kind !== first.kind) junk = { start: offset + at, isTag: TAG_START.test(codeAt(window, at, 8)) };
+          else if (at + header.bytes > window.length) losses.isCutShort = true;
+          else packets.push(window.subarray(at, at + header.bytes));
+          at += header && !junk ? header.bytes : id3TagBytes(window, at);
         }
-        if (at + header.bytes > window.length) this.endsMidFrame = true;
-        else batch.push(window.subarray(at, at + header.bytes));
-        at += header.bytes;
-        if (batch.length === batchFrames) {
-          yield batch;
-          batch = [];
-        }
+        if (packets.length > 0) yield { position, frames: packets.length * packetFrames, packets };
+        position += packets.length * packetFrames;
       }
-      offset += at;
+      offset += Math.max(at, limit);
     }
-    if (batch.length > 0) yield batch;
+    if (junk && !junk.isTag) losses.unreadBytes += await unreadBytesIn(reader, { start: junk.start, end: range.end });
   }
 }

@@ -1,7 +1,8 @@
-import type { SourceInfo } from '../model/source';
+import { isCancellation } from '../model/errors';
+import { MAX_SOURCE_BYTES, type SourceInfo } from '../model/source';
 import type { Block, FilePorts } from '../ports';
 import type { AacDecoding } from './aac/aacDecoding';
-import { ByteReader, PageCache } from './byteReader';
+import { ByteReader } from './byteReader';
 import { DecodedAudio } from './decodedAudio';
 import { openTrack } from './openTrack';
 import { LONG_MS, type Track } from './track';
@@ -13,9 +14,9 @@ const LONG_BUDGET_BYTES = 32 * 2 ** 20;
 /** What is kept of one file between calls. */
 interface Kept {
   path: string;
-  pages: PageCache;
-  /** Exact, from a full run. */
-  info?: SourceInfo;
+  reader: ByteReader;
+  /** It holds the file's index, and the places to seek to that reading has found. */
+  track?: Promise<Track>;
   audio?: DecodedAudio;
   isRecording?: boolean;
 }
@@ -35,57 +36,57 @@ export class TrackStore {
 
   /** Reads headers only. */
   probe(path: string): Promise<SourceInfo> {
-    return this.useFresh(path, async (track) => track.info);
+    return this.useFresh(path, async (track) => track.info, MAX_SOURCE_BYTES);
   }
 
   /** The track is good until `work` settles. */
   use<T>(path: string, work: (track: Track) => Promise<T>): Promise<T> {
     if (this.kept?.path !== path) {
-      this.kept?.pages.setKeepsAll(false);
-      this.kept = { path, pages: new PageCache() };
+      this.kept?.reader.setKeepsAll(false);
+      this.kept = { path, reader: this.readerOf(path) };
     }
     const { kept } = this;
-    return this.withReader(path, kept.pages, async (reader) => {
-      const { info, audio } = kept;
-      if (info && audio) return work({ info: { ...info }, blocks: () => audio.blocks() });
-      const track = await openTrack(reader, this.aac);
-      Object.assign(track.info, info);
-      return work({ info: track.info, blocks: () => kept.audio?.blocks() ?? this.keepWhileReading(track, kept) });
+    return kept.reader.whileOpen(async () => {
+      try {
+        const track = await (kept.track ??= openTrack(path, kept.reader, this.aac, MAX_SOURCE_BYTES));
+        const blocks = (from = 0): AsyncIterable<Block> =>
+          kept.audio?.blocks(from) ?? this.keepWhileReading(track, kept, from);
+        return await work({ ...track, blocks });
+      } catch (error) {
+        // A container's parser may remember a failed read.
+        if (!isCancellation(error)) kept.track = kept.audio = undefined;
+        throw error;
+      }
     });
   }
 
-  /** Always reads the bytes on disk. It keeps nothing and evicts nothing. */
-  useFresh<T>(path: string, work: (track: Track) => Promise<T>): Promise<T> {
-    return this.withReader(path, new PageCache(), async (reader) => work(await openTrack(reader, this.aac)));
+  /** Always reads the bytes on disk. It keeps nothing and evicts nothing. An export may be larger than an import. */
+  useFresh<T>(path: string, work: (track: Track) => Promise<T>, mostBytes = Infinity): Promise<T> {
+    const reader = this.readerOf(path);
+    return reader.whileOpen(async () => work(await openTrack(path, reader, this.aac, mostBytes)));
   }
 
-  private async withReader<T>(path: string, pages: PageCache, work: (reader: ByteReader) => Promise<T>): Promise<T> {
-    const reader = new ByteReader(await this.files.open(path), pages);
-    try {
-      return await work(reader);
-    } finally {
-      await reader.close();
-    }
+  private readerOf(path: string): ByteReader {
+    return new ByteReader(() => this.files.open(path));
   }
 
-  private async *keepWhileReading(track: Track, kept: Kept): AsyncIterable<Block> {
+  private async *keepWhileReading(track: Track, kept: Kept, from: number): AsyncIterable<Block> {
     const { codec, frames, channels, durationMs, sizeBytes } = track.info;
     const budget = durationMs > LONG_MS ? LONG_BUDGET_BYTES : BUDGET_BYTES;
     // PCM unpacks about as fast as it copies, and is smaller packed.
     const keepsAudio = !codec.startsWith('pcm') && frames * channels * Float32Array.BYTES_PER_ELEMENT <= budget;
-    kept.pages.setKeepsAll(this.kept === kept && !keepsAudio && sizeBytes <= budget);
+    kept.reader.setKeepsAll(this.kept === kept && !keepsAudio && sizeBytes <= budget);
 
-    const isRecorder = keepsAudio && !kept.isRecording;
-    let audio = isRecorder ? new DecodedAudio() : undefined;
+    const isRecorder = keepsAudio && from === 0 && !kept.isRecording;
+    let audio = isRecorder ? new DecodedAudio(channels) : undefined;
     kept.isRecording ||= isRecorder;
     try {
-      for await (const block of track.blocks()) {
+      for await (const block of track.blocks(from)) {
         if (this.kept !== kept || (audio && audio.bytes > budget)) audio = undefined;
         audio?.append(block);
         yield block;
       }
-      kept.info = { ...track.info };
-      kept.audio ??= audio;
+      if (audio) Object.assign(kept, { audio, track: Promise.resolve(track) });
     } finally {
       if (isRecorder) kept.isRecording = false;
     }

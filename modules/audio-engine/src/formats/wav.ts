@@ -1,21 +1,20 @@
-import type { AudioStream } from './audioStream';
+import type { AudioStream, IndexRange } from './audioStream';
 import type { ByteReader } from './byteReader';
 import { codeAt, viewOf } from './bytes';
-import { chunksIn, readChunk, startsWholeChunk, type IffChunk } from './chunks';
+import { chunksIn, mainChunks, readChunk, type IffChunk } from './chunks';
 import { MP3_FRAMING } from './mp3/frameHeader';
 import { openMp3 } from './mp3/mp3';
 import { imaWavCodec, microsoftAdpcmCodec } from './pcm/adpcm';
 import { compandedCodec } from './pcm/companded';
 import { linearCodec } from './pcm/linear';
 import { packedStream, type PackedCodec } from './pcm/packedStream';
-import { cutBeforeAudio, damaged, unsupported } from './refusals';
+import { damaged, tooManyChannels, unsupported } from './refusals';
+import { findSoundExtent } from './soundChunk';
 import { findFirstFrame } from './syncedFrames';
 import { readChunkTags } from './tags/chunkTags';
 
 const FORMAT = { pcm: 1, msAdpcm: 2, float: 3, aLaw: 6, muLaw: 7, imaAdpcm: 0x11, mp3: 0x55, extensible: 0xfffe };
 const OTHER_FORMATS: Record<number, string> = { 0x31: 'GSM', 0x50: 'MP2', 0xff: 'AAC', 0x2000: 'Dolby Digital' };
-/** A program that writes to a pipe cannot go back, and leaves a size of about 2 or 4 GiB. */
-const PLACEHOLDER_SIZE = 0x7f000000;
 
 interface WavFormat {
   code: number;
@@ -64,39 +63,34 @@ function codecOf({ code, channels, blockBytes, bits, bytes }: WavFormat, bigEndi
 }
 
 /** Reads WAV in its RIFF, RIFX, RF64 and BW64 forms. */
-export async function openWav(reader: ByteReader, start: number): Promise<AudioStream> {
+export async function openWav(reader: ByteReader, { start, end }: IndexRange): Promise<AudioStream> {
   const form = codeAt(await reader.read(start, 4), 0);
   const littleEndian = form !== 'RIFX';
+  const file = { reader, littleEndian, end };
   const chunks: IffChunk[] = [];
   let longDataSize: number | undefined;
-  let isSizeUnset = false;
-  for await (const chunk of chunksIn(reader, start + 12, reader.size, littleEndian)) {
+  for await (const chunk of chunksIn(file, start + 12)) {
     chunks.push(chunk);
     if (chunk.id === 'ds64') longDataSize = Number(viewOf(await readChunk(reader, chunk)).getBigUint64(8, true));
-    if (chunk.id !== 'data') continue;
-    if (chunk.size === 0xffffffff) chunk.size = longDataSize ?? chunk.size;
-    const available = reader.size - chunk.start;
-    isSizeUnset =
-      chunk.size === 0
-        ? !(await startsWholeChunk(reader, chunk.start, littleEndian))
-        : chunk.size >= PLACEHOLDER_SIZE && chunk.size > available;
-    if (isSizeUnset) chunk.size = available;
+    if (chunk.id === 'data' && chunk.size === 0xffffffff) chunk.size = longDataSize ?? chunk.size;
   }
 
-  const [formatChunk, data] = ['fmt ', 'data'].map((id) => chunks.find((chunk) => chunk.id === id));
-  if (!data) throw cutBeforeAudio();
-  if (!formatChunk) throw damaged('it does not say what kind of audio it holds');
+  const { format: formatChunk, sound, leading } = mainChunks(chunks, 'fmt ', 'data');
   const format = parseFormat(await readChunk(reader, formatChunk), littleEndian);
-  const range = { start: data.start, end: data.start + data.size };
-  const tags = await readChunkTags(reader, chunks, littleEndian);
-
-  const mp3 = format.code === FORMAT.mp3 && (await findFirstFrame(reader, range, MP3_FRAMING));
-  if (mp3) return { ...(await openMp3(mp3, tags)), format: 'wav' };
-
-  const stream = packedStream(reader, range, codecOf(format, !littleEndian));
   const { channels, sampleRate, bits } = format;
-  const isPlain = start === 0 && form === 'RIFF' && !isSizeUnset && !stream.cutShort;
-  const isCommon = (bits === 16 || bits === 24) && stream.codec === `pcm-s${bits}` && sampleRate <= 96_000;
+  if (channels > 2) throw tooManyChannels(channels);
+  const codec = format.code === FORMAT.mp3 ? null : codecOf(format, !littleEndian);
+  const stated = { start: sound.start, end: sound.start + sound.size };
+  const { range, trailing, losses, isAsStated } = await findSoundExtent(file, stated, codec);
+  const tags = await readChunkTags(file, [...leading, ...trailing]);
+
+  if (!codec) {
+    const frames = await findFirstFrame(reader, range, MP3_FRAMING);
+    if (!frames) throw damaged('none of its audio can be decoded');
+    return { ...(await openMp3(frames)), format: 'wav', losses, tags };
+  }
+  const isPlain = start === 0 && form === 'RIFF' && isAsStated;
+  const isCommon = (bits === 16 || bits === 24) && codec.name === `pcm-s${bits}` && sampleRate <= 96_000;
   const playsAsIs = isPlain && isCommon && format.blockBytes === (channels * bits) / 8;
-  return { ...stream, format: 'wav', channels, sampleRate, playsAsIs, tags };
+  return { ...packedStream(reader, range, codec), format: 'wav', channels, sampleRate, losses, playsAsIs, tags };
 }

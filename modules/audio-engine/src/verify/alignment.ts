@@ -1,5 +1,5 @@
 import { BIN_SAMPLES, type DecimatedChannel, type ChannelPair } from './decimated';
-import { extendStretches } from './stretches';
+import { extendStretches } from '../model/stretches';
 import { clamp } from '../dsp/level';
 import { dot, mean, sum } from '../dsp/statistics';
 import { overlaps, type Span } from '../model/span';

@@ -1,5 +1,5 @@
 import type { DecimatedChannel, ChannelPair } from './decimated';
-import { extendStretches } from './stretches';
+import { extendStretches } from '../model/stretches';
 import type { Span } from '../model/span';
 
 // A bin has dropped out where the file is under -60 dBFS, the source at the file's gain is over -55 dBFS, and they

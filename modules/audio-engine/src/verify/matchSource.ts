@@ -1,12 +1,10 @@
 import { DropoutFinder } from './dropouts';
 import { Alignment } from './alignment';
 import { BIN_SAMPLES, decimatedSampleMs, decimatedWindows, pairChannels } from './decimated';
+import { MAX_STRETCHES } from '../model/stretches';
 import { resampled } from '../dsp/resampler';
 import type { Track } from '../formats/track';
 import type { SourceMatch } from '../model/export';
-
-/** Bounds what is stored with a report. */
-const MAX_STRETCHES = 100;
 
 /** Reads all of `file`, with its source beside it, and compares them for as long as both last. */
 export async function matchSource(file: Track, source: Track): Promise<SourceMatch> {

@@ -1,12 +1,11 @@
 // The checks on what a file sounds like.
 import { EXPORT_AGAIN, flagged, passed, type CheckResult } from './checkResult';
+import { describeStretches } from '../model/stretches';
 import type { Measurement, VerifyRequest } from '../model/export';
-import type { Span } from '../model/span';
-import { formatLevel, formatTime } from '../model/wording';
+import { formatLevel } from '../model/wording';
 
 const PEAK_TOLERANCE_DB = 0.1;
 const LOUDNESS_TOLERANCE_LU = 0.5;
-const LISTED_STRETCHES = 3;
 
 export function checkTruePeak({ truePeakDbtp }: Measurement, { ceilingDbtp }: VerifyRequest): CheckResult {
   const values = {
@@ -31,15 +30,6 @@ export function checkClipping({ clippedSamples }: Measurement): CheckResult {
     meaning: 'The wave is cut flat where it ran out of room, which is heard as crackle or a hard edge.',
     fix: 'Lower Peak ceiling in Controls, then export again.',
   });
-}
-
-function describeStretches(stretches: Span[]): string {
-  const listed = stretches.slice(0, LISTED_STRETCHES).map(({ startMs, endMs }) => {
-    const lengthMs = Math.round(endMs - startMs);
-    return `${formatTime(startMs)} for ${lengthMs < 1000 ? `${lengthMs} ms` : formatLevel(lengthMs / 1000, 's')}`;
-  });
-  const more = stretches.length - listed.length;
-  return `at ${listed.join(', ')}${more > 0 ? ` and ${more} more` : ''}`;
 }
 
 export function checkContent({ match }: Measurement): CheckResult {

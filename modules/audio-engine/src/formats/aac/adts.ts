@@ -1,9 +1,10 @@
 import type { AudioStream } from '../audioStream';
+import { decodeRange, type PacketCodec } from '../packets';
 import { unsupported } from '../refusals';
 import type { FrameHeader, Framing, SyncedFrames } from '../syncedFrames';
-import { AAC_RATES, BATCH_PACKETS, decodeAac, parseAacConfig, SAMPLE_PACKETS, type AacConfig } from './aacConfig';
+import { aacCodec } from './aacCodec';
+import { AAC_RATES, parseAacConfig, SAMPLE_PACKETS, type AacConfig } from './aacConfig';
 import type { AacDecoding } from './aacDecoding';
-import type { RawTag } from '../tags/sourceTags';
 
 interface AdtsHeader extends FrameHeader {
   packets: number;
@@ -37,7 +38,6 @@ function packetOf(frame: Uint8Array): Uint8Array {
 
 export async function openAdts(
   synced: SyncedFrames<AdtsHeader>,
-  tags: RawTag[],
   aac: AacDecoding,
 ): Promise<AudioStream> {
   const { first, range } = synced;
@@ -45,23 +45,24 @@ export async function openAdts(
   const config = parseAacConfig(Uint8Array.of(first.kind >> 8, first.kind), firstPackets, 0);
   if (first.packets > 1 || config.channelLayout === 0) throw unsupported('an AAC stream with an unusual layout');
 
-  async function* packetBatches(): AsyncIterable<Uint8Array[]> {
-    for await (const frames of synced.batches(range.start, BATCH_PACKETS)) yield frames.map(packetOf);
-    stream.cutShort = synced.endsMidFrame;
+  const raw = aacCodec(aac, config);
+  async function* packetsOf(batches: AsyncIterable<Uint8Array[]>): AsyncIterable<Uint8Array[]> {
+    for await (const frames of batches) yield frames.map(packetOf);
   }
+  const codec: PacketCodec = { ...raw, decode: (batches) => raw.decode(packetsOf(batches)) };
 
-  const stream: AudioStream = {
+  const { sampleRate, channels, packetFrames } = config;
+  return {
     format: 'aac',
     codec: 'aac',
-    sampleRate: config.sampleRate,
-    channels: config.channels,
-    frames: (await synced.estimateCount()) * config.packetFrames,
+    sampleRate,
+    channels,
+    frames: synced.estimateCount(await synced.spreadSample()) * packetFrames,
     isEstimate: true,
     audioBytes: range.end - range.start,
-    cutShort: false,
+    losses: { unreadBytes: await synced.unreadLeadingBytes() },
     playsAsIs: false,
-    tags,
-    decode: () => decodeAac(aac, config, packetBatches()),
+    tags: [],
+    decode: (from, losses) => decodeRange(codec, synced.runs(packetFrames, losses), { start: from, end: Infinity }),
   };
-  return stream;
 }

@@ -1,20 +1,22 @@
 import type { Block } from '../../ports';
+import type { Piece } from '../audioStream';
 import { BitReader, codeAt, viewOf } from '../bytes';
+import type { PacketCodec } from '../packets';
 import { integrate, restoreSamples } from './predictor';
 import { readResiduals, type RiceParameters } from './residuals';
 
-export interface AlacConfig extends RiceParameters {
+interface AlacConfig extends RiceParameters {
   packetFrames: number;
   bits: number;
   channels: number;
   sampleRate: number;
 }
 
-const ELEMENT = { single: 0, pair: 1 };
+const ELEMENT = { single: 0, pair: 1, end: 7 };
 const MOST_PACKET_FRAMES = 65536;
 
 /** Finds the codec's settings in an MP4 sample description, where QuickTime nests them one box deeper. */
-export function parseAlacConfig(stsd: Uint8Array): AlacConfig {
+function parseAlacConfig(stsd: Uint8Array): AlacConfig {
   const boxStart = codeAt(stsd, 0, 256).indexOf('\0\0\0\x24alac', 16);
   const view = viewOf(stsd.subarray(boxStart + 12));
   const config = {
@@ -32,7 +34,7 @@ export function parseAlacConfig(stsd: Uint8Array): AlacConfig {
 }
 
 /** Decodes mono and stereo Apple Lossless, a packet at a time. */
-export class AlacDecoder {
+class AlacDecoder {
   private readonly integers: Int32Array[];
   private readonly output: Float32Array[];
 
@@ -51,7 +53,9 @@ export class AlacDecoder {
       if (element > ELEMENT.pair || channel + count > this.config.channels) throw new RangeError('Bad ALAC element.');
       frames = this.readElement(bits, this.integers.slice(channel, (channel += count)));
     }
-    if (bits.remaining < 0) throw new RangeError('An ALAC packet ends early.');
+    // There is no checksum, but damage seldom leaves the end where it should be.
+    const endsRight = bits.read(3) === ELEMENT.end && packet.subarray(Math.ceil(bits.position / 8)).every((byte) => byte === 0);
+    if (!endsRight) throw new RangeError('An ALAC packet does not end with its audio.');
 
     const scale = 2 ** (1 - this.config.bits);
     return this.integers.map((integers, channel) => {
@@ -124,4 +128,30 @@ function unmix(left: Int32Array, right: Int32Array, weight: number, scale: numbe
     right[at] = left[at] - (Math.imul(difference, weight) >> scale);
     left[at] = right[at] + difference;
   }
+}
+
+/** `stsd` is the track's sample description box. */
+export function alacCodec(stsd: Uint8Array): PacketCodec {
+  const config = parseAlacConfig(stsd);
+  const { sampleRate, channels, packetFrames } = config;
+
+  function framesIn(packet: Uint8Array): number {
+    const statesLength = (packet[2] & 0x10) !== 0;
+    const frames = statesLength ? new BitReader(packet, 23).read(32) >>> 0 : packetFrames;
+    return frames <= packetFrames ? frames : 0;
+  }
+
+  async function* decode(batches: AsyncIterable<Uint8Array[]>): AsyncIterable<Piece> {
+    const decoder = new AlacDecoder(config);
+    function soundOf(packet: Uint8Array): Piece {
+      try {
+        return decoder.decode(packet);
+      } catch {
+        return { frames: framesIn(packet), isDamage: true };
+      }
+    }
+    for await (const batch of batches) for (const packet of batch) yield soundOf(packet);
+  }
+
+  return { codec: 'alac', sampleRate, channels, leadInFrames: 0, framesIn, decode };
 }

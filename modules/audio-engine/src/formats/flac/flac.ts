@@ -1,75 +1,116 @@
 import { FLAC } from 'mediabunny';
 
-import type { Block } from '../../ports';
-import type { AudioStream, IndexRange } from '../audioStream';
+import { clamp } from '../../dsp/level';
+import type { AudioStream, IndexRange, Piece } from '../audioStream';
 import type { ByteReader } from '../byteReader';
 import { BitReader, viewOf } from '../bytes';
-import { LibraryInput } from '../libraryInput';
+import { libraryInput } from '../libraryInput';
+import { unreadBytesIn, type Losses } from '../notices';
+import { SeekPoints } from '../packets';
+import { framesOf, keepRanges } from '../pieces';
 import { cutBeforeAudio } from '../refusals';
-import { FlacFrameDecoder } from './frameDecoder';
 import { readLibraryTags } from '../tags/libraryTags';
 import type { RawTag } from '../tags/sourceTags';
+import { FlacFrameDecoder, type FlacFormat } from './frameDecoder';
 
 const MOST_METADATA_BLOCKS = 1000;
+/** The kinds of metadata block that mediabunny passes over. */
+const NOTED_BLOCKS: Record<number, string> = { 2: 'APPLICATION', 5: 'CUE' };
 /** A file with no stated length is taken to be this share of its PCM size, which errs on the short side. */
 const TYPICAL_RATIO = 0.7;
-/** 65,536 stereo frames of 33 bits, stored plainly. */
-const LARGEST_FRAME_BYTES = 544 * 1024;
+/** A seek decodes its way through this much, which costs about as much as one more look into the file. */
+const NEAR_BYTES = 128 * 1024;
 
-async function findAudioStart(reader: ByteReader, { start, end }: IndexRange): Promise<number> {
+interface SeekPoint {
+  position: number;
+  offset: number;
+  /** What to add to a frame's own number to get its position. A file that was cut out of another has one. */
+  shift: number;
+}
+
+async function readMetadata(reader: ByteReader, { start, end }: IndexRange): Promise<{ audioStart: number; noted: RawTag[] }> {
+  const noted: RawTag[] = [];
   for (let at = start + 4, count = 0; at + 4 <= end && count < MOST_METADATA_BLOCKS; count++) {
     const header = viewOf(await reader.read(at, 4)).getInt32(0);
+    const name = NOTED_BLOCKS[(header >> 24) & 0x7f];
+    if (name) noted.push([name, null]);
     at += 4 + (header & 0xffffff);
-    if (header < 0 && at <= end) return at;
+    if (header < 0 && at <= end) return { audioStart: at, noted };
   }
   throw cutBeforeAudio();
 }
 
-export async function openFlac(reader: ByteReader, body: IndexRange, outerTags: RawTag[]): Promise<AudioStream> {
-  const audioStart = await findAudioStart(reader, body);
-  const audioBytes = body.end - audioStart;
-  const streamInfo = new BitReader(await reader.read(body.start + 18, 8));
-  const sampleRate = streamInfo.read(20);
-  const channels = streamInfo.read(3) + 1;
-  const sampleBits = streamInfo.read(5) + 1;
-  const statedFrames = streamInfo.read(18) * 2 ** 18 + streamInfo.read(18);
+function parseStreamInfo(bytes: Uint8Array): FlacFormat & { statedFrames: number } {
+  const bits = new BitReader(bytes, 80);
+  return {
+    blockFrames: viewOf(bytes).getUint16(2),
+    sampleRate: bits.read(20),
+    channels: bits.read(3) + 1,
+    sampleBits: bits.read(5) + 1,
+    statedFrames: bits.read(18) * 2 ** 18 + bits.read(18),
+  };
+}
 
-  async function* decode(): AsyncIterable<Block> {
-    const decoder = new FlacFrameDecoder(channels, sampleBits);
-    let frames = 0;
-    for (let offset = audioStart; offset < body.end;) {
-      const bits = decoder.start((await reader.stream(offset, decoder.input.subarray(0, body.end - offset))).length);
-      const reserve = offset + bits.bytes.length < body.end ? 8 * LARGEST_FRAME_BYTES : 0;
-      while (bits.remaining > reserve) {
-        let block: Block;
-        try {
-          block = decoder.decode(bits);
-        } catch (error) {
-          const isPastTheAudio = statedFrames > 0 && frames >= statedFrames;
-          // A frame that runs off the end is where the file was cut. Any other bad one is damage.
-          if (!isPastTheAudio && bits.remaining > 0) throw error;
-          stream.cutShort = !isPastTheAudio;
-          return;
-        }
-        frames += block[0].length;
-        yield block;
-      }
-      offset += bits.position / 8;
+export async function openFlac(reader: ByteReader, body: IndexRange): Promise<AudioStream> {
+  const { audioStart, noted } = await readMetadata(reader, body);
+  const { statedFrames, ...format } = parseStreamInfo(await reader.read(body.start + 8, 18));
+  const { sampleRate, channels, sampleBits } = format;
+  const audioBytes = body.end - audioStart;
+  const frames = statedFrames || Math.ceil((8 * audioBytes) / (TYPICAL_RATIO * sampleBits * channels));
+  const points = new SeekPoints<SeekPoint>({ position: 0, offset: audioStart, shift: 0 });
+
+  /** Each frame states its place, so the one wanted is found by interpolating between two that lie either side. */
+  async function seek(decoder: FlacFrameDecoder, frame: number): Promise<SeekPoint> {
+    let low = points.atOrBefore(frame);
+    let high = points.after(frame) ?? { position: Math.max(frames, frame + 1), offset: body.end };
+    while (high.offset - low.offset > NEAR_BYTES) {
+      const bytes = high.offset - low.offset;
+      const ahead = (bytes * (frame - low.position)) / (high.position - low.position);
+      if (ahead <= NEAR_BYTES) break;
+      const guess = low.offset + Math.floor(clamp(ahead - NEAR_BYTES / 2, 0, 0.95 * bytes));
+      // The first frame gives the shift.
+      const start = low.offset === audioStart ? audioStart : guess;
+      const { value: found } = await decoder.framesIn({ start, end: high.offset }).next();
+      const shift = found?.start === audioStart ? -found.number : low.shift;
+      const position = found ? found.number + shift + framesOf(found.block) : high.position;
+      // The numbers start again where files were joined.
+      if (position <= low.position) break;
+      if (found && position <= frame) points.add((low = { position, offset: found.end, shift }));
+      else high = { position, offset: start };
     }
+    return low;
   }
 
-  const stream: AudioStream = {
+  async function* piecesFrom(decoder: FlacFrameDecoder, point: SeekPoint, losses: Losses): AsyncIterable<Piece> {
+    let { position, offset, shift } = point;
+    for await (const { start, end, number, block } of decoder.framesIn({ start: offset, end: body.end })) {
+      const missing = number + shift - position;
+      if (missing < 0 || start === audioStart) shift -= missing;
+      else if (missing > 0) yield { frames: missing, isDamage: true };
+      yield block;
+      position = number + shift + framesOf(block);
+      points.add({ position, offset: (offset = end), shift });
+    }
+    if (statedFrames === 0) losses.isCutShort ||= offset < body.end;
+    else if (position < statedFrames) losses.isCutShort = true;
+    else losses.unreadBytes += await unreadBytesIn(reader, { start: offset, end: body.end });
+  }
+
+  return {
     format: 'flac',
     codec: 'flac',
     sampleRate,
     channels,
-    frames: statedFrames || Math.ceil((8 * audioBytes) / (TYPICAL_RATIO * sampleBits * channels)),
+    frames,
     isEstimate: statedFrames === 0,
     audioBytes,
-    cutShort: false,
+    losses: {},
     playsAsIs: false,
-    tags: [...(await readLibraryTags(new LibraryInput(reader, body, FLAC).input)), ...outerTags],
-    decode,
+    tags: [...(await readLibraryTags(libraryInput(reader, body, FLAC))), ...noted],
+    async *decode(from, losses) {
+      const decoder = new FlacFrameDecoder(reader, format);
+      const point = await seek(decoder, from);
+      yield* keepRanges(piecesFrom(decoder, point, losses), [{ start: from, end: Infinity }], point.position);
+    },
   };
-  return stream;
 }

@@ -33,7 +33,8 @@ export const MP3_FRAMING: Framing<Mp3Header> = (bytes, at) => {
   const sideBytes = (isMpeg1 ? [17, 32] : [9, 17])[channels - 1];
   return {
     bytes: Math.floor((frames * kbps * 125) / sampleRate) + ((bytes[at + 2] >> 1) & 1),
-    kind: (sampleRate << 4) | (layer << 2) | channels,
+    // The parts of a joined file may differ in channels.
+    kind: (sampleRate << 2) | layer,
     layer,
     sampleRate,
     channels,

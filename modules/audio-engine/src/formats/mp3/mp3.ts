@@ -1,23 +1,19 @@
 import type { AudioStream } from '../audioStream';
-import { keepRanges } from '../keepRanges';
-import { unsupported } from '../refusals';
+import { decodeRange } from '../packets';
+import { framesOf, keepRanges, rangesAfter } from '../pieces';
 import type { SyncedFrames } from '../syncedFrames';
-import type { RawTag } from '../tags/sourceTags';
-import { LONG_MS } from '../track';
-import { decodeInTurn, decodeSideBySide } from './decodeFrames';
-import type { Mp3Header } from './frameHeader';
+import { MP3_FRAMING, type Mp3Header } from './frameHeader';
 import { parseInfoFrame } from './infoFrame';
+import { mp3Codec } from './mp3Codec';
 
 /** Every Layer III decoder runs this many samples late. */
 const DECODER_DELAY = 529;
-/** About 90 seconds. A shorter track would gain little more than it costs to start the threads. */
-const FEWEST_THREADED_FRAMES = 4_000_000;
 
-export async function openMp3(synced: SyncedFrames<Mp3Header>, tags: RawTag[]): Promise<AudioStream> {
-  const { first, range } = synced;
-  if (first.layer === 2) throw unsupported('an MP2 (MPEG Layer II) file');
-  const [firstFrame] = await synced.sample(range.start, first.bytes);
+export async function openMp3(found: SyncedFrames<Mp3Header>): Promise<AudioStream> {
+  const { first, range } = found;
+  const [firstFrame] = await found.sample(range.start, first.bytes);
   const stated = parseInfoFrame(firstFrame, first);
+  const synced = stated ? found.withoutFirst() : found;
   const audioBytes = range.end - range.start;
 
   const statedFrames = (stated?.count ?? 0) * first.frames;
@@ -30,34 +26,33 @@ export async function openMp3(synced: SyncedFrames<Mp3Header>, tags: RawTag[]): 
   ];
   const statedBytes = stated?.bytes || audioBytes;
   const isEstimate = statedFrames === 0 || Math.abs(audioBytes - statedBytes) > 0.05 * statedBytes + first.bytes;
+  const mayBeJoined = isEstimate || audioBytes > statedBytes + first.bytes;
+  const sampled = mayBeJoined ? await synced.spreadSample() : [];
+  const frames = isEstimate ? synced.estimateCount(sampled) * first.frames : end - start;
+  const channels = sampled.some((frame) => MP3_FRAMING(frame, 0)?.channels === 2) ? 2 : first.channels;
+  const codec = mp3Codec({ ...first, channels }, frames);
 
-  const knownFrames = isEstimate ? (await synced.estimateCount()) * first.frames : end - start;
-  const isThreaded = knownFrames >= FEWEST_THREADED_FRAMES && (1000 * knownFrames) / first.sampleRate <= LONG_MS;
-
-  const stream: AudioStream = {
+  return {
     format: 'mp3',
     codec: 'mp3',
     sampleRate: first.sampleRate,
-    channels: first.channels,
-    frames: knownFrames,
+    channels,
+    frames,
     isEstimate,
     audioBytes,
-    cutShort: isEstimate && audioBytes < statedBytes,
+    losses: { unreadBytes: stated ? 0 : await found.unreadLeadingBytes() },
     playsAsIs: false,
-    tags,
-    async *decode() {
-      const runsOf = (count: number): AsyncIterable<Uint8Array[]> =>
-        synced.batches(range.start + (stated ? first.bytes : 0), count);
-      const blocks = (isThreaded ? decodeSideBySide : decodeInTurn)(runsOf, first);
-      let frames = 0;
-      for await (const block of keepRanges(blocks, ranges)) {
-        frames += block[0].length;
-        yield block;
+    tags: [],
+    async *decode(from, losses) {
+      const left = rangesAfter(ranges, from);
+      const runsFrom = synced.runs(first.frames, losses);
+      let reached = from;
+      for await (const piece of keepRanges(decodeRange(codec, runsFrom, { start: left[0].start, end: Infinity }), left, left[0].start)) {
+        reached += framesOf(piece);
+        yield piece;
       }
-      // Encoders disagree on whether the count takes in the info frame itself.
-      stream.cutShort = synced.endsMidFrame || frames < end - start - first.frames;
-      stream.frames = frames;
+      // Encoders disagree on whether the count takes in the info frame, and a damaged stretch's length is a guess.
+      losses.isCutShort ||= losses.damage.length === 0 && reached < end - start - (audioBytes < statedBytes ? 0 : first.frames);
     },
   };
-  return stream;
 }

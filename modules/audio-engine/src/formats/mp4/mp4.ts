@@ -1,115 +1,101 @@
-import { MP4, QTFF, type InputAudioTrack } from 'mediabunny';
+import { MP4, QTFF } from 'mediabunny';
 
-import type { Block } from '../../ports';
-import { BATCH_PACKETS, decodeAac, parseAacConfig, SAMPLE_PACKETS } from '../aac/aacConfig';
+import { sum } from '../../dsp/statistics';
+import { EngineError, isRefusal } from '../../model/errors';
 import type { AacDecoding } from '../aac/aacDecoding';
-import { AlacDecoder, parseAlacConfig } from '../alac/alacDecoder';
-import type { AudioStream } from '../audioStream';
+import type { AudioStream, IndexRange } from '../audioStream';
 import type { ByteReader } from '../byteReader';
 import { codeAt, viewOf } from '../bytes';
-import { keepRanges } from '../keepRanges';
-import { LibraryInput } from '../libraryInput';
-import { copyProtected, noAudioTrack, unsupported } from '../refusals';
-import { boxAt, boxesIn, readIndex } from './boxes';
-import { readTimeline } from './timeline';
+import { libraryInput } from '../libraryInput';
+import { mixOf, type MixedPart } from '../mix';
+import { noAudioTrack } from '../refusals';
 import { readLibraryTags } from '../tags/libraryTags';
+import { boxAt, boxesIn, readLayout } from './boxes';
+import { openSoundTrack } from './soundTrack';
+import { readPacketIndex } from './timeline';
 
-const PROTECTED_ENTRIES = ['drms', 'enca', 'aavd'];
-const CODEC_NAMES: Record<string, string> = {
-  mp3: 'MP3',
-  opus: 'Opus',
-  vorbis: 'Vorbis',
-  flac: 'FLAC',
-  ac3: 'Dolby Digital',
-  eac3: 'Dolby Digital Plus',
-  pcm: 'uncompressed',
-  samr: 'AMR',
-  sawb: 'AMR',
-};
+/** Writers leave a little slack between packets. More than this is audio that the index never got. */
+const MOST_UNINDEXED = { share: 0.02, bytes: 4096 };
 
-interface PacketCodec extends Pick<AudioStream, 'codec' | 'sampleRate' | 'channels'> {
-  packetFrames: number;
-  decode(batches: AsyncIterable<Uint8Array[]>): AsyncIterable<Block>;
+interface Candidate {
+  isEnabled: boolean;
+  /** Tracks that share a group other than 0 are versions of one another, of which one plays. */
+  group: number;
+  /** `null` where the track cannot be read, for the reason in `failure`. */
+  sound: MixedPart | null;
+  failure?: unknown;
 }
 
-function alacCodec(stsd: Uint8Array): PacketCodec {
-  const config = parseAlacConfig(stsd);
-  async function* decode(batches: AsyncIterable<Uint8Array[]>): AsyncIterable<Block> {
-    const decoder = new AlacDecoder(config);
-    for await (const batch of batches) for (const packet of batch) yield decoder.decode(packet);
-  }
-  const { sampleRate, channels, packetFrames } = config;
-  return { codec: 'alac', sampleRate, channels, packetFrames, decode };
+function readTrackHeader(trak: Uint8Array): Pick<Candidate, 'isEnabled' | 'group'> {
+  const tkhd = viewOf(boxAt(trak, 'tkhd'));
+  const groupAt = tkhd.getUint8(0) === 1 ? 46 : 34;
+  return { isEnabled: (tkhd.getUint8(3) & 1) === 1, group: tkhd.getUint16(groupAt) };
 }
 
-async function codecOf(
-  library: LibraryInput,
-  track: InputAudioTrack,
-  trak: Uint8Array,
-  aac: AacDecoding,
-): Promise<PacketCodec> {
-  const stsd = boxAt(trak, 'mdia/minf/stbl/stsd');
-  const entry = codeAt(stsd, 12);
-  if (PROTECTED_ENTRIES.includes(entry)) throw copyProtected();
-  if (entry === 'alac') return alacCodec(stsd);
-
-  const codec = await track.getCodec();
-  const stated = await track.getDecoderConfig();
-  if (codec !== 'aac' || !stated?.description) {
-    throw unsupported(`an MP4 file with ${CODEC_NAMES[codec?.split('-')[0] ?? entry] ?? 'an unusual kind of'} audio`);
-  }
-  const packets = (await library.firstPackets(track, SAMPLE_PACKETS)).map(({ data }) => data);
-  const config = parseAacConfig(new Uint8Array(stated.description as Uint8Array), packets, stated.numberOfChannels);
-  const { sampleRate, channels, packetFrames } = config;
-  return { codec, sampleRate, channels, packetFrames, decode: (batches) => decodeAac(aac, config, batches) };
+function areVersions(a: Candidate, b: Candidate): boolean {
+  return a === b || (a.group !== 0 && a.group === b.group);
 }
 
-/** The sum of the packet sizes in the index. */
-function indexedBytes(trak: Uint8Array): number {
-  const stsz = viewOf(boxAt(trak, 'mdia/minf/stbl/stsz'));
-  let bytes = stsz.byteLength < 12 ? 0 : stsz.getUint32(4) * stsz.getUint32(8);
-  for (let at = 12; at + 4 <= stsz.byteLength; at += 4) bytes += stsz.getUint32(at);
-  return bytes;
+/** Each enabled track, or the first readable version of it. Where that leaves none, the first readable track. */
+function tracksToPlay(candidates: Candidate[]): Candidate[] {
+  const readable = candidates
+    .filter(({ sound }) => sound)
+    .toSorted((a, b) => Number(b.isEnabled) - Number(a.isEnabled));
+  const enabled = candidates.filter(({ isEnabled }) => isEnabled);
+  const played = new Set(enabled.flatMap((track) => readable.find((other) => areVersions(track, other)) ?? []));
+  return played.size > 0 ? [...played] : readable.slice(0, 1);
 }
 
-/** Reads the main sound track of an MP4, M4A or QuickTime file. */
-export async function openMp4(reader: ByteReader, start: number, aac: AacDecoding): Promise<AudioStream> {
-  const { moov, cutShort } = await readIndex(reader, start);
-  const isQuickTime = codeAt(await reader.read(start + 8, 4), 0) === 'qt  ';
-  const library = new LibraryInput(reader, { start, end: reader.size }, isQuickTime ? QTFF : MP4);
-  const track = await library.input.getPrimaryAudioTrack();
-  const soundTraks = boxesIn(moov, 'trak').filter((box) => codeAt(boxAt(box, 'mdia/hdlr'), 8) === 'soun');
-  const trak = track && soundTraks[track.number - 1];
-  if (!track || !trak) throw noAudioTrack();
+/** Reads the sound of an MP4, M4A or QuickTime file. */
+export async function openMp4(reader: ByteReader, body: IndexRange, aac: AacDecoding): Promise<AudioStream> {
+  const { moov, mediaBytes, unreadBytes, endsEarly, hasUuid } = await readLayout(reader, body);
+  const isQuickTime = codeAt(await reader.read(body.start + 8, 4), 0) === 'qt  ';
+  let isStreaming = false;
+  const input = libraryInput(reader, body, isQuickTime ? QTFF : MP4, () => isStreaming);
+  const tracks = await input.getAudioTracks();
+  const tags = await readLibraryTags(input);
+  if (hasUuid) tags.push(['uuid', null]);
+  const gaplessTag = String(tags.find(([name]) => name === 'iTunSMPB')?.[1]);
+  const movie = { moov, isFragmented: boxAt(moov, 'mvex').length > 0, gaplessTag };
 
-  const { decode, packetFrames, ...format } = await codecOf(library, track, trak, aac);
-  const tags = await readLibraryTags(library.input);
-  const gaplessTag = tags.find(([name]) => name === 'iTunSMPB')?.[1] ?? '';
-  const { ranges, indexedFrames } = readTimeline(moov, trak, { ...format, packetFrames }, gaplessTag);
-  const codedFrames =
-    indexedFrames ?? Math.round((await track.computeDuration()) * format.sampleRate) + ranges[0].start;
-  // The index ends the last packet early, where the recording ends.
-  if (indexedFrames !== null) for (const range of ranges) range.end = Math.min(range.end, indexedFrames);
-
-  async function* batches(track: InputAudioTrack): AsyncIterable<Uint8Array[]> {
-    let batch: Uint8Array[] = [];
-    for await (const { data } of library.packets(track)) {
-      if (batch.push(data) < BATCH_PACKETS) continue;
-      yield batch;
-      batch = [];
+  const traks = boxesIn(moov, 'trak');
+  const candidates: Candidate[] = [];
+  for (const trak of traks.filter((box) => codeAt(boxAt(box, 'mdia/hdlr'), 8) === 'soun')) {
+    const header = readTrackHeader(trak);
+    try {
+      const track = tracks.at(candidates.length);
+      candidates.push({ ...header, sound: track ? await openSoundTrack(movie, trak, track, aac) : null });
+    } catch (failure) {
+      if (failure instanceof EngineError && !isRefusal(failure)) throw failure;
+      candidates.push({ ...header, sound: null, failure });
     }
-    if (batch.length > 0) yield batch;
   }
+  const played = tracksToPlay(candidates);
+  if (played.length === 0) throw candidates[0]?.failure ?? noAudioTrack();
+  const sound = mixOf(played.flatMap((track) => track.sound ?? []));
 
+  // A phone saves spatial audio as another version of its stereo track, so nothing is lost with that.
+  const isLost = (track: Candidate): boolean =>
+    track.sound ? !played.includes(track) : !played.some((other) => areVersions(track, other));
+  // Only in a plain file of compressed sound do the index's sizes add up to the media.
+  const isAllIndexed = !movie.isFragmented && candidates.length === traks.length && !sound.codec.startsWith('pcm');
+  const unindexed = isAllIndexed ? mediaBytes - sum(traks.map((trak) => readPacketIndex(trak).bytes)) : 0;
+  const isIndexStale = unindexed > MOST_UNINDEXED.share * mediaBytes + MOST_UNINDEXED.bytes;
   return {
-    ...format,
+    ...sound,
     format: 'm4a',
-    frames: ranges.reduce((sum, range) => sum + Math.max(0, Math.min(range.end, codedFrames) - range.start), 0),
-    isEstimate: indexedFrames === null,
-    audioBytes: indexedFrames === null ? reader.size - moov.length : indexedBytes(trak),
-    cutShort,
+    audioBytes: movie.isFragmented ? mediaBytes : sound.audioBytes,
+    losses: {
+      isCutShort: Boolean(sound.losses.isCutShort) || (movie.isFragmented && endsEarly),
+      // Where the media's size is stale, the index reaches past it.
+      unreadBytes: Math.max(0, unreadBytes + (isIndexStale || unindexed < 0 ? unindexed : 0)),
+      unreadTracks: candidates.filter(isLost).length,
+    },
     playsAsIs: false,
     tags,
-    decode: () => keepRanges(decode(batches(track)), ranges),
+    decode(from, losses) {
+      isStreaming = true;
+      return sound.decode(from, losses);
+    },
   };
 }

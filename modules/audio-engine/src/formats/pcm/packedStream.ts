@@ -1,6 +1,9 @@
 import { MAX_BLOCK_FRAMES, type Block } from '../../ports';
-import type { AudioStream, IndexRange } from '../audioStream';
+import type { IndexRange, SoundStream } from '../audioStream';
 import type { ByteReader } from '../byteReader';
+import { joinBytes } from '../bytes';
+import type { PacketCodec } from '../packets';
+import { partOf } from '../pieces';
 
 /** A codec whose audio is a row of equal units: one frame of PCM, or one block of ADPCM. */
 export interface PackedCodec {
@@ -20,27 +23,47 @@ export interface PackedDecoder {
   decode(units: number): void;
 }
 
-type PackedStream = Pick<AudioStream, 'codec' | 'frames' | 'audioBytes' | 'cutShort' | 'isEstimate' | 'decode'>;
+interface PackedStream extends Pick<SoundStream, 'codec' | 'frames' | 'audioBytes' | 'isEstimate'> {
+  decode(from: number): AsyncIterable<Block>;
+}
 
-/** The audio in `range`, which reaches past the end of a file that is cut short. */
+/** The audio in a range of the file's bytes. */
 export function packedStream(reader: ByteReader, { start, end }: IndexRange, codec: PackedCodec): PackedStream {
   const { unitBytes, unitFrames } = codec;
-  const audioBytes = Math.max(0, Math.min(end, reader.size) - start);
+  const audioBytes = Math.max(0, end - start);
   const frames = Math.floor(audioBytes / unitBytes) * unitFrames + (codec.partialFrames?.(audioBytes % unitBytes) ?? 0);
 
-  async function* decode(): AsyncIterable<Block> {
+  async function* decode(from: number): AsyncIterable<Block> {
     const mostUnits = Math.max(1, Math.floor(MAX_BLOCK_FRAMES / unitFrames));
     const decoder = codec.createDecoder(mostUnits);
-    for (let unit = 0; unit * unitFrames < frames; unit += mostUnits) {
+    for (let unit = Math.floor(from / unitFrames); unit * unitFrames < frames; unit += mostUnits) {
       const count = Math.min(mostUnits * unitFrames, frames - unit * unitFrames);
       const units = Math.ceil(count / unitFrames);
       await reader.stream(start + unit * unitBytes, decoder.input.subarray(0, units * unitBytes));
       decoder.decode(units);
-      yield decoder.output.map((samples) => samples.subarray(0, count));
+      yield partOf(decoder.output, Math.max(0, from - unit * unitFrames), count);
     }
   }
 
-  return { codec: codec.name, frames, audioBytes, cutShort: end > reader.size, isEstimate: false, decode };
+  return { codec: codec.name, frames, audioBytes, isEstimate: false, decode };
+}
+
+/** PCM that comes in packets, as in an MP4 file. */
+export function pcmPacketCodec(pcm: PackedCodec, sampleRate: number, channels: number): PacketCodec {
+  const framesIn = ({ length }: Uint8Array): number => Math.floor(length / pcm.unitBytes);
+  async function* decode(batches: AsyncIterable<Uint8Array[]>): AsyncIterable<Block> {
+    const { input, output, decode: unpack } = pcm.createDecoder(MAX_BLOCK_FRAMES);
+    for await (const batch of batches) {
+      const bytes = joinBytes(batch);
+      for (let at = 0; at < bytes.length; at += input.length) {
+        const part = bytes.subarray(at, at + input.length);
+        input.set(part);
+        unpack(framesIn(part));
+        yield partOf(output, 0, framesIn(part));
+      }
+    }
+  }
+  return { codec: pcm.name, sampleRate, channels, leadInFrames: 0, framesIn, decode };
 }
 
 /** Buffers for a decoder that is written in TypeScript. */

@@ -8,6 +8,7 @@ import { drain } from '../../drain';
 import type { ExportMetadata } from '../../model/export';
 import type { Block, ByteSink } from '../../ports';
 import { AAC_RATES } from '../aac/aacConfig';
+import type { Cover } from '../track';
 
 /** Nothing is written before this much is ready, so an encode that is discarded has cost few writes. */
 const HELD_BYTES = 2 ** 22;
@@ -18,11 +19,12 @@ function audioSpecificConfig({ sampleRate, channels }: AudioSpec): Uint8Array {
   return Uint8Array.of(bits >> 8, bits);
 }
 
-function m4aTags({ title, artist, aiNote, explicit }: ExportMetadata): MetadataTags {
+function m4aTags({ title, artist, aiNote, explicit }: ExportMetadata, cover?: Cover): MetadataTags {
   return {
     ...(title && { title }),
     ...(artist && { artist }),
     ...(aiNote && { comment: aiNote }),
+    ...(cover && { images: [{ ...cover, kind: 'coverFront' }] }),
     raw: { rtng: Uint8Array.of(explicit ? 1 : 0) },
   };
 }
@@ -44,7 +46,7 @@ export async function writeM4a(sink: ByteSink, spec: AudioSpec, blocks: AsyncIte
   const track = new EncodedAudioPacketSource('aac');
   output.addAudioTrack(track);
   // Without the time of writing, the same export is the same bytes.
-  output.setMetadataTags({ creationTime: null, ...(metadata && m4aTags(metadata)) });
+  output.setMetadataTags({ creationTime: null, ...(metadata && m4aTags(metadata, spec.cover)) });
 
   async function* muxedPackets(): AsyncGenerator<Uint8Array> {
     // The priming packet's negative time and the last packet's short duration become the edit list.

@@ -75,7 +75,7 @@ export async function writeWav(
   } finally {
     await writing;
   }
-  const rest = bytesOf(padding(dataBytes), spec.metadata ? wavTagChunks(spec.metadata) : []);
+  const rest = bytesOf(padding(dataBytes), spec.metadata ? wavTagChunks(spec.metadata, spec.cover) : []);
   await sink.write(bytesOf(filling.subarray(0, filled), rest));
   await sink.write(header(spec, sampleBytes, dataBytes, rest.length), 0);
 }
