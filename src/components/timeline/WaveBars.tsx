@@ -8,7 +8,7 @@ import { dbToGain, type Waveform } from 'audio-engine';
 
 import { barsPath } from './bars';
 import { LivePath } from './LivePath';
-import { BAR_WIDTH } from './measures';
+import { BAR_STROKE } from './measures';
 import type { Viewport } from './viewport';
 
 /** The share of the band's height that the highest peak takes. */
@@ -24,7 +24,7 @@ interface WaveBarsProps {
   height: number;
 }
 
-interface LayerProps extends Omit<WaveBarsProps, 'before' | 'render'> {
+interface SideBarsProps extends Omit<WaveBarsProps, 'before' | 'render'> {
   side: Side;
   waveform: Waveform;
   reach: number;
@@ -32,7 +32,16 @@ interface LayerProps extends Omit<WaveBarsProps, 'before' | 'render'> {
   ghost?: boolean;
 }
 
-function Layer({ side, waveform, reach, ghost = false, mode, dividerMs, viewport, height }: LayerProps): ReactElement {
+function SideBars({
+  side,
+  waveform,
+  reach,
+  ghost = false,
+  mode,
+  dividerMs,
+  viewport,
+  height,
+}: SideBarsProps): ReactElement {
   const palette = usePalette();
   const shape = useMemo(() => ({ waveform, reach, middleY: Math.round(height / 2) }), [waveform, reach, height]);
   const isLeft = (side === 'before') !== ghost;
@@ -45,7 +54,7 @@ function Layer({ side, waveform, reach, ghost = false, mode, dividerMs, viewport
       testID={ghost ? undefined : `${side}-bars`}
       path={path}
       stroke={side === 'after' ? palette.blue : ghost ? palette.beforeBars : palette.grey}
-      strokeWidth={BAR_WIDTH}
+      strokeWidth={BAR_STROKE}
       strokeOpacity={ghost ? GHOST_OPACITY[side] : 1}
     />
   );
@@ -59,10 +68,10 @@ export function WaveBars({ before, render, ...shared }: WaveBarsProps): ReactEle
   const reach = highest > 0 ? (FILL * shared.height) / 2 / highest : 0;
   return (
     <>
-      {after && <Layer side="before" ghost waveform={before} reach={reach} {...shared} />}
-      {after && <Layer side="after" ghost waveform={after} reach={reach * afterGain} {...shared} />}
-      <Layer side="before" waveform={before} reach={reach} {...shared} />
-      {after && <Layer side="after" waveform={after} reach={reach * afterGain} {...shared} />}
+      {after && <SideBars side="before" ghost waveform={before} reach={reach} {...shared} />}
+      {after && <SideBars side="after" ghost waveform={after} reach={reach * afterGain} {...shared} />}
+      <SideBars side="before" waveform={before} reach={reach} {...shared} />
+      {after && <SideBars side="after" waveform={after} reach={reach * afterGain} {...shared} />}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { peakBetween, type Waveform } from 'audio-engine';
 
-import { BAR_PITCH, BAR_WIDTH } from './measures';
+import { BAR_PITCH, BAR_STROKE } from './measures';
 import { msPerPoint, timeAt, xOf, type Viewport } from './viewport';
 
 export interface BarShape {
@@ -29,7 +29,7 @@ export function barsPath(
   for (let bar = first; bar < end; bar++) {
     const peak = peakBetween(waveform, bar * barMs, (bar + 1) * barMs);
     // The round caps add the rest, and leave a dot for silence.
-    const half = Math.max(0.25, Math.round(peak * reach * 2 - BAR_WIDTH) / 2);
+    const half = Math.max(0.25, Math.round(peak * reach * 2 - BAR_STROKE) / 2);
     path += `M${firstX + (bar - first) * BAR_PITCH} ${middleY - half}v${2 * half}`;
   }
   return path;
