@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CARD_RADIUS, GUTTER } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 
+import { AboveKeyboard } from './AboveKeyboard';
 import { Label } from './Label';
 
 interface DialogProps {
@@ -32,7 +33,7 @@ export function Dialog({ visible, title, message, onClose, sticky, children }: D
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: palette.scrim }]}>
+      <AboveKeyboard style={[styles.fill, { backgroundColor: palette.scrim }]}>
         <View style={[styles.stage, { paddingTop: insets.top + GUTTER, paddingBottom: insets.bottom + GUTTER }]}>
           {!sticky && <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />}
           <View onAccessibilityEscape={onClose} style={[styles.card, { backgroundColor: palette.surface }]}>
@@ -49,7 +50,7 @@ export function Dialog({ visible, title, message, onClose, sticky, children }: D
             </ScrollView>
           </View>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }

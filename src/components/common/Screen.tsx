@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, TOUCH_SIZE } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 
+import { AboveKeyboard } from './AboveKeyboard';
 import { Label } from './Label';
 import { RoundButton } from './RoundButton';
 
@@ -38,10 +39,7 @@ export function Screen({ title, onBack = goBack, actions, grouped, children }: S
     paddingRight: insets.right,
   };
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.fill, { backgroundColor: grouped ? palette.groupedPage : palette.page }]}
-    >
+    <AboveKeyboard style={[styles.fill, { backgroundColor: grouped ? palette.groupedPage : palette.page }]}>
       <View style={[styles.fill, edges]}>
         <View style={styles.header}>
           <View style={styles.side}>
@@ -58,7 +56,7 @@ export function Screen({ title, onBack = goBack, actions, grouped, children }: S
         </View>
         {children}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
