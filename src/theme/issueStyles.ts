@@ -14,10 +14,10 @@ export const ISSUE_STYLES: Record<IssueType, IssueStyle> = {
   harshness: { name: 'Harshness', color: 'orange', symbol: 'harshness' },
   mud: { name: 'Mud', color: 'brown', symbol: 'mud' },
   sibilance: { name: 'Sibilance', color: 'purple', symbol: 'sibilance' },
-  noise: { name: 'Noise', color: 'grey', symbol: 'sibilance' },
+  noise: { name: 'Noise', color: 'green', symbol: 'noise' },
   peaks: { name: 'Peaks', color: 'pink', symbol: 'peaks' },
   stereo: { name: 'Stereo', color: 'teal', symbol: 'stereo' },
   loudness: { name: 'Loudness', color: 'indigo', symbol: 'loudness' },
-  headroom: { name: 'Headroom', color: 'green', symbol: 'headroom' },
+  headroom: { name: 'Headroom', color: 'pink', symbol: 'headroom' },
   silence: { name: 'Silence', color: 'grey', symbol: 'silence' },
 };

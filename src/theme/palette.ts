@@ -9,6 +9,8 @@ const LIGHT = {
   /** A card that lies on the plain page. */
   well: '#F2F2F7',
   chip: '#E5E5EA',
+  /** The chosen segment, on `chip`. */
+  raised: '#FFFFFF',
   hairline: '#C6C6C8',
   scrim: 'rgba(0, 0, 0, 0.4)',
 
@@ -51,6 +53,7 @@ const DARK: Palette = {
   surface: '#1C1C1E',
   well: '#1C1C1E',
   chip: '#2C2C2E',
+  raised: '#48484A',
   hairline: '#38383A',
   scrim: 'rgba(0, 0, 0, 0.65)',
 

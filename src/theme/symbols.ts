@@ -16,6 +16,7 @@ export const SYMBOLS = {
   delete: ['trash', 'trash-can-outline'],
   rename: ['pencil', 'pencil-outline'],
   reset: ['arrow.counterclockwise', 'restore'],
+  undo: ['arrow.uturn.backward', 'arrow-u-left-top'],
   play: ['play.fill', 'play'],
   pause: ['pause.fill', 'pause'],
   skipBack: ['gobackward.15', 'rewind-15'],
@@ -25,6 +26,9 @@ export const SYMBOLS = {
   zoomOut: ['minus.magnifyingglass', 'magnify-minus-outline'],
   blind: ['eye.slash', 'eye-off-outline'],
   controls: ['slider.horizontal.3', 'tune-variant'],
+  listen: ['ear', 'ear-hearing'],
+  music: ['music.note', 'music-note'],
+  speech: ['mic.fill', 'microphone'],
   checklist: ['checklist', 'format-list-checks'],
   wash: ['sparkles', 'creation'],
   waveform: ['waveform', 'waveform'],
@@ -43,6 +47,7 @@ export const SYMBOLS = {
   loudness: ['speaker.wave.2.fill', 'volume-high'],
   headroom: ['arrow.up.to.line', 'arrow-collapse-up'],
   stereo: ['arrow.left.and.right', 'arrow-left-right'],
+  noise: ['wind', 'weather-windy'],
   silence: ['speaker.slash.fill', 'volume-off'],
 } satisfies Record<string, [SFSymbol, keyof typeof MaterialCommunityIcons.glyphMap]>;
 

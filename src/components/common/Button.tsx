@@ -24,6 +24,8 @@ interface ButtonProps extends Omit<TappableProps, 'children'> {
   kind?: ButtonKind;
   symbol?: SymbolName;
   busy?: boolean;
+  /** In a bar of fixed height, where it has little width to spare. */
+  inBar?: boolean;
 }
 
 export function Button({
@@ -31,6 +33,7 @@ export function Button({
   kind = 'tinted',
   symbol,
   busy,
+  inBar,
   disabled,
   style,
   ...tappable
@@ -43,14 +46,14 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       {...tappable}
-      style={[styles.button, fill && { backgroundColor: palette[fill] }, style]}
+      style={[styles.button, inBar && styles.inBar, fill && { backgroundColor: palette[fill] }, style]}
     >
       {busy ? <ActivityIndicator color={palette[ink]} /> : symbol && <Icon name={symbol} size={20} color={ink} />}
       <Label
-        look={kind === 'filled' ? 'headline' : 'strong'}
+        look={kind === 'filled' && !inBar ? 'headline' : 'strong'}
         color={ink}
         centered
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={inBar ? 1.15 : 1.6}
         style={styles.title}
       >
         {title}
@@ -70,5 +73,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 8,
   },
+  inBar: { paddingHorizontal: 8, paddingVertical: 0, gap: 6 },
   title: { flexShrink: 1 },
 });

@@ -7,31 +7,44 @@ import { TONES, type Tone } from '@/src/theme/tones';
 
 import { Icon } from './Icon';
 import { Label } from './Label';
+import { IconButton } from './RoundButton';
 
 interface CalloutProps {
   tone: Tone;
   message: string;
+  /** Gives it a close button. */
+  onDismiss?: () => void;
   /** A button that answers it. */
   children?: ReactNode;
 }
 
-/** A message in the page. A failure is also announced to screen readers. */
-export function Callout({ tone, message, children }: CalloutProps): ReactElement {
+/** A message in the page. A failure, or news that can be dismissed, is also announced to screen readers. */
+export function Callout({ tone, message, onDismiss, children }: CalloutProps): ReactElement {
   const { color, symbol } = TONES[tone];
   const backgroundColor = `${usePalette()[color]}1A`;
-  const isFailure = tone === 'fail';
+  const isAlert = tone === 'fail' || onDismiss !== undefined;
 
   useEffect(() => {
-    if (isFailure) AccessibilityInfo.announceForAccessibility(message);
-  }, [isFailure, message]);
+    if (isAlert) AccessibilityInfo.announceForAccessibility(message);
+  }, [isAlert, message]);
 
   return (
-    <View role={isFailure ? 'alert' : undefined} style={[styles.callout, { backgroundColor }]}>
+    <View role={isAlert ? 'alert' : undefined} style={[styles.callout, { backgroundColor }]}>
       <View style={styles.line}>
         <Icon name={symbol} size={19} color={color} />
         <Label look="secondary" style={styles.message}>
           {message}
         </Label>
+        {onDismiss && (
+          <IconButton
+            symbol="close"
+            label="Dismiss"
+            size={17}
+            color="mutedInk"
+            onPress={onDismiss}
+            style={styles.close}
+          />
+        )}
       </View>
       {children}
     </View>
@@ -42,4 +55,5 @@ const styles = StyleSheet.create({
   callout: { borderRadius: GROUP_RADIUS, padding: 12, gap: 10 },
   line: { flexDirection: 'row', gap: 10 },
   message: { flex: 1 },
+  close: { margin: -12 },
 });

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { BAR_TEXT_SCALE } from '@/src/theme/measures';
 import { usePalette, type PaletteColor } from '@/src/theme/palette';
-import { TEXT_STYLES, type TextRole } from '@/src/theme/typography';
+import { BAR_TEXT_SCALE, BROWSER_TEXT_SCALE, MAX_TEXT_SCALE, TEXT_STYLES, type TextRole } from '@/src/theme/typography';
 
 interface LabelProps extends TextProps {
   look?: TextRole;
@@ -25,13 +24,17 @@ export function Label({
   ...text
 }: LabelProps): ReactElement {
   const palette = usePalette();
+  const face = TEXT_STYLES[look];
+  const maxScale = text.maxFontSizeMultiplier ?? (inBar ? BAR_TEXT_SCALE : MAX_TEXT_SCALE);
+  const scale = Math.min(BROWSER_TEXT_SCALE, maxScale);
   return (
     <Text
-      {...(inBar && { numberOfLines: 1, maxFontSizeMultiplier: BAR_TEXT_SCALE })}
+      numberOfLines={inBar ? 1 : undefined}
       {...text}
+      maxFontSizeMultiplier={maxScale}
       style={[
-        TEXT_STYLES[look],
-        { color: palette[color] },
+        face,
+        { color: palette[color], fontSize: face.fontSize * scale, lineHeight: face.lineHeight * scale },
         figures && styles.figures,
         centered && styles.centered,
         style,

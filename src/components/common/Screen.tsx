@@ -1,14 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSize } from '@/src/hooks/useSize';
 import { GUTTER, TOUCH_SIZE } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 
 import { AboveKeyboard } from './AboveKeyboard';
 import { Label } from './Label';
 import { RoundButton } from './RoundButton';
+
+const GAP = 10;
 
 /** A screen opened by a link has nothing behind it, so Back leads to the Library. */
 function goBack(): void {
@@ -28,10 +31,13 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** The page, its header and its safe edges. It shrinks for the keyboard, on edge-to-edge Android too. */
+/** The page, its header and its safe edges. */
 export function Screen({ title, onBack = goBack, actions, grouped, children }: ScreenProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const [actionsSize, measureActions] = useSize(TOUCH_SIZE);
+  const headerWidth = useWindowDimensions().width - insets.left - insets.right - 2 * GUTTER;
+  const titleRoom = headerWidth - TOUCH_SIZE - actionsSize.width - 2 * GAP;
   const edges = {
     paddingTop: insets.top,
     paddingBottom: insets.bottom,
@@ -42,17 +48,20 @@ export function Screen({ title, onBack = goBack, actions, grouped, children }: S
     <AboveKeyboard style={[styles.fill, { backgroundColor: grouped ? palette.groupedPage : palette.page }]}>
       <View style={[styles.fill, edges]}>
         <View style={styles.header}>
-          <View style={styles.side}>
+          {/* As wide as the actions, which centres the title, until the title needs the room. */}
+          <View style={[styles.side, styles.yielding, { flexBasis: actionsSize.width }]}>
             {onBack && <RoundButton symbol="back" label="Back" color="ink" onPress={onBack} />}
           </View>
-          <View style={styles.fill}>
+          <View style={[styles.title, { maxWidth: titleRoom }]}>
             {title !== undefined && (
               <Label look="headline" role="heading" centered inBar>
                 {title}
               </Label>
             )}
           </View>
-          <View style={styles.side}>{actions}</View>
+          <View onLayout={measureActions} style={styles.side}>
+            {actions}
+          </View>
         </View>
         {children}
       </View>
@@ -65,10 +74,12 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: GAP,
     paddingHorizontal: GUTTER,
     paddingVertical: 6,
     zIndex: 1,
   },
-  side: { flexDirection: 'row', gap: 12, minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE },
+  title: { flexGrow: 1 },
+  yielding: { flexShrink: 1 },
+  side: { flexDirection: 'row', gap: GAP, minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE },
 });

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import type { ComponentPropsWithRef, ReactElement } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
 
 import { GUTTER, TOUCH_SIZE } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
@@ -7,7 +7,7 @@ import { TEXT_STYLES } from '@/src/theme/typography';
 
 import { Label } from './Label';
 
-interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends ComponentPropsWithRef<typeof TextInput> {
   label: string;
   error?: string;
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useColorScheme, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { Label } from '@/src/components/common/Label';
@@ -25,7 +25,6 @@ interface SegmentsProps<Value> {
 
 export function Segments<Value>({ label, segments, value, onChange }: SegmentsProps<Value>): ReactElement {
   const palette = usePalette();
-  const thumbColor = useColorScheme() === 'dark' ? '#48484A' : palette.surface;
   const share = 100 / segments.length;
   const chosen = segments.findIndex((segment) => segment.value === value);
   const slide = useAnimatedStyle(() => ({ left: withTiming(`${chosen * share}%`, { duration: MOTION_MS }) }));
@@ -34,7 +33,7 @@ export function Segments<Value>({ label, segments, value, onChange }: SegmentsPr
     <View role="radiogroup" aria-label={label} style={styles.row}>
       <View style={[styles.track, { backgroundColor: palette.chip }]}>
         <Animated.View style={[styles.slot, { width: `${share}%` }, slide]}>
-          <View style={[styles.thumb, { backgroundColor: thumbColor }]} />
+          <View style={[styles.thumb, { backgroundColor: palette.raised }]} />
         </Animated.View>
       </View>
       {segments.map((segment, index) => (
@@ -56,7 +55,7 @@ export function Segments<Value>({ label, segments, value, onChange }: SegmentsPr
               ))}
             </View>
           )}
-          <Label look={index === chosen ? 'strong' : 'secondary'} inBar style={styles.title}>
+          <Label look={index === chosen ? 'label' : 'secondary'} inBar maxFontSizeMultiplier={1.15}>
             {segment.label}
           </Label>
         </Tappable>
@@ -70,8 +69,7 @@ const styles = StyleSheet.create({
   track: { position: 'absolute', left: 0, right: 0, top: 4, bottom: 4, borderRadius: GROUP_RADIUS },
   slot: { position: 'absolute', top: 0, bottom: 0, padding: 2 },
   thumb: { flex: 1, borderRadius: GROUP_RADIUS - 2, boxShadow: SOFT_SHADOW },
-  segment: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
-  swatch: { width: 10, height: 10, borderRadius: 5, overflow: 'hidden', flexDirection: 'row' },
+  segment: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 5 },
+  swatch: { width: 8, height: 8, borderRadius: 4, overflow: 'hidden', flexDirection: 'row' },
   fill: { flex: 1 },
-  title: { fontSize: 14, lineHeight: 19 },
 });

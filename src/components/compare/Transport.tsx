@@ -1,60 +1,47 @@
 import { useFocusEffect } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/src/components/common/Icon';
 import { Label } from '@/src/components/common/Label';
-import { Tappable } from '@/src/components/common/Tappable';
-import { GUTTER, TOUCH_SIZE } from '@/src/theme/measures';
-import { usePalette } from '@/src/theme/palette';
-import { selectionHaptic } from '@/src/utils/haptics';
+import { useSize } from '@/src/hooks/useSize';
+import { GUTTER } from '@/src/theme/measures';
 import { formatTime } from 'audio-engine';
 
 import { PlayButtons } from './PlayButtons';
-import { TimeReadout } from './TimeReadout';
-import { usePlayback, usePlayer } from './usePlayer';
+import { readoutWidth, TimeReadout } from './TimeReadout';
+import { usePlayer } from './usePlayer';
 
-function LoopButton(): ReactElement {
-  const palette = usePalette();
-  const { canPlay, toggleLoop } = usePlayer();
-  const { looping } = usePlayback();
-  return (
-    <Tappable
-      role="switch"
-      aria-label="Loop"
-      aria-checked={looping}
-      disabled={!canPlay}
-      style={[styles.loop, looping && { backgroundColor: `${palette.loop}55` }]}
-      onPress={() => {
-        toggleLoop();
-        selectionHaptic();
-      }}
-    >
-      <Icon name="loop" color={looping ? 'ink' : 'mutedInk'} />
-    </Tappable>
-  );
+const SMALL_READOUT = 17;
+/** Both ends ask for this, which centres Play where there is room. Where there is not, the time gives way first. */
+const END_WIDTH = 132;
+
+interface TransportProps {
+  /** A large readout stands over the buttons. */
+  roomy?: boolean;
+  /** The screen's main button. */
+  children?: ReactNode;
 }
 
-/** Compact is one row; otherwise a large readout stands over the buttons. */
-export function Transport({ compact = false }: { compact?: boolean }): ReactElement {
+export function Transport({ roomy, children }: TransportProps): ReactElement {
   const { durationMs, holdOpen } = usePlayer();
+  const [timeRoom, measureTime] = useSize(END_WIDTH);
   // Sound never plays on behind a screen that has no way to stop it.
   useFocusEffect(holdOpen);
 
   return (
-    <View style={styles.transport}>
-      {!compact && <TimeReadout fontSize={34} centered />}
+    <View style={[styles.transport, roomy && styles.roomy]}>
+      {roomy && <TimeReadout fontSize={34} centered precise />}
       <View style={styles.row}>
-        <View style={styles.side}>
-          {compact && <TimeReadout fontSize={19} centered={false} />}
-          <Label look={compact ? 'tiny' : 'footnote'} color="mutedInk" figures inBar>
-            {`${compact ? 'of' : 'Length'} ${formatTime(durationMs)}`}
+        <View onLayout={measureTime} style={styles.time}>
+          {!roomy && (
+            <TimeReadout fontSize={SMALL_READOUT} precise={timeRoom.width >= readoutWidth(SMALL_READOUT, true)} />
+          )}
+          <Label look={roomy ? 'footnote' : 'tiny'} color="mutedInk" figures inBar maxFontSizeMultiplier={1.1}>
+            {`${roomy ? 'Length' : 'of'} ${formatTime(durationMs)}`}
           </Label>
         </View>
-        <PlayButtons gap={compact ? 2 : 14} />
-        <View style={[styles.side, styles.end]}>
-          <LoopButton />
-        </View>
+        <PlayButtons gap={roomy ? 4 : 0} />
+        <View style={children ? styles.main : styles.empty}>{children}</View>
       </View>
     </View>
   );
@@ -62,14 +49,9 @@ export function Transport({ compact = false }: { compact?: boolean }): ReactElem
 
 const styles = StyleSheet.create({
   transport: { alignItems: 'center', paddingHorizontal: GUTTER },
+  roomy: { paddingTop: 6 },
   row: { alignSelf: 'stretch', height: 56, flexDirection: 'row', alignItems: 'center' },
-  side: { flex: 1 },
-  end: { alignItems: 'flex-end' },
-  loop: {
-    width: TOUCH_SIZE,
-    height: TOUCH_SIZE,
-    borderRadius: TOUCH_SIZE / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  time: { flexBasis: END_WIDTH, flexGrow: 1, flexShrink: 20, minWidth: readoutWidth(SMALL_READOUT, false) },
+  main: { flexBasis: END_WIDTH, flexGrow: 1, flexShrink: 1, paddingLeft: 4, alignItems: 'flex-end' },
+  empty: { flexBasis: END_WIDTH, flexGrow: 1, flexShrink: 20 },
 });

@@ -2,9 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { adjustableProps } from '@/src/components/common/adjustable';
-import { Icon } from '@/src/components/common/Icon';
 import { Label } from '@/src/components/common/Label';
-import { Tappable } from '@/src/components/common/Tappable';
+import { IconButton } from '@/src/components/common/RoundButton';
 import { GUTTER, TOUCH_SIZE } from '@/src/theme/measures';
 import { selectionHaptic } from '@/src/utils/haptics';
 import { CONTROLS, formatControl, snapControl, type ControlId } from 'audio-engine';
@@ -43,12 +42,16 @@ export function ControlRow({ id, value, resting, idleReason, onChange, onReset }
     onChange(next);
   };
 
+  const end = (limit: number): ReactElement => (
+    <Label look="tiny" color="mutedInk" inBar>
+      {formatControl(id, limit)}
+    </Label>
+  );
+
   return (
     <View style={styles.row}>
-      <View style={styles.line}>
-        <Label look="row" style={styles.grow}>
-          {label}
-        </Label>
+      <View style={styles.heading}>
+        <Label look="row">{label}</Label>
         <Label look="row" color="blueInk" figures>
           {formatControl(id, shown)}
         </Label>
@@ -71,26 +74,33 @@ export function ControlRow({ id, value, resting, idleReason, onChange, onReset }
           onDrag={(position) => setDragged(position === null ? null : valueAt(position))}
           onRelease={(position) => commit(valueAt(position))}
         />
-        <Tappable aria-label={`Reset ${label}`} disabled={value === resting} onPress={onReset} style={styles.reset}>
-          <Icon name="reset" size={20} color="blue" />
-        </Tappable>
+        <IconButton
+          symbol="reset"
+          label={`Reset ${label}`}
+          size={20}
+          color={value === resting ? 'mutedInk' : 'blue'}
+          disabled={value === resting}
+          onPress={onReset}
+        />
       </View>
       <View style={styles.range}>
-        <Label look="tiny" color="mutedInk">
-          {formatControl(id, min)}
-        </Label>
-        <Label look="tiny" color="mutedInk">
-          {formatControl(id, max)}
-        </Label>
+        {end(min)}
+        {end(max)}
       </View>
     </View>
   );
 }
 
+/** Brings the reset's symbol in line with the value above it. */
+const RESET_OVERHANG = 12;
+
 const styles = StyleSheet.create({
   row: { paddingHorizontal: GUTTER, paddingVertical: 10 },
-  line: { flexDirection: 'row', alignItems: 'center' },
-  grow: { flex: 1 },
-  reset: { width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: 'flex-end', justifyContent: 'center' },
-  range: { flexDirection: 'row', justifyContent: 'space-between', marginRight: TOUCH_SIZE, marginTop: -4 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
+  line: { flexDirection: 'row', alignItems: 'center', marginRight: -RESET_OVERHANG },
+  range: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginRight: TOUCH_SIZE - RESET_OVERHANG,
+  },
 });

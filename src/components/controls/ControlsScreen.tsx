@@ -5,34 +5,41 @@ import { Screen } from '@/src/components/common/Screen';
 import { ScrollColumn } from '@/src/components/common/ScrollColumn';
 import { CompareSwitch } from '@/src/components/compare/CompareSwitch';
 import { Transport } from '@/src/components/compare/Transport';
-import { JobSpinner } from '@/src/components/workspace/JobSpinner';
 import { useOpenProject } from '@/src/components/workspace/OpenProject';
 import { PresetChips } from '@/src/components/workspace/PresetChips';
-import { ProjectError } from '@/src/components/workspace/ProjectError';
-import { ShortfallCallout } from '@/src/components/workspace/ShortfallCallout';
+import { StatusStrip } from '@/src/components/workspace/StatusStrip';
+import { useWindowShape } from '@/src/hooks/useWindowShape';
+import { PLAYER_WIDTH } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 
 import { ControlList } from './ControlList';
 
 export function ControlsScreen(): ReactElement {
   const view = useOpenProject();
-  const palette = usePalette();
+  const isSideways = useWindowShape() === 'sideways';
+  const edge = { borderColor: usePalette().hairline };
   return (
-    <Screen title="Controls" grouped actions={<JobSpinner projectId={view.project.id} />}>
-      <PresetChips view={view} />
-      <ScrollColumn>
-        <ProjectError />
-        <ControlList view={view} />
-        <ShortfallCallout view={view} />
-      </ScrollColumn>
-      <View style={[styles.player, { borderColor: palette.hairline }]}>
-        <CompareSwitch view={view} />
-        <Transport compact />
+    <Screen title="Controls" grouped>
+      <PresetChips />
+      <View style={[styles.fill, isSideways && styles.panes]}>
+        <View style={styles.fill}>
+          <ScrollColumn>
+            <ControlList />
+          </ScrollColumn>
+        </View>
+        <View style={[isSideways ? styles.beside : styles.below, edge]}>
+          <StatusStrip />
+          <CompareSwitch view={view} />
+          <Transport />
+        </View>
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  player: { borderTopWidth: StyleSheet.hairlineWidth, paddingTop: 6 },
+  fill: { flex: 1 },
+  panes: { flexDirection: 'row-reverse' },
+  below: { borderTopWidth: StyleSheet.hairlineWidth, paddingTop: 4 },
+  beside: { width: PLAYER_WIDTH, justifyContent: 'flex-end' },
 });

@@ -76,7 +76,7 @@ export function LoopStrip({ viewport, over }: LoopStripProps): ReactElement {
         <View testID="loop-strip" aria-hidden collapsable={false} style={styles.target}>
           <Animated.View style={[styles.strip, { backgroundColor: palette.chip }, grow]}>
             {!loop && (
-              <Label look="tiny" color="mutedInk" centered numberOfLines={1} allowFontScaling={false}>
+              <Label look="tiny" color="mutedInk" centered numberOfLines={1} maxFontSizeMultiplier={1}>
                 Drag here to loop a passage
               </Label>
             )}

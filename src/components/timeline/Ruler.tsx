@@ -7,8 +7,8 @@ import { usePalette } from '@/src/theme/palette';
 
 import { AtTime } from './AtTime';
 import { RULER_HEIGHT } from './measures';
-import { formatMoment, roundStep } from './timeSlider';
-import type { Neighbourhood, Viewport } from './viewport';
+import { formatMoment } from './timeSlider';
+import { roundStep, type Neighbourhood, type Viewport } from './viewport';
 
 const LABEL_WIDTH = 56;
 

@@ -1,10 +1,11 @@
-import { memo, useEffect, useState, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import Svg, { Line } from 'react-native-svg';
 
 import { useComparison, usePlayer } from '@/src/components/compare/usePlayer';
+import { useSize } from '@/src/hooks/useSize';
 import type { ProjectView } from '@/src/storage/records';
 import { ISSUE_STYLES } from '@/src/theme/issueStyles';
 import { usePalette } from '@/src/theme/palette';
@@ -15,7 +16,7 @@ import { Divider } from './Divider';
 import { IssueRanges } from './IssueRanges';
 import { LoopStrip } from './LoopStrip';
 import { Markers } from './Markers';
-import { RULER_HEIGHT, STRIP_HEIGHT } from './measures';
+import { LEAST_TIMELINE_HEIGHT, RULER_HEIGHT, STRIP_HEIGHT } from './measures';
 import { Ruler } from './Ruler';
 import { SeekSurface } from './SeekSurface';
 import { Shade } from './Shade';
@@ -25,27 +26,25 @@ import { useWheelZoom } from './useWheelZoom';
 import { WaveBars } from './WaveBars';
 import { ZoomButtons } from './ZoomButtons';
 
-const NO_ISSUES: Issue[] = [];
 const PLAYHEAD_CAP = 6;
 
 interface TimelineProps {
   view: ProjectView;
-  /** With the loop strip and the ruler. */
-  height: number;
-  /** An index into the report's issues. */
-  selectedIssue: number | null;
-  onIssuePress: (index: number) => void;
+  /** Those that get a marker, worst first. */
+  issues: Issue[];
+  selected?: Issue;
+  onIssuePress: (issue: Issue) => void;
 }
 
 /** Everything that moves here is placed by the UI thread; React renders only when the set of things changes. */
 export const Timeline = memo(function Timeline(props: TimelineProps): ReactElement {
-  const { view, height, selectedIssue, onIssuePress } = props;
+  const { view, issues, selected, onIssuePress } = props;
   const { report, render } = view;
   const palette = usePalette();
   const { playhead, durationMs } = usePlayer();
   const { mode, dividerShare } = useComparison();
 
-  const [width, setWidth] = useState(useWindowDimensions().width);
+  const [{ width, height }, onLayout] = useSize(useWindowDimensions().width, LEAST_TIMELINE_HEIGHT);
   const bandHeight = height - STRIP_HEIGHT - RULER_HEIGHT;
   const middleY = Math.round(bandHeight / 2);
   const { viewport, near } = useViewport(width, report?.waveform.bucketMs ?? 0);
@@ -56,17 +55,10 @@ export const Timeline = memo(function Timeline(props: TimelineProps): ReactEleme
   const dividerMs = useSharedValue(restingDividerMs);
   useEffect(() => dividerMs.set(restingDividerMs), [dividerMs, restingDividerMs]);
 
-  const issues = report?.issues ?? NO_ISSUES;
-  const selected = selectedIssue === null ? undefined : issues[selectedIssue];
   const selectedPassage = useDerivedValue<Span | null>(() => (selected && !selected.wholeTrack ? selected : null));
 
   return (
-    <View
-      ref={root}
-      testID="timeline"
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-      style={[styles.timeline, { height }]}
-    >
+    <View ref={root} testID="timeline" onLayout={onLayout} style={styles.timeline}>
       <GestureDetector gesture={surface}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <View aria-hidden style={[styles.band, { backgroundColor: palette.waveBand }]}>
@@ -94,8 +86,8 @@ export const Timeline = memo(function Timeline(props: TimelineProps): ReactEleme
           </View>
           <Ruler viewport={viewport} near={near} />
           <SeekSurface viewport={viewport} tap={tap} />
-          <ZoomButtons viewport={viewport} />
           <LoopStrip viewport={viewport} over={drag} />
+          <ZoomButtons viewport={viewport} />
           {mode === 'split' && (
             <Divider viewport={viewport} over={drag} liveMs={dividerMs} restingMs={restingDividerMs} />
           )}
@@ -104,7 +96,7 @@ export const Timeline = memo(function Timeline(props: TimelineProps): ReactEleme
             <View style={[styles.needle, { backgroundColor: palette.blue, borderColor: palette.waveBand }]} />
             <View style={[styles.cap, { backgroundColor: palette.blue }]} />
           </AtTime>
-          <Markers issues={issues} selected={selectedIssue} viewport={viewport} near={near} onPress={onIssuePress} />
+          <Markers issues={issues} selected={selected} viewport={viewport} near={near} onPress={onIssuePress} />
         </View>
       </GestureDetector>
     </View>
@@ -113,7 +105,7 @@ export const Timeline = memo(function Timeline(props: TimelineProps): ReactEleme
 
 const styles = StyleSheet.create({
   // A browser scrolls a box with hidden overflow to whatever in it gets the focus; it cannot scroll a clipped one.
-  timeline: { overflow: (Platform.OS === 'web' ? 'clip' : 'hidden') as ViewStyle['overflow'] },
+  timeline: { flex: 1, overflow: (Platform.OS === 'web' ? 'clip' : 'hidden') as ViewStyle['overflow'] },
   band: { position: 'absolute', top: STRIP_HEIGHT, bottom: RULER_HEIGHT, left: 0, right: 0 },
   playhead: { top: STRIP_HEIGHT - PLAYHEAD_CAP / 2, bottom: RULER_HEIGHT - PLAYHEAD_CAP / 2, pointerEvents: 'none' },
   cap: { width: PLAYHEAD_CAP, height: PLAYHEAD_CAP, borderRadius: PLAYHEAD_CAP / 2 },

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { Icon } from '@/src/components/common/Icon';
@@ -11,15 +10,14 @@ import { TOUCH_SIZE } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 import type { SymbolName } from '@/src/theme/symbols';
 
-import { RULER_HEIGHT } from './measures';
+import { RULER_HEIGHT, STRIP_HEIGHT, TOUCH_STOP } from './measures';
 import { shows, timeAt, zoomed, type Viewport } from './viewport';
 
 const STEP = 2.5;
-const BACKDROP_WIDTH = 2 * TOUCH_SIZE + 20;
 
-/** Zoom without a pinch. It centres on the playhead where that is in view. */
+/** Zoom without a pinch, from the room at the band's end. It centres on the playhead where that is in view. */
 export function ZoomButtons({ viewport }: { viewport: SharedValue<Viewport> }): ReactElement {
-  const { page } = usePalette();
+  const { waveBand } = usePalette();
   const { playhead } = usePlayer();
   const [canZoomIn, setCanZoomIn] = useState(true);
   const [canZoomOut, setCanZoomOut] = useState(false);
@@ -40,28 +38,28 @@ export function ZoomButtons({ viewport }: { viewport: SharedValue<Viewport> }): 
   };
   const button = (label: string, symbol: SymbolName, factor: number, enabled: boolean): ReactElement => (
     <Tappable aria-label={label} disabled={!enabled} onPress={() => scheduleOnUI(zoom, factor)} style={styles.button}>
-      <Icon name={symbol} size={19} color="blue" />
+      <View style={[styles.disc, { backgroundColor: waveBand }]}>
+        <Icon name={symbol} size={19} color="mutedInk" />
+      </View>
     </Tappable>
   );
   return (
-    <View style={styles.corner}>
-      <Svg width={BACKDROP_WIDTH} height={RULER_HEIGHT} style={styles.backdrop}>
-        <Defs>
-          <LinearGradient id="ruler-fade">
-            <Stop offset={0} stopColor={page} stopOpacity={0} />
-            <Stop offset={0.2} stopColor={page} />
-          </LinearGradient>
-        </Defs>
-        <Rect width={BACKDROP_WIDTH} height={RULER_HEIGHT} fill="url(#ruler-fade)" />
-      </Svg>
-      {button('Zoom out', 'zoomOut', 1 / STEP, canZoomOut)}
+    <View style={styles.end}>
       {button('Zoom in', 'zoomIn', STEP, canZoomIn)}
+      {button('Zoom out', 'zoomOut', 1 / STEP, canZoomOut)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  corner: { position: 'absolute', right: 0, bottom: 0, flexDirection: 'row' },
-  backdrop: { position: 'absolute', right: 0, bottom: 0, pointerEvents: 'none' },
-  button: { width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 2 },
+  end: {
+    position: 'absolute',
+    right: 0,
+    top: STRIP_HEIGHT,
+    bottom: RULER_HEIGHT,
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  button: { ...TOUCH_STOP, width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: 'flex-end', justifyContent: 'center' },
+  disc: { marginRight: 4, padding: 4, borderRadius: 14 },
 });

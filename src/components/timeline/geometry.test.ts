@@ -45,8 +45,9 @@ test('an hour is drawn with one screenful of bars, and a single peak shows at it
 
 test('close markers stack under the worst, and part when zoomed in', () => {
   const issues = [61_000, 60_000, 2_000_000, 0].map((startMs) => ({ startMs, wholeTrack: startMs === 0 }) as Issue);
-  assert.deepEqual(markerGroups(issues, neighbourhoodOf(WHOLE)), [[0, 1], [2]]);
-  assert.deepEqual(markerGroups(issues, neighbourhoodOf(zoomed(WHOLE, 720, 60_000, 180))), [[1], [0]]);
+  const [worst, near, far] = issues;
+  assert.deepEqual(markerGroups(issues, neighbourhoodOf(WHOLE)), [[worst, near], [far]]);
+  assert.deepEqual(markerGroups(issues, neighbourhoodOf(zoomed(WHOLE, 720, 60_000, 180))), [[near], [worst]]);
 });
 
 test('however a loop is made, it lies in the track and is long enough to play', () => {

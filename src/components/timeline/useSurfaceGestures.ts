@@ -5,11 +5,10 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { usePlayer } from '@/src/components/compare/usePlayer';
 
-import { END_ROOM } from './measures';
 import { scrolledBy, timeAt, zoomed, type Viewport } from './viewport';
 
 /** A finger held this close to an edge scrolls a zoomed view, faster the closer it is. */
-const EDGE = 2 * END_ROOM;
+const EDGE = 48;
 const EDGE_POINTS_PER_MS = 0.5;
 
 interface SurfaceGestures {

@@ -67,3 +67,10 @@ export function neighbourhoodOf(viewport: Viewport): Neighbourhood {
     msPerPoint: msPerPoint({ ...viewport, spanMs }),
   };
 }
+
+const ROUND_STEPS_MS = [0.1, 0.2, 0.5, 1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800].map((s) => s * 1000);
+
+/** The shortest step that reads well on a clock and is at least this long. */
+export function roundStep(atLeastMs: number): number {
+  return ROUND_STEPS_MS.find((stepMs) => stepMs >= atLeastMs) ?? ROUND_STEPS_MS[ROUND_STEPS_MS.length - 1];
+}

@@ -1,101 +1,99 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Callout } from '@/src/components/common/Callout';
+import { InsetGroup } from '@/src/components/common/InsetGroup';
 import { Label } from '@/src/components/common/Label';
-import type { ProjectView } from '@/src/storage/records';
+import { useProjectJobKind } from '@/src/hooks/useProject';
 import { GUTTER } from '@/src/theme/measures';
-import { diagnosisOf, outcomeOf, recipeFor } from 'audio-engine';
+import type { Issue } from 'audio-engine';
 
-import { ContentChoice } from './ContentChoice';
 import { IssueCard } from './IssueCard';
-import { LiveTuning } from './LiveTuning';
-import { ProjectError } from './ProjectError';
-import { ShortfallCallout } from './ShortfallCallout';
-import { WashSummary } from './WashSummary';
+import { useDiagnosis, useOpenProject } from './OpenProject';
+import { Verdict } from './Verdict';
+import { LiveTuning, WashSummary } from './WashSummary';
 
-const GAP = 8;
+const GAP = 10;
 
+/** The issue whose card is open. */
 export interface IssueFocus {
-  index: number;
-  /** Chosen on the waveform, so its card may be out of view. */
+  issue: Issue;
+  /** Bring its card to the top, since it may be out of view. */
   reveal: boolean;
 }
 
 interface DiagnosisProps {
-  view: ProjectView;
   focus: IssueFocus | null;
   onFocus: (focus: IssueFocus | null) => void;
-  /** The phone's meters and spectrum; on a tablet they are in the main pane. */
+  /** The waveform and the compare switch, in a window that has no room to keep them in view. */
+  listening?: ReactNode;
+  /** A tablet has these two in its main pane. */
   meters?: ReactNode;
-  spectrum?: ReactNode;
+  charts?: ReactNode;
 }
 
-/** The scrolling column of the Workspace: the verdict, then what was done, then each issue's card. */
-export function Diagnosis({ view, focus, onFocus, meters, spectrum }: DiagnosisProps): ReactElement {
-  const { project, report, render } = view;
+/** The Workspace's scrolling column: what is wrong, what was done, and how it sounds. */
+export function Diagnosis({ focus, onFocus, listening, meters, charts }: DiagnosisProps): ReactElement {
+  const { project, report, render } = useOpenProject();
+  const diagnosis = useDiagnosis();
   const scroller = useRef<ScrollView>(null);
-  const [revealTop, setRevealTop] = useState<number | null>(null);
-  const result = useMemo(
-    () => report && render && { after: render.after, recipe: { ...recipeFor(report), controls: render.controls } },
-    [report, render],
-  );
-  const hasNews = project.status === 'processing' || project.status === 'error';
+  const page = useRef<View>(null);
+  const openCard = useRef<View>(null);
+  const isWashing = useProjectJobKind(project.id) === 'wash';
 
   useEffect(() => {
-    if (hasNews) scroller.current?.scrollTo({ y: 0 });
-  }, [hasNews]);
+    if (isWashing) scroller.current?.scrollTo({ y: 0 });
+  }, [isWashing]);
 
+  // Measured now, since whatever has opened above the card has moved it without a layout event.
   useEffect(() => {
-    if (focus?.reveal && revealTop !== null) scroller.current?.scrollTo({ y: revealTop - GAP });
-  }, [focus, revealTop]);
+    if (!focus?.reveal || !page.current) return;
+    openCard.current?.measureLayout(page.current, (_, y) => scroller.current?.scrollTo({ y: y - GAP }));
+  }, [focus]);
 
   return (
-    <ScrollView ref={scroller} testID="diagnosis" contentContainerStyle={styles.column}>
-      <ProjectError />
-      <LiveTuning projectId={project.id} />
-      {!report && project.status === 'analyzing' && (
-        <Label look="secondary" color="mutedInk">
-          Checking loudness, peaks, tone and stereo. Nothing leaves this device.
-        </Label>
-      )}
-      {report && (
-        <>
-          <Label look="strong" role="heading" testID="verdict" style={styles.verdict}>
-            {diagnosisOf(report, result).verdict}
+    <ScrollView ref={scroller} testID="diagnosis">
+      <View ref={page} collapsable={false} style={styles.column}>
+        <LiveTuning projectId={project.id} />
+        {!report && project.status === 'analyzing' && (
+          <Label look="secondary" color="mutedInk" centered>
+            Checking loudness, peaks, tone, noise and stereo. Nothing leaves this device.
           </Label>
-          {report.source.notices.map(({ kind, message }) => (
-            <Callout key={kind} tone="warn" message={message} />
-          ))}
-          <ShortfallCallout view={view} />
-          {render && <WashSummary view={view} report={report} render={render} />}
-          {meters}
-          {report.issues.map((issue, index) => {
-            const isOpen = focus?.index === index;
-            return (
-              // Opening a card changes its size, so its layout event brings its current place.
-              <View
-                key={`${issue.type} ${issue.kind} ${issue.startMs}`}
-                onLayout={({ nativeEvent }) => isOpen && setRevealTop(nativeEvent.layout.y)}
-              >
-                <IssueCard
-                  issue={issue}
-                  outcome={result ? outcomeOf(issue, result) : undefined}
-                  open={isOpen}
-                  onToggle={() => onFocus(isOpen ? null : { index, reveal: false })}
-                />
-              </View>
-            );
-          })}
-          {spectrum}
-          <ContentChoice projectId={project.id} content={report.content} />
-        </>
-      )}
+        )}
+        {report && diagnosis && (
+          <>
+            <Verdict projectId={project.id} report={report} diagnosis={diagnosis} />
+            {report.source.notices.map(({ message }) => (
+              <Callout key={message} tone="warn" message={message} />
+            ))}
+            {listening && <View style={styles.fullWidth}>{listening}</View>}
+            {meters}
+            {diagnosis.cards.length > 0 && (
+              <InsetGroup fill="well">
+                {diagnosis.cards.map((card) => {
+                  const shown = focus && card.issues.includes(focus.issue) ? focus.issue : null;
+                  return (
+                    <View key={card.key} ref={shown ? openCard : undefined} collapsable={false}>
+                      <IssueCard
+                        card={card}
+                        shown={shown}
+                        onShow={(issue) => onFocus(issue && { issue, reveal: !shown })}
+                      />
+                    </View>
+                  );
+                })}
+              </InsetGroup>
+            )}
+            {render && <WashSummary report={report} render={render} />}
+            {charts}
+          </>
+        )}
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { paddingHorizontal: GUTTER, paddingVertical: 10, gap: GAP },
-  verdict: { marginBottom: 2 },
+  fullWidth: { marginHorizontal: -GUTTER },
+  column: { paddingHorizontal: GUTTER, paddingVertical: 12, gap: GAP },
 });

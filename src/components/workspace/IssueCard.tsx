@@ -3,27 +3,39 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/src/components/common/Badge';
 import { Button } from '@/src/components/common/Button';
-import { Icon } from '@/src/components/common/Icon';
+import { ButtonRow } from '@/src/components/common/ButtonRow';
+import { Chip } from '@/src/components/common/Chip';
 import { Label } from '@/src/components/common/Label';
 import { usePlayer } from '@/src/components/compare/usePlayer';
 import { ISSUE_STYLES } from '@/src/theme/issueStyles';
-import { usePalette } from '@/src/theme/palette';
 import type { Tone } from '@/src/theme/tones';
-import { CONTROLS, formatTime, type Issue, type IssueOutcome, type Severity } from 'audio-engine';
+import {
+  CONTROLS,
+  formatTime,
+  issueKey,
+  REPAIRS,
+  type Card,
+  type Issue,
+  type IssueOutcome,
+  type Severity,
+} from 'audio-engine';
 
-import { Disclosure } from './Disclosure';
-import { Fact } from './Fact';
+import { Disclosure, Fact, FactRow } from './Disclosure';
 
-const SEVERITY_BADGES: Record<Severity, { tone: Tone; text: string }> = {
+const BADGES: Record<Severity | IssueOutcome | 'created', { tone: Tone; text: string }> = {
   high: { tone: 'fail', text: 'High' },
   medium: { tone: 'warn', text: 'Medium' },
   low: { tone: 'quiet', text: 'Low' },
-};
-const OUTCOME_BADGES: Record<IssueOutcome, { tone: Tone; text: string }> = {
   fixed: { tone: 'pass', text: 'Fixed' },
   improved: { tone: 'info', text: 'Improved' },
   unchanged: { tone: 'quiet', text: 'Unchanged' },
+  created: { tone: 'warn', text: 'New' },
 };
+
+/** The issues of a card that get a marker. Peaks and headroom share a card, and so one marker. */
+export function markedIssues({ issue, issues }: Card): Issue[] {
+  return issues.filter(({ type }) => type === issue.type);
+}
 
 function timeRange({ wholeTrack, startMs, endMs }: Issue): string {
   if (wholeTrack) return 'Whole track';
@@ -31,52 +43,80 @@ function timeRange({ wholeTrack, startMs, endMs }: Issue): string {
   return start === end ? `At ${start}` : `${start}–${end}`;
 }
 
-interface IssueCardProps {
-  issue: Issue;
-  /** Absent until there is a result to measure. */
-  outcome?: IssueOutcome;
-  open: boolean;
-  onToggle: () => void;
+function adviceHeading({ issue: { control }, repair, outcome, isCreated }: Card): string {
+  const treatment = repair ? REPAIRS[repair] : control && CONTROLS[control];
+  return treatment && !outcome && !isCreated ? `Fix: ${treatment.label}` : 'What to do';
 }
 
-export function IssueCard({ issue, outcome, open, onToggle }: IssueCardProps): ReactElement {
-  const palette = usePalette();
-  const player = usePlayer();
-  const { name, color, symbol } = ISSUE_STYLES[issue.type];
-  const severity = SEVERITY_BADGES[issue.severity];
+interface IssueCardProps {
+  card: Card;
+  /** Which of its issues the card is open at; `null` while it is closed. */
+  shown: Issue | null;
+  onShow: (issue: Issue | null) => void;
+}
 
-  const summary = (
+function Details({ card, shown, onShow }: IssueCardProps & { shown: Issue }): ReactElement {
+  const { before, after, advice } = card;
+  const player = usePlayer();
+  const places = markedIssues(card).sort((a, b) => a.startMs - b.startMs);
+  const goTo = (place: Issue): void => {
+    if (!place.wholeTrack) player.seekTo(place.startMs);
+    onShow(place);
+  };
+  return (
     <>
-      <View style={[styles.tile, { backgroundColor: palette[color] }]}>
-        <Icon name={symbol} size={18} color="onFill" />
-      </View>
-      <View style={styles.words}>
-        <Label look="strong">{issue.title}</Label>
-        <Label look="footnote" color="mutedInk" figures>
-          {name === issue.title ? timeRange(issue) : `${name} · ${timeRange(issue)}`}
-        </Label>
-      </View>
-      <Badge {...(outcome ? OUTCOME_BADGES[outcome] : severity)} />
+      <Label look="secondary">{shown.note}</Label>
+      {places.length > 1 && (
+        <View role="radiogroup" aria-label="Places" style={styles.places}>
+          {places.map((place) => (
+            <Chip key={issueKey(place)} title={timeRange(place)} chosen={place === shown} onPress={() => goTo(place)} />
+          ))}
+        </View>
+      )}
+      <Fact name={card.outcome ? `Measured before: ${shown.severity} severity` : 'Measured'} text={shown.evidence} />
+      {before && after && (
+        <FactRow>
+          <Fact name="Before" text={before} />
+          <Fact name="After" text={after} />
+        </FactRow>
+      )}
+      {advice && <Fact name={adviceHeading(card)} text={advice} />}
+      {!shown.wholeTrack && (
+        <ButtonRow>
+          <Button
+            title="Loop this passage"
+            symbol="loop"
+            onPress={() => player.loopPassage(shown.startMs, shown.endMs)}
+          />
+        </ButtonRow>
+      )}
     </>
   );
+}
+
+export function IssueCard({ card, shown, onShow }: IssueCardProps): ReactElement {
+  const { issue, outcome, isCreated, before, after } = card;
+  const { name, color, symbol } = ISSUE_STYLES[issue.type];
+  const count = markedIssues(card).length;
+  const where = count > 1 ? `${count} places` : timeRange(issue);
+  const what = isCreated ? 'From these settings' : name !== issue.title && name;
 
   return (
-    <Disclosure testID={`issue-${issue.type}`} summary={summary} open={open} onToggle={onToggle}>
-      <Label look="secondary">{issue.note}</Label>
-      <Fact name={outcome ? `Measured before: ${issue.severity} severity` : 'Measured'} text={issue.evidence} />
-      <Fact name={issue.control ? `Fix: ${CONTROLS[issue.control].label}` : 'What to do'} text={issue.fix} />
-      {!issue.wholeTrack && (
-        <Button
-          title="Loop this passage"
-          symbol="loop"
-          onPress={() => player.loopPassage(issue.startMs, issue.endMs)}
-        />
-      )}
+    <Disclosure
+      testID={`issue-${issue.type}`}
+      symbol={symbol}
+      color={color}
+      title={issue.title}
+      detail={what ? `${what} · ${where}` : where}
+      badge={<Badge {...BADGES[isCreated ? 'created' : (outcome ?? issue.severity)]} />}
+      open={shown !== null}
+      onToggle={() => onShow(shown ? null : issue)}
+    >
+      {shown && <Details card={card} shown={shown} onShow={onShow} />}
     </Disclosure>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { width: 30, height: 30, borderRadius: 8, alignItems: 'center', justifyContent: 'center' },
-  words: { flex: 1 },
+  places: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginVertical: -4 },
 });

@@ -1,13 +1,15 @@
 import { Redirect } from 'expo-router';
-import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 
 import { openProject } from '@/src/actions/project';
 import { Screen } from '@/src/components/common/Screen';
 import { PlayerProvider } from '@/src/components/compare/PlayerProvider';
 import { useProjectView } from '@/src/hooks/useProject';
 import type { ProjectView } from '@/src/storage/records';
+import { diagnosisOf, recipeFor, type Diagnosis } from 'audio-engine';
 
 const ViewContext = createContext<ProjectView | null>(null);
+const DiagnosisContext = createContext<Diagnosis | null>(null);
 
 export function useOpenProject(): ProjectView {
   const view = use(ViewContext);
@@ -15,9 +17,24 @@ export function useOpenProject(): ProjectView {
   return view;
 }
 
+/** `null` until analysis has finished. */
+export function useDiagnosis(): Diagnosis | null {
+  return use(DiagnosisContext);
+}
+
 /** Loads a project once for all of its screens, and gives them one player. */
 export function OpenProject({ id, children }: { id: string; children: ReactNode }): ReactElement {
   const view = useProjectView(id);
+  const { report = null, render = null } = view ?? {};
+  const diagnosis = useMemo(
+    () =>
+      report &&
+      diagnosisOf(
+        report,
+        render && { after: render.after, recipe: { ...recipeFor(report), controls: render.controls } },
+      ),
+    [report, render],
+  );
 
   useEffect(() => {
     void openProject(id);
@@ -27,7 +44,9 @@ export function OpenProject({ id, children }: { id: string; children: ReactNode 
   if (view === undefined) return <Screen>{null}</Screen>;
   return (
     <ViewContext value={view}>
-      <PlayerProvider view={view}>{children}</PlayerProvider>
+      <DiagnosisContext value={diagnosis}>
+        <PlayerProvider view={view}>{children}</PlayerProvider>
+      </DiagnosisContext>
     </ViewContext>
   );
 }

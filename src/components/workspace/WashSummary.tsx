@@ -1,67 +1,124 @@
+// What was done to the track: as Auto Wash decides it, and afterwards from the result's own record.
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/src/components/common/Icon';
+import { InsetGroup } from '@/src/components/common/InsetGroup';
 import { Label } from '@/src/components/common/Label';
-import type { ProjectView, Render } from '@/src/storage/records';
-import { describeMastering, PRESETS, recipeFor, type TrackReport } from 'audio-engine';
+import { useProjectJob } from '@/src/hooks/useProject';
+import type { Render } from '@/src/storage/records';
+import {
+  CONTROLS,
+  describeMastering,
+  formatControl,
+  formatLevel,
+  PRESETS,
+  recipeFor,
+  type Recipe,
+  type TrackReport,
+  type TuningStep,
+} from 'audio-engine';
 
-import { Disclosure } from './Disclosure';
-import { Fact } from './Fact';
-import { TuningSteps } from './TuningSteps';
+import { Disclosure, Fact } from './Disclosure';
+import { useOpenProject } from './OpenProject';
 
-function headingOf({ project, chain }: ProjectView, { tuning }: Render): { title: string; detail: string } {
+interface StepProps {
+  name: string;
+  value?: string;
+  reason: string;
+  changed: boolean;
+}
+
+function Step({ name, value, reason, changed }: StepProps): ReactElement {
+  return (
+    <View accessible style={styles.step}>
+      <Icon name={changed ? 'pass' : 'unchanged'} size={17} color={changed ? 'blue' : 'mutedInk'} />
+      <View style={styles.grow}>
+        <View style={styles.line}>
+          <Label look="chip">{name}</Label>
+          <Label look="chip" color={changed ? 'blueInk' : 'mutedInk'} figures>
+            {value}
+          </Label>
+        </View>
+        <Label look="footnote" color="mutedInk">
+          {reason}
+        </Label>
+      </View>
+    </View>
+  );
+}
+
+function TuningSteps({ steps }: { steps: readonly TuningStep[] }): ReactElement[] {
+  return steps.map(({ control, value, ...step }) => (
+    <Step key={control} name={CONTROLS[control].label} value={formatControl(control, value)} {...step} />
+  ));
+}
+
+export function LiveTuning({ projectId }: { projectId: string }): ReactElement | null {
+  const job = useProjectJob(projectId);
+  if (!job?.tuning) return null;
+  return (
+    <>
+      <Label look="strong" role="heading">
+        Auto Wash is tuning
+      </Label>
+      {job.progress?.rounds?.map(({ lufs, truePeakDbtp }, round) => (
+        <Label key={round} look="footnote" figures>
+          Round {round + 1} measured {formatLevel(lufs, 'LUFS')}, peaking at {formatLevel(truePeakDbtp, 'dBTP')}
+        </Label>
+      ))}
+      <TuningSteps steps={job.tuning} />
+    </>
+  );
+}
+
+function headingOf({ source, recipe, tuning }: Pick<Render, 'tuning'> & { source: string; recipe: Recipe }): {
+  title: string;
+  detail: string;
+} {
   if (tuning) {
-    const changed = tuning.filter((step) => step.changed).length;
+    const controls = `${tuning.filter((step) => step.changed).length} of ${tuning.length} controls`;
+    const count = recipe.repairs.length;
     return {
       title: 'What Auto Wash did',
-      detail: `Set ${changed} of ${tuning.length} controls and left the rest alone`,
+      detail: count > 0 ? `${count} ${count === 1 ? 'repair' : 'repairs'}, and set ${controls}` : `Set ${controls}`,
     };
   }
-  const { name, purpose } = PRESETS[project.presetId];
-  return chain.source === 'preset'
+  const { name, purpose } = PRESETS[recipe.presetId];
+  return source === 'preset'
     ? { title: `What ${name} did`, detail: purpose }
     : { title: 'What your settings did', detail: `Adjusted from ${name}` };
 }
 
-interface WashSummaryProps {
-  view: ProjectView;
-  report: TrackReport;
-  render: Render;
-}
-
-export function WashSummary({ view, report, render }: WashSummaryProps): ReactElement {
+export function WashSummary({ report, render }: { report: TrackReport; render: Render }): ReactElement {
   const [isOpen, setOpen] = useState(false);
-  const { title, detail } = headingOf(view, render);
-  const { level, limiter, noise } = describeMastering(
-    report,
-    { ...recipeFor(report), controls: render.controls },
-    render,
-  );
-  const summary = (
-    <>
-      <View style={styles.tile}>
-        <Icon name="wash" color="blue" />
-      </View>
-      <View style={styles.words}>
-        <Label look="strong">{title}</Label>
-        <Label look="footnote" color="mutedInk">
-          {detail}
-        </Label>
-      </View>
-    </>
-  );
+  const { project, chain } = useOpenProject();
+  const recipe = { ...recipeFor(report, project.presetId), controls: render.controls };
+  const { repairs, level, limiter, noise } = describeMastering(report, recipe, render);
   return (
-    <Disclosure testID="wash-summary" summary={summary} open={isOpen} onToggle={() => setOpen(!isOpen)}>
-      {render.tuning && <TuningSteps steps={render.tuning} />}
-      <Fact name="Level" text={level} />
-      <Fact name="Limiter" text={limiter} />
-      {noise && <Fact name="Background noise" text={noise} />}
-    </Disclosure>
+    <InsetGroup fill="well">
+      <Disclosure
+        testID="wash-summary"
+        symbol="wash"
+        color="blue"
+        {...headingOf({ source: chain.source, recipe, tuning: render.tuning })}
+        open={isOpen}
+        onToggle={() => setOpen(!isOpen)}
+      >
+        {repairs.map(({ id, label, text }) => (
+          <Step key={id} name={label} reason={text} changed />
+        ))}
+        {render.tuning && <TuningSteps steps={render.tuning} />}
+        <Fact name="Level" text={level} />
+        <Fact name="Limiter" text={limiter} />
+        {noise && <Fact name="Background noise" text={noise} />}
+      </Disclosure>
+    </InsetGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { width: 30, alignItems: 'center' },
-  words: { flex: 1 },
+  step: { flexDirection: 'row', gap: 8 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
+  grow: { flex: 1 },
 });

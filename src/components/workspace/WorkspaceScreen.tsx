@@ -1,90 +1,147 @@
 import { router } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Capsule, IconButton } from '@/src/components/common/RoundButton';
 import { Screen } from '@/src/components/common/Screen';
 import { CompareSwitch } from '@/src/components/compare/CompareSwitch';
 import { Transport } from '@/src/components/compare/Transport';
 import { ControlList } from '@/src/components/controls/ControlList';
+import { LEAST_TIMELINE_HEIGHT } from '@/src/components/timeline/measures';
 import { Timeline } from '@/src/components/timeline/Timeline';
-import { useIsTablet } from '@/src/hooks/useIsTablet';
-import { GUTTER, SIDE_COLUMN_WIDTH } from '@/src/theme/measures';
+import { useWindowShape } from '@/src/hooks/useWindowShape';
+import { GUTTER, PLAYER_WIDTH, SIDE_COLUMN_WIDTH } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
-import { clamp } from 'audio-engine';
+import type { Issue } from 'audio-engine';
 
-import { ActionStrip } from './ActionStrip';
+import { Charts } from './Charts';
 import { Diagnosis, type IssueFocus } from './Diagnosis';
-import { MeterGrid } from './MeterGrid';
-import { useOpenProject } from './OpenProject';
+import { markedIssues } from './IssueCard';
+import { MainButton } from './MainButton';
+import { Meters } from './Meters';
+import { useDiagnosis, useOpenProject } from './OpenProject';
 import { PresetChips } from './PresetChips';
-import { ProjectError } from './ProjectError';
-import { ShortfallCallout } from './ShortfallCallout';
-import { SpectrumChart } from './SpectrumChart';
+import { StatusStrip } from './StatusStrip';
 
-/** Under this window height a tablet gets the phone's lower waveform and one-row transport. */
-const SHORT_TABLET = 900;
+/** From this window height a tablet has the large time readout. */
+const TALL_TABLET = 900;
 
+interface ToolsProps {
+  /** Only where the controls open in the side column. */
+  controlsOpen?: boolean;
+  onToggleControls: () => void;
+}
+
+function Tools({ controlsOpen, onToggleControls }: ToolsProps): ReactElement {
+  const { project, report, render } = useOpenProject();
+  const canMaster = useDiagnosis()?.canMaster;
+  const palette = usePalette();
+  const open = (screen: 'controls' | 'export' | 'release') => () => router.navigate(`/project/${project.id}/${screen}`);
+  return (
+    <Capsule>
+      {!render && <IconButton symbol="export" label="Export" disabled={!report} onPress={open('export')} />}
+      <IconButton
+        symbol="controls"
+        label="Controls"
+        aria-expanded={controlsOpen}
+        disabled={!canMaster}
+        style={controlsOpen && { backgroundColor: palette.blueTint }}
+        onPress={controlsOpen === undefined ? open('controls') : onToggleControls}
+      />
+      <IconButton symbol="checklist" label="Release Prep" disabled={!report} onPress={open('release')} />
+    </Capsule>
+  );
+}
+
+/**
+ * The player's pane, and the reading: the diagnosis, or the controls in its place. Upright, the reading lies in the
+ * middle of the player's pane; on a tablet or a phone on its side it has a column of its own.
+ */
 export function WorkspaceScreen(): ReactElement {
   const view = useOpenProject();
   const { project, report, render } = view;
-  const isTablet = useIsTablet();
+  const shape = useWindowShape();
   const { height } = useWindowDimensions();
-  const isRoomy = isTablet && height >= SHORT_TABLET;
   const edge = { borderColor: usePalette().hairline };
   const [focus, setFocus] = useState<IssueFocus | null>(null);
   const [areControlsOpen, setControlsOpen] = useState(false);
+  const [isTablet, isSideways] = [shape === 'tablet', shape === 'sideways'];
+  const hasSide = isTablet || isSideways;
 
-  const meters = report && <MeterGrid before={report.analysis} after={render?.after.analysis} />;
-  const spectrum = report && report.analysis.integratedLufs !== null && (
-    <SpectrumChart report={report} render={render} />
-  );
-  const revealIssue = useCallback((index: number) => {
+  const cards = useDiagnosis()?.cards;
+  const issues = useMemo(() => cards?.flatMap(markedIssues) ?? [], [cards]);
+  const revealIssue = useCallback((issue: Issue) => {
     setControlsOpen(false);
-    setFocus({ index, reveal: true });
+    setFocus({ issue, reveal: true });
   }, []);
+  const timelineHeight = Math.max(LEAST_TIMELINE_HEIGHT, Math.round(height * (isTablet ? 0.22 : 0.2)));
+  const listening = (
+    <>
+      <View style={isSideways ? styles.fill : { height: timelineHeight }}>
+        <Timeline view={view} issues={issues} selected={focus?.issue} onIssuePress={revealIssue} />
+      </View>
+      <CompareSwitch view={view} />
+    </>
+  );
+  const meters = report && <Meters report={report} after={render?.after.analysis} withScales={isTablet} />;
+  const charts = report && <Charts report={report} render={render} />;
+  const diagnosis = (
+    <Diagnosis
+      focus={focus}
+      onFocus={setFocus}
+      listening={shape === 'cramped' && listening}
+      {...(!isTablet && { meters, charts })}
+    />
+  );
+  const presets = (
+    <View style={[styles.presets, edge]}>
+      <StatusStrip />
+      <PresetChips />
+    </View>
+  );
 
   return (
-    <Screen title={project.name}>
+    <Screen
+      title={project.name}
+      actions={
+        <Tools
+          controlsOpen={hasSide ? areControlsOpen : undefined}
+          onToggleControls={() => setControlsOpen(!areControlsOpen)}
+        />
+      }
+    >
       <View style={styles.panes}>
-        <View style={styles.fill}>
-          <Timeline
-            view={view}
-            height={Math.round(clamp(height * (isRoomy ? 0.34 : 0.22), 130, 420))}
-            selectedIssue={focus?.index ?? null}
-            onIssuePress={revealIssue}
-          />
-          <CompareSwitch view={view} />
-          <View style={[styles.middle, edge]}>
-            {isTablet ? (
-              <ScrollView contentContainerStyle={styles.column}>
-                {meters}
-                {spectrum}
-              </ScrollView>
-            ) : (
-              <Diagnosis view={view} focus={focus} onFocus={setFocus} meters={meters} spectrum={spectrum} />
-            )}
-          </View>
-          <PresetChips view={view} />
-          <ActionStrip
-            view={view}
-            controlsOpen={isTablet ? areControlsOpen : undefined}
-            onControls={() =>
-              isTablet ? setControlsOpen(!areControlsOpen) : router.navigate(`/project/${project.id}/controls`)
-            }
-          />
-          <Transport compact={!isRoomy} />
+        <View style={[styles.fill, isSideways && styles.sidewaysPlayer]}>
+          {shape !== 'cramped' && listening}
+          {!isSideways && (
+            <>
+              <View style={[styles.middle, edge]}>
+                {isTablet ? (
+                  <ScrollView contentContainerStyle={styles.column}>
+                    {meters}
+                    {charts}
+                  </ScrollView>
+                ) : (
+                  diagnosis
+                )}
+              </View>
+              {presets}
+            </>
+          )}
+          <Transport roomy={isTablet && height >= TALL_TABLET}>
+            <MainButton />
+          </Transport>
         </View>
-        {isTablet && (
-          <View testID="side-column" style={[styles.side, edge]}>
+        {hasSide && (
+          <View testID="side-column" style={[styles.side, isTablet ? styles.tabletSide : styles.fill, edge]}>
             {areControlsOpen ? (
               <ScrollView contentContainerStyle={styles.column}>
-                <ProjectError />
-                <ControlList view={view} fill="well" />
-                <ShortfallCallout view={view} />
+                <ControlList fill="well" />
               </ScrollView>
             ) : (
-              <Diagnosis view={view} focus={focus} onFocus={setFocus} />
+              diagnosis
             )}
+            {isSideways && presets}
           </View>
         )}
       </View>
@@ -95,11 +152,10 @@ export function WorkspaceScreen(): ReactElement {
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
-  middle: { flex: 1, borderTopWidth: StyleSheet.hairlineWidth, borderBottomWidth: StyleSheet.hairlineWidth },
-  side: {
-    width: SIDE_COLUMN_WIDTH,
-    borderLeftWidth: StyleSheet.hairlineWidth,
-    borderTopWidth: StyleSheet.hairlineWidth,
-  },
-  column: { paddingHorizontal: GUTTER, paddingVertical: 10, gap: 8 },
+  sidewaysPlayer: { minWidth: PLAYER_WIDTH },
+  middle: { flex: 1, borderTopWidth: StyleSheet.hairlineWidth },
+  presets: { paddingTop: 4, paddingBottom: 2, borderTopWidth: StyleSheet.hairlineWidth },
+  side: { borderLeftWidth: StyleSheet.hairlineWidth, borderTopWidth: StyleSheet.hairlineWidth },
+  tabletSide: { width: SIDE_COLUMN_WIDTH },
+  column: { paddingHorizontal: GUTTER, paddingVertical: 10, gap: 10 },
 });

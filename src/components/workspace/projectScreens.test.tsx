@@ -12,7 +12,8 @@ import { STAND_IN_SOURCE } from 'audio-engine/testing/standInReport';
 const PATIENT = { timeout: 20_000 };
 const find = (role, name) => screen.findByRole(role, { name }, PATIENT);
 const seen = async (text) => expect(await screen.findByText(text, {}, PATIENT)).toBeOnTheScreen();
-const press = async (name, role = 'button') => fireEvent.press(await find(role, name));
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }, PATIENT));
 
 async function open(path = '') {
   await renderApp(`/project/${await readyProject('Demo.wav')}${path}`);
