@@ -1,14 +1,9 @@
-import { button, expect, jobsDone, test } from './support/app';
+import { button, expect, openSample, test } from './support/app';
 import { pointAt, secondsOf } from './support/listenControls';
 
 test.use({ hasTouch: true });
 
-test.beforeEach(async ({ page }) => {
-  await page.goto('/');
-  await button(page, 'Try a sample').click();
-  await expect(page.getByTestId('verdict')).toBeVisible();
-  await jobsDone(page);
-});
+test.beforeEach(({ page }) => openSample(page));
 
 test('a pinch zooms the waveform', async ({ page }) => {
   await expect(button(page, 'Zoom out')).toBeDisabled();

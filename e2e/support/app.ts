@@ -48,6 +48,13 @@ export async function importFile(page: Page, file: string) {
   await jobsDone(page);
 }
 
+export async function openSample(page: Page) {
+  await page.goto('/');
+  await button(page, 'Try a sample').click();
+  await expect(page.getByTestId('verdict')).toBeVisible();
+  await jobsDone(page);
+}
+
 export async function autoWash(page: Page) {
   await button(page, 'Auto Wash').click();
   await expect(page.getByTestId('wash-summary')).toContainText('What Auto Wash did');
