@@ -1,3 +1,4 @@
+import type { Content, TrackProfile, TrackReport } from './analysis';
 import type { ExportFormat } from './exportFormats';
 import type { ExportChoices, ExportedSound, ExportMetadata } from './exportSchemas';
 import type { MasterFigures, MasterRequest } from './render';
@@ -39,6 +40,13 @@ export interface EncodeResult extends MasterFigures {
   encodes: number;
 }
 
+export interface MeasureOptions {
+  /** What the file's source was treated as. */
+  content?: Content;
+  /** Asks for `after`: a whole analysis, in which this source's issues are measured again. It takes longer. */
+  before?: TrackProfile;
+}
+
 /** What a file measures when it is reopened through the import decoder. */
 export interface Measurement {
   source: SourceInfo;
@@ -48,6 +56,7 @@ export interface Measurement {
   sound: ExportedSound;
   /** Present when the file was measured against its source. */
   match: SourceMatch | null;
+  after?: TrackReport;
 }
 
 export interface SourceMatch {
@@ -62,7 +71,7 @@ export interface SourceMatch {
 }
 
 /** What an export is held to. */
-export interface VerifyRequest {
+export interface VerifyRequest extends MeasureOptions {
   sourceFile: string;
   source: SourceInfo;
   plan: ExportPlan;

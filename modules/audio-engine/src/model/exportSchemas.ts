@@ -1,8 +1,8 @@
 // What is stored about an export. The worker imports only types from here, so zod stays out of its bundle.
 import { z } from 'zod';
 
-import type { Issue } from './analysis';
 import { EXPORT_FORMAT_IDS, RATE_CHOICES } from './exportFormats';
+import { issueSchema } from './report';
 import { artworkSchema, channelCountSchema } from './sourceInfo';
 
 export const exportMetadataSchema = z.object({
@@ -55,7 +55,7 @@ const exportedSoundSchema = z.object({
   silenceLeadMs: z.number(),
   silenceTailMs: z.number(),
   /** Only those of clipping, stereo and silence, worst first. */
-  issues: z.array(z.custom<Issue>()),
+  issues: z.array(issueSchema),
 });
 export type ExportedSound = z.infer<typeof exportedSoundSchema>;
 

@@ -1,6 +1,8 @@
 // What is stored about a source. The worker imports only types from here, so zod stays out of its bundle.
 import { z } from 'zod';
 
+import { spanSchema } from './shapes';
+
 export const channelCountSchema = z.literal([1, 2]);
 
 /** A JPEG or PNG cover, which every export format can hold. Equal fields mean the same picture. */
@@ -31,7 +33,7 @@ export const sourceNoticeSchema = z.object({
   /** Whole sentences for the user, with the places. */
   message: z.string(),
   /** Where silence stands in for damage; empty for the other kinds. */
-  places: z.array(z.object({ startMs: z.number(), endMs: z.number() })),
+  places: z.array(spanSchema),
 });
 
 /** What a file is, by its bytes. */

@@ -1,7 +1,35 @@
 import { judge, judgeUnreadable } from './judge';
+import type { TrackReport } from '../model/analysis';
 import type { AudioEngine, JobOptions } from '../model/engine';
 import { isRefusal } from '../model/errors';
 import type { EncodeRequest, EncodeResult, Verification, VerifyRequest } from '../model/export';
+
+export interface VerifiedExport {
+  encoded: EncodeResult;
+  /** What the file was held to. */
+  expected: VerifyRequest;
+  verification: Verification;
+  /** The exported file, analyzed as its source was, where `analyzes` asked for it. */
+  after?: TrackReport;
+}
+
+async function readBack(
+  engine: AudioEngine,
+  file: string,
+  request: VerifyRequest,
+  options?: JobOptions,
+): Promise<Pick<VerifiedExport, 'verification' | 'after'>> {
+  const { sourceFile: against, content, before } = request;
+  const asked = { against, content, before };
+  try {
+    const measurement = await engine.measure(file, asked, options);
+    return { verification: judge(measurement, request), after: measurement.after };
+  } catch (error) {
+    // Any other failure says nothing about the file, and gives no verdict.
+    if (isRefusal(error)) return { verification: judgeUnreadable(error.message, request) };
+    throw error;
+  }
+}
 
 /** Reopens a written file through the import decoder, and judges what it measures. */
 export async function verifyExport(
@@ -10,20 +38,7 @@ export async function verifyExport(
   request: VerifyRequest,
   options?: JobOptions,
 ): Promise<Verification> {
-  try {
-    return judge(await engine.measure(file, { against: request.sourceFile }, options), request);
-  } catch (error) {
-    // Any other failure says nothing about the file, and gives no verdict.
-    if (isRefusal(error)) return judgeUnreadable(error.message, request);
-    throw error;
-  }
-}
-
-export interface VerifiedExport {
-  encoded: EncodeResult;
-  /** What the file was held to. */
-  expected: VerifyRequest;
-  verification: Verification;
+  return (await readBack(engine, file, request, options)).verification;
 }
 
 /** Masters `sourceFile` into `request.output`, and verifies that. If verifying rejects, the output is still there. */
@@ -31,11 +46,13 @@ export async function exportAndVerify(
   engine: AudioEngine,
   sourceFile: string,
   request: EncodeRequest,
-  options?: JobOptions,
+  { analyzes, ...options }: JobOptions & { analyzes?: boolean } = {},
 ): Promise<VerifiedExport> {
   const encoded = await engine.encode(sourceFile, request, options);
   const { profile, controls, metadata, output } = request;
+  const { source, content } = profile;
   const { ceilingDbtp, targetLufs } = controls;
-  const expected = { sourceFile, source: profile.source, plan: encoded.plan, ceilingDbtp, targetLufs, metadata };
-  return { encoded, expected, verification: await verifyExport(engine, output, expected, options) };
+  const before = analyzes ? profile : undefined;
+  const expected = { sourceFile, source, content, before, plan: encoded.plan, ceilingDbtp, targetLufs, metadata };
+  return { encoded, expected, ...(await readBack(engine, output, expected, options)) };
 }
