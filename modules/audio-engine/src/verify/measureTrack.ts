@@ -5,7 +5,7 @@ import { drain } from '../drain';
 import { issuesFrom } from '../faults/table';
 import type { Track } from '../formats/track';
 import type { Job } from '../job';
-import type { Content, Issue, IssueType } from '../model/analysis';
+import type { Content, Issue, IssueType, TrackReport } from '../model/analysis';
 import type { Measurement, MeasureOptions } from '../model/export';
 import type { Block } from '../ports';
 import { reported } from '../wash/reported';
@@ -45,6 +45,6 @@ export async function measureTrack(
   const { integratedLufs, truePeakDbtp, clippedSamples, correlation, silenceLeadMs, silenceTailMs } = report.analysis;
   const issues = report.issues.filter(({ type }) => REPORTED_TYPES.includes(type));
   const sound = { channels, correlation, silenceLeadMs, silenceTailMs, issues };
-  const after = 'detail' in report ? report : undefined;
+  const after = pass instanceof Analyzer ? (report as TrackReport) : undefined;
   return { source: { ...track.info }, integratedLufs, truePeakDbtp, clippedSamples, sound, match, after };
 }
