@@ -1,5 +1,5 @@
 // Runs on a page's main thread: the web app's, or the phone's hidden page.
-import { servePageAudio } from './pageAudio';
+import { servePageAudio } from './pageServices';
 import type { Frame, WorkerFault } from './protocol';
 
 /** The worker's first message. */

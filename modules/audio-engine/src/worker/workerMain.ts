@@ -3,7 +3,7 @@ import { createEngine } from '../createEngine';
 import { chunkedFiles } from './chunkedFiles';
 import { createEndpoint } from './endpoint';
 import { opfsStore } from './opfsStore';
-import { pageDecoder } from './pageAudio';
+import { pageDecoder } from './pageServices';
 import type { AppFunctions, ChunkStore, Frame } from './protocol';
 import { serveEngine } from './serveEngine';
 import type { WorkerSetup } from './startWorker';
