@@ -18,7 +18,7 @@ import {
 import type { AppFiles, AppPath, IncomingFile } from './appFiles';
 
 /** Browsers know some audio files only by their extension. */
-const AUDIO_TYPES = ['audio/*', '.wav', '.aif', '.aiff', '.aifc', '.flac', '.mp3', '.m4a', '.aac'];
+const AUDIO_TYPES = ['audio/*', '.wav', '.aif', '.aiff', '.aifc', '.flac', '.mp3', '.m4a', '.aac', '.opus', '.ogg'];
 /** Long enough for the browser to have started a download. */
 const DOWNLOAD_MS = 60_000;
 

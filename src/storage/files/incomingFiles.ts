@@ -9,6 +9,8 @@ import type { AppPath, IncomingFile } from './appFiles';
 import { childUri, PRIVATE_FOLDER } from './phonePaths';
 import { deleteFile, isDiskFull, moveTo, newDraftUri, writing } from './phoneWrites';
 
+/** Some of Android's file providers do not count Ogg as audio. */
+const AUDIO_TYPES = ['audio/*', 'application/ogg'];
 /** A copy younger than this may be the one that the app was started to open. */
 const STALE_MS = 60 * 60 * 1000;
 
@@ -29,8 +31,8 @@ function inboxUri(): string {
 
 export async function pickAudio(): Promise<IncomingFile | null> {
   // The picker's own copy would be made before the size can be checked. iOS hands over a copy regardless.
-  const { assets } = await getDocumentAsync({ type: 'audio/*', copyToCacheDirectory: false }).catch((error: unknown) =>
-    Promise.reject(unreadable(error)),
+  const { assets } = await getDocumentAsync({ type: AUDIO_TYPES, copyToCacheDirectory: false }).catch(
+    (error: unknown) => Promise.reject(unreadable(error)),
   );
   if (!assets) return null;
   const [{ uri, name, size }] = assets;
