@@ -26,17 +26,18 @@ async function bundle(entry: string, options: BuildOptions): Promise<string> {
   return outputFiles[0].text;
 }
 
-/** Only the page's own script may run, and nothing may be fetched, framed or submitted. Workers inherit this. */
+/** Only the page's own script may run, and nothing may be framed, submitted or asked of a network. Workers inherit this. */
 function pageAround(script: string): string {
   const hash = createHash('sha256').update(script).digest('base64');
   const policy = [
     "default-src 'none'",
     `script-src 'sha256-${hash}' 'wasm-unsafe-eval'`,
     'worker-src blob:',
+    'connect-src file:',
     "base-uri 'none'",
     "form-action 'none'",
   ].join('; ');
-  return `<!doctype html><meta charset="utf-8"><meta http-equiv="Content-Security-Policy" content="${policy}"><script>${script}</script>`;
+  return `<meta http-equiv="Content-Security-Policy" content="${policy}"><script>${script}</script>`;
 }
 
 /** Renamed into place, so that a running bundler never reads half a file. */

@@ -1,19 +1,36 @@
 // The phone path on Linux: the app's real bridge code in Node, and the real engine page in a browser.
-import { copyFileSync, mkdirSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { copyFileSync, mkdirSync, readFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { PageLife } from '@/src/audio/engine/pageBridge';
+import type { PageSettings } from '@/src/audio/engine/pageSettings';
 import type { PhoneOs } from '@/src/testing/phone/fakeDisk';
 import { loadPhoneApp } from '@/src/testing/phone/loadPhoneApp';
 
 /** A stand-in for react-native-webview: strings in, strings out. */
 export interface PageView {
   post(text: string): void;
+  /** The most memory that the page's process has held. */
+  peakBytes(): number;
   close(): Promise<void>;
 }
 
-export type OpenView = (onMessage: (text: string) => void) => Promise<PageView>;
+export type OpenView = (settings: PageSettings, onMessage: (text: string) => void) => Promise<PageView>;
+
+/** The highest resident size among the processes below `root` whose command holds `mark`. */
+export function peakBytesBelow(root: number, mark: string): number {
+  const rows = execFileSync('ps', ['-eww', '-o', 'pid=,ppid=,args='], { encoding: 'utf8' })
+    .split('\n')
+    .map((line) => line.trim().split(/\s+/));
+  const below = (parent: string): string[][] =>
+    rows.filter((row) => row[1] === parent).flatMap((row) => [row, ...below(row[0])]);
+  const peaksKib = below(String(root))
+    .filter((row) => row.join(' ').includes(mark))
+    .map(([id]) => Number(/VmHWM:\s*(\d+)/.exec(readFileSync(`/proc/${id}/status`, 'utf8'))![1]));
+  return 1024 * Math.max(...peaksKib);
+}
 
 export interface PhoneOptions {
   os?: PhoneOs;
@@ -43,7 +60,7 @@ export function startPhone(openView: OpenView, { os = 'ios', mbPerSecond }: Phon
   function show(life: PageLife | null): void {
     void views.at(-1)?.then((view) => view.close());
     if (!life) return;
-    const opening = openView((text) => carry(text, () => life.onMessage(text)));
+    const opening = openView(app.pageSettings(), (text) => carry(text, () => life.onMessage(text)));
     views.push(opening);
     life.attach((text) => carry(text, () => void opening.then((view) => view.post(text))));
   }
@@ -56,6 +73,7 @@ export function startPhone(openView: OpenView, { os = 'ios', mbPerSecond }: Phon
     ...app,
     diskPath,
     pagesOpened: (): number => views.length,
+    pagePeakBytes: async (): Promise<number> => (await views.at(-1)!).peakBytes(),
     put(file: string, path: string): void {
       mkdirSync(dirname(diskPath(path)), { recursive: true });
       copyFileSync(file, diskPath(path));

@@ -12,9 +12,16 @@ export async function tune(engine: AudioEngine, source: string) {
   return { profile, ...recipeFor(profile) };
 }
 
-/** Analyzes, washes, exports and verifies, on any host. */
-export async function washJob(engine: AudioEngine, source: string, output: string, format: ExportFormat) {
+/** Analyzes, washes, exports and verifies, on any host. Given `after`, it also renders the preview, as the app does. */
+export async function washJob(
+  engine: AudioEngine,
+  source: string,
+  output: string,
+  format: ExportFormat,
+  after?: string,
+) {
   const master = await tune(engine, source);
+  if (after) await engine.render(source, { ...master, output: after });
   const { plan } = await engine.encode(source, { ...master, format, rate: 'keep', stereo: false, metadata, output });
   const { ceilingDbtp, targetLufs } = master.controls;
   const request = { sourceFile: source, source: master.profile.source, plan, ceilingDbtp, targetLufs, metadata };

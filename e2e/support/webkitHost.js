@@ -5,6 +5,7 @@ import Gio from 'gi://Gio';
 import GLib from 'gi://GLib';
 import Gtk from 'gi://Gtk?version=3.0';
 import WebKit from 'gi://WebKit2?version=4.1';
+import System from 'system';
 
 Gtk.init(null);
 const input = new Gio.DataInputStream({ base_stream: new Gio.UnixInputStream({ fd: 0 }), buffer_size: 2 ** 20 });
@@ -20,10 +21,20 @@ for (let at = 0; at < features.get_length(); at++) {
   if (feature.get_identifier() === 'WebCodecsAudio') view.get_settings().set_feature_enabled(feature, false);
 }
 
+// gjs drops the signals that come while it collects garbage in steps, so it never gets enough to start on that.
+let garbage = 0;
+function discard(text) {
+  if ((garbage += text.length) < 2 ** 22) return;
+  garbage = 0;
+  System.gc();
+}
+
 const content = view.get_user_content_manager();
-content.connect('script-message-received::app', (_, result) =>
-  print(JSON.stringify(result.get_js_value().to_string())),
-);
+content.connect('script-message-received::app', (_, result) => {
+  const text = result.get_js_value().to_string();
+  print(JSON.stringify(text));
+  discard(text);
+});
 content.register_script_message_handler('app');
 content.add_script(
   WebKit.UserScript.new(
@@ -41,6 +52,7 @@ function relay() {
     if (line === null) return Gtk.main_quit();
     const script = `void window.dispatchEvent(new MessageEvent('message', { data: ${line} }))`;
     view.evaluate_javascript(script, -1, null, null, null, null);
+    discard(line);
     relay();
   });
 }

@@ -3,13 +3,10 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
-import { enginePage } from 'audio-engine/generated/enginePage';
-import { PAGE_URL } from 'audio-engine/worker/bridgeText';
-
-import type { OpenView } from './phoneHarness';
+import { peakBytesBelow, type OpenView } from './phoneHarness';
 
 /** The engine page in WebKitGTK, which shares its JavaScript engine with iOS. Needs xvfb, gjs and WebKit2 4.1. */
-export const webkitView: OpenView = async (onMessage) => {
+export const webkitView: OpenView = async ({ source }, onMessage) => {
   const host = spawn('xvfb-run', ['-a', 'gjs', '-m', join(import.meta.dirname, 'webkitHost.js')], {
     env: { ...process.env, NO_AT_BRIDGE: '1', WEBKIT_DISABLE_COMPOSITING_MODE: '1' },
     stdio: ['pipe', 'pipe', 'inherit'],
@@ -20,10 +17,11 @@ export const webkitView: OpenView = async (onMessage) => {
     line.startsWith('"') ? onMessage(JSON.parse(line)) : line && console.warn(line),
   );
   const post = (text: string): void => void (host.stdin.writable && host.stdin.write(`${JSON.stringify(text)}\n`));
-  post(PAGE_URL);
-  post(enginePage);
+  post(source.baseUrl);
+  post(source.html);
   return {
     post,
+    peakBytes: () => peakBytesBelow(host.pid!, 'WebKitWebProcess'),
     close: async () => {
       host.stdin.end();
       await exited;

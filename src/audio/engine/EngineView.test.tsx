@@ -1,10 +1,9 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { WebView } from 'react-native-webview';
 
-import { PAGE_URL } from 'audio-engine/worker/bridgeText';
-
 import { appEngine } from './appEngine';
 import { EngineView } from './EngineView';
+import { PAGE_URL } from './pageSettings';
 
 const mockPosted: string[] = [];
 
@@ -43,4 +42,20 @@ test('the page loads on first use, refuses navigation, and is replaced when the 
   expect(runs()).toHaveLength(3);
   await say({ t: 's', i: runs()[2].i, r: { format: 'wav' } });
   await expect(probing).resolves.toEqual({ format: 'wav' });
+});
+
+test('after "Try again" on the crash screen, the next job has a page that iOS may load', async () => {
+  const crashed = render(<EngineView />);
+  await act(async () => void appEngine.probe('data/a', {}));
+  if (page().onShouldStartLoadWithRequest({ url: PAGE_URL })) await say({ t: 'q', m: 'ready', a: [] });
+  await say({ t: 's', i: runs().at(-1).i, r: {} });
+  await act(async () => crashed.unmount());
+
+  render(<EngineView />);
+  let probing;
+  await act(async () => void (probing = appEngine.probe('data/b', {})));
+  expect(page().onShouldStartLoadWithRequest({ url: PAGE_URL })).toBe(true);
+  await say({ t: 'q', m: 'ready', a: [] });
+  await say({ t: 's', i: runs().at(-1).i, r: { format: 'mp3' } });
+  await expect(probing).resolves.toEqual({ format: 'mp3' });
 });

@@ -1,19 +1,19 @@
-import { useSyncExternalStore, type ReactElement } from 'react';
+import { useEffect, useMemo, useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 
-import { enginePage } from 'audio-engine/generated/enginePage';
-import { PAGE_URL } from 'audio-engine/worker/bridgeText';
-
 import { pageBridge } from './appEngine';
+import { pageSettings } from './pageSettings';
 
-const SOURCE = { html: enginePage, baseUrl: PAGE_URL };
 /** The WebView hands a URL that is not on this list to the system's browser, so all are let through to be refused. */
 const EVERY_ORIGIN = ['*'];
 
 /** The hidden page in which the engine's worker runs. Mount it once; it loads with the first engine call. */
 export function EngineView(): ReactElement | null {
   const life = useSyncExternalStore(pageBridge.subscribe, pageBridge.currentLife);
+  const settings = useMemo(() => life && pageSettings(), [life]);
+  // The page goes with this view, as when a screen crashes. A life that outlived it could never load again.
+  useEffect(() => () => pageBridge.currentLife()?.onGone(), []);
   if (!life) return null;
   return (
     <View style={styles.hidden} aria-hidden>
@@ -21,7 +21,7 @@ export function EngineView(): ReactElement | null {
       <WebView
         key={life.id}
         ref={(view) => life.attach((text) => view?.postMessage(text))}
-        source={SOURCE}
+        {...settings}
         originWhitelist={EVERY_ORIGIN}
         onShouldStartLoadWithRequest={({ url }) => life.mayLoad(url)}
         onMessage={({ nativeEvent }) => life.onMessage(nativeEvent.data)}

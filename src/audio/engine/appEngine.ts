@@ -5,11 +5,12 @@ import { createPageStore } from '@/src/storage/files/pageStore';
 import { createEngineClient, type HostedEngine } from 'audio-engine/worker/engineClient';
 
 import { PageBridge } from './pageBridge';
+import { PAGE_URL } from './pageSettings';
 
 const UPDATE_WEBVIEW =
   'The audio engine needs a newer Android System WebView. Update it in the Play Store, then open this app again.';
 
-export const pageBridge = new PageBridge(createPageStore);
+export const pageBridge = new PageBridge(PAGE_URL, createPageStore);
 
 export const appEngine: HostedEngine = createEngineClient({
   launch: pageBridge.launch,

@@ -1,5 +1,5 @@
 import type { PageStore } from '@/src/storage/files/pageStore';
-import { frameToText, PAGE_URL, textToFault, textToFrame } from 'audio-engine/worker/bridgeText';
+import { frameToText, textToFault, textToFrame } from 'audio-engine/worker/bridgeText';
 import type { WorkerListener } from 'audio-engine/worker/startWorker';
 import type { HostedWorker } from 'audio-engine/worker/workerSession';
 
@@ -28,7 +28,10 @@ export class PageBridge {
   private lives = 0;
   private readonly watchers = new Set<() => void>();
 
-  constructor(private readonly createStore: () => PageStore) {}
+  constructor(
+    private readonly pageUrl: string,
+    private readonly createStore: () => PageStore,
+  ) {}
 
   readonly currentLife = (): PageLife | null => this.life;
 
@@ -45,7 +48,7 @@ export class PageBridge {
       id: ++this.lives,
       // React would call anything that this returned, as a ref's clean-up.
       attach: (way) => void (post = way),
-      mayLoad: (url) => url === PAGE_URL && !hasSpoken,
+      mayLoad: (url) => url === this.pageUrl && !hasSpoken,
       onMessage: (text) => {
         hasSpoken = true;
         this.traffic.fromPage += text.length;

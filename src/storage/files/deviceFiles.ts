@@ -7,20 +7,12 @@ import { EngineError, readFailure } from 'audio-engine';
 import type { AppFiles, AppPath } from './appFiles';
 import { adopt, decline, describe, pickAudio, sweepInbox } from './incomingFiles';
 import { draftsUri, privateUri, uriOf } from './phonePaths';
-import { moveTo, writing } from './phoneWrites';
+import { moveTo, reading, writing } from './phoneWrites';
 
 /** A share sheet that cannot open says so well within this time. */
 const SHEET_OPENS_MS = 1500;
 
 export const databaseDirectory: string | undefined = privateUri('data', 'database');
-
-async function reading<Result>(work: () => Promise<Result>): Promise<Result> {
-  try {
-    return await work();
-  } catch (error) {
-    throw readFailure(error);
-  }
-}
 
 function existingUri(path: AppPath): string {
   const uri = uriOf(path);

@@ -1,21 +1,25 @@
 // Files for the phone's engine page. Base64 is made and undone natively: Hermes never loops over the bytes.
 import { File } from 'expo-file-system';
-import { readAsStringAsync } from 'expo-file-system/legacy';
+import { getInfoAsync, readAsStringAsync } from 'expo-file-system/legacy';
+import { Platform } from 'react-native';
 
 import { readFailure, writeFailure } from 'audio-engine';
-import { Chunk, type ChunkStore } from 'audio-engine/worker/protocol';
+import { Chunk, type PhoneStore } from 'audio-engine/worker/protocol';
 
 import type { AppPath } from './appFiles';
 import { deviceFiles } from './deviceFiles';
 import { PhoneDraft } from './phoneDraft';
 import { uriOf } from './phonePaths';
-import { deleteFile, newDraftUri, writing } from './phoneWrites';
+import { deleteFile, newDraftUri, reading, writing } from './phoneWrites';
 
 /** Android takes the position of a ranged read as a 32-bit integer. */
 const MAX_READ_POSITION = 2 ** 31 - 1;
 
+/** Whether the page reads files from the disk, and not through the app. */
+export const PAGE_READS_FILES = Platform.OS === 'android';
+
 /** The files that one life of the page works on. */
-export interface PageStore extends ChunkStore<string> {
+export interface PageStore extends PhoneStore<string> {
   /** Drops every draft, and refuses new ones. */
   abandon(): Promise<void>;
 }
@@ -34,14 +38,12 @@ async function readFarRange(uri: string, offset: number, length: number): Promis
   }
 }
 
-async function readRange(path: AppPath, position: number, length: number): Promise<Chunk<string>> {
-  try {
+function readRange(path: AppPath, position: number, length: number): Promise<Chunk<string>> {
+  return reading(async () => {
     const uri = uriOf(path);
     if (position > MAX_READ_POSITION) return new Chunk(await readFarRange(uri, position, length));
     return new Chunk(await readAsStringAsync(uri, { encoding: 'base64', position, length }));
-  } catch (error) {
-    throw readFailure(error);
-  }
+  });
 }
 
 export function createPageStore(): PageStore {
@@ -67,6 +69,13 @@ export function createPageStore(): PageStore {
       return file.size;
     },
     read: readRange,
+    urlOf: async (path) => (PAGE_READS_FILES ? uriOf(path) : null),
+    // `File.md5` would block JavaScript.
+    md5Of: (path) =>
+      reading(async () => {
+        const info = await getInfoAsync(uriOf(path), { md5: true });
+        return (info.exists && info.md5) || null;
+      }),
     begin: (path) =>
       writing(() => {
         if (isAbandoned) throw writeFailure();

@@ -15,6 +15,14 @@ export function isDiskFull(): boolean {
   return Paths.availableDiskSpace < NEARLY_FULL_BYTES;
 }
 
+export async function reading<Result>(work: () => Promise<Result>): Promise<Result> {
+  try {
+    return await work();
+  } catch (error) {
+    throw readFailure(error);
+  }
+}
+
 export async function writing<Result>(work: () => Promise<Result> | Result): Promise<Result> {
   try {
     return await work();

@@ -1,4 +1,5 @@
 // expo-file-system's two native modules, after their Swift and Kotlin sources in SDK 54, faults included.
+import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { dirname, join } from 'node:path';
 
@@ -6,6 +7,12 @@ import type { FakeDisk } from './fakeDisk';
 
 function stat(path: string) {
   return fs.statSync(path, { throwIfNoEntry: false });
+}
+
+async function md5Of(path: string) {
+  const hash = createHash('md5');
+  for await (const part of fs.createReadStream(path, { highWaterMark: 2 ** 20 })) hash.update(part);
+  return hash.digest('hex');
 }
 
 function openHandle(disk: FakeDisk, path: string) {
@@ -111,13 +118,13 @@ export function fileSystemModule(disk: FakeDisk) {
 
 export function legacyFileSystemModule(disk: FakeDisk) {
   return {
-    async getInfoAsync(uri: string) {
+    async getInfoAsync(uri: string, { md5 = false }) {
       const path = disk.pathOf(uri);
       const found = stat(path);
       if (!found) return { exists: false, isDirectory: false };
       const files = found.isDirectory() ? disk.files(path).map((name) => join(path, name)) : [path];
       const size = files.reduce((total, file) => total + fs.statSync(file).size, 0);
-      return { exists: true, isDirectory: found.isDirectory(), uri, size };
+      return { exists: true, isDirectory: found.isDirectory(), uri, size, ...(md5 && { md5: await md5Of(path) }) };
     },
     async readAsStringAsync(uri: string, { position, length }: { position: number; length: number }) {
       if (disk.os === 'android' && position >= 2 ** 31) throw new Error('The position is not an Int');

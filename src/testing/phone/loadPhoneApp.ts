@@ -9,6 +9,7 @@ import { fileSystemModule, legacyFileSystemModule } from './fakeFileSystem';
 
 type PhoneExports = typeof import('@/src/audio/engine/appEngine') &
   typeof import('@/src/audio/engine/engineCheck') &
+  typeof import('@/src/audio/engine/pageSettings') &
   typeof import('@/src/storage/files/deviceFiles') &
   typeof import('@/src/storage/files/pageStore') &
   typeof import('@/src/storage/files/phonePaths');
@@ -16,6 +17,7 @@ type PhoneExports = typeof import('@/src/audio/engine/appEngine') &
 const ENTRY = `
   export * from './src/audio/engine/appEngine';
   export * from './src/audio/engine/engineCheck';
+  export * from './src/audio/engine/pageSettings';
   export * from './src/storage/files/deviceFiles';
   export * from './src/storage/files/pageStore';
   export * from './src/storage/files/phonePaths';

@@ -1,9 +1,6 @@
 // The WebView's bridge carries only strings: a frame's JSON, then a line break and its base64 if it has a body.
 import type { Frame, WorkerFault } from './protocol';
 
-/** The inline page's address. Nothing is loaded from it; it gives the page an origin that may start workers. */
-export const PAGE_URL = 'https://localhost/';
-
 const FAULT_MARK = '!';
 
 export function frameToText({ head, body }: Frame<string>): string {

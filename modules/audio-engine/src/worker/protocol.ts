@@ -20,6 +20,14 @@ export interface ChunkStore<Body> {
   remove(path: string): Promise<void>;
 }
 
+/** The files that the phone app serves to its page. */
+export interface PhoneStore<Body> extends ChunkStore<Body> {
+  /** Where the page may read the file itself. `null` on iOS, where WebKit reads no ranges of a `file:` URL. */
+  urlOf(path: string): Promise<string | null>;
+  /** Of the bytes on disk, in hex, as the system works it out. */
+  md5Of(path: string): Promise<string | null>;
+}
+
 /** `synthesize` writes the sample track to `file`. `transfer` copies `file` untouched, to time the host's files. */
 export type WorkerCall = EngineCall | 'synthesize' | 'transfer';
 

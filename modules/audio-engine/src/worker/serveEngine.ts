@@ -1,6 +1,6 @@
 import type { AudioEngine, JobOptions, JobProgress } from '../model/engine';
 import type { FilePorts } from '../ports';
-import { CHUNK_BYTES } from './chunkedSource';
+import { CHUNK_BYTES } from './chunkedFiles';
 import type { WorkerCall, WorkerFunctions } from './protocol';
 import { writeSample } from '../sample/writeSample';
 

@@ -1,11 +1,11 @@
 // Runs on a page's main thread: the web app's, or the phone's hidden page.
-import { servePageAudio } from './pageServices';
+import { servePage } from './pageServices';
 import type { Frame, WorkerFault } from './protocol';
 
 /** The worker's first message. */
 export interface WorkerSetup {
   files: 'opfs' | 'app';
-  pageAudio: MessagePort;
+  page: MessagePort;
 }
 
 /** What a host tells the app's side about its worker. */
@@ -42,10 +42,10 @@ export function startWorker(
   const url = URL.createObjectURL(new Blob([source], { type: 'text/javascript' }));
   const worker = new Worker(url);
   const { port1, port2 } = new MessageChannel();
-  servePageAudio(port1);
+  servePage(port1);
   worker.onmessage = ({ data }: MessageEvent<Frame<Uint8Array>>) => onFrame(data);
   worker.onerror = () => onFault('stopped');
-  worker.postMessage({ files, pageAudio: port2 } satisfies WorkerSetup, [port2]);
+  worker.postMessage({ files, page: port2 } satisfies WorkerSetup, [port2]);
   return {
     send: (frame) => worker.postMessage(frame, frame.body ? [frame.body.buffer] : []),
     stop: () => {
