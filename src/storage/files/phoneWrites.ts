@@ -2,7 +2,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { EngineError, nameTaken, noSpace, writeFailure } from 'audio-engine';
+import { EngineError, nameTaken, noSpace, readFailure, writeFailure } from 'audio-engine';
 import { parseAppPath } from 'audio-engine/worker/appPath';
 
 import type { AppPath } from './appFiles';

@@ -38,9 +38,9 @@ export function createEngineClient<Body>({ launch, explain, files }: EngineHost<
 
   async function run(call: WorkerCall, file: string, request: object, options: JobOptions = {}): Promise<unknown> {
     const { signal } = options;
-    const { output } = request as { output?: string };
+    const { output } = request as { output?: string | null };
     // A worker can be lost, or its job cancelled, after the output was committed and before the answer came.
-    const ownOutput = output !== undefined && !(await files.exists(output)) ? output : null;
+    const ownOutput = output && !(await files.exists(output)) ? output : null;
     for (let runs = 0; ;) {
       await gate.pass(signal);
       if (signal?.aborted) throw cancellation();
