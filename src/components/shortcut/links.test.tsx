@@ -58,7 +58,7 @@ test('Cancel answers through x-cancel, and saves nothing', async () => {
   const held = new Promise((resolve) => (resume = resolve));
   device.intercept = (operation) => (operation === 'engine analyze' ? held : undefined);
   await follow(`${LINK}&x-cancel=caller://cancelled`);
-  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Cancel', disabled: false }, { timeout: 20_000 }));
   resume();
   await screen.findByText('The shortcut did not finish', {}, SLOWLY);
   expect([openURL.mock.calls, mockFolder.put.mock.calls, workFiles()]).toEqual([[['caller://cancelled']], [], []]);
