@@ -6,17 +6,20 @@ import { join, parse } from 'node:path';
 import type { WashOptions } from './options';
 import { planExport } from '../export/plan';
 import { suggestedTags } from '../export/tags';
+import type { MeasuredResult } from '../faults/outcomes';
 import { profileOf, type TrackReport } from '../model/analysis';
-import type { ChainControls } from '../model/controls';
 import type { AudioEngine, JobOptions } from '../model/engine';
 import type { EncodeResult, Verification } from '../model/export';
 import { PRESETS } from '../model/presets';
+import type { Recipe } from '../model/recipe';
 import type { TuningStep } from '../model/render';
 import { exportAndVerify, verifyExport } from '../verify/verifyExport';
 import { planAutoWash, recipeFor } from '../wash/plan';
 
 export interface Washed {
-  controls: ChainControls;
+  recipe: Recipe;
+  /** The written file, analyzed as the source was; `null` where it cannot be read back. */
+  result: MeasuredResult | null;
   /** Auto Wash's reasons, for the controls that --set left alone. */
   steps: TuningStep[];
   encoded: EncodeResult;
@@ -58,18 +61,19 @@ async function washTo(
   engine: AudioEngine,
   output: string,
   report: TrackReport,
-  { input, preset, overrides, choices, tags }: WashOptions,
+  { input, preset, overrides, repairsOff, choices, tags }: WashOptions,
   job: JobOptions,
 ): Promise<Outcome> {
   const profile = profileOf(report);
   const { source } = profile;
-  const recipe = recipeFor(profile, preset);
-  const controls = { ...recipe.controls, ...overrides };
+  const usual = recipeFor(profile, preset);
+  const repairs = usual.repairs.filter((id) => !repairsOff.includes(id));
+  const recipe = { ...usual, controls: { ...usual.controls, ...overrides }, repairs };
   const metadata = { ...suggestedTags(source.tags, parse(input).name), ...tags };
-  const request = { profile, ...recipe, controls, ...choices, metadata, output };
-  const { encoded, verification } = await exportAndVerify(engine, input, request, job);
+  const request = { profile, ...recipe, ...choices, metadata, output };
+  const { encoded, verification, after } = await exportAndVerify(engine, input, request, { ...job, analyzes: true });
   const steps = preset === 'auto' ? planAutoWash(profile).steps.filter(({ control }) => !(control in overrides)) : [];
-  return { washed: { controls, steps, encoded }, verification };
+  return { washed: { recipe, result: after ? { recipe, after } : null, steps, encoded }, verification };
 }
 
 async function inScratchFolder<Result>(work: (output: string) => Promise<Result>): Promise<Result> {

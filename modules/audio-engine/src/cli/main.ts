@@ -20,7 +20,7 @@ async function main(): Promise<number> {
   }
   // Stopping through the engine leaves no half-written file.
   const stop = new AbortController();
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stop.abort());
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stop.abort());
   const outcome = await runJob(createNodeEngine(), options, { signal: stop.signal });
   console.log((options.json ? toJson : toText)(outcome, options));
   return outcome.verification?.overall === 'fail' ? EXIT.failedVerification : EXIT.success;

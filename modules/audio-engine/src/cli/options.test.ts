@@ -3,6 +3,7 @@ import { resolve, sep } from 'node:path';
 import { test } from 'node:test';
 
 import { parseOptions } from './options';
+import { REPAIR_IDS } from '../model/repairs';
 
 const parse = (line) => parseOptions(line.split(' ').filter(Boolean), '/music');
 
@@ -23,6 +24,16 @@ test('an .m4a export’s name gives its format, unless --format does', () => {
 test('--set takes both ends of a range, and the last value wins', () => {
   const { overrides } = parse('a --set ceilingDbtp=-0.1 --set lowCutHz=20 --set=lowCutHz=150');
   assert.deepEqual(overrides, { ceilingDbtp: -0.1, lowCutHz: 150 });
+});
+
+test('--repair switches one or all, and the last word wins', () => {
+  assert.deepEqual(parse('a').repairsOff, []);
+  assert.deepEqual(parse('a --repair noise=off --repair hum=off').repairsOff, ['hum', 'noise']);
+  assert.deepEqual(parse('a --repair all=off').repairsOff, REPAIR_IDS);
+  assert.deepEqual(
+    parse('a --repair all=off --repair hum=on').repairsOff,
+    REPAIR_IDS.filter((id) => id !== 'hum'),
+  );
 });
 
 test('a tag may start with a dash', () => {
@@ -46,6 +57,8 @@ test('a wrong use names its cause', () => {
     ['a --set mudCutDb=', /0 to 8/],
     ['a --set mudCutDb=much', /0 to 8/],
     ['a --set ceilingDbtp=0', /-2 to -0.1/],
+    ['a --repair echo=off', /"echo" is not one of clipping/],
+    ['a --repair hum', /hum "" is not one of on, off/],
     ['a --verify-against b --out c', /cannot be combined/],
   ]) {
     assert.throws(() => parse(line), cause, line);

@@ -2,11 +2,14 @@
 import type { Outcome, Washed } from './jobs';
 import type { WashOptions } from './options';
 import { formatRate } from '../export/formatRate';
+import { diagnosisOf } from '../faults/diagnosis';
+import type { MeasuredResult } from '../faults/outcomes';
 import type { TrackReport } from '../model/analysis';
 import { CONTROL_IDS, CONTROLS, formatControl } from '../model/controls';
 import type { Verification } from '../model/export';
 import { PRESETS } from '../model/presets';
 import { formatLevel, formatTime } from '../model/wording';
+import { describeRepairs } from '../wash/summary';
 
 /** Indented rows, with each column as wide as its longest cell. */
 function table(rows: string[][]): string[] {
@@ -14,14 +17,15 @@ function table(rows: string[][]): string[] {
   return rows.map((row) => `  ${row.map((cell, column) => cell.padEnd(widthOf(column))).join('  ')}`.trimEnd());
 }
 
-function describeSource({ source, content, analysis }: TrackReport): string[] {
+function describeSource({ source, content, analysis, guesses }: TrackReport): string[] {
+  const doubt = (reading: (typeof guesses)[number]): string => (guesses.includes(reading) ? ' (a guess)' : '');
   const channels = source.channels === 1 ? 'mono' : 'stereo';
   const kind = [source.format.toUpperCase(), formatTime(source.durationMs), formatRate(source.sampleRate), channels];
   return [
-    `Source: ${kind.join(', ')}, ${content}`,
+    `Source: ${kind.join(', ')}, ${content}${doubt('content')}`,
     ...source.notices.map(({ message }) => `  ${message}`),
     ...table([
-      ['Loudness', formatLevel(analysis.integratedLufs, 'LUFS')],
+      ['Loudness', formatLevel(analysis.integratedLufs, 'LUFS') + doubt('loudness')],
       ['True peak', formatLevel(analysis.truePeakDbtp, 'dBTP')],
       ['Crest', formatLevel(analysis.crestDb, 'dB')],
       ['Correlation', formatLevel(analysis.correlation, '', 2)],
@@ -29,19 +33,32 @@ function describeSource({ source, content, analysis }: TrackReport): string[] {
   ];
 }
 
-function describeIssues({ issues }: TrackReport): string[] {
+function describeIssues(report: TrackReport): string[] {
+  const { issues } = report;
   const rows = issues.map(({ severity, wholeTrack, startMs, endMs, title, evidence }) => [
     severity,
     wholeTrack ? 'whole track' : `${formatTime(startMs)}–${formatTime(endMs)}`,
     `${title}. ${evidence}`,
   ]);
-  return [`Issues: ${issues.length || 'none'}`, ...table(rows)];
+  return [`Issues: ${issues.length || 'none'}. ${diagnosisOf(report, null).verdict}`, ...table(rows)];
 }
 
-function describeChain({ controls, steps }: Washed, { preset }: WashOptions): string[] {
+function describeChain({ recipe: { controls }, steps }: Washed, { preset }: WashOptions): string[] {
   const reasons = new Map(steps.map(({ control, reason }) => [control, reason]));
   const rows = CONTROL_IDS.map((id) => [CONTROLS[id].label, formatControl(id, controls[id]), reasons.get(id) ?? '']);
   return [`Chain: ${PRESETS[preset].name}`, ...table(rows)];
+}
+
+function describeResult(report: TrackReport, result: MeasuredResult): string[] {
+  const { verdict, cards } = diagnosisOf(report, result);
+  const rows = cards.map(({ issue, outcome, before, after, advice }) => [
+    outcome ?? 'new',
+    issue.title,
+    [before, after].filter(Boolean).join(' → '),
+    advice ?? '',
+  ]);
+  const repairs = describeRepairs(report, result).map(({ label, text }) => [label, text]);
+  return [`Result: ${verdict}`, ...table(rows), ...table(repairs)];
 }
 
 function describeVerification({ overall, summary, checks, leftOut }: Verification): string[] {
@@ -63,6 +80,7 @@ export function toText({ report, washed, verification }: Outcome, options: WashO
     report && describeSource(report),
     report && describeIssues(report),
     washed && describeChain(washed, options),
+    report && washed?.result && describeResult(report, washed.result),
     verification && describeVerification(verification),
     washed && describeOutput(washed, options),
   ];
