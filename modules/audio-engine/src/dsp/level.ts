@@ -10,6 +10,10 @@ export function gainToDb(gain: number): number {
   return 20 * Math.log10(gain);
 }
 
+export function dbToPower(db: number): number {
+  return 10 ** (db / 10);
+}
+
 export function powerToDb(power: number): number {
   return 10 * Math.log10(power);
 }
