@@ -1,4 +1,4 @@
-import { PileLog } from './pileLog';
+import { HistogramLog } from './histogramLog';
 import { CLIP_LEVEL, ClippingMeter } from '../../dsp/clipping';
 import { dbToGain } from '../../dsp/level';
 import type { Slicer } from '../slicer';
@@ -62,14 +62,14 @@ export class ClipLog {
   /** A clipper cuts at one level again and again, so a top that is flat by chance stays in a burst of its own. */
   readonly flats: BurstList;
   /** Flat tops that a codec or a resampler has rippled. */
-  readonly rippled: PileLog;
+  readonly rippled: HistogramLog;
   private wasHot = false;
 
   constructor(sampleRate: number, channels: number) {
     this.meter = new ClippingMeter(channels);
     this.overs = new BurstList(BURST_GAP_SECONDS.overs * sampleRate, Infinity);
     this.flats = new BurstList(BURST_GAP_SECONDS.flats * sampleRate, SAME_LEVEL);
-    this.rippled = new PileLog(channels, LEAST_FLAT_LEVEL);
+    this.rippled = new HistogramLog(channels, LEAST_FLAT_LEVEL);
   }
 
   add(slice: Slicer): void {

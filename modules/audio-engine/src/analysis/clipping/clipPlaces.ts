@@ -25,33 +25,33 @@ const SURE_LENGTH_MS = 0.5;
 const LEAST_8_BIT_LEVEL = 24 / 128;
 /** A codec's ripple on a cut-off wave stays under this. Higher peaks mean that the wave is whole, only too big. */
 const RIPPLE_DB = 5;
-/** A pile's level is known only this well. */
-const PILE_FULL_SCALE = dbToGain(-0.5);
-/** Far under the track's peak, a pile is one distorted instrument, or hum. */
-const PILE_UNDER_PEAK = dbToGain(-7);
-/** One window can pile up by chance, as where a snare falls on a saturated kick. */
-const CHANCE_PILE_MS = 260;
-const HIGH_PILE_SHARE = 0.05;
+/** A histogram peak's level is known only this well. */
+const RIPPLED_FULL_SCALE = dbToGain(-0.5);
+/** Far under the track's peak, a histogram peak is one distorted instrument, or hum. */
+const RIPPLED_UNDER_PEAK = dbToGain(-7);
+/** One window can gather by chance, as where a snare falls on a saturated kick. */
+const CHANCE_PEAK_MS = 260;
+const HIGH_RIPPLED_SHARE = 0.05;
 
 function worse(a: Severity, b: Severity): Severity {
   return SEVERITIES.indexOf(a) > SEVERITIES.indexOf(b) ? a : b;
 }
 
 function rippledPlaces({ rippled }: ClipLog, peak: number, ms: (frames: number) => number): Place[] {
-  const piles = rippled.piles
-    .filter(({ level }) => level >= PILE_UNDER_PEAK * peak)
-    .map((pile) => ({ ...pile, startMs: ms(pile.start), endMs: ms(pile.end) }))
+  const peaks = rippled.peaks
+    .filter(({ level }) => level >= RIPPLED_UNDER_PEAK * peak)
+    .map((found) => ({ ...found, startMs: ms(found.start), endMs: ms(found.end) }))
     .sort((a, b) => a.startMs - b.startMs);
-  return grouped(piles, MERGE_GAP_MS).map((group) => {
-    const level = highestOf(group, (pile) => pile.level);
-    const share = highestOf(group, (pile) => pile.share);
+  return grouped(peaks, MERGE_GAP_MS).map((group) => {
+    const level = highestOf(group, (found) => found.level);
+    const share = highestOf(group, (found) => found.share);
     const span = spanOf(group);
     return {
       ...span,
       level,
-      samples: sum(group.map((pile) => pile.samples)),
-      kind: level >= PILE_FULL_SCALE ? 'flat-tops' : 'turned-down',
-      severity: lengthOf(span) <= CHANCE_PILE_MS ? 'low' : severityOf(share, 0, HIGH_PILE_SHARE),
+      samples: sum(group.map((found) => found.samples)),
+      kind: level >= RIPPLED_FULL_SCALE ? 'flat-tops' : 'turned-down',
+      severity: lengthOf(span) <= CHANCE_PEAK_MS ? 'low' : severityOf(share, 0, HIGH_RIPPLED_SHARE),
     };
   });
 }
@@ -86,9 +86,9 @@ export function placesOf(log: ClipLog, { sampleRate, codec }: SourceInfo, peak: 
     const isWhole = severity === 'low' || codec.startsWith('pcm-f') || gainToDb(burst.level) > RIPPLE_DB;
     return place(burst, isWhole ? 'overs' : 'flat-tops', severity);
   });
-  // Level tops and runs over full scale are placed and counted exactly, so a pile only fills in for them.
+  // Level tops and runs over full scale are placed and counted exactly, so a histogram peak only fills in for them.
   const cutOff = [...flats, ...overs].filter(({ kind, severity }) => kind !== 'overs' && severity !== 'low');
-  flats.push(...rippledPlaces(log, peak, ms).filter((pile) => !cutOff.some((place) => overlaps(place, pile))));
+  flats.push(...rippledPlaces(log, peak, ms).filter((found) => !cutOff.some((place) => overlaps(place, found))));
   // Flat tops at full scale are also runs over it, which need no second card unless they are worse.
   const isExplained = (over: Place): boolean =>
     flats.some(

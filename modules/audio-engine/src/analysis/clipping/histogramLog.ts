@@ -1,5 +1,5 @@
-import { findPile, HEIGHTS, type Pile } from './pile';
-import * as binary from '../../../generated/kernels/heights';
+import { findHistogramPeak, HISTOGRAM_BINS, type HistogramPeak } from './histogramPeak';
+import * as binary from '../../../generated/kernels/amplitudeHistogram';
 import { kernelFactory } from '../../dsp/kernel';
 import type { Slicer } from '../slicer';
 
@@ -13,11 +13,11 @@ const createKernel = kernelFactory<{
 const WINDOW_SLICES = 25;
 /** Counting more of a window's samples than this would change little but the time it takes. */
 const COUNTED = 3500;
-/** The pile's lower edge. */
+/** The histogram peak's lower edge. */
 const REACHING = 0.95;
 
 /** Positions are in frames. */
-export interface PlacedPile extends Pile {
+export interface PlacedPeak extends HistogramPeak {
   start: number;
   end: number;
   samples: number;
@@ -33,7 +33,7 @@ class ChannelWindow {
   constructor() {
     const { memory, samples, counts, CAPACITY } = this.kernel;
     this.samples = new Float32Array(memory.buffer, samples.value, CAPACITY.value);
-    this.counts = new Int32Array(memory.buffer, counts.value, HEIGHTS);
+    this.counts = new Int32Array(memory.buffer, counts.value, HISTOGRAM_BINS);
   }
 
   add(samples: Float32Array, peak: number): void {
@@ -43,19 +43,19 @@ class ChannelWindow {
   }
 
   /** Empties the window. */
-  takePile(leastLevel: number): Pile | null {
+  takePeak(leastLevel: number): HistogramPeak | null {
     const { frames, peak } = this;
     this.frames = this.peak = 0;
     if (peak < leastLevel) return null;
-    const step = peak / (HEIGHTS - 0.001);
+    const step = peak / (HISTOGRAM_BINS - 0.001);
     this.kernel.count(frames, Math.max(1, Math.floor(frames / COUNTED)), 1 / step);
-    return findPile(this.samples.subarray(0, frames), this.counts, step);
+    return findHistogramPeak(this.samples.subarray(0, frames), this.counts, step);
   }
 }
 
-/** The quarter seconds in which a channel's samples pile up at one height. */
-export class PileLog {
-  readonly piles: PlacedPile[] = [];
+/** The quarter seconds in which a channel's samples gather at one height. */
+export class HistogramLog {
+  readonly peaks: PlacedPeak[] = [];
   private readonly windows: ChannelWindow[];
   private readonly slices: { start: number; end: number; peak: number }[] = [];
 
@@ -76,11 +76,11 @@ export class PileLog {
     const slices = this.slices.splice(0);
     const frames = slices[WINDOW_SLICES - 1].end - slices[0].start;
     for (const window of this.windows) {
-      const pile = window.takePile(this.leastLevel);
-      if (!pile) continue;
-      const reaching = slices.filter(({ peak }) => peak >= REACHING * pile.level);
+      const found = window.takePeak(this.leastLevel);
+      if (!found) continue;
+      const reaching = slices.filter(({ peak }) => peak >= REACHING * found.level);
       const [{ start }, { end }] = [reaching[0], reaching[reaching.length - 1]];
-      this.piles.push({ ...pile, start, end, samples: Math.round(pile.share * frames) });
+      this.peaks.push({ ...found, start, end, samples: Math.round(found.share * frames) });
     }
   }
 }
