@@ -2,27 +2,27 @@
 import type { Content } from '../../model/analysis';
 import type { Range } from '../bandGrid';
 import type { Balance } from './balance';
-import type { Views } from './views';
+import type { Spectra } from './spectra';
 
 export type ToneFault = 'mud' | 'presence' | 'brittle' | 'sibilance';
 
-interface Clue {
+interface Feature {
   /** The reading of a typical good recording. */
   typicalDb: number;
-  /** Together, a fault's weights turn its clues into the height of the bump that would explain them. */
+  /** Together, a fault's weights turn its features into the height of the bump that would explain them. */
   weight: number;
 }
 
-export interface BalanceClue extends Balance, Clue {
-  view: keyof Views;
+export interface BalanceFeature extends Balance, Feature {
+  spectrum: keyof Spectra;
 }
 
 export interface FaultRule {
-  balances: BalanceClue[];
+  balances: BalanceFeature[];
   /** For a fault that can lie in several places: only the strongest of these counts. */
-  places?: BalanceClue[];
-  /** How loud the S sounds are against the track. From `aloneFromDb` on they are a fault without any other clue. */
-  ess?: Clue & { aloneFromDb: number };
+  places?: BalanceFeature[];
+  /** How loud the S sounds are against the track. From `aloneFromDb` on they are a fault without any other feature. */
+  ess?: Feature & { aloneFromDb: number };
   /** The rise over typical at which good recordings end. */
   normalDb: number;
 }
@@ -38,37 +38,40 @@ const LOW_MIDS: Range = [200, 445];
 const PRESENCE: Range = [2500, 5000];
 const AIR: Range = [8000, 16000];
 
-function clue(
-  view: keyof Views,
+function feature(
+  spectrum: keyof Spectra,
   band: Range,
   against: Range,
   tiltDbPerOctave: number,
   typicalDb: number,
   weight: number,
-): BalanceClue {
-  return { view, band, against, tiltDbPerOctave, typicalDb, weight };
+): BalanceFeature {
+  return { spectrum, band, against, tiltDbPerOctave, typicalDb, weight };
 }
 
 export const FAULT_RULES: Record<Content, Record<ToneFault, FaultRule>> = {
   music: {
     mud: {
       balances: [
-        clue('attack', LOW_MIDS, [44, 4000], 3, 0, 0.58),
-        clue('attack', LOW_MIDS, [88, 4000], 0, 2, 0.58),
-        clue('loud', LOW_MIDS, [44, 1250], 3, 0.6, 0.5),
+        feature('attack', LOW_MIDS, [44, 4000], 3, 0, 0.58),
+        feature('attack', LOW_MIDS, [88, 4000], 0, 2, 0.58),
+        feature('loud', LOW_MIDS, [44, 1250], 3, 0.6, 0.5),
       ],
       normalDb: 4.5,
     },
     presence: {
       balances: [
-        clue('average', PRESENCE, [700, 16000], 3, -0.8, 0.63),
-        clue('attack', PRESENCE, [700, 16000], 0, -3.1, 0.63),
-        clue('average', PRESENCE, [1400, 9000], 1.5, -0.6, 0.54),
+        feature('average', PRESENCE, [700, 16000], 3, -0.8, 0.63),
+        feature('attack', PRESENCE, [700, 16000], 0, -3.1, 0.63),
+        feature('average', PRESENCE, [1400, 9000], 1.5, -0.6, 0.54),
       ],
       normalDb: 4.9,
     },
     brittle: {
-      balances: [clue('constant', AIR, [2000, 7200], 0, -13.5, 0.5), clue('constant', AIR, [4000, 7200], 0, -8.8, 0.6)],
+      balances: [
+        feature('constant', AIR, [2000, 7200], 0, -13.5, 0.5),
+        feature('constant', AIR, [4000, 7200], 0, -8.8, 0.6),
+      ],
       normalDb: 8.4,
     },
     sibilance: { balances: [], ess: { typicalDb: -14, weight: 0, aloneFromDb: -6 }, normalDb: 8 },
@@ -76,25 +79,25 @@ export const FAULT_RULES: Record<Content, Record<ToneFault, FaultRule>> = {
   speech: {
     mud: {
       balances: [
-        clue('average', LOW_MIDS, [88, 4000], 3, 1.1, 0.72),
-        clue('bright', LOW_MIDS, [88, 1250], 3, -1.2, 0.54),
-        clue('quiet', LOW_MIDS, [140, 1250], 3, -0.9, 0.54),
+        feature('average', LOW_MIDS, [88, 4000], 3, 1.1, 0.72),
+        feature('bright', LOW_MIDS, [88, 1250], 3, -1.2, 0.54),
+        feature('quiet', LOW_MIDS, [140, 1250], 3, -0.9, 0.54),
       ],
       normalDb: 4.3,
     },
     presence: {
       balances: [
-        clue('quiet', [2800, 4500], [1400, 7200], 3, 0.2, 1.3),
-        clue('loud', PRESENCE, [88, 16000], 0, -7.8, 0.55),
+        feature('quiet', [2800, 4500], [1400, 7200], 3, 0.2, 1.3),
+        feature('loud', PRESENCE, [88, 16000], 0, -7.8, 0.55),
       ],
       normalDb: 4.2,
     },
-    brittle: { balances: [clue('constant', AIR, [2000, 7200], 0, -7, 1)], normalDb: 14 },
+    brittle: { balances: [feature('constant', AIR, [2000, 7200], 0, -7, 1)], normalDb: 14 },
     sibilance: {
-      balances: [clue('constant', [5600, 9000], [2800, 16000], 3, -3.6, 0.4)],
+      balances: [feature('constant', [5600, 9000], [2800, 16000], 3, -3.6, 0.4)],
       places: [
-        clue('quiet', [5000, 8000], [2000, 16000], 3, -0.7, 1.3),
-        clue('quiet', [7100, 10000], [4000, 12500], 3, 1.2, 1.3),
+        feature('quiet', [5000, 8000], [2000, 16000], 3, -0.7, 1.3),
+        feature('quiet', [7100, 10000], [4000, 12500], 3, 1.2, 1.3),
       ],
       ess: { typicalDb: -19.3, weight: 0.2, aloneFromDb: -11 },
       normalDb: 4.5,

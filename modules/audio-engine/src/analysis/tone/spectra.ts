@@ -6,7 +6,7 @@ import { sumOver, TONE_GRID } from '../bandGrid';
 import { heldPower, PROGRAMME_BANDS, type ToneLog } from './toneLog';
 
 /** Each is an amplitude per band of TONE_GRID. Only its shape has meaning. */
-export interface Views {
+export interface Spectra {
   /** Root mean square, which the loudest moments lead. */
   loud: ArrayLike<number>;
   average: ArrayLike<number>;
@@ -54,7 +54,7 @@ function lowestBy(frames: Frame[], rank: (frame: Frame) => number): Frame[] {
 }
 
 /** `null` for a track with no sound in the bands. */
-export function viewsOf(log: ToneLog): Views | null {
+export function spectraOf(log: ToneLog): Spectra | null {
   const frames = log.sample.frames().map((powers) => ({ powers, total: sumOver(powers, PROGRAMME_BANDS) }));
   const meanPower = mean(frames.map(({ total }) => total));
   if (!(meanPower > 0)) return null;
