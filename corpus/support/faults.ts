@@ -111,9 +111,11 @@ export function withShimmer(audio: Decoded, db = -14, seed = 1): Decoded {
   });
 }
 
-function withNoise(audio: Decoded, noise: Float32Array, db: number): Decoded {
+/** `noise`, repeated as needed, `db` against the recording. */
+export function withNoise(audio: Decoded, noise: Float32Array, db: number): Decoded {
   const gain = (dbToGain(db) * rms(audio.channels[0])) / rms(noise);
-  return mapChannels(audio, (samples) => plus(samples, noise, gain));
+  const looped = audio.channels[0].map((_, at) => noise[at % noise.length]);
+  return mapChannels(audio, (samples) => plus(samples, looped, gain));
 }
 
 /** Steady noise under `belowHz`, `db` against the recording. */

@@ -1,24 +1,31 @@
-// Speech swells and fades with its syllables and stops between words, and its S sounds take turns with its vowels.
-// Music, even staccato, rings on, and its highs hit together with the rest.
+// Speech stops between words, its pitch never rests, and its S sounds take turns with its vowels. Music rings on, and
+// its highs hit together with the rest. A singer stops too, but holds notes; a rapper does not, but has a beat.
 import type { Heard } from './detector';
-import { powerToDb } from '../dsp/level';
-import { dot, mean, percentile, sum } from '../dsp/statistics';
-import type { Content } from '../model/analysis';
 import type { StereoImage } from './stereo/stereoImage';
 import type { ToneLog } from './tone/toneLog';
+import { clamp, powerToDb } from '../dsp/level';
+import { dot, mean, median, percentile } from '../dsp/statistics';
+import type { Content } from '../model/analysis';
 
 const WINDOW_MS = 3000;
-const SHORTEST_MS = 600;
 /** Smoothing over these two lengths brackets the 2 to 8 Hz of syllables. */
 const SYLLABLE_MS = { fast: 60, slow: 500 };
-const DEEPEST_GAP_DB = 20;
-/** A room, noise or a compressor fills the gaps, but leaves the turns. So highs that move with the rest weigh much. */
-const IN_STEP_WEIGHT_DB = 18;
+/** Steady noise has shallower gaps. Deeper ones say no more, since a singer has them too. */
+const GAP_DB = { least: 3, most: 13 };
 /** The highs of a distorted voice move with it too. */
 const MOST_IN_STEP = 0.6;
-const LEAST_SCORE_DB = { monoLike: 12.5, wide: 17 };
-const LEAST_VOICE_SHARE = 0.3;
+/** From this sustain on a frame is part of a held note. A slow speaker has this share of them. */
+const HELD = { sustain: 0.925, spokenShare: 0.1 };
+/** The length of a beat or a bar, and how well the bass of speech repeats by chance. */
+const BEAT = { shortestMs: 300, longestMs: 4000, byChance: 0.2 };
+/** A beat counts as its bass rises through this range against the voice, so a music bed does not. */
+const BEAT_BASS_DB = { from: -16, to: -8 };
+/** How many dB of gap each sign of music outweighs. */
+const WEIGHTS = { inStep: 12, sustain: 18, heldNotes: 140, beat: 50 };
+const LEAST_SCORE_DB = { monoLike: -2.5, wide: 0 };
 const AUDIBLE_SHARE = 10 ** -2.5;
+/** More votes would only cost time. */
+const MOST_VOTES = 60;
 
 function smoothed(values: number[], length: number): number[] {
   return values.map((_, at) => {
@@ -30,25 +37,61 @@ function smoothed(values: number[], length: number): number[] {
   });
 }
 
-function levelsOf(powers: number[]): number[] {
+/** In dB against their mean, down to the share `floor` of it. */
+function levelsOf(powers: number[], floor = 1e-4): number[] {
   const average = mean(powers) || 1;
-  return powers.map((power) => powerToDb(power / average + 1e-4));
+  return powers.map((power) => powerToDb(power / average + floor));
 }
 
-function syllableSwings(levels: number[], hopMs: number): number[] {
-  const fast = smoothed(levels, Math.max(1, Math.round(SYLLABLE_MS.fast / hopMs)));
-  const slow = smoothed(levels, Math.max(1, Math.round(SYLLABLE_MS.slow / hopMs)));
-  return fast.map((level, at) => level - slow[at]);
+/** The correlation of two bands' levels at the rate of syllables. */
+function inStepOf(lows: number[], highs: number[], hopMs: number): number {
+  const [a, b] = [lows, highs].map((powers) => {
+    const levels = levelsOf(powers);
+    const slow = smoothed(levels, Math.round(SYLLABLE_MS.slow / hopMs));
+    return smoothed(levels, Math.round(SYLLABLE_MS.fast / hopMs)).map((level, at) => level - slow[at]);
+  });
+  return dot(a, b) / Math.sqrt(1 + dot(a, a) * dot(b, b));
 }
 
-function speechScoreDb(voicePowers: number[], essPowers: number[], hopMs: number): number {
-  const levels = levelsOf(voicePowers);
-  const voice = syllableSwings(levels, hopMs);
-  const ess = syllableSwings(levelsOf(essPowers), hopMs);
-  const modulationDb = Math.sqrt(dot(voice, voice) / voice.length);
-  const gapDb = Math.min(DEEPEST_GAP_DB, -percentile(levels, 0.1));
-  const inStep = dot(voice, ess) / Math.sqrt(1 + dot(voice, voice) * dot(ess, ess));
-  return modulationDb + gapDb - IN_STEP_WEIGHT_DB * Math.min(MOST_IN_STEP, inStep);
+/** How exactly the bass's rises and falls repeat: the peak of their autocorrelation. */
+function beatOf(bassPowers: number[], hopMs: number): number {
+  const levels = levelsOf(bassPowers, 0.3);
+  const steps = Float64Array.from(levels.slice(2), (level, at) => level - levels[at]);
+  const longest = Math.min(BEAT.longestMs / hopMs, steps.length / 2);
+  let peak = 0;
+  for (let lag = Math.round(BEAT.shortestMs / hopMs); lag < longest; lag++) {
+    peak = Math.max(peak, dot(steps, steps.subarray(lag)));
+  }
+  // Hum flutters against the frames in perfect time, but by far less than 1 dB.
+  return peak / (steps.length / 2 + dot(steps, steps) || 1);
+}
+
+function speechScoreDb({ voicePowers, essPowers, content, hopMs }: ToneLog, from: number, frames: number): number {
+  const [voice, ess, formants, sustains, bass] = [
+    voicePowers,
+    essPowers,
+    content.formantPowers,
+    content.sustains,
+    content.bassPowers,
+  ].map((series) => series.slice(from, from + frames));
+  const gapDb = Math.min(GAP_DB.most, -percentile(levelsOf(formants), 0.1));
+  if (gapDb < GAP_DB.least) return -Infinity;
+  const voicePower = mean(voice);
+  // Half way up from the gaps, so that hum in them is no held note.
+  const voicedFrom = (voicePower + percentile(voice, 0.1)) / 2;
+  const voiced = sustains.filter((_, at) => voice[at] > voicedFrom);
+  const heldShare = mean(voiced.map((sustain) => Number(sustain > HELD.sustain)));
+  const bassDb = powerToDb(mean(bass) / voicePower);
+  const bassWeight = clamp((bassDb - BEAT_BASS_DB.from) / (BEAT_BASS_DB.to - BEAT_BASS_DB.from), 0, 1);
+  const beat =
+    bassWeight > 0 ? beatOf(content.bassPowers.slice(Math.max(0, from - frames), from + 3 * frames), hopMs) : 0;
+  return (
+    gapDb -
+    WEIGHTS.inStep * Math.min(MOST_IN_STEP, inStepOf(voice, ess, hopMs)) -
+    WEIGHTS.sustain * mean(voiced) -
+    WEIGHTS.heldNotes * Math.max(0, heldShare - HELD.spokenShare) -
+    WEIGHTS.beat * bassWeight * Math.max(0, beat - BEAT.byChance)
+  );
 }
 
 /** One voice is mono-like also with a channel inverted or dead. */
@@ -56,27 +99,26 @@ function isMonoLike(image: StereoImage | null): boolean {
   return !image || Math.abs(image.correlation) > 0.7 || Math.abs(image.balanceDb) > 10;
 }
 
-/** Each 3 s of sound votes, so an episode with a music intro is speech and a song with a spoken line is music. */
-function vote({ voicePowers, essPowers, powerSums, hopMs }: ToneLog, image: StereoImage | null): Content {
-  if (sum(voicePowers) <= LEAST_VOICE_SHARE * sum(powerSums)) return 'music';
-  const audible = mean(voicePowers) * AUDIBLE_SHARE;
-  const start = voicePowers.findIndex((power) => power > audible);
-  const frames = voicePowers.findLastIndex((power) => power > audible) + 1 - start;
-  if (frames * hopMs < SHORTEST_MS) return 'music';
-  const windows = Math.max(1, Math.round((frames * hopMs) / WINDOW_MS));
-  const length = frames / windows;
-  const scores = Array.from({ length: windows }, (_, at) => start + at * length).flatMap((from) => {
-    const voice = voicePowers.slice(from, from + length);
-    return mean(voice) > audible ? [speechScoreDb(voice, essPowers.slice(from, from + length), hopMs)] : [];
-  });
-  const leastScore = isMonoLike(image) ? LEAST_SCORE_DB.monoLike : LEAST_SCORE_DB.wide;
-  return 2 * scores.filter((score) => score > leastScore).length > scores.length ? 'speech' : 'music';
-}
-
-/** With less sound than one vote takes, the answer is a guess. */
-export function detectContent({ tone, stereo, source }: Omit<Heard, 'content'>): {
+/**
+ * Each 3 s of sound votes, so an episode with a music intro is speech and a song with a spoken line is music. With less
+ * sound than one vote takes, the answer is a guess.
+ */
+export function detectContent({ tone, stereo }: Pick<Heard, 'tone' | 'stereo'>): {
   content: Content;
   isGuess: boolean;
 } {
-  return { content: vote(tone, stereo), isGuess: source.durationMs < WINDOW_MS };
+  const { voicePowers, hopMs } = tone;
+  const audible = mean(voicePowers) * AUDIBLE_SHARE;
+  const start = voicePowers.findIndex((power) => power > audible);
+  if (start < 0) return { content: 'music', isGuess: true };
+  const frames = voicePowers.findLastIndex((power) => power > audible) + 1 - start;
+  const windows = Math.max(1, Math.round((frames * hopMs) / WINDOW_MS));
+  const length = frames / windows;
+  const sounding = Array.from({ length: windows }, (_, at) => start + at * length).filter(
+    (from) => mean(voicePowers.slice(from, from + length)) > audible,
+  );
+  const stride = Math.ceil(sounding.length / MOST_VOTES);
+  const scores = sounding.filter((_, at) => at % stride === 0).map((from) => speechScoreDb(tone, from, length));
+  const isSpeech = scores.length > 0 && median(scores) > LEAST_SCORE_DB[isMonoLike(stereo) ? 'monoLike' : 'wide'];
+  return { content: isSpeech ? 'speech' : 'music', isGuess: sounding.length * length * hopMs < WINDOW_MS };
 }

@@ -1,5 +1,6 @@
 import { BandSpectrum } from '../../dsp/spectrum';
 import { sumOver, TONE_GRID } from '../bandGrid';
+import { ContentLog } from '../contentLog';
 import { FrameSample } from '../frameSample';
 
 const FRAME_MS = 48;
@@ -33,6 +34,7 @@ export class ToneLog {
   /** Per frame: the power at 100 Hz to 4 kHz, and at 5 to 9 kHz. */
   readonly voicePowers: number[] = [];
   readonly essPowers: number[] = [];
+  readonly content: ContentLog;
   private readonly cellFrames: number;
   /** The amplitudes of the last two frames. The older one does not overlap the next. */
   private readonly earlier = [new Float32Array(BANDS), new Float32Array(BANDS)];
@@ -44,6 +46,7 @@ export class ToneLog {
       onFrame?.(powers);
     });
     this.hopMs = (1000 * this.spectrum.hopFrames) / sampleRate;
+    this.content = new ContentLog(this.hopMs);
     this.cellFrames = Math.max(1, Math.round(CELL_MS / this.hopMs));
     this.cellMs = this.cellFrames * this.hopMs;
   }
@@ -65,6 +68,7 @@ export class ToneLog {
     this.sample.add(powers);
     this.voicePowers.push(sumOver(powers, VOICE_BANDS));
     this.essPowers.push(sumOver(powers, ESS_BANDS));
+    this.content.add(powers, this.voicePowers[frame]);
     cell.heldEss = Math.max(cell.heldEss, heldPower(this.essPowers, frame));
   }
 }
