@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { TOUCH_SIZE } from '@/src/theme/measures';
+import { DOUBLE_TAP_MS, TOUCH_SIZE } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 import type { JobProgress, JobStage } from 'audio-engine';
 
@@ -26,6 +26,13 @@ interface ProgressLineProps {
 export function ProgressLine({ progress, onCancel }: ProgressLineProps): ReactElement {
   const palette = usePalette();
   const words = progress ? STAGE_WORDS[progress.stage] : 'Starting';
+  // Cancel can appear under the finger that started the job, so it sits out the second half of a double tap.
+  const [canCancel, setCanCancel] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setCanCancel(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <View testID="job-progress" style={styles.line}>
       <ActivityIndicator aria-hidden color={palette.blue} />
@@ -35,7 +42,7 @@ export function ProgressLine({ progress, onCancel }: ProgressLineProps): ReactEl
         </Label>
         <ProgressBar label={words} fraction={progress?.fraction ?? 0} />
       </View>
-      <Button title="Cancel" kind="plain" onPress={onCancel} />
+      <Button title="Cancel" kind="plain" inBar disabled={!canCancel} onPress={onCancel} />
     </View>
   );
 }
