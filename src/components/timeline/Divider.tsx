@@ -10,8 +10,8 @@ import { usePlayer } from '@/src/components/compare/usePlayer';
 import { SOFT_SHADOW } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 
-import { AtTime } from './AtTime';
 import { RULER_HEIGHT, STRIP_HEIGHT } from './measures';
+import { AtTime } from './placed';
 import { TimeHandle } from './TimeHandle';
 import type { Viewport } from './viewport';
 

@@ -5,7 +5,7 @@ import { ISSUE_STYLES } from '@/src/theme/issueStyles';
 import { usePalette } from '@/src/theme/palette';
 import { ISSUE_TYPES, type Issue, type IssueType } from 'audio-engine';
 
-import { LivePath } from './LivePath';
+import { LivePath } from './placed';
 import { xOf, type Viewport } from './viewport';
 
 const THICKNESS = 3;

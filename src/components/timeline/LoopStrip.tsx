@@ -13,7 +13,7 @@ import type { Span } from 'audio-engine';
 import { drawnBetween, movedTo } from './loopEdits';
 import { LoopHandle } from './LoopHandle';
 import { RULER_HEIGHT, STRIP_HEIGHT, TOUCHED_STRIP_HEIGHT } from './measures';
-import { Shade } from './Shade';
+import { Shade } from './placed';
 import { timeAt, type Viewport } from './viewport';
 
 interface LoopStripProps {

@@ -12,9 +12,9 @@ import { usePalette } from '@/src/theme/palette';
 import { selectionHaptic } from '@/src/utils/haptics';
 import { formatTime, type Issue } from 'audio-engine';
 
-import { AtTime } from './AtTime';
 import { markerGroups } from './markerGroups';
 import { RULER_HEIGHT, STRIP_HEIGHT, TOUCH_STOP } from './measures';
+import { AtTime } from './placed';
 import type { Neighbourhood, Viewport } from './viewport';
 
 const RADIUS = 11;

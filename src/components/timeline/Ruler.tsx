@@ -5,8 +5,8 @@ import type { SharedValue } from 'react-native-reanimated';
 import { Label } from '@/src/components/common/Label';
 import { usePalette } from '@/src/theme/palette';
 
-import { AtTime } from './AtTime';
 import { RULER_HEIGHT } from './measures';
+import { AtTime } from './placed';
 import { formatMoment } from './timeSlider';
 import { roundStep, type Neighbourhood, type Viewport } from './viewport';
 

@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { usePlayer } from '@/src/components/compare/usePlayer';
 import { TOUCH_SIZE } from '@/src/theme/measures';
 
-import { AtTime } from './AtTime';
+import { AtTime } from './placed';
 import { timeSliderProps } from './timeSlider';
 import { timeAt, xOf, type Viewport } from './viewport';
 

@@ -11,15 +11,14 @@ import { ISSUE_STYLES } from '@/src/theme/issueStyles';
 import { usePalette } from '@/src/theme/palette';
 import type { Issue, Span } from 'audio-engine';
 
-import { AtTime } from './AtTime';
 import { Divider } from './Divider';
 import { IssueRanges } from './IssueRanges';
 import { LoopStrip } from './LoopStrip';
 import { Markers } from './Markers';
 import { LEAST_TIMELINE_HEIGHT, RULER_HEIGHT, STRIP_HEIGHT } from './measures';
+import { AtTime, Shade } from './placed';
 import { Ruler } from './Ruler';
 import { SeekSurface } from './SeekSurface';
-import { Shade } from './Shade';
 import { useSurfaceGestures } from './useSurfaceGestures';
 import { useViewport } from './useViewport';
 import { useWheelZoom } from './useWheelZoom';

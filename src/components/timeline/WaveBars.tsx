@@ -7,8 +7,8 @@ import { usePalette } from '@/src/theme/palette';
 import { dbToGain, type Waveform } from 'audio-engine';
 
 import { barsPath } from './bars';
-import { LivePath } from './LivePath';
 import { BAR_STROKE } from './measures';
+import { LivePath } from './placed';
 import type { Viewport } from './viewport';
 
 /** The share of the band's height that the highest peak takes. */
