@@ -23,6 +23,10 @@ test('a zoom keeps its anchor under the finger', () => {
   assert.ok(Math.abs(xOf(zoomed(WHOLE, 8, HOUR / 2, 120), HOUR / 2) - 120) < 1e-6);
 });
 
+test('both ends of the track lie outside the 30 pt of the system’s Back swipe', () => {
+  assert.ok(xOf(WHOLE, 0) > 30 && xOf(WHOLE, HOUR) < WHOLE.width - 30);
+});
+
 test('a view stays inside the track, and its neighbourhood covers the screen and little more', () => {
   const property = fc.property(views, (view) => {
     const { fromMs, toMs } = neighbourhoodOf(view);
