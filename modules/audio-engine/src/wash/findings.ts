@@ -1,7 +1,6 @@
 // Readings of a profile that the plan's reasons and the chain must agree on.
 import { dbToGain } from '../dsp/level';
 import type { Band, Content, TrackProfile } from '../model/analysis';
-import type { MasterRequest } from '../model/render';
 
 export const STANDARD_LUFS: Record<Content, number> = { music: -14, speech: -16 };
 
@@ -17,11 +16,6 @@ export function hasOffset({ analysis, detail }: TrackProfile): boolean {
 
 export function allowsCheckRender({ source }: TrackProfile): boolean {
   return source.durationMs < CHECK_UNDER_MS;
-}
-
-/** Whether the limiter's effect on the tone may be offset. That takes a check render, and would partly undo a cut. */
-export function keepsTone({ profile, controls }: MasterRequest): boolean {
-  return allowsCheckRender(profile) && controls.mudCutDb + controls.harshCutDb + controls.deEssDb === 0;
 }
 
 /** Brittle highs get a shelf, and a harsh presence region a bell. */

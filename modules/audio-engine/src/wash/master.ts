@@ -7,7 +7,6 @@ import { allowsCheckRender, STANDARD_LUFS } from './findings';
 import { predictLoudness } from './loudness/prediction';
 import { allowedLimitingDb, solve } from './loudness/solve';
 import { envelopeOf } from './loudness/envelope';
-import { OFFSET_SPAN_DB, toneOffset } from './toneOffset';
 import { limited, Premaster } from './premaster';
 import { checkRender } from './loudness/checkRender';
 
@@ -33,8 +32,6 @@ const CEILING_MARGIN_DB = 0.08;
 
 /** Where the limiter costs more loudness than this, the prediction is checked by a render that is not written. */
 const CHECK_ABOVE_LU = 1;
-/** Where it costs less than this, it has taken too little to shift the tone. */
-const COLOURS_ABOVE_LU = 0.2;
 
 /** Renders and measures the track, and from that finds the gain and limiting for the final pass. */
 export async function solveMaster(track: Track, request: MasterRequest, shape: MasterShape, job: Job): Promise<Master> {
@@ -42,7 +39,7 @@ export async function solveMaster(track: Track, request: MasterRequest, shape: M
   const { sampleRate, channels, extraHeadroomDb = 0 } = shape;
   const premaster = new Premaster(track, request, sampleRate);
   const envelope = await envelopeOf(premaster, job);
-  let peakDb = gainToDb(envelope.highestPeak);
+  const peakDb = gainToDb(envelope.highestPeak);
   // Mono is processed as mono, and reads 3 LU louder once it is on both channels.
   const doublingLu = powerToDb(channels / track.info.channels);
   const goal = {
@@ -66,18 +63,11 @@ export async function solveMaster(track: Track, request: MasterRequest, shape: M
   const limitDb = goal.ceilingDb - extraHeadroomDb;
   let solution = solve(envelope, premasterLufs, goal);
   const limitingCostLu = (premasterLufs ?? 0) + solution.gainDb - (solution.lufs ?? 0);
-  // Keeping the tone must not cost the target.
-  const hasRoom = solution.limiterMaxDb + OFFSET_SPAN_DB <= allowedLimitingDb(goal);
-  const offset = hasRoom && limitingCostLu > COLOURS_ABOVE_LU ? toneOffset(envelope, solution.gainDb, limitDb) : [];
-  const isOffset = offset.length > 0;
-  const finalPremaster = isOffset ? new Premaster(track, request, sampleRate, offset) : premaster;
-  if (isOffset || (limitingCostLu > CHECK_ABOVE_LU && allowsCheckRender(profile))) {
+  if (limitingCostLu > CHECK_ABOVE_LU && allowsCheckRender(profile)) {
     const { gainDb } = solution;
-    const setup = { premaster: finalPremaster, gainDb, limitDb, remeasures: isOffset };
-    const check = await checkRender(envelope, setup, job, rounds);
+    const check = await checkRender(envelope, { premaster, gainDb, limitDb }, job, rounds);
     rounds.push(roundOf(check.lufs, gainDb, limitDb));
-    peakDb = gainToDb(check.envelope.highestPeak);
-    solution = solve(check.envelope, check.premasterLufs ?? premasterLufs, goal, check.biasLu);
+    solution = solve(envelope, premasterLufs, goal, check.biasLu);
   }
 
   return {
@@ -85,12 +75,11 @@ export async function solveMaster(track: Track, request: MasterRequest, shape: M
       ...solution,
       ...roundOf(solution.lufs, solution.gainDb, limitDb),
       iterations: rounds.length + 1,
-      toneOffset: isOffset,
     },
     rounds,
     blocks: () => {
-      const rack = finalPremaster.newRack();
-      return limited(rack, finalPremaster.chunks(rack), solution.gainDb, limitDb, channels);
+      const rack = premaster.newRack();
+      return limited(rack, premaster.chunks(rack), solution.gainDb, limitDb, channels);
     },
   };
 }

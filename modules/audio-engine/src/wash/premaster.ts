@@ -1,6 +1,4 @@
 import { stagesOf } from './stages';
-import { Filter } from '../dsp/filter';
-import type { FilterShape } from '../dsp/filterShape';
 import { dbToGain } from '../dsp/level';
 import { Limiter } from '../dsp/limiter';
 import { CHUNK_FRAMES, Rack, type Lane } from '../dsp/rack';
@@ -30,7 +28,6 @@ export class Premaster {
     private readonly track: Track,
     readonly request: MasterRequest,
     readonly sampleRate: number,
-    private readonly offset: readonly FilterShape[] = [],
   ) {}
 
   /** Each run needs its own. */
@@ -52,7 +49,6 @@ export class Premaster {
       return;
     }
     const stages = stagesOf(rack, this.request);
-    if (this.offset.length > 0) stages.push(new Filter(rack, this.offset));
     const bytes = (this.request.profile.source.durationMs / 1000) * rack.sampleRate * rack.channels * 4;
     const recording =
       keeps && stages.length >= RECORDING_STAGES && bytes <= RECORDING_BYTES ? ([] as PremasterChunk[]) : null;

@@ -6,8 +6,6 @@ import { CELL_FRAMES, CHUNK_CELLS, type Lane, type Rack } from '../../dsp/rack';
 import { resampledLength } from '../../dsp/resampledLength';
 import { sum } from '../../dsp/statistics';
 import type { Job } from '../../job';
-import { keepsTone } from '../findings';
-import { Spectra, type Moment } from '../spectra';
 import type { Premaster } from '../premaster';
 
 /** What reaches the gain, reduced to the two numbers per stretch that decide loudness after limiting. */
@@ -21,8 +19,6 @@ export interface LevelEnvelope {
   /** K-weighted power, summed over the channels. */
   powers: Float32Array;
   highestPeak: number;
-  /** Empty where the limiter's effect on the tone is not to be offset. */
-  moments: Moment[];
 }
 
 /** 16 MB, which holds every cell of 23 minutes at 48 kHz. */
@@ -57,7 +53,6 @@ export class EnvelopeMeter {
       peaks: new Float32Array(entries),
       powers: new Float32Array(entries),
       highestPeak: 0,
-      moments: [],
     };
   }
 
@@ -93,14 +88,11 @@ export class EnvelopeMeter {
 async function measure(premaster: Premaster, job: Job): Promise<LevelEnvelope> {
   const rack = premaster.newRack();
   const envelopeMeter = new EnvelopeMeter(premaster, rack);
-  const { envelope } = envelopeMeter;
-  const spectra = keepsTone(premaster.request) ? new Spectra(rack.sampleRate, rack.channels, envelope.frames) : null;
   for await (const { lanes } of premaster.chunks(rack, { keeps: true })) {
     await job.checkpoint({ stage: 'tuning', fraction: envelopeMeter.fraction, rounds: [] });
     envelopeMeter.push(lanes);
-    spectra?.push(lanes);
   }
-  return { ...envelope, moments: spectra?.moments ?? [] };
+  return envelopeMeter.envelope;
 }
 
 let latest: { key: string; envelope: LevelEnvelope } | null = null;

@@ -31,17 +31,6 @@ function* limiterGains(envelope: LevelEnvelope, threshold: number): Generator<Fl
   }
 }
 
-/** The limiter's mean gain over every entry of an envelope. */
-export function entryGains(envelope: LevelEnvelope, gainDb: number, ceilingDb: number): Float32Array {
-  const all = new Float32Array(envelope.peaks.length);
-  let at = 0;
-  for (const gains of limiterGains(envelope, dbToGain(ceilingDb - gainDb))) {
-    all.set(gains, at);
-    at += gains.length;
-  }
-  return all;
-}
-
 /** Gives the last edge, for the next batch. */
 function toMidpoints(edges: Float32Array, lastEdge: number): number {
   let previous = lastEdge;
