@@ -9,10 +9,14 @@ const WINDOW_MS = 150;
 /** The side's share of the bass over which it goes from being dropped to being moved into the middle. */
 const FOLD_FROM = 0.5;
 const FOLD_FULLY = 0.65;
+/** How fast the level of the bass heard so far is forgotten, and by what factor in power what is removed may pass it. */
+const HEARD_MS = 40;
+const HEARD_MARGIN = 2;
 
 /**
  * Takes the bass out of the side signal at 24 dB an octave, and leaves the middle as it is. The filter runs forwards
  * and then backwards, a chunk late, so that the side keeps its phase and no instrument changes place.
+ * Such a filter would ring ahead of a kick, so what it removes is held to the level of the bass that has already come.
  * Bass that is mostly in the side, as when one channel is inverted, is moved into the middle instead of being lost.
  */
 class MonoBass {
@@ -24,6 +28,10 @@ class MonoBass {
   private readonly waitingBass: Lane;
   private readonly products: Lane[];
   private readonly gains: Lane;
+  /** The power in each cell of `waitingBass`, first cell first. */
+  private readonly waitingPowers = new Float32Array(CHUNK_CELLS);
+  private readonly removalGains: Lane;
+  private heardPower = 0;
   private midPower = 0;
   private sidePower = 0;
   private leaning = 0;
@@ -41,6 +49,7 @@ class MonoBass {
     this.bass = rack.allocateLanes();
     this.products = [0, 1, 2].map(() => rack.allocate(CHUNK_CELLS));
     this.gains = rack.allocate(CHUNK_CELLS + 1);
+    this.removalGains = rack.allocate(CHUNK_CELLS + 1);
   }
 
   process(channels: readonly Lane[]): void {
@@ -57,7 +66,23 @@ class MonoBass {
     this.backwards.run(SIDE, rack.reverse(bass[SIDE]), rack.scratch);
     rack.reverse(this.backwards.run(SIDE, waitingBass, rack.scratch));
     waitingBass.set(bass[SIDE]);
-    rack.sumAndDifference(channels[SIDE], rack.scratch, 1, 0);
+    this.holdBackPreRing(rack.scratch);
+    rack.mixRamped(rack.scratch, this.removalGains, channels[SIDE], 'add');
+  }
+
+  private holdBackPreRing(removal: Lane): void {
+    const { rack, waitingPowers, removalGains: gains } = this;
+    const [powers, sides] = this.products;
+    rack.addProducts(removal, removal, powers.fill(0));
+    const kept = 1 - rack.smoothingCoefficient(HEARD_MS);
+    let heard = this.heardPower;
+    gains[0] = gains[CHUNK_CELLS];
+    for (let cell = 0; cell < CHUNK_CELLS; cell++) {
+      heard = Math.max(kept * heard, HEARD_MARGIN * waitingPowers[cell]);
+      gains[cell + 1] = heard > powers[cell] ? 1 : Math.sqrt(heard / (powers[cell] || 1));
+    }
+    this.heardPower = settled(heard);
+    waitingPowers.set(sides);
   }
 
   private follow(): void {
