@@ -7,7 +7,7 @@ const CELL_FRAMES = 32;
 const CELL_BYTES = CELL_FRAMES * 4;
 const PER_FRAME: f32 = 1 / (CELL_FRAMES as f32);
 
-export const arena: usize = memory.data(1 << 20, 16);
+export const arena: usize = memory.data(1 << 21, 16);
 
 prepareOversampler();
 

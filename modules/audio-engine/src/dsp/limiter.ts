@@ -20,7 +20,7 @@ export class Limiter implements Stage {
   ) {
     this.threshold = ceiling / gain;
     this.detector = new PeakDetector(rack);
-    this.limiterGain = new LimiterGain(this.threshold, rack.sampleRate / CELL_FRAMES);
+    this.limiterGain = new LimiterGain(this.threshold, rack.sampleRate / CELL_FRAMES, CHUNK_CELLS);
     this.delayFrames = (PeakDetector.DELAY_CELLS + this.limiterGain.delayCells) * CELL_FRAMES;
     this.delayLines = rack.allocateLanes(this.delayFrames + CHUNK_FRAMES);
     this.gains = rack.allocate(CHUNK_CELLS + 1);

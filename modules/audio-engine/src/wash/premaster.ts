@@ -90,13 +90,19 @@ export async function* limited(
   const limiter = new Limiter(rack, dbToGain(gainDb), dbToGain(ceilingDb));
   let early = limiter.delayFrames;
   let owed = 0;
-  for await (const { lanes, frames } of chunks) {
+  const silence = rack.allocateLanes();
+  async function* flushed(): AsyncGenerator<PremasterChunk> {
+    yield* chunks;
+    while (owed > 0) yield { lanes: silence.map((lane) => lane.fill(0)), frames: 0 };
+  }
+  for await (const { lanes, frames } of flushed()) {
     limiter.process(lanes);
     owed += frames;
-    const count = Math.min(owed, CHUNK_FRAMES - early);
-    const block = lanes.map((lane) => lane.subarray(early, early + count));
+    const skipped = Math.min(early, CHUNK_FRAMES);
+    const count = Math.min(owed, CHUNK_FRAMES - skipped);
+    const block = lanes.map((lane) => lane.subarray(skipped, skipped + count));
     if (count > 0) yield block.length < channels ? [block[0], block[0]] : block;
     owed -= count;
-    early = 0;
+    early -= skipped;
   }
 }

@@ -17,7 +17,7 @@ const BATCH = 4096;
 /** Gives the limiter's mean gain over each entry of an envelope, a batch at a time. */
 function* limiterGains(envelope: LevelEnvelope, threshold: number): Generator<Float32Array> {
   const { peaks, sampleRate, entryFrames, highestPeak } = envelope;
-  const limiter = highestPeak > threshold ? new LimiterGain(threshold, sampleRate / entryFrames) : null;
+  const limiter = highestPeak > threshold ? new LimiterGain(threshold, sampleRate / entryFrames, BATCH) : null;
   const delay = limiter?.delayCells ?? 0;
   const batch = new Float32Array(BATCH).fill(1);
   let lastEdge = 1;
