@@ -7,15 +7,9 @@ export const STANDARD_LUFS: Record<Content, number> = { music: -14, speech: -16 
 const BRITTLE_HZ = 8000;
 /** A smaller mean is just the wander of a short or bass-heavy signal. */
 const OFFSET_UNDER_LOUDNESS_DB = 40;
-/** A long track is not worth another pass: on a phone, each one crosses the bridge. */
-const CHECK_UNDER_MS = 10 * 60 * 1000;
 
 export function hasOffset({ analysis, detail }: TrackProfile): boolean {
   return Math.abs(detail.dcOffset) > dbToGain((analysis.integratedLufs ?? -60) - OFFSET_UNDER_LOUDNESS_DB);
-}
-
-export function allowsCheckRender({ source }: TrackProfile): boolean {
-  return source.durationMs < CHECK_UNDER_MS;
 }
 
 /** Brittle highs get a shelf, and a harsh presence region a bell. */

@@ -1,14 +1,15 @@
-import { finiteOrNull, gainToDb, powerToDb } from '../dsp/level';
+import { envelopeOf, type LevelEnvelope } from './loudness/envelope';
+import { leavingMontage } from './loudness/montage';
+import { goalOf, solve } from './loudness/solve';
+import { Premaster } from './premaster';
+import { reported } from './reported';
+import { finiteOrNull, gainToDb } from '../dsp/level';
+import { LoudnessMeter } from '../dsp/loudness';
 import type { Track } from '../formats/track';
 import type { Job } from '../job';
 import type { MasterFigures, MasterRequest, Round } from '../model/render';
 import type { Block } from '../ports';
-import { allowsCheckRender, STANDARD_LUFS } from './findings';
-import { predictLoudness } from './loudness/prediction';
-import { allowedLimitingDb, solve } from './loudness/solve';
-import { envelopeOf } from './loudness/envelope';
-import { limited, Premaster } from './premaster';
-import { checkRender } from './loudness/checkRender';
+import { repairedTrack } from '../repairs/repairedTrack';
 
 export interface MasterShape {
   sampleRate: number;
@@ -27,59 +28,70 @@ export interface Master {
   blocks(): AsyncIterable<Block>;
 }
 
-/** Covers dither and the differences between true-peak meters, and keeps a -0.1 ceiling clear of the clipping rule. */
-const CEILING_MARGIN_DB = 0.08;
-
 /** Where the limiter costs more loudness than this, the prediction is checked by a render that is not written. */
-const CHECK_ABOVE_LU = 1;
+const CHECK_ABOVE_LU = 2;
+/** A long track is not worth another pass: on a phone, each one crosses the bridge. */
+const CHECK_UNDER_MS = 10 * 60 * 1000;
 
-/** Renders and measures the track, and from that finds the gain and limiting for the final pass. */
-export async function solveMaster(track: Track, request: MasterRequest, shape: MasterShape, job: Job): Promise<Master> {
-  const { profile, controls } = request;
-  const { sampleRate, channels, extraHeadroomDb = 0 } = shape;
-  const premaster = new Premaster(track, request, sampleRate);
+/** What each envelope's latest check render measured, so that an export needs no second one. */
+const checkRenders = new WeakMap<LevelEnvelope, { gainDb: number; limitDb: number; lufs: number | null }>();
+
+/** Runs the source through its repairs and stages, and from that finds the gain and limiting for the final pass. */
+export async function solveMaster(
+  source: Track,
+  request: MasterRequest,
+  shape: MasterShape,
+  job: Job,
+): Promise<Master> {
+  const { sampleRate, channels, extraHeadroomDb } = shape;
+  const premaster = new Premaster(leavingMontage(source, repairedTrack(source, request)), request, sampleRate);
   const envelope = await envelopeOf(premaster, job);
-  const peakDb = gainToDb(envelope.highestPeak);
-  // Mono is processed as mono, and reads 3 LU louder once it is on both channels.
-  const doublingLu = powerToDb(channels / track.info.channels);
-  const goal = {
-    targetLufs: controls.targetLufs - doublingLu,
-    standardLufs: STANDARD_LUFS[profile.content] - doublingLu,
-    ceilingDb: controls.ceilingDbtp - CEILING_MARGIN_DB,
-    extraHeadroomDb,
-  };
-  const roundOf = (lufs: number | null, gainDb: number, ceilingDb: number): Round => ({
-    lufs: lufs === null ? null : lufs + doublingLu,
-    truePeakDbtp: finiteOrNull(Math.min(ceilingDb, peakDb + gainDb)),
-  });
+  const goal = goalOf(request, channels, extraHeadroomDb);
+  const { limitDb } = goal;
+  const peakAt = (gainDb: number, mostDb = limitDb): number | null =>
+    finiteOrNull(Math.min(mostDb, gainToDb(envelope.highestPeak) + gainDb));
 
-  // The first round is the plain guess: the gain that the source's loudness calls for, and no limiter.
-  const guessDb = goal.targetLufs - (profile.analysis.integratedLufs ?? goal.targetLufs);
-  const guessLufs = predictLoudness(envelope, guessDb, Infinity).lufs;
-  const rounds = [roundOf(guessLufs, guessDb, Infinity)];
-  await job.checkpoint({ stage: 'tuning', fraction: 1, rounds: [...rounds] });
+  const rounds: Round[] = [];
+  const breathe = (): Promise<void> => job.checkpoint({ stage: 'tuning', fraction: 1, rounds: [...rounds] });
+  let solution = await solve(envelope, goal, breathe);
 
-  const premasterLufs = guessLufs === null ? null : guessLufs - guessDb;
-  const limitDb = goal.ceilingDb - extraHeadroomDb;
-  let solution = solve(envelope, premasterLufs, goal);
-  const limitingCostLu = (premasterLufs ?? 0) + solution.gainDb - (solution.lufs ?? 0);
-  if (limitingCostLu > CHECK_ABOVE_LU && allowsCheckRender(profile)) {
-    const { gainDb } = solution;
-    const check = await checkRender(envelope, { premaster, gainDb, limitDb }, job, rounds);
-    rounds.push(roundOf(check.lufs, gainDb, limitDb));
-    solution = solve(envelope, premasterLufs, goal, check.biasLu);
+  async function checkRender(gainDb: number): Promise<number | null> {
+    const known = checkRenders.get(envelope);
+    if (known?.gainDb === gainDb && known.limitDb === limitDb) return known.lufs;
+    const meter = new LoudnessMeter(sampleRate, source.info.channels);
+    const blocks = premaster.limited(gainDb, limitDb, { keeps: true });
+    for await (const block of reported(blocks, envelope.frames, job, { stage: 'tuning', rounds: [...rounds] })) {
+      meter.push(block);
+    }
+    const lufs = meter.integratedLufs();
+    checkRenders.set(envelope, { gainDb, limitDb, lufs });
+    return lufs;
   }
 
+  // The first round is the plain guess: the gain that the source's loudness calls for, and no limiter.
+  const unlimitedAt = (gainDb: number): number | null =>
+    solution.premasterLufs === null ? null : solution.premasterLufs + gainDb;
+  const guessDb = goal.sourceLufs === null ? 0 : goal.targetLufs - goal.biasLu - goal.sourceLufs;
+  rounds.push({ lufs: unlimitedAt(guessDb), truePeakDbtp: peakAt(guessDb, Infinity) });
+  await breathe();
+
+  const predictedLufs = solution.lufs ?? 0;
+  const limitingCostLu = (unlimitedAt(solution.gainDb) ?? 0) - predictedLufs;
+  if (limitingCostLu > CHECK_ABOVE_LU && request.profile.source.durationMs < CHECK_UNDER_MS) {
+    const measuredLufs = await checkRender(solution.gainDb);
+    const lufs = measuredLufs === null ? predictedLufs : measuredLufs + goal.biasLu;
+    rounds.push({ lufs, truePeakDbtp: peakAt(solution.gainDb) });
+    solution = await solve(envelope, { ...goal, biasLu: goal.biasLu + lufs - predictedLufs }, breathe);
+  }
+
+  const { premasterLufs, ...figures } = solution;
   return {
-    figures: {
-      ...solution,
-      ...roundOf(solution.lufs, solution.gainDb, limitDb),
-      iterations: rounds.length + 1,
-    },
+    figures: { ...figures, truePeakDbtp: peakAt(figures.gainDb), iterations: rounds.length + 1 },
     rounds,
-    blocks: () => {
-      const rack = premaster.newRack();
-      return limited(rack, premaster.chunks(rack), solution.gainDb, limitDb, channels);
+    async *blocks() {
+      for await (const block of premaster.limited(figures.gainDb, limitDb)) {
+        yield block.length < channels ? [block[0], block[0]] : block;
+      }
     },
   };
 }

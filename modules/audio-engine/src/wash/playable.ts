@@ -1,7 +1,9 @@
 import { drain } from '../drain';
+import { dbToGain } from '../dsp/level';
 import { resampledLength } from '../dsp/resampledLength';
 import { writeAudio } from '../formats/write/writeAudio';
 import type { Job } from '../job';
+import type { TrackProfile } from '../model/analysis';
 import type { JobProgress } from '../model/engine';
 import type { SourceInfo } from '../model/source';
 import type { Block, FilePorts } from '../ports';
@@ -24,10 +26,31 @@ export function playableOf(source: SourceInfo): SourceInfo {
   return { ...source, ...sizes, format: 'wav', codec: 'pcm-s16', sampleRate, notices: [], playsAsIs: true };
 }
 
+/** Turns a source that peaks above full scale down to it. */
+export function beforeGainDb({ source, analysis }: TrackProfile): number {
+  // Resampling can put a sample on any of the peaks between the old ones.
+  const peakDb =
+    playableRate(source.sampleRate) === source.sampleRate ? analysis.samplePeakDbfs : analysis.truePeakDbtp;
+  return peakDb !== null && peakDb > 0 ? -peakDb : 0;
+}
+
+/** Brings a result that measures `lufs` to the loudness of its source. */
+export function matchGainDb({ analysis: { integratedLufs } }: TrackProfile, lufs: number | null): number {
+  return integratedLufs === null || lufs === null ? 0 : integratedLufs - lufs;
+}
+
+export async function* amplified(blocks: AsyncIterable<Block>, gainDb: number): AsyncGenerator<Block> {
+  const gain = dbToGain(gainDb);
+  for await (const block of blocks) {
+    yield gain === 1 ? block : block.map((samples) => samples.map((sample) => gain * sample));
+  }
+}
+
 export interface PlayableWork {
   /** With `null`, the blocks are only run through. */
   output: string | null;
   playable: SourceInfo;
+  format?: 'wav16' | 'wav24';
   blocks: AsyncIterable<Block>;
   progress: Omit<JobProgress, 'fraction'>;
 }
@@ -36,5 +59,10 @@ export function writePlayable(work: PlayableWork, files: FilePorts, job: Job): P
   const { sampleRate, channels, frames } = work.playable;
   const blocks = reported(work.blocks, frames, job, work.progress);
   if (work.output === null) return drain(blocks);
-  return writeAudio(files, work.output, { format: 'wav16', sampleRate, channels, metadata: null }, blocks);
+  return writeAudio(
+    files,
+    work.output,
+    { format: work.format ?? 'wav16', sampleRate, channels, metadata: null },
+    blocks,
+  );
 }

@@ -9,10 +9,17 @@ import type { Track } from '../formats/track';
 import type { MasterRequest } from '../model/render';
 import type { Block } from '../ports';
 
-export interface PremasterChunk {
+interface PremasterChunk {
   lanes: readonly Lane[];
   /** How many of its frames are the track's. Silence follows them. */
   frames: number;
+}
+
+interface RunOptions {
+  /** A song on a long chain is recorded, and later runs play it back. */
+  keeps?: boolean;
+  /** The frame of the track at which the stages start, knowing nothing of what came before. */
+  fromFrame?: number;
 }
 
 /** Five minutes of stereo at 44.1 kHz. */
@@ -20,7 +27,7 @@ const RECORDING_BYTES = 104 * 2 ** 20;
 /** Fewer stages run again about as fast as their output is copied. */
 const RECORDING_STAGES = 3;
 
-/** A track as it leaves everything ahead of the gain. It lives for one job. */
+/** A repaired track as it leaves everything ahead of the gain. It lives for one job. */
 export class Premaster {
   private recording: PremasterChunk[] | null = null;
 
@@ -30,31 +37,63 @@ export class Premaster {
     readonly sampleRate: number,
   ) {}
 
+  /** Names its audio. */
+  get key(): string {
+    const { targetLufs, ceilingDbtp, ...ahead } = this.request.controls;
+    const { content, analysis, detail, issues } = this.request.profile;
+    const controls = Object.entries(ahead).sort();
+    return JSON.stringify([this.track.key, this.sampleRate, controls, content, analysis, detail, issues]);
+  }
+
   /** Each run needs its own. */
   newRack(): Rack {
     return new Rack(this.sampleRate, this.track.info.channels);
   }
 
-  /**
-   * Whole chunks, ending with a silent one in which a delay can run out. With `keeps`, a song on a long chain is
-   * recorded, and later runs play it back.
-   */
-  async *chunks(rack: Rack, { keeps = false } = {}): AsyncGenerator<PremasterChunk> {
+  /** Whole chunks, and then `tailChunks` silent ones in which a delay can run out. */
+  async *chunks(rack: Rack, tailChunks: number, options: RunOptions = {}): AsyncGenerator<PremasterChunk> {
     const lanes = rack.allocateLanes();
-    if (this.recording) {
+    if (this.recording && !options.fromFrame) {
       for (const chunk of this.recording) {
         lanes.forEach((lane, channel) => lane.set(chunk.lanes[channel]));
         yield { lanes, frames: chunk.frames };
       }
-      return;
+    } else {
+      yield* this.processed(rack, lanes, options);
     }
+    for (let chunk = 0; chunk < tailChunks; chunk++) yield { lanes: lanes.map((lane) => lane.fill(0)), frames: 0 };
+  }
+
+  /** The whole chain's output, with the limiter's delay taken out. */
+  async *limited(gainDb: number, limitDb: number, options?: RunOptions): AsyncGenerator<Block> {
+    const rack = this.newRack();
+    const limiter = new Limiter(rack, dbToGain(gainDb), dbToGain(limitDb));
+    let early = limiter.delayFrames;
+    let owed = 0;
+    for await (const { lanes, frames } of this.chunks(rack, Math.ceil(early / CHUNK_FRAMES), options)) {
+      limiter.process(lanes);
+      owed += frames;
+      const skipped = Math.min(early, CHUNK_FRAMES);
+      const count = Math.min(owed, CHUNK_FRAMES - skipped);
+      if (count > 0) yield lanes.map((lane) => lane.subarray(skipped, skipped + count));
+      owed -= count;
+      early -= skipped;
+    }
+  }
+
+  private async *processed(
+    rack: Rack,
+    lanes: Lane[],
+    { keeps, fromFrame = 0 }: RunOptions,
+  ): AsyncGenerator<PremasterChunk> {
+    const { profile, repairs } = this.request;
     const stages = stagesOf(rack, this.request);
-    const bytes = (this.request.profile.source.durationMs / 1000) * rack.sampleRate * rack.channels * 4;
-    const recording =
-      keeps && stages.length >= RECORDING_STAGES && bytes <= RECORDING_BYTES ? ([] as PremasterChunk[]) : null;
+    const bytes = (profile.source.durationMs / 1000) * rack.sampleRate * rack.channels * 4;
+    const isCostly = repairs.length > 0 || stages.length >= RECORDING_STAGES;
+    const recording = keeps && isCostly && bytes <= RECORDING_BYTES ? ([] as PremasterChunk[]) : null;
     const delayChunks = sum(stages.map((stage) => stage.delayChunks ?? 0));
     const inside: number[] = [];
-    for await (const framesIn of this.fill(lanes, delayChunks + 1)) {
+    for await (const framesIn of this.fill(lanes, fromFrame, delayChunks)) {
       for (const lane of lanes) lane.fill(0, framesIn);
       for (const stage of stages) stage.process(lanes);
       if (inside.push(framesIn) <= delayChunks) continue;
@@ -64,45 +103,17 @@ export class Premaster {
       recording?.push({ lanes: lanes.map((lane) => lane.slice()), frames });
       yield { lanes, frames };
     }
-    this.recording = recording;
+    this.recording ??= recording;
   }
 
   /** Fills the lanes from the track again and again, and gives the frames in them each time. */
-  private async *fill(lanes: Lane[], emptyChunks: number): AsyncGenerator<number> {
-    const { info } = this.track;
+  private async *fill(lanes: Lane[], fromFrame: number, emptyChunks: number): AsyncGenerator<number> {
+    const { channels, sampleRate } = this.track.info;
     const reblocker = new Reblocker(lanes);
-    for await (const block of resampled(this.track.blocks(), info.channels, info.sampleRate, this.sampleRate)) {
+    for await (const block of resampled(this.track.blocks(fromFrame), channels, sampleRate, this.sampleRate)) {
       for (const [lane] of reblocker.push(block)) yield lane.length;
     }
     yield reblocker.filled;
     for (let chunk = 0; chunk < emptyChunks; chunk++) yield 0;
-  }
-}
-
-/** The whole chain's output, with the limiter's delay taken out. Mono goes on both sides where `channels` is 2. */
-export async function* limited(
-  rack: Rack,
-  chunks: AsyncIterable<PremasterChunk>,
-  gainDb: number,
-  ceilingDb: number,
-  channels: number,
-): AsyncGenerator<Block> {
-  const limiter = new Limiter(rack, dbToGain(gainDb), dbToGain(ceilingDb));
-  let early = limiter.delayFrames;
-  let owed = 0;
-  const silence = rack.allocateLanes();
-  async function* flushed(): AsyncGenerator<PremasterChunk> {
-    yield* chunks;
-    while (owed > 0) yield { lanes: silence.map((lane) => lane.fill(0)), frames: 0 };
-  }
-  for await (const { lanes, frames } of flushed()) {
-    limiter.process(lanes);
-    owed += frames;
-    const skipped = Math.min(early, CHUNK_FRAMES);
-    const count = Math.min(owed, CHUNK_FRAMES - skipped);
-    const block = lanes.map((lane) => lane.subarray(skipped, skipped + count));
-    if (count > 0) yield block.length < channels ? [block[0], block[0]] : block;
-    owed -= count;
-    early -= skipped;
   }
 }

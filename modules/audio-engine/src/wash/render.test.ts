@@ -9,7 +9,7 @@ import { PRESETS } from '../model/presets';
 import { assertNear } from '../testing/assertNear';
 import { MemoryFiles } from '../testing/memoryFiles';
 import { mix, sine, whiteNoise } from '../testing/signals';
-import { reportOf, trackOf } from './testing/bench';
+import { reportOf, trackOf, wavIn } from './testing/bench';
 
 function songAt(sampleRate, db) {
   const tone = sine({ hz: 440, db, seconds: 1, sampleRate });
@@ -26,13 +26,6 @@ function requestFor(audio, content?) {
   };
 }
 
-function wavIn(files) {
-  const bytes = Buffer.from(files.contents.get('out.wav'));
-  const start = bytes.indexOf('data') + 8;
-  const samples = new Int16Array(new Uint8Array(bytes.subarray(start, start + bytes.readUInt32LE(start - 4))).buffer);
-  return { sampleRate: bytes.readUInt32LE(24), samples };
-}
-
 test('After is measured on its way to the file, as the content that the source was taken for', async () => {
   const audio = songAt(44100, -6);
   const request = requestFor(audio, 'speech');
@@ -43,7 +36,7 @@ test('After is measured on its way to the file, as the content that the source w
   assertNear(result.lufs, -14, 0.02);
   assert.equal(result.after.content, 'speech');
   assert.equal(result.matchGainDb, request.profile.analysis.integratedLufs - result.lufs);
-  assert.equal(wavIn(files).samples.length, 2 * 44100);
+  assert.equal(wavIn(files, 'out.wav').channels[1].length, 44100);
   assert.deepEqual([...new Set(progress.map(({ stage }) => stage))], ['tuning', 'rendering']);
   assert.equal(progress.at(-1).rounds.length, result.iterations);
   assert.deepEqual(progress.at(-1).rounds.at(-1), { lufs: result.lufs, truePeakDbtp: result.truePeakDbtp });
@@ -73,8 +66,8 @@ test('the copy of Before has the rate and length of After', async () => {
     const [before, after] = [new MemoryFiles(), new MemoryFiles()];
     assert.deepEqual(await copyPlayable(trackOf(audio), requestFor(audio), before, new Job()), { gainDb: 0 });
     await renderTrack(trackOf(audio), requestFor(audio), after, new Job());
-    for (const { sampleRate, samples } of [before, after].map(wavIn)) {
-      assert.deepEqual([sampleRate, samples.length], [playedRate, 2 * playedRate]);
+    for (const { sampleRate, channels } of [before, after].map((files) => wavIn(files, 'out.wav'))) {
+      assert.deepEqual([sampleRate, channels[1].length], [playedRate, playedRate]);
     }
   }
 });
@@ -84,6 +77,6 @@ test('the copy of a source above full scale is turned down instead of clipped', 
   const files = new MemoryFiles();
   const { gainDb } = await copyPlayable(trackOf(audio), requestFor(audio), files, new Job());
   assertNear(gainDb, -20.3, 0.15);
-  const { samples } = wavIn(files);
-  audio.channels[0].forEach((sample, at) => assertNear(samples[2 * at], 32768 * sample * 10 ** (gainDb / 20), 3));
+  const [left] = wavIn(files, 'out.wav').channels;
+  audio.channels[0].forEach((sample, at) => assertNear(left[at], sample * 10 ** (gainDb / 20), 1e-4));
 });

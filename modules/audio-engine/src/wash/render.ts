@@ -5,7 +5,7 @@ import type { TrackReport } from '../model/analysis';
 import type { RenderRequest, RenderResult } from '../model/render';
 import type { Block, FilePorts } from '../ports';
 import { solveMaster } from './master';
-import { playableOf, writePlayable } from './playable';
+import { matchGainDb, playableOf, writePlayable } from './playable';
 
 /** Writes the After that the player uses, and analyzes it on its way to the file. */
 export async function renderTrack(
@@ -33,7 +33,5 @@ export async function renderTrack(
   await writePlayable({ output, playable, blocks: analyzed(), progress: { stage: 'rendering', rounds } }, files, job);
 
   const { integratedLufs: lufs, truePeakDbtp } = after.analysis;
-  const beforeLufs = profile.analysis.integratedLufs;
-  const matchGainDb = beforeLufs === null || lufs === null ? 0 : beforeLufs - lufs;
-  return { ...figures, lufs, truePeakDbtp, matchGainDb, after };
+  return { ...figures, lufs, truePeakDbtp, matchGainDb: matchGainDb(profile, lufs), after };
 }

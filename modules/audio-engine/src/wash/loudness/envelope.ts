@@ -27,7 +27,7 @@ const MAX_ENTRIES = 2 ** 21;
 const LOWEST_LIMITED = dbToGain(4);
 
 /** Makes an envelope of the chunks that go through it. */
-export class EnvelopeMeter {
+class EnvelopeMeter {
   readonly envelope: LevelEnvelope;
   private readonly cells: number;
   private readonly pooling: number;
@@ -85,10 +85,11 @@ export class EnvelopeMeter {
   }
 }
 
-async function measure(premaster: Premaster, job: Job): Promise<LevelEnvelope> {
+/** Runs the track through everything ahead of the gain. */
+export async function measureEnvelope(premaster: Premaster, job: Job): Promise<LevelEnvelope> {
   const rack = premaster.newRack();
   const envelopeMeter = new EnvelopeMeter(premaster, rack);
-  for await (const { lanes } of premaster.chunks(rack, { keeps: true })) {
+  for await (const { lanes } of premaster.chunks(rack, 1, { keeps: true })) {
     await job.checkpoint({ stage: 'tuning', fraction: envelopeMeter.fraction, rounds: [] });
     envelopeMeter.push(lanes);
   }
@@ -97,18 +98,12 @@ async function measure(premaster: Premaster, job: Job): Promise<LevelEnvelope> {
 
 let latest: { key: string; envelope: LevelEnvelope } | null = null;
 
-/**
- * Runs the track through everything ahead of the gain. The latest envelope is kept, so that an export, or a new
- * loudness or ceiling, needs no second one. A profile's thousands of readings stand for the audio itself.
- */
+/** The latest envelope is kept, so that an export, or a new loudness or ceiling, needs no second one. */
 export async function envelopeOf(premaster: Premaster, job: Job): Promise<LevelEnvelope> {
-  const { request, sampleRate } = premaster;
-  const { targetLufs, ceilingDbtp, ...tone } = request.controls;
-  const { source, analysis, detail } = request.profile;
-  const key = JSON.stringify([sampleRate, Object.entries(tone).sort(), source.frames, analysis, detail]);
+  const { key } = premaster;
   if (latest?.key === key) return latest.envelope;
   latest = null;
-  const envelope = await measure(premaster, job);
+  const envelope = await measureEnvelope(premaster, job);
   latest = { key, envelope };
   return envelope;
 }

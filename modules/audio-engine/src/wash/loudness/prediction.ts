@@ -83,18 +83,22 @@ class Tally {
   }
 }
 
-/** Runs the limiter's own gain over an envelope, and so tells what a render would measure without making one. */
-export function predictLoudness(envelope: LevelEnvelope, gainDb: number, ceilingDb: number): Prediction {
+/**
+ * Runs the limiter's own gain over an envelope, and so tells what a render would measure without making one.
+ * `biasLu` is added to its loudness.
+ */
+export function predictLoudness(envelope: LevelEnvelope, gainDb: number, limitDb: number, biasLu = 0): Prediction {
   const tally = new Tally(envelope);
-  for (const gains of limiterGains(envelope, dbToGain(ceilingDb - gainDb))) tally.add(gains);
+  for (const gains of limiterGains(envelope, dbToGain(limitDb - gainDb))) tally.add(gains);
   const { energies, stepFrames } = tally;
   const boost = dbToGain(gainDb) ** 2;
   const wholeSteps = energies.subarray(0, Math.floor(envelope.frames / stepFrames));
+  const lufs =
+    wholeSteps.length < MOMENTARY_STEPS
+      ? powerToLufs((boost * sum(energies)) / envelope.frames)
+      : gatedLufs(wholeSteps.map((energy) => (boost * energy) / stepFrames));
   return {
-    lufs:
-      wholeSteps.length < MOMENTARY_STEPS
-        ? powerToLufs((boost * sum(energies)) / envelope.frames)
-        : gatedLufs(wholeSteps.map((energy) => (boost * energy) / stepFrames)),
+    lufs: lufs === null ? null : lufs + biasLu,
     limiterMaxDb: gainToDb(1 / tally.lowestGain),
     limiterShare: tally.workingEntries / envelope.powers.length,
   };

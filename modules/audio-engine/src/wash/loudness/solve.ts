@@ -1,48 +1,99 @@
 // Finds the gain that lands on the target once the limiter has done its work.
-import { predictLoudness, type Prediction } from './prediction';
 import type { LevelEnvelope } from './envelope';
-import { clamp, gainToDb } from '../../dsp/level';
+import { predictLoudness, type Prediction } from './prediction';
+import { clamp, gainToDb, powerToDb } from '../../dsp/level';
+import { lufsToPower, STEPS_PER_SECOND } from '../../dsp/loudnessScale';
+import { mean, percentile } from '../../dsp/statistics';
+import { nothingToClean } from '../../faults/table';
+import type { MasterRequest } from '../../model/render';
+import { STANDARD_LUFS } from '../findings';
+import { PAUSE_LU } from '../stageMaker';
 
 export interface Goal {
+  /** `null` for a track that gets no gain: silence, or nothing but noise. */
+  sourceLufs: number | null;
   targetLufs: number;
   /** The usual loudness for this kind of content. */
   standardLufs: number;
   /** Where the limiter holds peaks. */
-  ceilingDb: number;
-  /** Lowers the limiter by this much more, and keeps the loudness. */
+  limitDb: number;
+  /** How much of that limit is a codec's headroom, which must not cost loudness. */
   extraHeadroomDb: number;
+  /** How much louder the output measures than its prediction. */
+  biasLu: number;
 }
 
 export interface Solution extends Prediction {
   gainDb: number;
+  /** At unity gain, with no limiter. */
+  premasterLufs: number | null;
   stoppedShort: boolean;
 }
 
 type Candidate = Prediction & { gainDb: number; lufs: number };
-type Predict = (gainDb: number, ceilingDb: number) => Candidate;
 
-/** More peak limiting than this crushes the sound, so a loud target stops here. */
+/** Covers dither and the differences between true-peak meters, and keeps a -0.1 ceiling clear of the clipping rule. */
+const CEILING_MARGIN_DB = 0.08;
+/** More than this off the track's usual peaks crushes the sound, so a loud target stops here. */
 const MAX_LIMITING_DB = 12;
-/** The standard loudness is worth more: a stray click or a rough mix must not leave a track too quiet to use. */
+/** The standard loudness is worth more: a rough mix must not be left too quiet to use. */
 const MAX_STANDARD_LIMITING_DB = 24;
+/** The share of a track's sound whose peaks count as strays, and are limited as far as it takes. */
+const STRAY_SHARE = 0.05;
 const CLOSE_ENOUGH_LU = 0.01;
 const SHORT_LU = 0.1;
-const MAX_STEPS = 8;
+const MAX_STEPS = 10;
 
-export function allowedLimitingDb({ targetLufs, standardLufs }: Goal): number {
-  return targetLufs > standardLufs ? MAX_LIMITING_DB : MAX_STANDARD_LIMITING_DB;
+/** Mono is processed as mono, and reads 3 LU louder where `channels` puts it on both sides. */
+export function goalOf(
+  { profile, controls }: Pick<MasterRequest, 'profile' | 'controls'>,
+  channels: number = profile.source.channels,
+  extraHeadroomDb = 0,
+): Goal {
+  return {
+    sourceLufs: nothingToClean(profile) ? null : profile.analysis.integratedLufs,
+    targetLufs: controls.targetLufs,
+    standardLufs: STANDARD_LUFS[profile.content],
+    limitDb: controls.ceilingDbtp - CEILING_MARGIN_DB - extraHeadroomDb,
+    extraHeadroomDb,
+    biasLu: powerToDb(channels / profile.source.channels),
+  };
 }
 
-/** Loudness rises with gain, ever more slowly as the limiter works, so secant steps close in from below. */
-function search(predict: Predict, targetLufs: number, ceilingDb: number, firstDb: number, mostDb: number): Candidate {
-  const tryGain = (gainDb: number): Candidate => predict(Math.min(gainDb, mostDb), ceilingDb);
+/** The level that the peaks of the track's sound reach, 100 ms at a time, apart from its strays. */
+function usualPeakDb({ peaks, powers, sampleRate, entryFrames, highestPeak }: LevelEnvelope, lufs: number): number {
+  const entries = Math.ceil(sampleRate / STEPS_PER_SECOND / entryFrames);
+  const pause = lufsToPower(lufs - PAUSE_LU);
+  const stepPeaks: number[] = [];
+  for (let start = 0; start < peaks.length; start += entries) {
+    const end = Math.min(start + entries, peaks.length);
+    let peak = 0;
+    for (let at = start; at < end; at++) if (peaks[at] > peak) peak = peaks[at];
+    if (mean(powers.subarray(start, end)) > pause) stepPeaks.push(peak);
+  }
+  return gainToDb(percentile(stepPeaks, 1 - STRAY_SHARE) || highestPeak);
+}
+
+/**
+ * Loudness rises with gain, ever more slowly as the limiter works, so secant steps close in from below. It can also
+ * dip, where noise comes up through the meter's gate, so a step that leaves the known bounds halves them instead.
+ */
+async function search(
+  predict: (gainDb: number) => Promise<Candidate>,
+  targetLufs: number,
+  firstDb: number,
+  mostDb: number,
+): Promise<Candidate> {
   const miss = ({ lufs }: Candidate): number => Math.abs(targetLufs - lufs);
-  let last = tryGain(firstDb);
+  let last = await predict(Math.min(firstDb, mostDb));
   let best = last;
-  let slope = 1;
+  let [lowDb, highDb, slope] = [-Infinity, Infinity, 1];
   for (let step = 1; step < MAX_STEPS && miss(best) > CLOSE_ENOUGH_LU; step++) {
-    if (last.gainDb === mostDb && last.lufs < targetLufs) break;
-    const next = tryGain(last.gainDb + (targetLufs - last.lufs) / slope);
+    if (last.lufs < targetLufs) lowDb = last.gainDb;
+    else highDb = last.gainDb;
+    if (lowDb === mostDb) break;
+    const secantDb = Math.min(mostDb, last.gainDb + (targetLufs - last.lufs) / slope);
+    const next = await predict(secantDb > lowDb && secantDb < highDb ? secantDb : (lowDb + highDb) / 2);
     slope = clamp((next.lufs - last.lufs) / (next.gainDb - last.gainDb), 0.05, 1);
     last = next;
     if (miss(next) < miss(best)) best = next;
@@ -50,29 +101,37 @@ function search(predict: Predict, targetLufs: number, ceilingDb: number, firstDb
   return best;
 }
 
-/**
- * `premasterLufs` is the loudness at unity gain with no limiter. Silence, which has none, gets no gain.
- * `biasLu` is how much louder than its prediction a check render measured.
- */
-export function solve(envelope: LevelEnvelope, premasterLufs: number | null, goal: Goal, biasLu = 0): Solution {
-  const { targetLufs, standardLufs, ceilingDb, extraHeadroomDb } = goal;
-  const loweredDb = ceilingDb - extraHeadroomDb;
-  if (premasterLufs === null) return { ...predictLoudness(envelope, 0, loweredDb), gainDb: 0, stoppedShort: false };
-
-  const predict: Predict = (gainDb, limitDb) => {
-    const result = predictLoudness(envelope, gainDb, limitDb);
-    return { ...result, gainDb, lufs: (result.lufs ?? -70) + biasLu };
-  };
-  const unlimitedDb = ceilingDb - gainToDb(envelope.highestPeak);
-  const reach = (lufs: number, limitingDb: number): Candidate =>
-    search(predict, lufs, ceilingDb, lufs - premasterLufs, unlimitedDb + limitingDb);
-  const isShort = ({ lufs }: Candidate): boolean => lufs < targetLufs - SHORT_LU;
-
-  let found = reach(targetLufs, allowedLimitingDb(goal));
-  // Asking for more must never give less than the standard loudness would.
-  if (targetLufs > standardLufs && found.lufs < standardLufs - CLOSE_ENOUGH_LU) {
-    found = reach(standardLufs, MAX_STANDARD_LIMITING_DB);
+/** `breathe` is awaited between predictions, each of which runs over the whole envelope. */
+export async function solve(envelope: LevelEnvelope, goal: Goal, breathe: () => Promise<void>): Promise<Solution> {
+  const { sourceLufs, targetLufs, standardLufs, limitDb, extraHeadroomDb, biasLu } = goal;
+  // It is read near the target, since a meter takes a faint track for silence.
+  const guessDb = targetLufs - (sourceLufs ?? targetLufs);
+  const guessLufs = predictLoudness(envelope, guessDb, Infinity, biasLu).lufs;
+  if (sourceLufs === null || guessLufs === null) {
+    const untouched = predictLoudness(envelope, 0, limitDb, biasLu);
+    return { ...untouched, gainDb: 0, premasterLufs: untouched.lufs, stoppedShort: false };
   }
-  if (extraHeadroomDb > 0) found = search(predict, found.lufs, loweredDb, found.gainDb, found.gainDb + MAX_LIMITING_DB);
-  return { ...found, stoppedShort: isShort(found) };
+  const premasterLufs = guessLufs - guessDb;
+
+  const under =
+    (db: number) =>
+    async (gainDb: number): Promise<Candidate> => {
+      await breathe();
+      const prediction = predictLoudness(envelope, gainDb, db, biasLu);
+      return { ...prediction, gainDb, lufs: prediction.lufs ?? -70 };
+    };
+  const plainLimitDb = limitDb + extraHeadroomDb;
+  const unlimitedDb = plainLimitDb - usualPeakDb(envelope, premasterLufs - biasLu);
+  const reach = (lufs: number): Promise<Candidate> => {
+    const limitingDb = lufs > standardLufs ? MAX_LIMITING_DB : MAX_STANDARD_LIMITING_DB;
+    return search(under(plainLimitDb), lufs, lufs - premasterLufs, unlimitedDb + limitingDb);
+  };
+
+  let found = await reach(targetLufs);
+  // Asking for more must never give less than the standard loudness would.
+  if (targetLufs > standardLufs && found.lufs < standardLufs - CLOSE_ENOUGH_LU) found = await reach(standardLufs);
+  if (extraHeadroomDb > 0) {
+    found = await search(under(limitDb), found.lufs, found.gainDb, found.gainDb + MAX_LIMITING_DB);
+  }
+  return { ...found, premasterLufs, stoppedShort: found.lufs < targetLufs - SHORT_LU };
 }

@@ -1,0 +1,114 @@
+// An excerpt cannot wait for the whole track to be measured, so its gain is solved on a montage: short cuts from all
+// over the track, end to end.
+import { measureEnvelope, type LevelEnvelope } from './envelope';
+import { predictLoudness } from './prediction';
+import { goalOf, solve, type Solution } from './solve';
+import { sum } from '../../dsp/statistics';
+import type { IndexRange } from '../../formats/audioStream';
+import { DecodedAudio } from '../../formats/decodedAudio';
+import { keepRanges, partOf } from '../../formats/pieces';
+import type { Track } from '../../formats/track';
+import type { Job } from '../../job';
+import type { ChainControls } from '../../model/controls';
+import { PRESETS } from '../../model/presets';
+import type { KnownRender, MasterRequest } from '../../model/render';
+import type { SourceInfo } from '../../model/source';
+import type { Block } from '../../ports';
+import { playableOf } from '../playable';
+import { Premaster } from '../premaster';
+
+const CUTS = 30;
+/** Long against the compressor's release. */
+const CUT_SECONDS = 1;
+/** Steps of this size spread evenly, and fall in with no tempo. */
+const GOLDEN_STEP = (Math.sqrt(5) - 1) / 2;
+const UNTOUCHED: ChainControls = { ...PRESETS.auto.base, ceilingDbtp: Infinity };
+
+/** One cut from each of as many equal parts. A short track is taken whole. */
+function cutsOf({ frames, sampleRate }: SourceInfo): IndexRange[] {
+  const [part, length] = [frames / CUTS, Math.round(CUT_SECONDS * sampleRate)];
+  if (part <= length) return [{ start: 0, end: CUTS * length }];
+  return Array.from({ length: CUTS }, (_, at) => {
+    const start = Math.floor(at * part + ((at * GOLDEN_STEP) % 1) * (part - length));
+    return { start, end: start + length };
+  });
+}
+
+interface Montage {
+  sourceKey: Track['key'];
+  /** Of the source, or of a repair of it. */
+  key: Track['key'];
+  audio: DecodedAudio;
+  /** Those of the latest prediction, by their premaster's key. The next mostly needs one of them again. */
+  envelopes: Map<string, LevelEnvelope>;
+}
+
+let latest: Montage | null = null;
+
+/** `track`, which is `source` or a repair of it, leaving its montage behind when it is first read through. */
+export function leavingMontage(source: Track, track = source): Track {
+  async function* gathered(): AsyncGenerator<Block> {
+    const [audio, cuts] = [new DecodedAudio(track.info.channels), cutsOf(track.info)];
+    let position = 0;
+    for await (const block of track.blocks()) {
+      for (const { start, end } of cuts) {
+        if (end <= position || start >= position + block[0].length) continue;
+        audio.append(partOf(block, Math.max(0, start - position), end - position));
+      }
+      position += block[0].length;
+      yield block;
+    }
+    latest = { sourceKey: source.key, key: track.key, audio, envelopes: new Map() };
+  }
+  return { ...track, blocks: (from) => (from || latest?.key === track.key ? track.blocks(from) : gathered()) };
+}
+
+/** Whichever repairs it was last read with. They keep the loudness, and would take too long to start for each cut. */
+async function montageOf(source: Track, info: SourceInfo, breathe: () => Promise<void>): Promise<Montage> {
+  if (latest && latest.sourceKey === source.key) return latest;
+  const audio = new DecodedAudio(info.channels);
+  for (const cut of cutsOf(info)) {
+    await breathe();
+    for await (const block of keepRanges(source.blocks(cut.start), [cut], cut.start)) audio.append(block);
+  }
+  latest = { sourceKey: source.key, key: source.key, audio, envelopes: new Map() };
+  return latest;
+}
+
+/** What the solve of the whole track will find, in a time that does not grow with it. */
+export async function predictSolution(
+  source: Track,
+  request: MasterRequest,
+  last: KnownRender | undefined,
+  job: Job,
+): Promise<Solution> {
+  const breathe = (): Promise<void> => job.checkpoint({ stage: 'tuning', fraction: 1, rounds: [] });
+  const whole = request.profile.source;
+  const montage = await montageOf(source, whole, breathe);
+  const info = { ...whole, frames: Math.min(whole.frames, sum(cutsOf(whole).map(({ start, end }) => end - start))) };
+  const track: Track = { key: 'montage', info, blocks: () => montage.audio.blocks(0) };
+  const profile = { ...request.profile, source: info };
+
+  const kept = montage.envelopes;
+  montage.envelopes = new Map();
+  async function envelopeUnder(controls: ChainControls): Promise<LevelEnvelope> {
+    const { sampleRate } = controls === UNTOUCHED ? whole : playableOf(whole);
+    const premaster = new Premaster(track, { ...request, profile, controls }, sampleRate);
+    const { key } = premaster;
+    const envelope = montage.envelopes.get(key) ?? kept.get(key) ?? (await measureEnvelope(premaster, job));
+    montage.envelopes.set(key, envelope);
+    return envelope;
+  }
+
+  // The montage is off from the whole by about as much as it was for the last render, or else for the source.
+  const goal = goalOf(request);
+  const known = last ?? {
+    controls: UNTOUCHED,
+    gainDb: goal.targetLufs - (goal.sourceLufs ?? 0),
+    lufs: goal.targetLufs,
+  };
+  const { limitDb } = goalOf({ profile, controls: known.controls });
+  const { lufs } = predictLoudness(await envelopeUnder(known.controls), known.gainDb, limitDb);
+  const biasLu = known.lufs === null || lufs === null || goal.sourceLufs === null ? 0 : known.lufs - lufs;
+  return solve(await envelopeUnder(request.controls), { ...goal, biasLu }, breathe);
+}
