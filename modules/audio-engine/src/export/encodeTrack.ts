@@ -61,7 +61,7 @@ export async function encodeTrack(
       ({ lufs, truePeakDbtp } = decoded);
     };
     try {
-      const spec = { format, sampleRate, channels, metadata: request.metadata, readBack };
+      const spec = { format, sampleRate, channels, metadata: request.metadata, cover: track.cover, readBack };
       await writeAudio(files, request.output, spec, reported(master.blocks(), plan.frames, job, { stage: 'encoding' }));
       return { ...master.figures, lufs, truePeakDbtp, plan, encodes };
     } catch (error) {

@@ -4,7 +4,7 @@ import { LoudnessMeter } from '../dsp/loudness';
 import { TruePeakMeter } from '../dsp/truePeak';
 import { BATCH_PACKETS, decodeAac, parseAacConfig } from '../formats/aac/aacConfig';
 import type { AacDecoding } from '../formats/aac/aacDecoding';
-import { keepRanges } from '../formats/keepRanges';
+import { keepRanges } from '../formats/pieces';
 import { EngineError } from '../model/errors';
 
 /** The levels that a player will get from these packets. They take in the padding at the end. */
