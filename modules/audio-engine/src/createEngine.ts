@@ -5,6 +5,8 @@ import { Job, PauseGate } from './job';
 import type { AudioEngine, JobOptions } from './model/engine';
 import { cancellation } from './model/errors';
 import { measureTrack } from './verify/measureTrack';
+import { renderExcerpt } from './wash/excerpt';
+import { leavingMontage } from './wash/loudness/montage';
 import { copyPlayable } from './wash/playableCopy';
 import { renderTrack } from './wash/render';
 
@@ -12,31 +14,45 @@ import { renderTrack } from './wash/render';
 export function createEngine(ports: EnginePorts): AudioEngine {
   const { files, aac } = ports;
   const tracks = new TrackStore(files, aac);
-  const gate = new PauseGate();
+  const background = new PauseGate();
+  const giveWay = new PauseGate();
+  let urgentJobs = 0;
 
-  async function run<Result>(options: JobOptions | undefined, work: (job: Job) => Promise<Result>): Promise<Result> {
+  async function run<Result>(
+    options: JobOptions | undefined,
+    work: (job: Job) => Promise<Result>,
+    gates = [background, giveWay],
+  ): Promise<Result> {
     if (options?.signal?.aborted) throw cancellation();
-    return work(new Job(options, gate));
+    return work(new Job(options, gates));
+  }
+
+  /** Someone is waiting to hear this, so every other job is held at its next block. */
+  function runFirst<Result>(options: JobOptions | undefined, work: (job: Job) => Promise<Result>): Promise<Result> {
+    giveWay.setPaused(++urgentJobs > 0);
+    return run(options, work, [background]).finally(() => giveWay.setPaused(--urgentJobs > 0));
   }
 
   return {
     probe: (file, _request, options) => run(options, () => tracks.probe(file)),
     analyze: (file, request, options) =>
-      run(options, (job) => tracks.use(file, (track) => analyzeTrack(track, request, job))),
+      run(options, (job) => tracks.use(file, (track) => analyzeTrack(leavingMontage(track), request, job))),
     render: (file, request, options) =>
       run(options, (job) => tracks.use(file, (track) => renderTrack(track, request, files, job))),
+    renderExcerpt: (file, request, options) =>
+      runFirst(options, (job) => tracks.use(file, (track) => renderExcerpt(track, request, files, job))),
     copyPlayable: (file, request, options) =>
       run(options, (job) => tracks.use(file, (track) => copyPlayable(track, request, files, job))),
     encode: (file, request, options) =>
       run(options, (job) => tracks.use(file, (track) => encodeTrack(track, request, ports, job))),
-    measure: (file, { against }, options) =>
+    measure: (file, { against, ...request }, options) =>
       run(options, (job) =>
         tracks.useFresh(file, (track) =>
           against === undefined
-            ? measureTrack(track, null, job)
-            : tracks.use(against, (source) => measureTrack(track, source, job)),
+            ? measureTrack(track, null, job, request)
+            : tracks.use(against, (source) => measureTrack(track, source, job, request)),
         ),
       ),
-    setPaused: (paused) => gate.setPaused(paused),
+    setPaused: (paused) => background.setPaused(paused),
   };
 }

@@ -3,7 +3,7 @@ import { cancellation } from './model/errors';
 
 const BREATH_MS = 40;
 
-/** Holds jobs while the app is in the background. */
+/** Holds jobs: while the app is in the background, or while a more urgent one runs. */
 export class PauseGate {
   private waiting: (() => void)[] | null = null;
 
@@ -46,7 +46,7 @@ export class Job {
 
   constructor(
     private readonly options: JobOptions = {},
-    private readonly gate: PauseGate = new PauseGate(),
+    private readonly gates: readonly PauseGate[] = [],
   ) {}
 
   /** Await this between blocks. It is cheap: it reports and lets messages in only every few blocks. */
@@ -58,7 +58,7 @@ export class Job {
       this.lastReport = progress;
       this.options.onProgress?.(progress);
       await nextTask();
-      await this.gate.pass(this.options.signal);
+      for (const gate of this.gates) await gate.pass(this.options.signal);
       this.lastBreath = performance.now();
     }
     if (this.options.signal?.aborted) throw cancellation();

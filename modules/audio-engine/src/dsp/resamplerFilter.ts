@@ -14,7 +14,7 @@ export interface PolyphaseFilter {
   weights: Float32Array;
 }
 
-function greatestCommonDivisor(a: number, b: number): number {
+export function greatestCommonDivisor(a: number, b: number): number {
   return b === 0 ? a : greatestCommonDivisor(b, a % b);
 }
 

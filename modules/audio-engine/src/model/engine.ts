@@ -1,6 +1,6 @@
 import type { Content, TrackReport } from './analysis';
-import type { EncodeRequest, EncodeResult, Measurement } from './export';
-import type { PlayableCopy, PlayableCopyRequest, RenderRequest, RenderResult } from './render';
+import type { EncodeRequest, EncodeResult, Measurement, MeasureOptions } from './export';
+import type { Excerpt, ExcerptRequest, PlayableCopy, PlayableCopyRequest, RenderRequest, RenderResult } from './render';
 import type { SourceInfo } from './source';
 
 export type JobStage = 'analyzing' | 'tuning' | 'rendering' | 'encoding' | 'verifying' | 'copying';
@@ -24,7 +24,7 @@ export interface AnalyzeRequest {
   content?: Content;
 }
 
-export interface MeasureRequest {
+export interface MeasureRequest extends MeasureOptions {
   /** The file that this one should line up with. */
   against?: string;
 }
@@ -39,6 +39,8 @@ export interface AudioEngine {
   analyze(file: string, request: AnalyzeRequest, options?: JobOptions): Promise<TrackReport>;
   /** Writes the After that the player uses. */
   render(file: string, request: RenderRequest, options?: JobOptions): Promise<RenderResult>;
+  /** Writes a few seconds for the player, as soon for a long track as for a short one. Other jobs wait for it. */
+  renderExcerpt(file: string, request: ExcerptRequest, options?: JobOptions): Promise<Excerpt>;
   /** Writes the Before that the player uses, for a source that does not play as it is. */
   copyPlayable(file: string, request: PlayableCopyRequest, options?: JobOptions): Promise<PlayableCopy>;
   /** Masters from the source at the output's rate, and writes the export. */

@@ -5,6 +5,7 @@ import type { ChainControls, ControlId } from './controls';
 import type { JobProgress } from './engine';
 import type { Recipe, StageId } from './recipe';
 import { trackReportSchema } from './report';
+import type { Series } from './shapes';
 import type { Span } from './span';
 
 /** One control's value as Auto Wash set it. */
@@ -42,8 +43,6 @@ const masterFiguresSchema = z.object({
   limiterMaxDb: z.number(),
   /** The share of the track, 0 to 1, in which the limiter took off more than 1 dB. */
   limiterShare: z.number(),
-  /** An equalizer made up for what limiting did to the tone. */
-  toneOffset: z.boolean().optional(),
   /** The target needed more limiting than the sound can take, so `lufs` is below it. */
   stoppedShort: z.boolean(),
 });
@@ -91,7 +90,9 @@ export interface Excerpt {
   gainDb: number;
   /** Played with this gain, it is at the level of the source, as with a render's `matchGainDb`. */
   matchGainDb: number;
-  /** There is nothing to hear, as where a stage took nothing out. */
+  /** The file's own loudness over time, from its start. */
+  passageLufs: Series;
+  /** The stage of `removedBy` took nothing out here. */
   isSilent: boolean;
 }
 

@@ -8,7 +8,15 @@ import type { ChainControls } from '../model/controls';
 import type { AnalyzeRequest, AudioEngine, EngineCall, JobOptions, JobStage, MeasureRequest } from '../model/engine';
 import { cancellation, readFailure } from '../model/errors';
 import { EXPORT_FORMATS, type EncodeRequest, type EncodeResult, type Measurement } from '../model/export';
-import type { MasterFigures, PlayableCopy, PlayableCopyRequest, RenderRequest, RenderResult } from '../model/render';
+import type {
+  Excerpt,
+  ExcerptRequest,
+  MasterFigures,
+  PlayableCopy,
+  PlayableCopyRequest,
+  RenderRequest,
+  RenderResult,
+} from '../model/render';
 import type { SourceInfo } from '../model/source';
 
 function onTarget({ targetLufs, ceilingDbtp }: ChainControls): MasterFigures & { lufs: number } {
@@ -74,6 +82,22 @@ export class StandInEngine implements AudioEngine {
       ...figures,
       matchGainDb: (profile.analysis.integratedLufs ?? lufs) - lufs,
       after: standInReport(profile.source, profile.content, after),
+    };
+  }
+
+  async renderExcerpt(file: string, request: ExcerptRequest, options?: JobOptions): Promise<Excerpt> {
+    const { profile, span, recipe, removedBy, output } = request;
+    await this.run('renderExcerpt', 'rendering', file, options);
+    await this.copy(file, output);
+    const after = recipe && !removedBy ? onTarget(recipe.controls) : null;
+    const sourceLufs = profile.analysis.integratedLufs;
+    const endMs = Math.min(span.endMs, profile.source.durationMs);
+    return {
+      span: { ...span, endMs },
+      gainDb: after?.gainDb ?? 0,
+      matchGainDb: after && sourceLufs !== null ? sourceLufs - after.lufs : 0,
+      passageLufs: { stepMs: endMs - span.startMs, values: [after?.lufs ?? sourceLufs] },
+      isSilent: false,
     };
   }
 

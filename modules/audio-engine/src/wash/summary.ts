@@ -30,7 +30,6 @@ const SAME_LEVEL_LU = 0.3;
 const NOISE_RISE_DB = 1;
 /** The usual limit for noise in a finished narration. */
 const AUDIBLE_NOISE_DBFS = -60;
-const TONE_OFFSET = ' Limiting would have changed the tone a little, so a gentle EQ makes up for it.';
 
 function describeLevel(beforeLufs: number | null, lufs: number | null): string {
   if (beforeLufs === null || lufs === null) return 'There is no sound to measure, so the level was left alone.';
@@ -87,7 +86,7 @@ export function describeMastering(before: TrackProfile, recipe: Recipe, result: 
   return {
     repairs: describeRepairs(before, { recipe, after: result.after }),
     level: describeLevel(before.analysis.integratedLufs, result.lufs),
-    limiter: describeLimiter(result) + (result.toneOffset ? TONE_OFFSET : ''),
+    limiter: describeLimiter(result),
     noise: describeNoise(before.detail.noiseFloorDbfs, result.after.detail.noiseFloorDbfs),
     shortfall: result.stoppedShort ? describeShortfall(recipe.controls, result) : null,
   };
