@@ -10,7 +10,7 @@ import type { MeasuredResult } from '../faults/outcomes';
 import { profileOf, type TrackReport } from '../model/analysis';
 import type { AudioEngine, JobOptions } from '../model/engine';
 import type { EncodeResult, Verification } from '../model/export';
-import { PRESETS } from '../model/presets';
+import { presetControls } from '../model/presets';
 import type { Recipe } from '../model/recipe';
 import type { TuningStep } from '../model/render';
 import { exportAndVerify, verifyExport } from '../verify/verifyExport';
@@ -39,11 +39,11 @@ async function verifyOnly(
   { input, preset, overrides, choices, tags }: WashOptions,
   job: JobOptions,
 ): Promise<Outcome> {
-  // Only decoding gives every source's exact length.
-  const { source } = await engine.measure(sourceFile, {}, job).catch((cause: Error) => {
+  // Only decoding gives every source's exact length, and a preset's target can depend on its content.
+  const { source, content } = await engine.analyze(sourceFile, {}, job).catch((cause: Error) => {
     throw new Error(`--verify-against: ${cause.message}`, { cause });
   });
-  const { ceilingDbtp, targetLufs } = { ...PRESETS[preset].base, ...overrides };
+  const { ceilingDbtp, targetLufs } = { ...presetControls(preset, content), ...overrides };
   // Auto Wash picks its target by content, so an existing file is held to a target only where one is named.
   const isTargetKnown = preset !== 'auto' || 'targetLufs' in overrides;
   const request = {

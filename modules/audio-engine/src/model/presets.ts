@@ -1,3 +1,4 @@
+import type { Content } from './categories';
 import type { ChainControls } from './controls';
 
 export const PRESET_IDS = [
@@ -14,6 +15,7 @@ export interface Preset {
   name: string;
   purpose: string;
   base: ChainControls;
+  forSpeech?: Partial<ChainControls>;
 }
 
 export const PRESETS: Record<PresetId, Preset> = {
@@ -79,7 +81,7 @@ export const PRESETS: Record<PresetId, Preset> = {
   },
   'social-preview': {
     name: 'Social Preview',
-    purpose: 'Dense and upfront, for clips on phone speakers',
+    purpose: 'As loud as released music, for clips on phone speakers',
     base: {
       lowCutHz: 45,
       mudCutDb: 2,
@@ -88,9 +90,11 @@ export const PRESETS: Record<PresetId, Preset> = {
       compAmount: 0.6,
       stereoWidth: 1,
       monoBassHz: 150,
-      targetLufs: -13,
+      targetLufs: -11,
       ceilingDbtp: -1.5,
     },
+    // A voice peaks far higher over its loudness than a mix does, so few reach -11 LUFS uncrushed.
+    forSpeech: { targetLufs: -13 },
   },
   'deep-clean': {
     name: 'Deep Clean',
@@ -108,6 +112,10 @@ export const PRESETS: Record<PresetId, Preset> = {
     },
   },
 };
+
+export function presetControls(id: PresetId, content: Content): ChainControls {
+  return { ...PRESETS[id].base, ...(content === 'speech' && PRESETS[id].forSpeech) };
+}
 
 export function isPresetId(id: string): id is PresetId {
   return (PRESET_IDS as readonly string[]).includes(id);

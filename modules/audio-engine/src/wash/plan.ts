@@ -5,7 +5,7 @@ import type { Tuning } from '../faults/rule';
 import { nothingToClean, treatmentOf } from '../faults/table';
 import type { Content, TrackProfile } from '../model/analysis';
 import { CONTROL_IDS, formatControl, snapControl, type ControlId } from '../model/controls';
-import { PRESETS, type PresetId } from '../model/presets';
+import { presetControls, PRESETS, type PresetId } from '../model/presets';
 import type { Recipe } from '../model/recipe';
 import type { WashPlan } from '../model/render';
 import { REPAIRS, repairsFor } from '../model/repairs';
@@ -112,6 +112,6 @@ export function planAutoWash(profile: TrackProfile): WashPlan {
 
 /** What a preset makes of a track, with every repair that analysis calls for. */
 export function recipeFor(profile: TrackProfile, presetId: PresetId = 'auto'): Recipe {
-  const controls = presetId === 'auto' ? planAutoWash(profile).controls : PRESETS[presetId].base;
+  const controls = presetId === 'auto' ? planAutoWash(profile).controls : presetControls(presetId, profile.content);
   return { presetId, controls, content: profile.content, repairs: repairsFor(profile) };
 }
