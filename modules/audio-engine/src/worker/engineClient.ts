@@ -70,6 +70,7 @@ export function createEngineClient<Body>({ launch, explain, files }: EngineHost<
     probe: remote('probe'),
     analyze: remote('analyze'),
     render: remote('render'),
+    renderExcerpt: remote('renderExcerpt'),
     copyPlayable: remote('copyPlayable'),
     encode: remote('encode'),
     measure: remote('measure'),
