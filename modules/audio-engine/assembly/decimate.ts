@@ -15,6 +15,7 @@ let damping = f64x2.splat(0);
 let band = f64x2.splat(0);
 let low = f64x2.splat(0);
 let high = f64x2.splat(0);
+let hasStarted = false;
 
 export function configure(tangent: f64, firstDamping: f64, secondDamping: f64): void {
   corner = f64x2.splat(tangent);
@@ -41,6 +42,7 @@ export function decimate(bins: i32, binSamples: i32, step: i32): void {
     let highNow = high;
     let squares = f32x4.splat(0);
     let power: f64 = 0;
+    let offset: f64 = 0;
     for (const binEnd = output + 4 * binSamples; output < binEnd; output += 4) {
       const wholeEnd = input + 4 * (step & ~3);
       let total = v128.and(v128.load(wholeEnd), lastLanes);
@@ -53,7 +55,12 @@ export function decimate(bins: i32, binSamples: i32, step: i32): void {
       input += 4 * (step & 3);
       squares = f32x4.add(squares, square);
 
-      const inputs = v128.shuffle<f64>(f64x2.splat(laneSum(total) * share), highNow, 0, 2);
+      const mean: f64 = laneSum(total) * share;
+      offset += mean / binSamples;
+      // The filter starts settled, or a DC offset would be a click.
+      if (!hasStarted) lowNow = f64x2(mean, 0);
+      hasStarted = true;
+      const inputs = v128.shuffle<f64>(f64x2.splat(mean), highNow, 0, 2);
       highNow = f64x2.mul(f64x2.sub(f64x2.sub(inputs, lowNow), f64x2.mul(feedback, bandNow)), scale);
       lowNow = f64x2.add(lowNow, f64x2.mul(twice, f64x2.add(bandNow, f64x2.mul(corner, highNow))));
       bandNow = f64x2.add(bandNow, f64x2.mul(twice, highNow));
@@ -65,6 +72,9 @@ export function decimate(bins: i32, binSamples: i32, step: i32): void {
     low = lowNow;
     high = highNow;
     store<f32>(BIN_POWERS + 4 * bin, (power / binSamples) as f32);
-    store<f32>(FULL_POWERS + 4 * bin, (laneSum(squares) * share) / (binSamples as f32));
+    store<f32>(
+      FULL_POWERS + 4 * bin,
+      max(0, ((laneSum(squares) * share) as f64) / binSamples - offset * offset) as f32,
+    );
   }
 }

@@ -1,8 +1,9 @@
 import { BIN_SAMPLES, type DecimatedChannel, type ChannelPair } from './decimated';
+import { isInPhase } from './phaseMatch';
 import { extendStretches } from '../model/stretches';
 import { clamp } from '../dsp/level';
 import { dot, mean, sum } from '../dsp/statistics';
-import { overlaps, type Span } from '../model/span';
+import { lengthOf, overlaps, type Span } from '../model/span';
 
 /** The chain's filters turn a tone's phase, which looks like a shift of up to this much. */
 const SLACK_MS = 2;
@@ -11,6 +12,8 @@ const SEARCH_MS = 100;
 const ALIKE = 0.5;
 /** The least and the most by which a shift has to fit better than every other lag. */
 const SHIFT_MARGIN = { least: 0.02, most: 0.2 };
+/** Left and right are the same sound from this correlation on. */
+const CENTRED = 0.95;
 const SEARCHED_WINDOWS = 3;
 /** A window tells nothing when the file is under -50 dBFS, or the decimated signal is 35 dB under the full range. */
 const TELLING_POWER = 10 ** -5;
@@ -50,6 +53,17 @@ function holdsEnough({ binPowers, fullPowers }: DecimatedChannel): boolean {
   return sum(binPowers) >= TELLING_SHARE * sum(fullPowers);
 }
 
+function windowOf(pairs: ChannelPair[]): Window {
+  const energy = (side: keyof ChannelPair): number => BIN_SAMPLES * sum(pairs.map((pair) => sum(pair[side].binPowers)));
+  return { pairs, fileEnergy: energy('file'), sourceEnergy: energy('source') };
+}
+
+/** Where the file has the same sound on both sides, a channel repair may have taken it from either of the source's. */
+function oneSidedWindows([left, right]: ChannelPair[]): Window[] {
+  if (!right || correlation(windowOf([{ file: left.file, source: right.file }]), 0) < CENTRED) return [];
+  return [windowOf([left]), windowOf([right])];
+}
+
 /** 0, then outwards in both directions. */
 function lagsWithin(reach: number): number[] {
   return Array.from({ length: 2 * reach + 1 }, (_, at) => (at % 2 === 0 ? at / 2 : -(at + 1) / 2));
@@ -74,17 +88,15 @@ export class Alignment {
       ({ file, source }) => mean(file.binPowers) > TELLING_POWER && holdsEnough(file) && holdsEnough(source),
     );
     if (!isTelling) return;
-    const energy = (side: keyof ChannelPair): number =>
-      BIN_SAMPLES * sum(pairs.map((pair) => sum(pair[side].binPowers)));
-    const window = { pairs, fileEnergy: energy('file'), sourceEnergy: energy('source') };
+    const window = windowOf(pairs);
     const fit = correlation(window, 0);
-    if (fit >= ALIKE || this.nearLags.some((lag) => correlation(window, lag) >= ALIKE)) this.alikeMs += endMs - startMs;
+    const isAlike = fit >= ALIKE || [window, ...oneSidedWindows(pairs)].some((way) => this.isAlike(way));
+    if (isAlike) this.alikeMs += endMs - startMs;
     else extendStretches(this.differences, startMs, endMs);
     this.worst = [...this.worst, { ...window, fit }].sort((a, b) => a.fit - b.fit).slice(0, SEARCHED_WINDOWS);
   }
 
   finish(dropouts: Span[]): { shiftMs: number; differences: Span[] } {
-    const lengthOf = ({ startMs, endMs }: Span): number => endMs - startMs;
     const isMostlyAlike = this.alikeMs >= sum(this.differences.map(lengthOf));
     const differences = this.differences.filter((stretch) => {
       const windows = Math.ceil((lengthOf(stretch) - 1) / this.windowMs);
@@ -94,6 +106,10 @@ export class Alignment {
       return windows > 1 || !isMostlyAlike;
     });
     return { shiftMs: this.findShiftMs(), differences };
+  }
+
+  private isAlike(window: Window): boolean {
+    return this.nearLags.some((lag) => correlation(window, lag) >= ALIKE) || window.pairs.every(isInPhase);
   }
 
   private findShiftMs(): number {

@@ -17,7 +17,7 @@ const WINDOW_SAMPLES = WINDOW_BINS * BIN_SAMPLES;
 
 export interface DecimatedChannel {
   samples: Float32Array;
-  /** For each bin, the mean power of `samples`, and of the full-range signal. */
+  /** For each bin, the mean power of `samples`, and of the full-range signal without its DC. */
   binPowers: Float32Array;
   fullPowers: Float32Array;
 }

@@ -26,13 +26,13 @@ export async function matchSource(file: Track, source: Track): Promise<SourceMat
       const pairs = pairChannels(window, original);
       const endMs = startMs + pairs[0].file.samples.length * sampleMs;
       alignment.push(pairs, { startMs, endMs });
-      dropoutFinder.push(pairs, startMs);
+      dropoutFinder.push(pairs);
       startMs = endMs;
     }
   } finally {
     await originals.return();
   }
-  const dropouts = dropoutFinder.finish(startMs).slice(0, MAX_STRETCHES);
+  const dropouts = dropoutFinder.finish().slice(0, MAX_STRETCHES);
   const { shiftMs, differences } = alignment.finish(dropouts);
   return {
     linesUp: shiftMs === 0 && differences.length === 0,

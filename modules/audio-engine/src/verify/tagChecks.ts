@@ -1,12 +1,21 @@
 // The checks on a file's tags.
 import { capitalized, flagged, listOf, passed, type CheckResult } from './checkResult';
 import { storableTags } from '../export/tags';
-import type { ExportMetadata, Measurement, VerifyRequest } from '../model/export';
+import type { Measurement, Verification, VerifyRequest } from '../model/export';
 import type { SourceTags } from '../model/source';
 
+type CarriedTags = NonNullable<Verification['tags']>;
+
 /** The tags that are set, by their plain names. */
-function namedTags({ title, artist, explicit, aiNote }: ExportMetadata): Map<string, string> {
-  const tags = { title, artist, 'explicit flag': explicit ? 'yes' : '', 'AI-use note': aiNote };
+function namedTags({ artwork, ...metadata }: CarriedTags): Map<string, string> {
+  const { title, artist, explicit, aiNote } = storableTags(metadata);
+  const tags = {
+    title,
+    artist,
+    'explicit flag': explicit ? 'yes' : '',
+    'AI-use note': aiNote,
+    artwork: artwork ? `${artwork.sizeBytes} ${artwork.checksum}` : '',
+  };
   return new Map(Object.entries(tags).filter(([, text]) => text !== ''));
 }
 
@@ -14,24 +23,18 @@ function describeTags(tags: Map<string, string>): string {
   return capitalized(listOf([...tags.keys()]) || 'none');
 }
 
-export function readBackTags({
-  title,
-  artist,
-  explicit,
-  comment,
-  artwork,
-}: SourceTags): ExportMetadata & Pick<SourceTags, 'artwork'> {
+export function readBackTags({ title, artist, explicit, comment, artwork }: SourceTags): CarriedTags {
   return { title, artist, explicit: explicit ?? false, aiNote: comment, artwork };
 }
 
-export function checkMetadata({ source: { tags } }: Measurement, { metadata }: VerifyRequest): CheckResult {
-  const found = namedTags(storableTags(readBackTags(tags)));
-  const wanted = metadata ? namedTags(storableTags(metadata)) : new Map<string, string>();
+export function checkMetadata({ source: { tags } }: Measurement, { metadata, source }: VerifyRequest): CheckResult {
+  const found = namedTags(readBackTags(tags));
+  const wanted = metadata ? namedTags({ ...metadata, artwork: source.tags.artwork }) : new Map<string, string>();
   const values = { measured: describeTags(found), expected: describeTags(new Map([['title', ''], ...wanted])) };
   const lost = [...wanted.keys()].filter((name) => found.get(name) !== wanted.get(name));
   if (lost.length > 0) {
     return flagged('warn', values, {
-      problem: `its ${listOf(lost)} did not read back as entered`,
+      problem: `its ${listOf(lost)} did not read back as written`,
       meaning: 'Players will show missing or different details. The sound is not affected.',
       fix: 'Export again, and check the tags in the form.',
     });
@@ -53,6 +56,6 @@ export function leftOut(source: SourceTags, file: SourceTags): string[] {
     return [...Object.entries(main).flatMap(([name, value]) => (value ? [name] : [])), ...otherTags];
   };
   // An export's comment is its AI-use note, which does not stand in for the source's own comment.
-  const kept = carried({ ...file, comment: file.comment === source.comment ? file.comment : '' });
+  const kept = carried({ ...file, comment: file.comment.includes(source.comment.trim()) ? file.comment : '' });
   return carried(source).filter((name) => !kept.includes(name));
 }

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
 
 import fc from 'fast-check';
 
@@ -132,6 +132,71 @@ test('a DC offset that was taken out of a silent start and end is no dropout', a
   const padded = edited((samples) => samples.fill(0, 0, at(1)).fill(0, at(5)));
   const source = padded.map((samples) => samples.map((sample) => sample + 0.2));
   assertVerdict(await verify(padded, { source }), 'pass', [], /passed/);
+});
+
+describe('a repaired export', () => {
+  const scaled = (samples, db) => samples.map((sample) => sample * 10 ** (db / 20));
+  /** A phrase, then digital silence, in every two seconds. */
+  const phrases = (samples) => samples.map((sample, frame) => (frame % at(2) < at(1.25) ? sample : 0));
+  const [voice, guest, stranger] = [SONG[0], tune(2)[0], tune(3)[0]].map(phrases);
+  const buzz = mix(...[1, 3, 7, 9, 13, 21].map((n) => sine({ hz: 50 * n, db: -24, seconds: 6, sampleRate: RATE })));
+  const hiss = whiteNoise(voice.length, -10, 7);
+  const uneven = voice.map((sample, frame) => (frame < at(2) ? sample : sample / 16));
+  const inRoom = mix(voice, scaled(hiss, -24));
+  const both = mix(scaled(voice, -3), scaled(guest, -3));
+  const REPAIRS = {
+    'noise taken down': [[mix(voice, hiss)], [mix(voice, scaled(hiss, -50))]],
+    'buzz taken out from under a quiet guest, who is raised by 24 dB': [[mix(uneven, buzz)], [voice]],
+    'a click taken out of a pause': [[voice.slice().fill(0.9, at(1.6), at(1.6) + 20)], [voice]],
+    'a side with only buzz filled in': [
+      [inRoom, scaled(buzz, -12)],
+      [inRoom, inRoom],
+    ],
+    'an inverted side turned back': [
+      [voice, voice.map((sample) => -sample)],
+      [voice, voice],
+    ],
+    'two voices centred and evened': [
+      [voice, scaled(guest, -12)],
+      [both, both],
+    ],
+    'clipped tops rebuilt': [[voice.map((sample) => Math.max(-0.03, Math.min(0.03, sample)))], [voice]],
+    'a faint voice on a DC offset raised by 60 dB': [[scaled(voice, -60).map((sample) => sample + 0.05)], [voice]],
+  };
+  for (const [name, [source, repaired]] of Object.entries(REPAIRS)) {
+    test(`passes with ${name}, and fails once it is spoiled`, async () => {
+      const spoiled = (edit) =>
+        verify(
+          repaired.map((samples) => edit(samples.slice())),
+          { source },
+        );
+      assertVerdict(await verify(repaired, { source }), 'pass', [], /passed/);
+      assertVerdict(await spoiled((samples) => samples.fill(0, at(0.5), at(0.55))), 'fail', ['content'], /drops out/);
+      assertVerdict(await spoiled(() => stranger), 'fail', ['content'], /does not line up/);
+    });
+  }
+});
+
+test('a quiet passage that is gone is a dropout, though quieter than the rest', async () => {
+  const source = edited((samples) => samples.map((sample, frame) => (frame < at(2) ? sample / 10 : sample)));
+  const verification = await verify(
+    edited((samples) => samples.fill(0, 0, at(2))),
+    { source },
+  );
+  assertVerdict(verification, 'fail', ['content'], /drops out at 0:00 for 2.0 s/);
+});
+
+test('a silent export of a silent recording warns', async () => {
+  const silence = [new Float32Array(RATE)];
+  assertVerdict(await verify(silence, { source: silence }), 'warn', ['loudness'], /has no sound/);
+});
+
+test('what Release Prep needs is measured on the export, not on its source', async () => {
+  const padded = edited((samples) => samples.fill(0, 0, at(3)));
+  const { sound, tags } = await verify([padded[0], padded[0].map((sample) => -sample)]);
+  assert.deepEqual(new Set(sound.issues.map(({ type }) => type)), new Set(['stereo', 'silence']));
+  assert.ok(sound.correlation < -0.99 && Math.abs(sound.silenceLeadMs - 3000) < 20);
+  assert.deepEqual(tags, { ...TAGS, artwork: null });
 });
 
 test('a file of nothing but silence fails', async () => {
