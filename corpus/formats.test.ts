@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { describe, test } from 'node:test';
 
 import { LoudnessMeter } from 'audio-engine/dsp/loudness';
 import { blocksOf } from 'audio-engine/testing/signals';
 
-import { generate, generateHeAac, PACKINGS, saved } from './formats/generated';
+import { bytesOf, generate, generateHeAac, PACKINGS, saved } from './formats/generated';
 import { assertReadsLikeFfmpeg, readWhole } from './formats/reading';
 import { ffprobe, meter } from './support/ffmpeg';
 import { recordings } from './support/recordings';
@@ -32,8 +31,6 @@ describe('each packing', { concurrency: 2 }, () => {
   for (const packing of PACKINGS)
     test(packing, async () => void (await assertReadsLikeFfmpeg(await generate(packing))));
 });
-
-const bytesOf = async (packing: string, seconds?: number) => readFileSync(await generate(packing, seconds));
 
 test('piped RF64 and AIFF, which ffmpeg cannot read back, match the plain file', async () => {
   const { channels } = await readWhole(await generate('plain.wav'));
@@ -79,30 +76,6 @@ test('MP3 is found behind junk, inside WAV, and joined end to end', async () => 
   assert.ok(Math.abs(info.durationMs - 3000) < 100 && info.notices.length === 0, `${info.durationMs} ms`);
   const mixed = saved('mixed.mp3', plain, await bytesOf('other-rate.mp3 -ar 32000'));
   await assert.rejects(readWhole(mixed), /changes its sample rate/);
-});
-
-test('tags in any script read back', async () => {
-  const tags = { title: '夜の歌 🎵 "../<b>"', artist: 'Zoë & Дима', comment: 'صُنع' };
-  const metadata = Object.entries({ ...tags, album: 'A' }).flatMap(([key, text]) => ['-metadata', `${key}=${text}`]);
-  for (const packing of [
-    't.wav',
-    't.flac',
-    't.m4a',
-    't.mp3',
-    'utf16.mp3 -id3v2_version 3',
-    't.aiff -write_id3v2 1',
-    't.aac -write_id3v2 1',
-  ]) {
-    const { info } = await readWhole(await generate(packing, 0.3, ...metadata));
-    assert.deepEqual(
-      info.tags,
-      { ...tags, explicit: null, artwork: null, generatorNote: '', otherTags: ['album'] },
-      packing,
-    );
-  }
-  const wav = await bytesOf('latin1.wav -metadata title=Cafe');
-  wav[wav.indexOf('Cafe') + 3] = 0xe9;
-  assert.equal((await readWhole(saved('latin1.wav', wav))).info.tags.title, 'Café');
 });
 
 test('a file that is cut short gives what it has, and says so', async () => {

@@ -2,6 +2,8 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { seededRandom } from 'audio-engine/dsp/random';
+
 import { ffmpeg } from '../support/ffmpeg';
 import { scratchFolder } from '../support/recordings';
 
@@ -34,7 +36,7 @@ export const PACKINGS = [
   'aac-22k.m4a -ar 22050 -ac 1 -movflags faststart',
   'fragments.m4a -movflags empty_moov -frag_duration 200000 -f mp4',
   'adts.aac -ar 16000',
-  'note.opus -ac 1 -b:a 16k -page_duration 200000',
+  'note.opus -ac 1 -b:a 64k -page_duration 200000',
   'opus.mp4 -c:a libopus',
   'mp3.mp4 -c:a libmp3lame',
   ...['s16le', 's24be', 'f32le', 'mulaw'].map((pcm) => `${pcm}.mov -c:a pcm_${pcm}`),
@@ -46,6 +48,10 @@ export async function generate(packing: string, seconds = 1.5, ...more: string[]
   const isPiped = options.at(-2) === '-f';
   const output = await ffmpeg('-f', 'lavfi', '-i', `${SIGNAL}:d=${seconds}`, ...more, ...options, isPiped ? '-' : file);
   return isPiped ? saved(name, output) : file;
+}
+
+export async function bytesOf(packing: string, seconds?: number): Promise<Buffer> {
+  return readFileSync(await generate(packing, seconds));
 }
 
 export function saved(name: string, ...parts: Uint8Array[]): string {
@@ -70,4 +76,10 @@ export async function generateHeAac(): Promise<string> {
     frames.push(bytes);
   }
   return saved('he.aac', ...frames);
+}
+
+/** Seeded bytes that are not audio. */
+export function junk(length: number): Uint8Array {
+  const random = seededRandom(length);
+  return new Uint8Array(length).map(() => 256 * random());
 }

@@ -20,6 +20,8 @@ const HIGHEST_RATE = 384_000;
 const LONGEST_MS = MAX_SOURCE_MS + 999;
 /** A guessed length refuses a file only when it is far over; otherwise decoding decides. */
 const ESTIMATE_MARGIN = 1.25;
+/** Headers may be out by a packet. */
+const MISCOUNTED_FRAMES = 1152;
 /** With more of its length damaged than this, too little is left of a file to be worth working on. */
 const MOST_DAMAGED_SHARE = 0.75;
 
@@ -77,5 +79,7 @@ async function* checkedBlocks(stream: AudioStream, info: SourceInfo, fromFrame: 
     throw refuse.damaged('little or none of its audio can be decoded');
   }
   const durationMs = toMs(frames, sampleRate);
+  const isShort = !stream.isEstimate && stream.frames - frames > MISCOUNTED_FRAMES;
+  losses.isCutShort ||= isShort && losses.damage.length === 0;
   Object.assign(info, { frames, durationMs, notices: noticesOf(losses, durationMs) });
 }

@@ -30,26 +30,34 @@ class Salvage {
     const source = batches[Symbol.asyncIterator]();
     // Those that the decoder has taken, and for which nothing has been passed on.
     const pending: Uint8Array[] = [];
-    async function* noted(): AsyncIterable<Uint8Array[]> {
-      for (let next; !(next = await source.next()).done; yield next.value) pending.push(...next.value);
+    // The container's own failure is no bad packet, so it is kept from the decoder.
+    const failures: unknown[] = [];
+    async function nextBatch(): Promise<Uint8Array[] | undefined> {
+      const next = await source.next().catch((failure: unknown) => void failures.push(failure));
+      pending.push(...(next?.value ?? []));
+      return next?.value;
+    }
+    async function* batchesFrom(batch: Uint8Array[] | undefined): AsyncIterable<Uint8Array[]> {
+      for (; batch; batch = await nextBatch()) yield batch;
     }
 
     try {
-      for (;;) {
+      for (let first; (first = await nextBatch());) {
         let frames = 0;
         try {
-          for await (const piece of this.afterLeadIn(noted())) {
+          for await (const piece of this.afterLeadIn(batchesFrom(first))) {
             frames += framesOf(piece);
             this.passed(pending.splice(0, Math.floor(frames / packetFrames)));
             frames %= packetFrames;
             yield piece;
           }
-          return;
+          break;
         } catch (error) {
-          if (error instanceof EngineError || pending.length === 0) throw error;
+          if (error instanceof EngineError) throw error;
         }
-        yield* keepRanges(this.sift(pending.splice(0)), [{ start: frames, end: Infinity }]);
+        if (pending.length > 0) yield* keepRanges(this.sift(pending.splice(0)), [{ start: frames, end: Infinity }]);
       }
+      if (failures.length > 0) throw failures[0];
     } finally {
       await source.return?.();
     }

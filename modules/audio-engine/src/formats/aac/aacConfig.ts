@@ -6,6 +6,8 @@ import type { AacDecoding } from './aacDecoding';
 export interface AacConfig {
   /** The AudioSpecificConfig as the file has it. */
   description: Uint8Array;
+  /** For trying a decoder out. */
+  firstPackets: Uint8Array[];
   /** The AAC-LC core, in the terms of an ADTS header. */
   rateIndex: number;
   channelLayout: number;
@@ -80,6 +82,7 @@ export function parseAacConfig(description: Uint8Array, packets: Uint8Array[], s
   const sampleRate = sbrRate ?? coreRate;
   return {
     description,
+    firstPackets: packets,
     rateIndex,
     channelLayout,
     hasSbr: sbrRate !== undefined,

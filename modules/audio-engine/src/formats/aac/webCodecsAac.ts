@@ -27,7 +27,10 @@ function gather(outputs: AudioData[], { sampleRate, channels }: AacConfig): Bloc
   return block;
 }
 
-export async function* webCodecsAac(config: AacConfig, batches: AsyncIterable<Uint8Array[]>): AsyncIterable<Block> {
+export async function* webCodecsAac(
+  config: AacConfig,
+  batches: AsyncIterable<Uint8Array[]> | Uint8Array[][],
+): AsyncIterable<Block> {
   const outputs: AudioData[] = [];
   let failure: Error | undefined;
   let wake = (): void => {};

@@ -26,7 +26,12 @@ async function isConfiguration({ data }: EncodedPacket, track: InputAudioTrack):
 }
 
 /** One sound track as its edits play it. It rejects with the reason why the track cannot be read. */
-export async function openSoundTrack(movie: Movie, trak: Uint8Array, track: InputAudioTrack, aac: AacDecoding): Promise<MixedPart> {
+export async function openSoundTrack(
+  movie: Movie,
+  trak: Uint8Array,
+  track: InputAudioTrack,
+  aac: AacDecoding,
+): Promise<MixedPart> {
   const sink = new EncodedPacketSink(track);
   const index = readPacketIndex(trak);
   // A packet of PCM is a whole chunk, and tells nothing about the codec.
@@ -35,10 +40,12 @@ export async function openSoundTrack(movie: Movie, trak: Uint8Array, track: Inpu
   const last = await sink.getPacket(Infinity, { metadataOnly: true });
   if (!last || packets.length === 0) throw index.seconds > 0 || movie.isFragmented ? cutBeforeAudio() : noAudio();
   const [first] = packets;
+  const firstSound = packets.length > 1 && (await isConfiguration(first, track)) ? packets[1] : first;
   const seconds = last.timestamp + last.duration - first.timestamp;
 
+  const firstPackets = packets.slice(packets.indexOf(firstSound)).map(({ data }) => data);
   const stsd = boxAt(trak, 'mdia/minf/stbl/stsd');
-  const codec = await trackCodec({ track, stsd, firstPackets: packets.map(({ data }) => data), seconds }, aac);
+  const codec = await trackCodec({ track, stsd, firstPackets, seconds }, aac);
   const { sampleRate, channels } = codec;
   if (channels > 2) throw tooManyChannels(channels);
   const toFrames = (time: number): number => Math.round(time * sampleRate);
@@ -47,7 +54,6 @@ export async function openSoundTrack(movie: Movie, trak: Uint8Array, track: Inpu
   const packetFrames = (index.packetSeconds ?? NaN) * sampleRate;
   const lastsAsStated = ({ data }: EncodedPacket): boolean => Math.abs(codec.framesIn(data) - packetFrames) < 1e-6;
   const isSteady = !movie.isFragmented && (isPcm || packets.some(lastsAsStated));
-  const firstSound = packets.length > 1 && (await isConfiguration(first, track)) ? packets[1] : first;
   const skippedFrames = toFrames(firstSound.timestamp - first.timestamp);
   const runsFrom = packetRuns({ sink, codec, first: firstSound, isSteady });
 
@@ -62,7 +68,9 @@ export async function openSoundTrack(movie: Movie, trak: Uint8Array, track: Inpu
     codec: codec.codec,
     sampleRate,
     channels,
-    frames: sum(edits.map(({ start, end, isPause }) => Math.max(0, (isPause ? end : Math.min(end, soundFrames)) - start))),
+    frames: sum(
+      edits.map(({ start, end, isPause }) => Math.max(0, (isPause ? end : Math.min(end, soundFrames)) - start)),
+    ),
     isEstimate: !isSteady,
     audioBytes: index.bytes,
     losses: { isCutShort: mediaFrames < statedFrames - 1 || index.isBroken },
