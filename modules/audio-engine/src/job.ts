@@ -27,8 +27,8 @@ export class PauseGate {
   }
 }
 
-/** A message, unlike a timer, is not clamped or throttled in a hidden page. */
-function nextTask(): Promise<void> {
+/** Lets waiting messages in. A message, unlike a timer, is not clamped or throttled in a hidden page. */
+export function nextTask(): Promise<void> {
   const { port1, port2 } = new MessageChannel();
   return new Promise((resolve) => {
     port1.onmessage = () => {

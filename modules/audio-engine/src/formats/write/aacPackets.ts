@@ -1,7 +1,9 @@
 // AAC encoding is the slowest step of an export, so a track is cut into runs that are encoded side by side.
 // Each starts with a lead-in, the end of the run before, in which its encoder settles and the two are joined.
+// An encoder takes one packet at a time from this thread, so between blocks this thread stops to feed them.
 import { seededRandom } from '../../dsp/random';
-import type { Block } from '../../ports';
+import { nextTask } from '../../job';
+import { MAX_BLOCK_FRAMES, type Block } from '../../ports';
 import { sideBySide } from '../sideBySide';
 import { AacEncoder } from './aacEncoder';
 import { joined } from './aacJoin';
@@ -30,9 +32,11 @@ interface Run {
 
 /** Fills `target` with the block's frames from `start` on, over the noise floor. */
 function interleave(block: Block, start: number, target: Float32Array, random: () => number): void {
+  const [left, right] = block;
   for (let from = start, to = 0; to < target.length; from++) {
     const floor = FLOOR_PEAK * (2 * random() - 1);
-    for (const plane of block) target[to++] = plane[from] + floor;
+    target[to++] = left[from] + floor;
+    if (right) target[to++] = right[from] + floor;
   }
 }
 
@@ -45,6 +49,7 @@ async function* runsOf(blocks: AsyncIterable<Block>, channels: number): AsyncGen
   const random = seededRandom(1);
   let filled = leadIn;
   for await (const block of blocks) {
+    await nextTask();
     for (let taken = 0; taken < block[0].length;) {
       const [samples] = buffers;
       const count = Math.min(block[0].length - taken, full - filled);
@@ -79,7 +84,12 @@ export async function* aacPackets(
   const encode = (run: Run, lane: number): Promise<AacPacket[]> =>
     encodeRun((encoders[lane] ??= new AacEncoder(sampleRate, channels)), run);
   try {
-    yield* joined(sideBySide(runsOf(blocks, channels), ENCODERS, encode), LEAD_IN_PACKETS);
+    let frames = 0;
+    for await (const packet of joined(sideBySide(runsOf(blocks, channels), ENCODERS, encode), LEAD_IN_PACKETS)) {
+      yield packet;
+      frames += PACKET_FRAMES;
+      if (frames % MAX_BLOCK_FRAMES === 0) await nextTask();
+    }
   } finally {
     // Only now, since an encoder that is closed in mid-run never releases what it was fed.
     await Promise.all(encoders.map((encoder) => encoder.close()));
