@@ -12,7 +12,7 @@ const createKernel = kernelFactory<{
   filter(input: number, phase: number, output: number, count: number, stride: number): void;
 }>(binary);
 
-class Resampler {
+export class Resampler {
   private readonly kernel = createKernel();
   private readonly inputs: Float32Array[];
   private readonly outputs: Float32Array[];
@@ -69,6 +69,20 @@ class Resampler {
     for (const input of this.inputs) input.copyWithin(0, used, this.held);
     this.held -= used;
     this.position -= used * up;
+  }
+
+  /** Fills `target` with the sound of `clip`, as if no other had gone before. */
+  convert(clip: Float32Array, target: Float32Array): void {
+    this.inputs[0].fill(0);
+    this.held = this.design.taps / 2 - 1;
+    this.position = 0;
+    this.written = 0;
+    for (let at = 0; this.written < target.length; at += MAX_BLOCK_FRAMES) {
+      const part = [clip.subarray(at, at + MAX_BLOCK_FRAMES)];
+      for (const [samples] of at < clip.length ? this.push(part, target.length) : this.finish(target.length)) {
+        target.set(samples, this.written - samples.length);
+      }
+    }
   }
 
   finish(totalFrames: number): Generator<Block> {
