@@ -86,11 +86,7 @@ export function chromiumView(prelude = ''): (...args: Parameters<OpenView>) => P
       (await send('Runtime.evaluate', { expression, awaitPromise: true, returnByValue: true }))?.result.value;
     return {
       evaluate,
-      // As RNCWebViewManager.postMessage does: each message is the text of a script.
-      post: (data) =>
-        void evaluate(
-          `(function () {var data = ${JSON.stringify({ data })};document.dispatchEvent(new MessageEvent('message', data));})();`,
-        ),
+      injectJavaScript: (script) => void evaluate(script),
       peakBytes: () => peakBytesBelow(browser.pid, '--type=renderer'),
       close: browser.close,
     };

@@ -9,9 +9,9 @@ import type { PageSettings } from '@/src/audio/engine/pageSettings';
 import type { PhoneOs } from '@/src/testing/phone/fakeDisk';
 import { loadPhoneApp } from '@/src/testing/phone/loadPhoneApp';
 
-/** A stand-in for react-native-webview: strings in, strings out. */
+/** A stand-in for react-native-webview: scripts in, strings out. */
 export interface PageView {
-  post(text: string): void;
+  injectJavaScript(script: string): void;
   /** The most memory that the page's process has held. */
   peakBytes(): number;
   close(): Promise<void>;
@@ -62,7 +62,7 @@ export function startPhone(openView: OpenView, { os = 'ios', mbPerSecond }: Phon
     if (!life) return;
     const opening = openView(app.pageSettings(), (text) => carry(text, () => life.onMessage(text)));
     views.push(opening);
-    life.attach((text) => carry(text, () => void opening.then((view) => view.post(text))));
+    life.attach((script) => carry(script, () => void opening.then((view) => view.injectJavaScript(script))));
   }
   app.pageBridge.subscribe(() => show(app.pageBridge.currentLife()));
 

@@ -50,8 +50,7 @@ function relay() {
   input.read_line_async(GLib.PRIORITY_DEFAULT, null, (_, result) => {
     const [line] = input.read_line_finish_utf8(result);
     if (line === null) return Gtk.main_quit();
-    const script = `void window.dispatchEvent(new MessageEvent('message', { data: ${line} }))`;
-    view.evaluate_javascript(script, -1, null, null, null, null);
+    view.evaluate_javascript(JSON.parse(line), -1, null, null, null, null);
     discard(line);
     relay();
   });

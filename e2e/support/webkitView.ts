@@ -20,7 +20,7 @@ export const webkitView: OpenView = async ({ source }, onMessage) => {
   post(source.baseUrl);
   post(source.html);
   return {
-    post,
+    injectJavaScript: post,
     peakBytes: () => peakBytesBelow(host.pid!, 'WebKitWebProcess'),
     close: async () => {
       host.stdin.end();

@@ -15,7 +15,9 @@ jest.mock('react-native-webview', () => {
   const { useImperativeHandle } = jest.requireActual('react');
   return {
     WebView: function WebView({ ref }) {
-      useImperativeHandle(ref, () => ({ postMessage: (text) => mockPosted.push(text) }));
+      useImperativeHandle(ref, () => ({
+        injectJavaScript: (script) => Function('receiveFrame', script)(({ head }) => mockPosted.push(head)),
+      }));
       return null;
     },
   };

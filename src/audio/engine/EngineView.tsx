@@ -20,7 +20,7 @@ export function EngineView(): ReactElement | null {
       {/* Android cannot use a WebView again once its process is gone, so each life has a new one. */}
       <WebView
         key={life.id}
-        ref={(view) => life.attach((text) => view?.postMessage(text))}
+        ref={(view) => life.attach((script) => view?.injectJavaScript(script))}
         {...settings}
         originWhitelist={EVERY_ORIGIN}
         onShouldStartLoadWithRequest={({ url }) => life.mayLoad(url)}

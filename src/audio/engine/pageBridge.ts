@@ -1,5 +1,5 @@
 import type { PageStore } from '@/src/storage/files/pageStore';
-import { frameToText, textToFault, textToFrame } from 'audio-engine/worker/bridgeText';
+import { frameToScript, textToFault, textToFrame } from 'audio-engine/worker/bridgeText';
 import type { WorkerListener } from 'audio-engine/worker/startWorker';
 import type { HostedWorker } from 'audio-engine/worker/workerSession';
 
@@ -7,7 +7,7 @@ import type { HostedWorker } from 'audio-engine/worker/workerSession';
 export interface PageLife {
   id: number;
   /** Gives the bridge its way into the page. */
-  attach(post: (text: string) => void): void;
+  attach(runScript: (script: string) => void): void;
   /** iOS asks before it shows the inline page. Every other navigation is refused. */
   mayLoad(url: string): boolean;
   onMessage(text: string): void;
@@ -42,12 +42,12 @@ export class PageBridge {
 
   readonly launch = ({ onFrame, onFault }: WorkerListener<string>): HostedWorker<string> => {
     const { abandon, ...store } = this.createStore();
-    let post: ((text: string) => void) | undefined;
+    let runScript: ((script: string) => void) | undefined;
     let hasSpoken = false;
     this.show({
       id: ++this.lives,
       // React would call anything that this returned, as a ref's clean-up.
-      attach: (way) => void (post = way),
+      attach: (way) => void (runScript = way),
       mayLoad: (url) => url === this.pageUrl && !hasSpoken,
       onMessage: (text) => {
         hasSpoken = true;
@@ -61,9 +61,9 @@ export class PageBridge {
     return {
       store,
       send: (frame) => {
-        const text = frameToText(frame);
-        this.traffic.toPage += text.length;
-        post?.(text);
+        const script = frameToScript(frame);
+        this.traffic.toPage += script.length;
+        runScript?.(script);
       },
       stop: () => {
         this.show(null);

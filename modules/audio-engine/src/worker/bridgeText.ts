@@ -1,8 +1,17 @@
-// The WebView's bridge carries only strings: a frame's JSON, then a line break and its base64 if it has a body.
+// The WebView's bridge carries only strings: messages out of the page, and scripts into it.
 import type { Frame, WorkerFault } from './protocol';
 
 const FAULT_MARK = '!';
 
+/**
+ * One call with one JSON argument, which JavaScriptCore runs without compiling it. It would compile the script of
+ * the WebView's own `postMessage`, and keep ten seconds' worth of those. Base64 needs no escaping.
+ */
+export function frameToScript({ head, body }: Frame<string>): string {
+  return `receiveFrame({"head":${JSON.stringify(head)}${body === undefined ? '' : `,"body":"${body}"`}});`;
+}
+
+/** A frame's JSON, then a line break and its base64 if it has a body. */
 export function frameToText({ head, body }: Frame<string>): string {
   return body === undefined ? head : `${head}\n${body}`;
 }
