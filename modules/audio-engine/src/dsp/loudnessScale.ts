@@ -8,14 +8,16 @@ export const SHORT_TERM_STEPS = 30;
 
 const OFFSET_DB = -0.691;
 const ABSOLUTE_GATE = lufsToPower(-70);
+/** Under what any converter records. */
+const NO_SOUND = lufsToPower(-120);
 
 export function lufsToPower(lufs: number): number {
   return 10 ** ((lufs - OFFSET_DB) / 10);
 }
 
-/** `null` under the absolute gate, where the standard sees silence. */
+/** `null` for silence. */
 export function powerToLufs(power: number): number | null {
-  return power > ABSOLUTE_GATE ? OFFSET_DB + powerToDb(power) : null;
+  return power > NO_SOUND ? OFFSET_DB + powerToDb(power) : null;
 }
 
 /** The mean power of every whole window of `steps` steps, one step apart. */
@@ -29,9 +31,13 @@ export function windowPowers(stepPowers: ArrayLike<number>, steps: number): Floa
   return powers;
 }
 
-/** The windows above the absolute gate, and no more than `rangeLu` under the mean of those. */
+/**
+ * The windows above the absolute gate, and no more than `rangeLu` under the mean of those. The standard has no reading
+ * for a track that lies wholly under that gate, so one that faint is measured without it.
+ */
 function gated(powers: Float64Array, rangeLu: number): Float64Array {
-  const audible = powers.filter((power) => power > ABSOLUTE_GATE);
+  const least = powers.some((power) => power > ABSOLUTE_GATE) ? ABSOLUTE_GATE : NO_SOUND;
+  const audible = powers.filter((power) => power > least);
   const gate = mean(audible) * 10 ** (-rangeLu / 10);
   return audible.filter((power) => power > gate);
 }

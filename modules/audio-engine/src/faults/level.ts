@@ -108,10 +108,10 @@ export const LEVEL_FAULTS = {
   silent: {
     type: 'silence',
     phrase: 'no sound',
-    words: ({ isAllUnder }: Facts & { isAllUnder: boolean }) => ({
+    words: () => ({
       title: 'No sound',
       note: 'Nothing can be heard in this file.',
-      evidence: isAllUnder ? `All of it is ${UNDER_SILENCE}.` : 'It is too faint or too short to have a loudness.',
+      evidence: 'It has no loudness at all, however far it is turned up.',
       fix: 'Check that this is the right file, and that the microphone or the export was not muted.',
     }),
     figure: () => 'Silent',

@@ -44,9 +44,7 @@ function extentOf(
 function detectionsOf(gathered: Gathered, readings: LevelReadings): Detection[] {
   const { durationMs } = gathered.source;
   const { integratedLufs, truePeakDbtp, headroomDb, silenceLeadMs, silenceTailMs } = readings;
-  const isAllUnder = silenceLeadMs >= durationMs;
-  if (isAllUnder || integratedLufs === null || truePeakDbtp === null || headroomDb === null)
-    return [{ kind: 'silent', excess: 0, isAllUnder }];
+  if (integratedLufs === null || truePeakDbtp === null || headroomDb === null) return [{ kind: 'silent', excess: 0 }];
   const secondsOver = (ms: number): number => (ms - SILENCE_LIMIT_MS) / 1000;
   return [
     {

@@ -6,6 +6,8 @@ import type { Slicer } from '../slicer';
 
 export const SLICES_PER_STEP = 10;
 const SILENCE = dbToGain(SILENCE_DBFS);
+/** In a faint track, silence lies this far under its peak. */
+const SILENCE_UNDER_PEAK = dbToGain(-35);
 const PEAK_LIMIT = dbToGain(PEAK_LIMIT_DBTP);
 
 /** Levels of one 100 ms step. Energies are sums over its frames. */
@@ -53,11 +55,16 @@ function isSilentAt(samples: Block, at: number): boolean {
   return Math.abs(samples[0][at]) < SILENCE && Math.abs(samples[samples.length - 1][at]) < SILENCE;
 }
 
+/** The first frame above silence, and the frame after the last. */
+interface Sound {
+  start: number;
+  end: number;
+}
+
 /** Peaks, energies and the ends of the sound, ten times a second. */
 export class LevelLog {
   readonly steps: Step[] = [];
-  /** The first frame above silence, and the frame after the last; `null` for a silent track. */
-  sound: { start: number; end: number } | null = null;
+  private overSilence: Sound | null = null;
   private readonly truePeak: TruePeakMeter;
   private slices = 0;
 
@@ -79,19 +86,31 @@ export class LevelLog {
     if (slice.peak >= SILENCE) this.extendSound(slice);
   }
 
+  /** `null` for digital silence. The ends of a faint track are known only to a step. */
+  get sound(): Sound | null {
+    const { steps } = this;
+    const { peak, frames } = pooled(steps);
+    if (peak === 0 || peak * SILENCE_UNDER_PEAK >= SILENCE) return this.overSilence;
+    const isSound = (step: Step): boolean => step.peak >= peak * SILENCE_UNDER_PEAK;
+    return {
+      start: steps[0].frames * steps.findIndex(isSound),
+      end: Math.min(frames, steps[0].frames * (steps.findLastIndex(isSound) + 1)),
+    };
+  }
+
   /** The track's true peak, as an amplitude. */
   finish(): number {
     return this.truePeak.finish();
   }
 
   private extendSound({ samples, startFrame, frames }: Slicer): void {
-    if (!this.sound) {
+    if (!this.overSilence) {
       let first = 0;
       while (isSilentAt(samples, first)) first++;
-      this.sound = { start: startFrame + first, end: 0 };
+      this.overSilence = { start: startFrame + first, end: 0 };
     }
     let end = frames;
     while (isSilentAt(samples, end - 1)) end--;
-    this.sound.end = startFrame + end;
+    this.overSilence.end = startFrame + end;
   }
 }
