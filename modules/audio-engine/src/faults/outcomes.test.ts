@@ -17,7 +17,7 @@ function outcomesByKind(source, result) {
 }
 
 test('a clean track is told that it is clean', () => {
-  const report = reportOn(musicLike(12));
+  const report = reportOn(musicLike(12).map((sample, at) => (at % (RATE / 2) < RATE / 4 ? sample : sample / 3)));
   assert.deepEqual(report.issues, []);
   assert.match(diagnosisOf(report, null).verdict, /^This track is clean/);
 });

@@ -46,6 +46,8 @@ export function standInReport(source: SourceInfo, content: Content, analysis: An
         sibilance: { centreHz: 7000, widthOctaves: 1 },
         lowestContentHz: 40,
         rumbleDb: null,
+        background: null,
+        hum: null,
         levelSpreadLu: 4,
         sideToMidDb: -10,
         bassOutOfPhaseHz: 0,

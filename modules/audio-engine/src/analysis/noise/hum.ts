@@ -1,0 +1,110 @@
+// Mains hum is a series of steady lines at the multiples of one frequency near 50 or 60 Hz.
+import { steadyPart, type FineFrames, type LineSpectrum } from './lineSpectrum';
+import type { Hum } from './schema';
+import { dbToPower, powerToDb } from '../../dsp/level';
+import { percentile, sum } from '../../dsp/statistics';
+import type { Content } from '../../model/analysis';
+
+const MAINS_HZ = [50, 60];
+/** The nearest notes are a G at 49.0 Hz, and a B flat at 58.3. */
+const OFF_HZ: Record<Content, number> = { speech: 0.85, music: 0.45 };
+/** A line must be there in all but this share of the frames. A bass note can be held for much of a song. */
+const ABSENT_SHARE: Record<Content, number> = { speech: 0.5, music: 0.1 };
+/** Only one speaker's microphone may hum, so speech is also searched in parts. */
+const PARTS = 3;
+const LEAST_PART_FRAMES = 5;
+const LOWEST_HZ = 45;
+/** A line is the highest point within `own` of it, and is weighed against what lies within `around`. */
+const REACH_HZ = { own: 3, around: 22 };
+const AROUND_SHARE = 0.6;
+const LINE_DB = 7;
+/** The sum of what a series' lines have over LINE_DB: one clear line, or a few faint ones. */
+const SERIES_DB = 6;
+/** Hum has no wider gap between harmonics. A line beyond one fits by chance. */
+const WIDEST_GAP = 4;
+/** Notes and vowels come and go by more than this. */
+const STEADY = dbToPower(5);
+const TOLERANCE_HZ = 0.35;
+
+interface Peak {
+  hz: number;
+  /** Over LINE_DB. */
+  standsDb: number;
+}
+
+function around({ binHz, powers }: LineSpectrum, bin: number, reachHz: number): Float32Array {
+  const reach = Math.round(reachHz / binHz);
+  return powers.subarray(bin - reach, bin + reach + 1);
+}
+
+function peaksOf(spectrum: LineSpectrum): Peak[] {
+  const { binHz, powers, swings } = spectrum;
+  const peaks: Peak[] = [];
+  for (let bin = Math.floor(LOWEST_HZ / binHz); bin < powers.length - REACH_HZ.around / binHz; bin++) {
+    if (swings[bin] > STEADY || powers[bin] <= powers[bin - 1] || powers[bin] <= powers[bin + 1]) continue;
+    if (around(spectrum, bin, REACH_HZ.own).some((power) => power > powers[bin])) continue;
+    const floor = percentile(around(spectrum, bin, REACH_HZ.around), AROUND_SHARE);
+    const standsDb = powerToDb(powers[bin] / floor) - LINE_DB;
+    if (standsDb <= 0 || floor === 0) continue;
+    const [below, top, above] = [-1, 0, 1].map((step) => Math.log(powers[bin + step]));
+    peaks.push({ hz: binHz * (bin + (above - below) / (2 * (2 * top - below - above))), standsDb });
+  }
+  return peaks;
+}
+
+type Series = (Peak & { harmonic: number })[];
+
+function seriesOn(hz: number, peaks: Peak[]): Series {
+  const lines = peaks
+    .map((peak) => ({ ...peak, harmonic: Math.round(peak.hz / hz) }))
+    .filter((peak) => Math.abs(peak.hz - peak.harmonic * hz) < TOLERANCE_HZ);
+  const stray = lines.findIndex(({ harmonic }, at) => at > 0 && harmonic - lines[at - 1].harmonic > WIDEST_GAP);
+  return stray < 0 ? lines : lines.slice(0, stray);
+}
+
+/** The mains frequencies of which a peak could be a harmonic. */
+function fundamentalsOf({ hz }: Peak, offHz: number): number[] {
+  return MAINS_HZ.flatMap((mainsHz) => {
+    const fundamental = hz / Math.round(hz / mainsHz);
+    return Math.abs(fundamental - mainsHz) <= offHz ? [fundamental] : [];
+  });
+}
+
+/** The level at each of `harmonics`, whether or not a line stands there. */
+export function humAt(spectrum: LineSpectrum, hz: number, harmonics: readonly { harmonic: number }[]): Hum {
+  const lines = harmonics.map(({ harmonic }) => {
+    const near = around(spectrum, Math.round((harmonic * hz) / spectrum.binHz), TOLERANCE_HZ);
+    return { harmonic, levelDb: powerToDb(Math.max(...near, Number.EPSILON)) };
+  });
+  return { hz, lines };
+}
+
+/** The whole track, and then any parts of it. */
+export function spectraOf({ binHz, frames }: FineFrames, content: Content): LineSpectrum[] {
+  const length = frames.length / PARTS;
+  const count = content === 'speech' && length >= LEAST_PART_FRAMES ? PARTS : 0;
+  const parts = Array.from({ length: count }, (_, at) => frames.slice(at * length, (at + 1) * length));
+  return [frames, ...parts].map((part) => steadyPart({ binHz, frames: part }, ABSENT_SHARE[content]));
+}
+
+/** The higher a series starts, the more lines it takes to tell it from a whistle or a chord. */
+function startsLow(series: Series): boolean {
+  return series[0].harmonic <= series.length + 2;
+}
+
+export function findHum(spectrum: LineSpectrum, content: Content): Hum | null {
+  const peaks = peaksOf(spectrum);
+  const strength = (series: Series): number => sum(series.map(({ standsDb }) => standsDb));
+  const best = peaks
+    .flatMap((peak) => fundamentalsOf(peak, OFF_HZ[content]))
+    .map((hz) => seriesOn(hz, peaks))
+    .filter((series) => startsLow(series) && strength(series) >= SERIES_DB)
+    .sort((a, b) => strength(b) - strength(a))
+    .at(0);
+  if (!best) return null;
+  // Least squares, in which a high or clear line says most about the frequency.
+  const hz =
+    sum(best.map((line) => line.standsDb * line.harmonic * line.hz)) /
+    sum(best.map((line) => line.standsDb * line.harmonic ** 2));
+  return humAt(spectrum, Math.round(1000 * hz) / 1000, best);
+}

@@ -1,0 +1,67 @@
+import { TONE_GRID } from '../bandGrid';
+
+const BANDS = TONE_GRID.count;
+/** About a ninth of a second, which fits between two words. */
+const LULL_FRAMES = 4;
+export const STRETCH_FRAMES = 45;
+
+/** IEC 61672's A curve, as a share of power. It follows how plainly a faint noise is heard. */
+function aWeight(hz: number): number {
+  const under = (cornerHz: number): number => hz ** 2 / (hz ** 2 + cornerHz ** 2);
+  return 1.585 * (under(20.6) * (1 - under(12_194))) ** 2 * under(107.7) * under(737.9);
+}
+
+const A_WEIGHTS = Float32Array.from(TONE_GRID.centresHz, aWeight);
+
+/** The A-weighted power of a spectrum on the TONE_GRID. */
+export function heardPower(powers: Float32Array): number {
+  let heard = 0;
+  for (let band = 0; band < BANDS; band++) heard += powers[band] * A_WEIGHTS[band];
+  return heard;
+}
+
+/** The quietest moment of a stretch of about a second. */
+export interface Lull {
+  powers: Float32Array;
+  heard: number;
+  /** The same reading of the stretch's loudest moment. */
+  loudest: number;
+}
+
+export class LullLog {
+  private readonly lulls: Lull[] = [];
+  private readonly spectra = new Float32Array(STRETCH_FRAMES * BANDS);
+  private readonly heard = new Float32Array(STRETCH_FRAMES);
+  private frames = 0;
+
+  add(powers: Float32Array): void {
+    this.spectra.set(powers, this.frames * BANDS);
+    this.heard[this.frames++] = heardPower(powers);
+    if (this.frames === STRETCH_FRAMES) this.endStretch();
+  }
+
+  finish(): Lull[] {
+    if (this.frames >= LULL_FRAMES) this.endStretch();
+    return this.lulls;
+  }
+
+  private endStretch(): void {
+    const lull = { powers: new Float32Array(BANDS), heard: Infinity, loudest: 0 };
+    let first = 0;
+    for (let start = 0; start <= this.frames - LULL_FRAMES; start++) {
+      let heard = 0;
+      for (let frame = start; frame < start + LULL_FRAMES; frame++) heard += this.heard[frame] / LULL_FRAMES;
+      lull.loudest = Math.max(lull.loudest, heard);
+      if (heard >= lull.heard) continue;
+      lull.heard = Math.max(0, heard);
+      first = start;
+    }
+    for (let frame = first; frame < first + LULL_FRAMES; frame++) {
+      for (let band = 0; band < BANDS; band++) {
+        lull.powers[band] += Math.max(0, this.spectra[frame * BANDS + band]) / LULL_FRAMES;
+      }
+    }
+    this.lulls.push(lull);
+    this.frames = 0;
+  }
+}
