@@ -6,7 +6,6 @@ import type { AudioEngine, JobOptions } from './model/engine';
 import { cancellation } from './model/errors';
 import { measureTrack } from './verify/measureTrack';
 import { renderExcerpt } from './wash/excerpt';
-import { leavingMontage } from './wash/loudness/montage';
 import { copyPlayable } from './wash/playableCopy';
 import { renderTrack } from './wash/render';
 
@@ -36,7 +35,7 @@ export function createEngine(ports: EnginePorts): AudioEngine {
   return {
     probe: (file, _request, options) => run(options, () => tracks.probe(file)),
     analyze: (file, request, options) =>
-      run(options, (job) => tracks.use(file, (track) => analyzeTrack(leavingMontage(track), request, job))),
+      run(options, (job) => tracks.use(file, (track) => analyzeTrack(track, request, job))),
     render: (file, request, options) =>
       run(options, (job) => tracks.use(file, (track) => renderTrack(track, request, files, job))),
     renderExcerpt: (file, request, options) =>

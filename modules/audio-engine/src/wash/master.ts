@@ -44,7 +44,11 @@ export async function solveMaster(
   job: Job,
 ): Promise<Master> {
   const { sampleRate, channels, extraHeadroomDb } = shape;
-  const premaster = new Premaster(leavingMontage(source, repairedTrack(source, request)), request, sampleRate);
+  const premaster = new Premaster(
+    leavingMontage(source, repairedTrack(source, request), request.profile),
+    request,
+    sampleRate,
+  );
   const envelope = await envelopeOf(premaster, job);
   const goal = goalOf(request, channels, extraHeadroomDb);
   const { limitDb } = goal;

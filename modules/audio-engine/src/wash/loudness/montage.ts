@@ -3,35 +3,45 @@
 import { measureEnvelope, type LevelEnvelope } from './envelope';
 import { predictLoudness } from './prediction';
 import { goalOf, solve, type Solution } from './solve';
-import { sum } from '../../dsp/statistics';
+import { passageLufs } from '../../analysis/passage';
+import { lufsToPower } from '../../dsp/loudnessScale';
+import { mean } from '../../dsp/statistics';
 import type { IndexRange } from '../../formats/audioStream';
 import { DecodedAudio } from '../../formats/decodedAudio';
 import { keepRanges, partOf } from '../../formats/pieces';
 import type { Track } from '../../formats/track';
 import type { Job } from '../../job';
+import type { TrackProfile } from '../../model/analysis';
 import type { ChainControls } from '../../model/controls';
 import { PRESETS } from '../../model/presets';
 import type { KnownRender, MasterRequest } from '../../model/render';
-import type { SourceInfo } from '../../model/source';
 import type { Block } from '../../ports';
 import { playableOf } from '../playable';
 import { Premaster } from '../premaster';
 
 const CUTS = 30;
 /** Long against the compressor's release. */
-const CUT_SECONDS = 1;
-/** Steps of this size spread evenly, and fall in with no tempo. */
-const GOLDEN_STEP = (Math.sqrt(5) - 1) / 2;
+const CUT_MS = 1000;
 const UNTOUCHED: ChainControls = { ...PRESETS.auto.base, ceilingDbtp: Infinity };
 
-/** One cut from each of as many equal parts. A short track is taken whole. */
-function cutsOf({ frames, sampleRate }: SourceInfo): IndexRange[] {
-  const [part, length] = [frames / CUTS, Math.round(CUT_SECONDS * sampleRate)];
-  if (part <= length) return [{ start: 0, end: CUTS * length }];
+/**
+ * The track's seconds are ranked by loudness and split into equal groups, and the most typical of each is cut. So
+ * the montage has the track's own share of loud and quiet. A short track is taken whole.
+ */
+function cutsOf(profile: TrackProfile): IndexRange[] {
+  const { frames, sampleRate } = profile.source;
+  const length = (CUT_MS * sampleRate) / 1000;
+  if (frames <= CUTS * length) return [{ start: 0, end: frames }];
+  const ranked = Array.from({ length: Math.floor(frames / length) }, (_, at) => ({
+    start: at * length,
+    end: (at + 1) * length,
+    power: lufsToPower(passageLufs(profile, at * CUT_MS, (at + 1) * CUT_MS) ?? -Infinity),
+  })).sort((a, b) => a.power - b.power);
   return Array.from({ length: CUTS }, (_, at) => {
-    const start = Math.floor(at * part + ((at * GOLDEN_STEP) % 1) * (part - length));
-    return { start, end: start + length };
-  });
+    const group = ranked.slice((at * ranked.length) / CUTS, ((at + 1) * ranked.length) / CUTS);
+    const typical = mean(group.map(({ power }) => power));
+    return group.reduce((a, b) => (Math.abs(b.power - typical) < Math.abs(a.power - typical) ? b : a));
+  }).sort((a, b) => a.start - b.start);
 }
 
 interface Montage {
@@ -46,9 +56,9 @@ interface Montage {
 let latest: Montage | null = null;
 
 /** `track`, which is `source` or a repair of it, leaving its montage behind when it is first read through. */
-export function leavingMontage(source: Track, track = source): Track {
+export function leavingMontage(source: Track, track: Track, profile: TrackProfile): Track {
   async function* gathered(): AsyncGenerator<Block> {
-    const [audio, cuts] = [new DecodedAudio(track.info.channels), cutsOf(track.info)];
+    const [audio, cuts] = [new DecodedAudio(track.info.channels), cutsOf(profile)];
     let position = 0;
     for await (const block of track.blocks()) {
       for (const { start, end } of cuts) {
@@ -64,10 +74,10 @@ export function leavingMontage(source: Track, track = source): Track {
 }
 
 /** Whichever repairs it was last read with. They keep the loudness, and would take too long to start for each cut. */
-async function montageOf(source: Track, info: SourceInfo, breathe: () => Promise<void>): Promise<Montage> {
+async function montageOf(source: Track, profile: TrackProfile, breathe: () => Promise<void>): Promise<Montage> {
   if (latest && latest.sourceKey === source.key) return latest;
-  const audio = new DecodedAudio(info.channels);
-  for (const cut of cutsOf(info)) {
+  const audio = new DecodedAudio(source.info.channels);
+  for (const cut of cutsOf(profile)) {
     await breathe();
     for await (const block of keepRanges(source.blocks(cut.start), [cut], cut.start)) audio.append(block);
   }
@@ -84,8 +94,8 @@ export async function predictSolution(
 ): Promise<Solution> {
   const breathe = (): Promise<void> => job.checkpoint({ stage: 'tuning', fraction: 1, rounds: [] });
   const whole = request.profile.source;
-  const montage = await montageOf(source, whole, breathe);
-  const info = { ...whole, frames: Math.min(whole.frames, sum(cutsOf(whole).map(({ start, end }) => end - start))) };
+  const montage = await montageOf(source, request.profile, breathe);
+  const info = { ...whole, frames: Math.min(whole.frames, (CUTS * CUT_MS * whole.sampleRate) / 1000) };
   const track: Track = { key: 'montage', info, blocks: () => montage.audio.blocks(0) };
   const profile = { ...request.profile, source: info };
 
