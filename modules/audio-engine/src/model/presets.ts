@@ -94,7 +94,7 @@ export const PRESETS: Record<PresetId, Preset> = {
       ceilingDbtp: -1.5,
     },
     // A voice peaks far higher over its loudness than a mix does, so few reach -11 LUFS uncrushed.
-    forSpeech: { targetLufs: -13 },
+    forSpeech: { targetLufs: -13, ceilingDbtp: -1 },
   },
   'deep-clean': {
     name: 'Deep Clean',
