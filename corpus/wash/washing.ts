@@ -11,13 +11,13 @@ import { excerpt, saveFloatWav } from '../support/faults';
 import { decode, type Decoded } from '../support/ffmpeg';
 import { scratchFolder } from '../support/recordings';
 
-const engine = createNodeEngine();
+export const engine = createNodeEngine();
 const folder = scratchFolder();
 const made: string[] = [];
 const middles = new Map<string, Decoded>();
 let count = 0;
 
-function newFile(): string {
+export function newFile(): string {
   made.push(join(folder, `${count++}.wav`));
   // A full run writes gigabytes, and no test looks further back than this.
   if (made.length > 16) rmSync(made.shift()!, { force: true });
