@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { cancelImports } from '@/src/actions/importAudio';
 import { Button } from '@/src/components/common/Button';
 import { Callout } from '@/src/components/common/Callout';
 import { Label } from '@/src/components/common/Label';
@@ -23,17 +24,18 @@ export function ImportStatus({ importer: { progress, error, dismiss } }: { impor
   }
   if (progress === null) return null;
   return (
-    <View accessible role="status" style={[styles.status, styles.progress]}>
-      <ActivityIndicator color={palette.blue} />
-      <Label look="secondary" numberOfLines={2} style={styles.words}>
+    <View style={[styles.status, styles.progress]}>
+      <ActivityIndicator aria-hidden color={palette.blue} />
+      <Label look="secondary" role="status" numberOfLines={2} style={styles.words}>
         {progress}
       </Label>
+      <Button title="Cancel" kind="plain" onPress={() => void cancelImports()} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   status: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center', padding: GUTTER },
-  progress: { flexDirection: 'row', justifyContent: 'center', alignItems: 'center', gap: 10 },
-  words: { flexShrink: 1 },
+  progress: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 4 },
+  words: { flex: 1 },
 });

@@ -6,8 +6,8 @@ import { Button } from '@/src/components/common/Button';
 import { FooterBar } from '@/src/components/common/FooterBar';
 import { RoundButton } from '@/src/components/common/RoundButton';
 import { Screen } from '@/src/components/common/Screen';
-import { useIsTablet } from '@/src/hooks/useIsTablet';
 import { useProjects } from '@/src/hooks/useLibrary';
+import { useWindowShape } from '@/src/hooks/useWindowShape';
 import { CARD_RADIUS, GUTTER, SIDE_COLUMN_WIDTH } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 
@@ -18,7 +18,7 @@ import { useImporter } from './useImporter';
 
 export function LibraryScreen(): ReactElement {
   const palette = usePalette();
-  const isTablet = useIsTablet();
+  const isTablet = useWindowShape() === 'tablet';
   const projects = useProjects();
   const importer = useImporter();
   const invitation = projects && <ImportInvitation importer={importer} isFirst={projects.length === 0} />;
