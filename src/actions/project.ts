@@ -2,21 +2,37 @@ import { projectsDeleted } from '@/src/state/librarySlice';
 import { store } from '@/src/state/store';
 import type { AppPath } from '@/src/storage/files/appFiles';
 import { PREVIEWS } from '@/src/storage/paths';
+import type { SavedListening } from '@/src/storage/records';
 import { discard } from '@/src/storage/strayFiles';
 import { eraseProjects } from '@/src/storage/writeProjects';
 import { EngineError } from 'audio-engine';
 
-import { forgetProjects, purgedPreviews, usingProject } from './jobs/openProjects';
+import { cancelImports } from './importAudio';
+import type { Change } from './jobs/OpenProject';
+import { forgetProjects, missingPreviews, usingProject } from './jobs/openProjects';
 import { ask, askForNewExport, askProject, stopJobs } from './jobs/runJobs';
 import { projectNameSchema } from './rules/names';
 import { cancelled } from './rules/requests';
-import { edited, withError } from './rules/status';
+import { edited, withError, withProject } from './rules/status';
 import { startApp } from './startApp';
 
-/** Makes whatever the player lacks: a Before that it can play, or an After that the system purged. */
+/** For a change that is no edit, and is not worth an error where it cannot be stored. */
+async function remember(id: string, change: Change): Promise<void> {
+  await usingProject(id, (open) => open.commit(change)).catch(() => {});
+}
+
+/** Measures an older or damaged project again, and has its missing previews made. */
 export async function openProject(id: string): Promise<void> {
   // A project that cannot be read is reported by the screen that is loading it.
-  await usingProject(id, async (open) => ask(open, await purgedPreviews(open.state))).catch(() => {});
+  await usingProject(id, async (open) => {
+    for (const path of await missingPreviews(open.state)) await open.forgetPreview(path);
+    if (open.state.render) await remember(id, (state) => withProject(state, { usedAt: new Date().toISOString() }));
+    await ask(open, (state) => state);
+  }).catch(() => {});
+}
+
+export function saveListening(id: string, change: Partial<SavedListening>): Promise<void> {
+  return remember(id, (state) => ({ ...state, listening: { ...state.listening, ...change } }));
 }
 
 /** Also dismisses an error. */
@@ -62,5 +78,6 @@ export async function deleteProject(id: string): Promise<void> {
 
 export async function clearAllProjects(): Promise<void> {
   await startApp();
+  await cancelImports();
   await deleteProjects((store.getState().library.projects ?? []).map(({ id }) => id));
 }

@@ -1,20 +1,25 @@
-import type { ReleaseKey, ReleaseState } from '@/src/storage/records';
+import { withUnderlying } from '@/src/release/items';
+import type { ReleaseItem, ReleaseKey } from '@/src/storage/records';
 
 import { usingProject } from './jobs/openProjects';
-import { withReleaseState } from './rules/requests';
+import { edited } from './rules/status';
 
-async function setReleaseState(id: string, key: ReleaseKey, wanted: ReleaseState): Promise<void> {
-  await usingProject(id, (open) => open.request((state) => withReleaseState(state, key, wanted)));
+async function changeItem(id: string, key: ReleaseKey, change: (item: ReleaseItem) => ReleaseItem): Promise<void> {
+  await usingProject(id, (open) =>
+    open.request((state) =>
+      edited({ ...state, releaseItems: state.releaseItems.map((item) => (item.key === key ? change(item) : item)) }),
+    ),
+  );
 }
 
 export function tickReleaseItem(id: string, key: ReleaseKey, ticked: boolean): Promise<void> {
-  return setReleaseState(id, key, ticked ? 'ok' : 'todo');
+  return changeItem(id, key, (item) => withUnderlying(item, ticked ? 'ok' : 'todo'));
 }
 
 export function dismissReleaseItem(id: string, key: ReleaseKey): Promise<void> {
-  return setReleaseState(id, key, 'dismissed');
+  return changeItem(id, key, (item) => ({ ...item, state: 'dismissed' }));
 }
 
 export function restoreReleaseItem(id: string, key: ReleaseKey): Promise<void> {
-  return setReleaseState(id, key, 'todo');
+  return changeItem(id, key, (item) => ({ ...item, state: item.underlying }));
 }

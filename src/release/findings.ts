@@ -1,69 +1,68 @@
-import type { ExportRecord, ReleaseKey } from '@/src/storage/records';
-import { formatLevel, type Issue, type IssueType, type TrackReport } from 'audio-engine';
+import type { ExportRecord, ProjectView, ReleaseKey, ReleaseState } from '@/src/storage/records';
+import { releaseFinding, type ExportReadings, type SoundCheck, type TrackReport } from 'audio-engine';
 
 /** What the app measured for an automatic item. */
 export interface ReleaseFinding {
-  state: 'todo' | 'ok' | 'warn';
+  state: ReleaseState;
   evidence: string;
 }
 
-type Rule = (report: TrackReport, latest: ExportRecord | null) => ReleaseFinding;
+export type Measured = Pick<ProjectView, 'report' | 'exports'>;
 
-const ok = (evidence: string): ReleaseFinding => ({ state: 'ok', evidence });
-const warn = (evidence: string): ReleaseFinding => ({ state: 'warn', evidence });
-const seconds = (ms: number): string => formatLevel(ms / 1000, 's');
+type Rule = (report: TrackReport, latest: ExportRecord | undefined) => ReleaseFinding;
 
-function audibleIssue(issues: readonly Issue[], type: IssueType): Issue | undefined {
-  return issues.find((issue) => issue.type === type && issue.severity !== 'low');
+/** `null` where the file's sound was not measured, and the recording has to answer for it. */
+function readingsOf({ verification: { sound, truePeakDbtp }, recipe }: ExportRecord): ExportReadings | null {
+  if (!sound) return null;
+  const { issues, channels, ...readings } = sound;
+  return { issues, channels, analysis: { ...readings, truePeakDbtp }, repairs: recipe?.repairs ?? [] };
 }
 
+const soundRule =
+  (check: SoundCheck): Rule =>
+  (report, latest) =>
+    releaseFinding(check, report, latest ? readingsOf(latest) : null);
+
 const clipping: Rule = (report, latest) => {
-  const verification = latest?.verification;
-  const failed = verification?.checks.find(
+  const failed = latest?.verification.checks.find(
     ({ id, verdict }) => (id === 'clipping' || id === 'truePeak') && verdict === 'fail',
   );
-  if (failed) return warn(`The last export failed a check. ${failed.label}: ${failed.measured}.`);
-  // Turning a clipped recording down passes verification, and still sounds clipped.
-  const recorded = audibleIssue(report.issues, 'clipping');
-  if (recorded) return warn(`The recording itself is clipped, which mastering cannot undo. ${recorded.evidence}`);
-  if (!verification) return ok('No audible clipping in the recording.');
-  return ok(
-    `No clipped samples in the last export. Its highest peak is ${formatLevel(verification.truePeakDbtp, 'dBTP')}.`,
-  );
-};
-
-const stereo: Rule = ({ source, analysis, issues }, latest) => {
-  if (source.channels === 1) return ok('The recording is mono, so it sounds the same on one speaker or two.');
-  const exported = latest?.masterIssues;
-  const fault = audibleIssue(exported ?? issues, 'stereo');
-  if (fault) return warn(`${fault.title} in the ${exported ? 'last export' : 'recording'}. ${fault.evidence}`);
-  if (exported) return ok('Left and right hold together in mono in the last export.');
-  return ok(`Left and right hold together in mono. Their correlation is ${formatLevel(analysis.correlation, '', 2)}.`);
-};
-
-const silence: Rule = ({ analysis, issues }) => {
-  if (analysis.integratedLufs === null) return warn('The whole recording is silent.');
-  const evidence = `Silence lasts ${seconds(analysis.silenceLeadMs)} at the start and ${seconds(analysis.silenceTailMs)} at the end.`;
-  return issues.some((issue) => issue.type === 'silence') ? warn(evidence) : ok(evidence);
+  if (!failed) return soundRule('clipping')(report, latest);
+  return { state: 'warn', evidence: `The last export failed a check. ${failed.label}: ${failed.measured}.` };
 };
 
 const metadata: Rule = (_report, latest) => {
   if (!latest)
     return { state: 'todo', evidence: 'Nothing is exported yet. The tags are read back from the exported file.' };
-  if (!latest.verification.metadataPresent) return warn('The last export has no title, or its tags did not read back.');
-  const { title, artist } = latest.metadata;
-  return ok(`The last export reads back as “${title}”${artist ? ` by ${artist}` : ', with no artist'}.`);
+  if (!latest.verification.metadataPresent)
+    return { state: 'warn', evidence: 'The last export has no title, or its tags did not read back.' };
+  const { title, artist } = latest.verification.tags ?? latest.metadata;
+  const by = artist ? ` by ${artist}` : ', with no artist';
+  return { state: 'ok', evidence: `The last export reads back as “${title}”${by}.` };
 };
 
-const RULES: Partial<Record<ReleaseKey, Rule>> = { clipping, stereo, silence, metadata };
+const RULES: Partial<Record<ReleaseKey, Rule>> = {
+  clipping,
+  stereo: soundRule('stereo'),
+  silence: soundRule('silence'),
+  metadata,
+};
+
+export function isAutomatic(key: ReleaseKey): boolean {
+  return key in RULES;
+}
 
 /** `null` for an item that only the user can judge. */
-export function findingFor(
-  key: ReleaseKey,
-  report: TrackReport | null,
-  latest: ExportRecord | null,
-): ReleaseFinding | null {
+export function findingFor(key: ReleaseKey, { report, exports }: Measured): ReleaseFinding | null {
   const rule = RULES[key];
   if (!rule) return null;
-  return report ? rule(report, latest) : { state: 'todo', evidence: 'The recording is not analyzed yet.' };
+  return report ? rule(report, exports[0]) : { state: 'todo', evidence: 'The recording is not analyzed yet.' };
+}
+
+/** What the source's own tags have to say on an item that the user ticks. */
+export function reminderFor(key: ReleaseKey, { report, exports: [latest] }: Measured): string | null {
+  const note = report?.source.tags.generatorNote;
+  if (key !== 'aiDisclosure' || !note) return null;
+  const dropped = latest && !latest.metadata.aiNote ? ' The last export has no AI-use note.' : '';
+  return `The imported file’s tags say that a generator made it: “${note}”.${dropped}`;
 }

@@ -34,7 +34,7 @@ export const ITEM_WORDING: Record<ReleaseKey, ItemWording> = {
   artwork: {
     title: 'Artwork',
     advice:
-      'Exports carry no cover, so upload it separately. A square image of 3000 pixels is a common request; check your distributor’s rules.',
+      'An export keeps the imported file’s cover, but distributors want it uploaded separately. A square image of 3000 pixels is a common request; check your distributor’s rules.',
   },
   credits: {
     title: 'Credits',

@@ -2,8 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { JobProgress, TuningStep } from 'audio-engine';
 
-/** `prepare` makes a file that the player needs, and is the one kind that cannot be cancelled. */
-export type JobKind = 'analyze' | 'prepare' | 'wash' | 'render' | 'export';
+export type JobKind = 'analyze' | 'wash' | 'render' | 'export';
 
 export interface ProjectJob {
   kind: JobKind;

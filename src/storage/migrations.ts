@@ -1,5 +1,8 @@
 const OF_PROJECT = 'TEXT NOT NULL REFERENCES projects (id) ON DELETE CASCADE';
 
+/** A JSON column, or NULL where it is damaged, since SQLite's JSON functions would fail the whole migration. */
+const intact = (column: string): string => `json(iif(json_valid(${column}), ${column}, NULL))`;
+
 /** Entry N takes a database from version N to N + 1. A released entry never changes: add another. */
 export const MIGRATIONS = [
   `
@@ -68,15 +71,66 @@ export const MIGRATIONS = [
   );
   `,
   `
-  ALTER TABLE verifications ADD COLUMN rest TEXT;
+  ALTER TABLE projects DROP COLUMN isExported;
+  ALTER TABLE projects ADD COLUMN usedAt TEXT NOT NULL DEFAULT '';
+  ALTER TABLE projects ADD COLUMN isUnreadable INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE projects ADD COLUMN correction TEXT;
+  ALTER TABLE projects ADD COLUMN repairSwitches TEXT NOT NULL DEFAULT '{"byDefault":false,"switched":{}}';
+  ALTER TABLE projects ADD COLUMN handSet TEXT;
+  ALTER TABLE projects ADD COLUMN listening TEXT NOT NULL
+    DEFAULT '{"mode":"after","dividerShare":0.5,"loop":null,"looping":false}';
+
+  -- Version 1 kept music or speech only in its reports, and did not say whether the user had chosen it.
+  CREATE TABLE known AS SELECT
+    id, ${intact('pending')} AS asked,
+    (SELECT ${intact('rest')} ->> 'content' FROM analyses WHERE projectId = id) AS analyzedAs,
+    (SELECT ${intact('rest')} ->> '$.after.content' FROM renders WHERE projectId = id) AS renderedAs
+  FROM projects;
+  UPDATE known SET analyzedAs = NULL WHERE analyzedAs NOT IN ('music', 'speech');
+
+  ALTER TABLE exportRecords ADD COLUMN recipe TEXT;
+  UPDATE exportRecords SET recipe = json_object(
+    'presetId', coalesce(asked ->> '$.render.previous.presetId', presetId), 'controls', ${intact('controls')},
+    'content', coalesce(renderedAs, analyzedAs), 'repairs', json_array()
+  ) FROM known JOIN projects USING (id) WHERE known.id = projectId;
+  ALTER TABLE exportRecords DROP COLUMN controls;
+  ALTER TABLE exportRecords DROP COLUMN stoppedShort;
+  ALTER TABLE exportRecords DROP COLUMN masterIssues;
+
+  UPDATE projects SET
+    usedAt = updatedAt,
+    beforeFile = NULL,
+    correction = coalesce(asked ->> '$.analyze.content', analyzedAs, renderedAs),
+    repairSwitches = iif(asked ->> '$.render.isWash', '{"byDefault":true,"switched":{}}', repairSwitches),
+    pending = json_object(
+      'analyze', json(iif(asked ->> 'analyze' IS NULL, 'false', 'true')),
+      'render', CASE asked ->> '$.render.isWash' WHEN 1 THEN 'wash' WHEN 0 THEN 'render' END,
+      'export', asked -> 'export',
+      'previous', json_set(
+        asked -> '$.render.previous', '$.correction', coalesce(renderedAs, analyzedAs),
+        '$.repairSwitches', json(repairSwitches), '$.handSet', NULL
+      )
+    )
+  FROM known WHERE known.id = projects.id;
+  DROP TABLE known;
+
+  -- These are measured again when a project opens. A render's row stays, to say that there was one.
+  DELETE FROM analyses;
+  DELETE FROM issues;
+  ALTER TABLE renders DROP COLUMN rest;
+  ALTER TABLE renders DROP COLUMN fileUri;
+  ALTER TABLE renders ADD COLUMN fileUri TEXT;
+  ALTER TABLE renders ADD COLUMN rest TEXT NOT NULL DEFAULT '{}';
+
+  ALTER TABLE verifications ADD COLUMN rest TEXT NOT NULL DEFAULT '{}';
   UPDATE verifications SET rest = json_object(
-    'summary', summary, 'integratedLufs', integratedLufs, 'bitRateKbps', bitRateKbps,
-    'checks', json(checks), 'leftOut', json(leftOut), 'tags', NULL, 'sound', NULL
+    'checks', ${intact('checks')}, 'leftOut', ${intact('leftOut')}, 'tags', NULL, 'sound', NULL
   );
-  ALTER TABLE verifications DROP COLUMN summary;
-  ALTER TABLE verifications DROP COLUMN integratedLufs;
-  ALTER TABLE verifications DROP COLUMN bitRateKbps;
   ALTER TABLE verifications DROP COLUMN checks;
   ALTER TABLE verifications DROP COLUMN leftOut;
+
+  -- An automatic item counts as dismissed at its worst, so that no warning which the user has seen comes back.
+  ALTER TABLE releaseItems ADD COLUMN underlying TEXT NOT NULL DEFAULT 'todo';
+  UPDATE releaseItems SET underlying = iif(state = 'dismissed', iif(auto, 'warn', 'todo'), state);
   `,
 ];

@@ -28,8 +28,13 @@ export function exportFolder(exportId: string): AppPath {
   return `${EXPORTS}/${exportId}`;
 }
 
-export function newPreviewPath(): AppPath {
-  return `${PREVIEWS}/${newId()}.wav`;
+export function newPreviewPath(projectId: string): AppPath {
+  return `${PREVIEWS}/${projectId}_${newId()}.wav`;
+}
+
+/** The id of the project that a file in PREVIEWS was made for. */
+export function previewOwner(fileName: string): string {
+  return fileName.split('_')[0];
 }
 
 export function newWorkFolder(): AppPath {

@@ -1,39 +1,59 @@
 // The tables as the queries see them; migrations.ts creates them. A `rest` column holds a record's other fields as JSON.
-import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { customType, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { z } from 'zod';
 
 import {
   CONTROL_IDS,
+  exportMetadataSchema,
   type Analysis,
-  type ChainControls,
   type ChannelCount,
+  type Content,
   type ControlId,
   type ExportFormat,
-  type ExportMetadata,
   type Issue,
   type PresetId,
   type SourceFormat,
-  type TrackReport,
   type Verdict,
-  type Verification,
 } from 'audio-engine';
 
-import type {
-  BeforeFile,
-  ChainSettings,
-  Pending,
-  ProjectStatus,
-  QueuedReport,
-  ReleaseKey,
-  ReleaseState,
-  Render,
+import {
+  beforeFileSchema,
+  controlsSchema,
+  DEFAULT_LISTENING,
+  NOTHING_PENDING,
+  pendingSchema,
+  recipeSchema,
+  savedListeningSchema,
+  setupSchema,
+  type ChainSettings,
+  type ProjectStatus,
+  type QueuedReport,
+  type ReleaseItem,
+  type ReleaseKey,
+  type ReleaseState,
 } from './records';
+
+function readJson<T>(stored: string, schema: z.ZodType<T>, ifDamaged: T): T {
+  try {
+    return schema.parse(JSON.parse(stored));
+  } catch {
+    return ifDamaged;
+  }
+}
 
 /* eslint-disable @typescript-eslint/explicit-function-return-type -- a column's type is drizzle's to infer */
 const word = <T extends string = string>() => text().$type<T>().notNull();
 const whole = <T extends number = number>() => integer().$type<T>().notNull();
 const decimal = () => real().notNull();
 const flag = () => integer({ mode: 'boolean' }).notNull();
-const json = <T>() => text({ mode: 'json' }).$type<T>().notNull();
+const json = <T>(schema: z.ZodType<T>, ifDamaged: NoInfer<T>) =>
+  customType<{ data: T; driverData: string }>({
+    dataType: () => 'text',
+    toDriver: (value) => JSON.stringify(value),
+    fromDriver: (stored) => readJson(stored, schema, ifDamaged),
+  })().notNull();
+/** Checked together with its row's columns, by the schema of the whole record. */
+const rest = () => json<object>(z.looseObject({}), {});
 const controlColumns = () =>
   Object.fromEntries(CONTROL_IDS.map((id) => [id, decimal()])) as Record<ControlId, ReturnType<typeof decimal>>;
 /* eslint-enable @typescript-eslint/explicit-function-return-type */
@@ -41,7 +61,7 @@ const controlColumns = () =>
 export const presets = sqliteTable('presets', {
   id: word<PresetId>(),
   name: word(),
-  base: json<ChainControls>(),
+  base: json(controlsSchema.nullable(), null),
   builtIn: flag(),
 });
 
@@ -57,10 +77,15 @@ export const projects = sqliteTable('projects', {
   presetId: word<PresetId>(),
   createdAt: word(),
   updatedAt: word(),
+  usedAt: word(),
   errorMessage: text(),
-  pending: json<Pending>(),
-  isExported: flag(),
-  beforeFile: text({ mode: 'json' }).$type<BeforeFile>(),
+  isUnreadable: flag(),
+  pending: json(pendingSchema, NOTHING_PENDING),
+  correction: text().$type<Content>(),
+  repairSwitches: json(setupSchema.shape.repairSwitches, { byDefault: false, switched: {} }),
+  handSet: json(setupSchema.shape.handSet, null),
+  listening: json(savedListeningSchema, DEFAULT_LISTENING),
+  beforeFile: json(beforeFileSchema.nullable(), null),
 });
 
 export const analyses = sqliteTable('analyses', {
@@ -77,7 +102,7 @@ export const analyses = sqliteTable('analyses', {
   clippedSamples: whole(),
   silenceLeadMs: whole(),
   silenceTailMs: whole(),
-  rest: json<Omit<TrackReport, 'analysis' | 'issues'>>(),
+  rest: rest(),
 } satisfies Record<keyof Analysis | 'projectId' | 'rest', unknown>);
 
 export const issues = sqliteTable('issues', {
@@ -89,7 +114,7 @@ export const issues = sqliteTable('issues', {
   startMs: whole(),
   endMs: whole(),
   note: word(),
-  rest: json<Omit<Issue, 'type' | 'severity' | 'startMs' | 'endMs' | 'note'>>(),
+  rest: rest(),
 });
 
 export const chainSettings = sqliteTable('chainSettings', {
@@ -100,12 +125,12 @@ export const chainSettings = sqliteTable('chainSettings', {
 
 export const renders = sqliteTable('renders', {
   projectId: word(),
-  fileUri: word(),
+  fileUri: text(),
   lufs: real(),
   truePeakDbtp: real(),
   matchGainDb: decimal(),
   createdAt: word(),
-  rest: json<Omit<Render, 'fileUri' | 'lufs' | 'truePeakDbtp' | 'matchGainDb' | 'createdAt'>>(),
+  rest: rest(),
 });
 
 export const exportRecords = sqliteTable('exportRecords', {
@@ -118,23 +143,10 @@ export const exportRecords = sqliteTable('exportRecords', {
   fileUri: word(),
   fileName: word(),
   sizeBytes: whole(),
-  metadata: json<ExportMetadata>(),
-  controls: json<ChainControls>(),
-  stoppedShort: flag(),
-  masterIssues: text({ mode: 'json' }).$type<Issue[]>(),
+  metadata: json(exportMetadataSchema, { title: '', artist: '', explicit: false, aiNote: '' }),
+  recipe: json(recipeSchema.nullable(), null),
   createdAt: word(),
 });
-
-type VerificationColumn =
-  | 'durationMatch'
-  | 'durationDeltaMs'
-  | 'truePeakDbtp'
-  | 'clippedSamples'
-  | 'formatOk'
-  | 'sampleRateOk'
-  | 'channelsOk'
-  | 'metadataPresent'
-  | 'overall';
 
 export const verifications = sqliteTable('verifications', {
   exportId: word(),
@@ -147,14 +159,18 @@ export const verifications = sqliteTable('verifications', {
   channelsOk: flag(),
   metadataPresent: flag(),
   overall: word<Verdict>(),
-  rest: json<Omit<Verification, VerificationColumn>>(),
+  summary: word(),
+  integratedLufs: real(),
+  bitRateKbps: real(),
+  rest: rest(),
 });
 
 export const releaseItems = sqliteTable('releaseItems', {
   projectId: word(),
   key: word<ReleaseKey>(),
   auto: flag(),
-  state: word<ReleaseState>(),
+  state: word<ReleaseItem['state']>(),
+  underlying: word<ReleaseState>(),
 });
 
 export const settings = sqliteTable('settings', {

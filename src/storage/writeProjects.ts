@@ -1,4 +1,4 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, type Table } from 'drizzle-orm';
 
 import type { TrackReport } from 'audio-engine';
 
@@ -29,42 +29,35 @@ async function replaceRows<T extends ProjectTable>(
   if (rows.length > 0) await db.insert(table).values(rows.map((row) => ({ ...row, projectId }) as T['$inferInsert']));
 }
 
+/** A record as a row: the fields that the table has no column for go into `rest`. */
+function rowOf<T extends object>(table: Table, record: T): T & { rest: object } {
+  const columns = getTableColumns(table);
+  return { ...record, rest: Object.fromEntries(Object.entries(record).filter(([field]) => !(field in columns))) };
+}
+
 async function writeReport(db: Database, projectId: string, report: TrackReport): Promise<void> {
   const { analysis, issues: found, ...rest } = report;
   await replaceRows(db, analyses, projectId, [{ ...analysis, rest }]);
-  const issueRows = found.map(({ type, severity, startMs, endMs, note, ...rest }, position) => ({
-    id: `${projectId}:${position}`,
-    position,
-    type,
-    severity,
-    startMs,
-    endMs,
-    note,
-    rest,
-  }));
+  const issueRows = found.map((issue, position) => ({ ...rowOf(issues, issue), id: `${projectId}:${position}`, position }));
   await replaceRows(db, issues, projectId, issueRows);
-}
-
-async function writeRender(db: Database, projectId: string, render: Render): Promise<void> {
-  const { fileUri, lufs, truePeakDbtp, matchGainDb, createdAt, ...rest } = render;
-  await replaceRows(db, renders, projectId, [{ fileUri, lufs, truePeakDbtp, matchGainDb, createdAt, rest }]);
 }
 
 async function addExport(db: Database, { verification, ...record }: ExportRecord, position: number): Promise<void> {
   await db.insert(exportRecords).values({ ...record, position });
-  await db.insert(verifications).values({ ...verification, rest: verification, exportId: record.id });
+  await db.insert(verifications).values({ ...rowOf(verifications, verification), exportId: record.id });
 }
 
 /** Writes the parts of `next` that are not the very objects in `saved`, in one transaction. `null` is a new project. */
 export function writeProject(saved: ProjectState | null, next: ProjectState): Promise<void> {
-  const { project, pending, isExported, before, report, chain, render, exports } = next;
-  const { id, ...fields } = { ...project, pending, isExported, beforeFile: before };
+  const { project, pending, correction, repairSwitches, handSet, listening, before } = next;
+  const { settledReport: report, chain, render, exports } = next;
+  const { id, ...fields } = { ...project, pending, correction, repairSwitches, handSet, listening, beforeFile: before };
   return write(async (db) => {
     if (saved) await db.update(projects).set(fields).where(eq(projects.id, id));
     else await db.insert(projects).values({ id, ...fields });
 
-    if (report && report !== saved?.report) await writeReport(db, id, report);
-    if (render && render !== saved?.render) await writeRender(db, id, render);
+    if (report && report !== saved?.settledReport) await writeReport(db, id, report);
+    if (render && render !== saved?.render) await replaceRows(db, renders, id, [rowOf(renders, render)]);
     if (chain !== saved?.chain) await replaceRows(db, chainSettings, id, [{ source: chain.source, ...chain.controls }]);
     if (next.releaseItems !== saved?.releaseItems) await replaceRows(db, releaseItems, id, next.releaseItems);
     // Exports are only ever added. Their position orders them even if the clock is set back.

@@ -3,10 +3,15 @@ import { AppState } from 'react-native';
 
 import { device, incomingFile } from './device';
 
-// These hold nothing of the app's, and loading them again would take most of a test's time.
-const LIBRARIES = [
+// These hold no state, and loading them again would take most of a test's time.
+const STATELESS = [
+  '@/src/storage/records',
+  '@/src/storage/schema',
   '@reduxjs/toolkit',
+  'async-mutex',
   'audio-engine',
+  'audio-engine/testing/standInEngine',
+  'audio-engine/testing/standInReport',
   'drizzle-orm',
   'drizzle-orm/errors',
   'drizzle-orm/sqlite-core',
@@ -29,7 +34,7 @@ export const settled = () => new Promise((resolve) => setImmediate(resolve));
 export function launchApp() {
   device.kill();
   jest.resetModules();
-  for (const [name, library] of LIBRARIES) jest.doMock(name, () => library);
+  for (const [name, library] of STATELESS) jest.doMock(name, () => library);
   const listen = jest.spyOn(AppState, 'addEventListener').mockClear();
 
   const { store } = require('@/src/state/store');
@@ -39,6 +44,7 @@ export function launchApp() {
     ...require('@/src/actions/importAudio'),
     ...require('@/src/actions/project'),
     ...require('@/src/actions/releasePrep'),
+    ...require('@/src/actions/rules/recipe'),
     ...require('@/src/actions/settings'),
     ...require('@/src/actions/startApp'),
     ...require('@/src/actions/wash'),
@@ -47,15 +53,17 @@ export function launchApp() {
     state: () => store.getState(),
     projects: () => store.getState().library.projects,
     view: (id: string) => usingProject(id, async (open) => open.state),
+    calls: () => app.engine.calls.map(({ call }) => call),
     becomes: (state: 'active' | 'inactive' | 'background') => listen.mock.calls.forEach(([, tell]) => tell(state)),
     async imported(name?: string) {
-      const id = await app.importFile(incomingFile(name));
+      const id = await app.importFile(incomingFile(name, app.engine.source.sizeBytes));
       await settled();
       return id;
     },
     async washed() {
       const id = await app.imported();
       await app.autoWash(id);
+      await settled();
       return id;
     },
   };

@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot, router, type Href } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 
@@ -31,3 +31,8 @@ export async function readyProject(fileName?: string) {
   await openProject(id);
   return id;
 }
+
+export const PATIENT = { timeout: 20_000 };
+export const find = (role, name) => screen.findByRole(role, { name, disabled: false }, PATIENT);
+export const seen = async (text) => expect(await screen.findByText(text, {}, PATIENT)).toBeOnTheScreen();
+export const press = async (name, role = 'button') => fireEvent.press(await find(role, name));

@@ -2,24 +2,28 @@ import { Mutex } from 'async-mutex';
 
 import { viewChanged } from '@/src/state/librarySlice';
 import { store } from '@/src/state/store';
+import type { AppPath } from '@/src/storage/files/appFiles';
+import { retire } from '@/src/storage/heldFiles';
 import type { ProjectState } from '@/src/storage/records';
 import { writeProject } from '@/src/storage/writeProjects';
-import { cancellation } from 'audio-engine';
+import { cancellation, isRefusal } from 'audio-engine';
 
 import { explainFailure } from '../rules/failure';
-import { withError, withStatus } from '../rules/status';
+import { previewsOf, withoutPreview } from '../rules/previews';
+import { derived, withError } from '../rules/status';
 
 export type Change = (state: ProjectState) => ProjectState;
 
 /** A project in memory: what the screens show, and how much of that the database has. */
 export class OpenProject {
   private readonly saving = new Mutex();
+  private shown: ProjectState;
   private saved: ProjectState;
   private isDeleted = false;
 
-  constructor(private shown: ProjectState) {
-    this.saved = shown;
-    store.dispatch(viewChanged(shown));
+  constructor(stored: ProjectState) {
+    this.shown = this.saved = derived(stored);
+    store.dispatch(viewChanged(this.shown));
   }
 
   get state(): ProjectState {
@@ -53,18 +57,29 @@ export class OpenProject {
     return this.saving.runExclusive(async () => {
       if (this.isDeleted) throw cancellation();
       const base = this.shown;
-      const next = withStatus(change(base));
+      const next = derived(change(base));
       if (next === this.saved) return;
       await writeProject(this.saved, next);
+      const replaced = previewsOf(this.saved).filter((path) => !previewsOf(next).includes(path));
       this.saved = next;
       // A request that came during the write has its own save queued behind this one.
       this.show(this.shown === base ? next : change(this.shown));
+      for (const path of replaced) await retire(path);
+    });
+  }
+
+  /** Writes nothing, so it works on a full disk: a stored preview whose file is gone is forgotten again on loading. */
+  forgetPreview(path: AppPath): Promise<void> {
+    return this.saving.runExclusive(() => {
+      const isSaved = this.shown === this.saved;
+      this.show(withoutPreview(this.shown, path));
+      if (isSaved) this.saved = this.shown;
     });
   }
 
   /** The error is shown even if it cannot be stored. */
   async fail(error: unknown): Promise<void> {
-    this.show(withError(this.shown, explainFailure(error)));
+    this.show(withError(this.shown, explainFailure(error), isRefusal(error) && !this.shown.report));
     await this.commit((state) => state).catch(() => {});
   }
 
@@ -74,7 +89,7 @@ export class OpenProject {
 
   private show(state: ProjectState): void {
     if (this.isDeleted || state === this.shown) return;
-    this.shown = withStatus(state);
+    this.shown = derived(state);
     store.dispatch(viewChanged(this.shown));
   }
 }

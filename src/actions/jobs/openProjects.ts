@@ -1,11 +1,13 @@
 // Keeps a project in memory only while a screen or an action is using it.
 import { viewClosed } from '@/src/state/librarySlice';
 import { store } from '@/src/state/store';
+import type { AppPath } from '@/src/storage/files/appFiles';
 import { deviceFiles } from '@/src/storage/files/deviceFiles';
 import { readProject } from '@/src/storage/readProjects';
 import type { ProjectState } from '@/src/storage/records';
 
-import { OpenProject, type Change } from './OpenProject';
+import { OpenProject } from './OpenProject';
+import { previewsOf, withoutPreview } from '../rules/previews';
 import { recovered } from '../rules/status';
 import { startApp } from '../startApp';
 
@@ -16,24 +18,20 @@ interface Entry {
 
 const entries = new Map<string, Entry>();
 
-/** The change that takes out of a project whichever of its previews the system has purged. */
-export async function purgedPreviews({ project, before, render }: ProjectState): Promise<Change> {
-  const isPurged = async (file: { fileUri: string } | null): Promise<boolean> =>
-    file !== null && file.fileUri !== project.sourceUri && !(await deviceFiles.exists(file.fileUri));
-  const [lacksBefore, lacksAfter] = await Promise.all([isPurged(before), isPurged(render)]);
-  return (state) => {
-    const checked = lacksBefore && state.before === before ? { ...state, before: null } : state;
-    return lacksAfter && state.render === render ? { ...checked, render: null, purgedRender: render } : checked;
-  };
+/** Those of a project's previews that the system has purged, or that gave up their room. */
+export async function missingPreviews(state: ProjectState): Promise<AppPath[]> {
+  const paths = previewsOf(state);
+  const exist = await Promise.all(paths.map((path) => deviceFiles.exists(path)));
+  return paths.filter((_, at) => !exist[at]);
 }
 
 async function load(id: string): Promise<OpenProject | null> {
   await startApp();
   const stored = await readProject(id);
   if (!stored) return null;
-  const dropPurged = await purgedPreviews(stored);
+  const missing = await missingPreviews(stored);
   const isStillListed = store.getState().library.projects?.some((project) => project.id === id);
-  return isStillListed ? new OpenProject(dropPurged(recovered(stored))) : null;
+  return isStillListed ? new OpenProject(missing.reduce(withoutPreview, recovered(stored))) : null;
 }
 
 async function closeIfUnused(id: string, entry: Entry): Promise<void> {
@@ -75,11 +73,15 @@ export async function usingProject<T>(
   }
 }
 
+export async function projectInMemory(id: string): Promise<OpenProject | null> {
+  return (await entries.get(id)?.opened.catch(() => null)) ?? null;
+}
+
 /** Stops these deleted projects from saving or showing anything more, and returns those that were in memory. */
 export async function forgetProjects(ids: string[]): Promise<OpenProject[]> {
   const forgotten: OpenProject[] = [];
   for (const id of ids) {
-    const open = await entries.get(id)?.opened.catch(() => null);
+    const open = await projectInMemory(id);
     entries.delete(id);
     open?.markDeleted();
     if (open) forgotten.push(open);

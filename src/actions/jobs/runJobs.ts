@@ -1,12 +1,14 @@
 // Runs a project's steps, one at a time, until it has none left or one fails.
-import { jobEnded, jobProgressed, jobStarted, type JobKind } from '@/src/state/renderSlice';
+import { jobEnded, jobProgressed, jobStarted } from '@/src/state/renderSlice';
 import { store } from '@/src/state/store';
 import type { JobProgress } from 'audio-engine';
 
+import { aheadOfPreviews, stopPreviews, wantPreviews } from './idleWork';
 import type { Change, OpenProject } from './OpenProject';
 import { usingProject } from './openProjects';
-import { performStep, tuningOf } from './performStep';
-import { isStillWanted, nextStep, type JobStep } from '../rules/steps';
+import { performStep } from './performStep';
+import { askForLost } from '../rules/requests';
+import { isStillWanted, nextStep, tuningOf, type JobStep } from '../rules/steps';
 import { keepingAwake } from '../steps/keepingAwake';
 
 const PROGRESS_EVERY_MS = 100;
@@ -14,9 +16,11 @@ const PROGRESS_EVERY_MS = 100;
 const runs = new WeakMap<OpenProject, Promise<void>>();
 const running = new WeakMap<OpenProject, { step: JobStep; controller: AbortController }>();
 
-function kindOf(step: JobStep): JobKind {
-  if (step.type === 'render') return step.order.isWash ? 'wash' : 'render';
-  return step.type === 'analyze' || step.type === 'export' ? step.type : 'prepare';
+/** Shows the step that is next, also while it waits for its request to be stored or for another step to stop. */
+function showJob({ state, isGone }: OpenProject): void {
+  const { id } = state.project;
+  const step = isGone ? null : nextStep(state);
+  store.dispatch(step ? jobStarted({ id, kind: step.kind, tuning: step.kind === 'wash' ? tuningOf(step) : null }) : jobEnded(id));
 }
 
 /** Passes on every new stage and round, and only as many fractions as a progress bar needs. */
@@ -38,8 +42,7 @@ async function runStep(open: OpenProject, step: JobStep): Promise<void> {
   const { signal } = controller;
   running.set(open, { step, controller });
   try {
-    const kind = kindOf(step);
-    store.dispatch(jobStarted({ id, kind, tuning: step.type === 'render' && kind === 'wash' ? tuningOf(step) : null }));
+    showJob(open);
     await performStep(open, step, { signal, onProgress: progressReporter(id, signal) });
   } catch (error) {
     if (!signal.aborted) await open.fail(error);
@@ -51,26 +54,27 @@ async function runStep(open: OpenProject, step: JobStep): Promise<void> {
 async function runSteps(open: OpenProject): Promise<void> {
   for (let step = nextStep(open.state); step && !open.isGone; step = nextStep(open.state)) await runStep(open, step);
   runs.delete(open);
-  store.dispatch(jobEnded(open.state.project.id));
 }
 
 /** Resolves when the project has nothing left to do. */
 export async function runJobs(open: OpenProject): Promise<void> {
-  if (!runs.has(open) && !open.isGone && nextStep(open.state))
-    runs.set(
-      open,
-      keepingAwake(() => runSteps(open)),
-    );
+  if (!runs.has(open) && !open.isGone && nextStep(open.state)) {
+    const run = aheadOfPreviews(() => keepingAwake(() => runSteps(open)));
+    runs.set(open, run);
+  }
   await runs.get(open);
+  if (!runs.has(open)) showJob(open);
 }
 
 /** Applies what the user asked for, stops a step that this makes pointless, and runs what is then needed. */
 export async function ask(open: OpenProject, change: Change): Promise<void> {
-  const saved = open.request(change);
+  const saved = open.request((state) => change(askForLost(state)));
   const current = running.get(open);
   if (current && !isStillWanted(current.step, open.state)) current.controller.abort();
+  if (!current || current.controller.signal.aborted) showJob(open);
   await saved;
   await runJobs(open);
+  if (!open.isGone) wantPreviews(open.state.project.id);
 }
 
 export async function askProject(id: string, change: Change): Promise<void> {
@@ -89,5 +93,5 @@ export function askForNewExport(id: string, change: Change): Promise<string | nu
 /** For a deleted project: resolves once its job has stopped and removed what it was writing. */
 export async function stopJobs(open: OpenProject): Promise<void> {
   running.get(open)?.controller.abort();
-  await runs.get(open);
+  await Promise.all([runs.get(open), stopPreviews(open.state.project.id)]);
 }

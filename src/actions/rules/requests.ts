@@ -1,10 +1,11 @@
 // What each thing that a user asks for does to a project.
-import { releaseItemsFor } from '@/src/release/items';
-import type { ExportOrder, Pending, ProjectState, ReleaseKey, ReleaseState, Setup } from '@/src/storage/records';
-import type { Content, PresetId, SourceInfo } from 'audio-engine';
+import { NEW_RELEASE_ITEMS } from '@/src/release/items';
+import { DEFAULT_LISTENING, NOTHING_PENDING } from '@/src/storage/records';
+import type { ChainSettings, ExportOrder, Pending, ProjectState, Setup } from '@/src/storage/records';
+import type { Content, PresetId, RepairId, SourceInfo } from 'audio-engine';
 
-import { presetChain } from './chain';
-import { edited, NOTHING_PENDING, withError, withProject } from './status';
+import { presetChain, setupOf } from './recipe';
+import { edited, withError, withProject } from './status';
 
 interface Arrival {
   id: string;
@@ -26,43 +27,85 @@ export function newProject({ source, ...fields }: Arrival): ProjectState {
       status: 'analyzing',
       createdAt: now,
       updatedAt: now,
+      usedAt: now,
       errorMessage: null,
+      isUnreadable: false,
     },
-    pending: { ...NOTHING_PENDING, analyze: {} },
-    isExported: false,
-    report: null,
+    pending: { ...NOTHING_PENDING, analyze: true },
     chain: presetChain(fields.presetId, null),
+    correction: null,
+    repairSwitches: { byDefault: true, switched: {} },
+    handSet: null,
+    report: null,
+    settledReport: null,
+    recipe: null,
     before: null,
     render: null,
-    purgedRender: null,
+    isRenderLost: false,
+    listening: DEFAULT_LISTENING,
     exports: [],
-    releaseItems: releaseItemsFor(null, null, []),
+    releaseItems: NEW_RELEASE_ITEMS,
   };
 }
 
-export function setupOf({ project, chain }: ProjectState): Setup {
-  return { presetId: project.presetId, chain };
+export function withSetup(state: ProjectState, { presetId, ...setup }: Setup): ProjectState {
+  return { ...withProject(state, { presetId }), ...setup };
 }
 
-export function withSetup(state: ProjectState, { presetId, chain }: Setup): ProjectState {
-  return { ...withProject(state, { presetId }), chain };
+export function withPending(state: ProjectState, steps: Partial<Pending>): ProjectState {
+  return { ...state, pending: { ...state.pending, ...steps } };
+}
+
+export function needsAnalysis({ report, correction }: Pick<ProjectState, 'report' | 'correction'>): boolean {
+  return !report || (correction !== null && correction !== report.content);
+}
+
+/** Asks for whatever storage could not give back. That is no edit, and leaves an error standing. */
+export function askForLost(state: ProjectState): ProjectState {
+  const { pending, isRenderLost } = state;
+  const analyze = needsAnalysis(state);
+  if (analyze === pending.analyze && !isRenderLost) return state;
+  const render = pending.render ?? (isRenderLost ? 'render' : null);
+  return { ...withPending(state, { analyze, render }), isRenderLost: false };
 }
 
 /** A new request clears an error. A failed analysis or render is still needed, but a failed export is given up. */
 function asked(state: ProjectState, steps: Partial<Pending>): ProjectState {
-  const kept = state.project.errorMessage === null ? state.pending : { ...state.pending, export: null };
-  return edited({ ...state, pending: { ...kept, ...steps } }, { errorMessage: null });
+  const givenUp = state.project.errorMessage === null ? {} : { export: null };
+  return edited(withError(withPending(state, { ...givenUp, ...steps }), null));
 }
 
-export function askForContent(state: ProjectState, content: Content): ProjectState {
-  const current = state.pending.analyze?.content ?? state.report?.content;
-  return content === current ? state : asked(state, { analyze: { content } });
+/** Replaces any change that is still pending, and keeps that one's way back. */
+function askForSetup(state: ProjectState, change: Partial<Setup>, render: Pending['render']): ProjectState {
+  const changed = withSetup(state, { ...setupOf(state), ...change });
+  const previous = state.pending.previous ?? setupOf(state);
+  return asked(changed, { analyze: needsAnalysis(changed), render, previous });
 }
 
-/** Replaces any render that is still pending, and keeps that one's way back. */
-export function askForSetup(state: ProjectState, setup: Setup, isWash: boolean): ProjectState {
-  const previous = state.pending.render?.previous ?? setupOf(state);
-  return asked(withSetup(state, setup), { render: { isWash, previous } });
+/** The chain aims by the analysis, so a result is rendered again even where its controls stay. */
+export function askForContent(state: ProjectState, correction: Content): ProjectState {
+  if (correction === (state.correction ?? state.report?.content)) return state;
+  if (!state.render && !state.pending.render) return askForSetup(state, { correction }, null);
+  return askForSetup(state, { correction }, state.chain.source === 'auto' ? 'wash' : 'render');
+}
+
+/** Hand-set sliders are kept for Undo however many presets are tried after them. */
+export function askForPreset(state: ProjectState, presetId: PresetId): ProjectState {
+  const { project, report, chain, repairSwitches } = state;
+  const handSet = chain.source === 'manual' ? { presetId: project.presetId, controls: chain.controls } : state.handSet;
+  const change = { presetId, chain: presetChain(presetId, report), handSet };
+  if (presetId !== 'auto') return askForSetup(state, change, 'render');
+  return askForSetup(state, { ...change, repairSwitches: { ...repairSwitches, byDefault: true } }, 'wash');
+}
+
+export function askForChain(state: ProjectState, chain: ChainSettings, presetId = state.project.presetId): ProjectState {
+  return askForSetup(state, { presetId, chain, handSet: null }, 'render');
+}
+
+export function askForRepair(state: ProjectState, repair: RepairId, isOn: boolean): ProjectState {
+  const { byDefault, switched } = state.repairSwitches;
+  if (isOn === (switched[repair] ?? byDefault)) return state;
+  return askForSetup(state, { repairSwitches: { byDefault, switched: { ...switched, [repair]: isOn } } }, 'render');
 }
 
 /** A second tap while an export is under way asks for nothing more. */
@@ -73,16 +116,9 @@ export function askForExport(state: ProjectState, order: ExportOrder): ProjectSt
 
 /** Gives up every pending step, running or failed, and goes back to the last finished state. */
 export function cancelled(state: ProjectState): ProjectState {
-  const previous = state.pending.render?.previous;
-  const restored = previous ? withSetup(state, previous) : state;
-  if (state.report) return withError({ ...restored, pending: NOTHING_PENDING }, null);
-  // Before its first analysis a project has no finished state.
-  const unanalyzed = { ...restored, pending: { ...NOTHING_PENDING, analyze: {} } };
-  return withError(unanalyzed, state.project.errorMessage ?? 'The analysis was cancelled.');
-}
-
-/** An automatic item that is not dismissed takes its state from the evidence, whatever is asked for. */
-export function withReleaseState(state: ProjectState, key: ReleaseKey, wanted: ReleaseState): ProjectState {
-  const items = state.releaseItems.map((item) => (item.key === key ? { ...item, state: wanted } : item));
-  return edited({ ...state, releaseItems: releaseItemsFor(state.report, state.exports[0] ?? null, items) });
+  const { project, pending, settledReport } = state;
+  // Without an analysis a project has no finished state, so its steps wait for Retry.
+  if (!settledReport) return withError(state, project.errorMessage ?? 'The analysis was cancelled.');
+  const restored = pending.previous ? withSetup(state, pending.previous) : state;
+  return withError({ ...restored, report: settledReport, pending: NOTHING_PENDING }, null);
 }

@@ -1,19 +1,28 @@
-// The status flow. A status is never set: it follows from what a project has and what it is waiting for.
+// What is never set, because it follows from the rest of a project: its recipe, status and automatic checklist items.
+import { releaseItemsFor } from '@/src/release/items';
 import type { Pending, Project, ProjectHead, ProjectState, ProjectStatus } from '@/src/storage/records';
 
-export const NOTHING_PENDING: Pending = { analyze: null, render: null, export: null };
+import { isCurrent, recipeOf } from './recipe';
 
-function statusOf({ project, pending, isExported, render, purgedRender }: ProjectState): ProjectStatus {
+function statusOf(state: ProjectState): ProjectStatus {
+  const { project, pending, report, render, exports } = state;
   if (project.errorMessage !== null) return 'error';
   if (pending.analyze) return 'analyzing';
   if (pending.render) return 'processing';
-  if (isExported) return 'exported';
-  return render || purgedRender ? 'processed' : 'ready';
+  // An older project keeps its status until it is opened and measured again.
+  if (!report) return project.status;
+  if (exports.some((record) => record.verification.overall !== 'fail' && isCurrent(state, record))) return 'exported';
+  return render ? 'processed' : 'ready';
 }
 
-export function withStatus(state: ProjectState): ProjectState {
-  const status = statusOf(state);
-  return status === state.project.status ? state : withProject(state, { status });
+/** Gives `state` itself where all of that is up to date. */
+export function derived(state: ProjectState): ProjectState {
+  const recipe = recipeOf(state);
+  const status = statusOf({ ...state, recipe });
+  const releaseItems = releaseItemsFor(state);
+  const isSame = recipe === state.recipe && releaseItems === state.releaseItems;
+  const updated = isSame ? state : { ...state, recipe, releaseItems };
+  return status === state.project.status ? updated : withProject(updated, { status });
 }
 
 export function withProject(state: ProjectState, fields: Partial<Project>): ProjectState {
@@ -22,17 +31,18 @@ export function withProject(state: ProjectState, fields: Partial<Project>): Proj
 
 /** Marks a change that the Library counts as the last edit. */
 export function edited(state: ProjectState, fields: Partial<Project> = {}): ProjectState {
-  return withProject(state, { ...fields, updatedAt: new Date().toISOString() });
+  const now = new Date().toISOString();
+  return withProject(state, { ...fields, updatedAt: now, usedAt: now });
 }
 
 /** `null` clears the error, which lets the pending steps run again. */
-export function withError(state: ProjectState, errorMessage: string | null): ProjectState {
-  return errorMessage === state.project.errorMessage ? state : withProject(state, { errorMessage });
+export function withError(state: ProjectState, errorMessage: string | null, isUnreadable = false): ProjectState {
+  return errorMessage === state.project.errorMessage ? state : withProject(state, { errorMessage, isUnreadable });
 }
 
 function unfinishedStep({ analyze, render, export: order }: Pending): string | null {
   if (analyze) return 'the analysis';
-  if (render) return render.isWash ? 'Auto Wash' : 'the processing';
+  if (render) return render === 'wash' ? 'Auto Wash' : 'the processing';
   return order && 'the export';
 }
 

@@ -1,95 +1,96 @@
 // Which step a project runs next, and what each step's result does to it.
-import { releaseItemsFor } from '@/src/release/items';
-import type { ExportOrder, ExportRecord, ProjectState, Render, RenderOrder, Setup } from '@/src/storage/records';
-import { sameControls, type AnalyzeRequest, type TrackReport } from 'audio-engine';
+import type { ExportOrder, ExportRecord, ProjectState, Render, Setup } from '@/src/storage/records';
+import { planAutoWash, sameControls } from 'audio-engine';
+import type { Content, Recipe, TrackReport, TuningStep } from 'audio-engine';
 
-import { presetChain } from './chain';
-import { askForSetup, setupOf, withSetup } from './requests';
+import { isCurrent, presetChain, setupOf } from './recipe';
+import { withPending, withSetup } from './requests';
 import { edited, withError, withProject } from './status';
 
-export type JobStep =
-  | { type: 'analyze'; order: AnalyzeRequest }
-  | { type: 'render'; order: RenderOrder; report: TrackReport; setup: Setup }
-  | { type: 'export'; order: ExportOrder; report: TrackReport; setup: Setup }
-  | { type: 'copyBefore'; report: TrackReport }
-  | { type: 'restoreAfter'; report: TrackReport; render: Render };
+export interface AnalyzeStep {
+  kind: 'analyze';
+  correction: Content | null;
+}
 
-export type StepOf<T extends JobStep['type']> = Extract<JobStep, { type: T }>;
+export interface RenderStep {
+  kind: 'wash' | 'render';
+  report: TrackReport;
+  recipe: Recipe;
+  setup: Setup;
+}
 
-/** What the user asked for comes first, and then the files that the player lacks. */
+export interface ExportStep {
+  kind: 'export';
+  report: TrackReport;
+  recipe: Recipe;
+  order: ExportOrder;
+}
+
+export type JobStep = AnalyzeStep | RenderStep | ExportStep;
+
 export function nextStep(state: ProjectState): JobStep | null {
-  const { project, pending, report, before, purgedRender } = state;
+  const { project, pending, correction, report, recipe } = state;
   if (project.errorMessage !== null) return null;
-  if (pending.analyze) return { type: 'analyze', order: pending.analyze };
-  if (!report) return null;
-  if (pending.render) return { type: 'render', order: pending.render, report, setup: setupOf(state) };
-  if (pending.export) return { type: 'export', order: pending.export, report, setup: setupOf(state) };
-  if (!before) return { type: 'copyBefore', report };
-  return purgedRender && { type: 'restoreAfter', report, render: purgedRender };
+  if (pending.analyze) return { kind: 'analyze', correction };
+  if (!report || !recipe) return null;
+  if (pending.render) return { kind: pending.render, report, recipe, setup: setupOf(state) };
+  return pending.export && { kind: 'export', report, recipe, order: pending.export };
 }
 
 /** The newest change wins: a running step that no longer leads to it is stopped. */
-export function isStillWanted(step: JobStep, { pending }: ProjectState): boolean {
-  switch (step.type) {
+export function isStillWanted(step: JobStep, state: ProjectState): boolean {
+  const { pending } = state;
+  switch (step.kind) {
     case 'analyze':
-    case 'export':
-      return pending[step.type] === step.order;
+      return nextStep(state)?.kind === 'analyze' && step.correction === state.correction;
+    case 'wash':
     case 'render':
-      return pending.render === step.order && !pending.analyze;
-    case 'restoreAfter':
-      return !pending.render;
-    case 'copyBefore':
-      return true;
+      return pending.render === step.kind && !pending.analyze && isCurrent(state, step);
+    case 'export':
+      return pending.export === step.order;
   }
 }
 
-export function afterAnalysis(state: ProjectState, { order }: StepOf<'analyze'>, report: TrackReport): ProjectState {
-  const { project, pending, render, purgedRender } = state;
-  const retuned = (setup: Setup): Setup =>
-    setup.chain.source === 'auto' ? { ...setup, chain: presetChain('auto', report) } : setup;
-  const hasResult = render !== null || purgedRender !== null;
-  const analyzed: ProjectState = {
-    ...withProject(state, { durationMs: Math.round(report.source.durationMs) }),
-    report,
-    before: state.before ?? (report.source.playsAsIs ? { fileUri: project.sourceUri, gainDb: 0 } : null),
-    releaseItems: releaseItemsFor(report, state.exports[0] ?? null, state.releaseItems),
-    pending: {
-      ...pending,
-      analyze: pending.analyze === order ? null : pending.analyze,
-      render:
-        pending.render && !hasResult
-          ? { ...pending.render, previous: retuned(pending.render.previous) }
-          : pending.render,
-    },
-  };
-  const setup = retuned(setupOf(state));
-  // The chain aims by the analysis, so a result made from the old one is out of date even with the same controls.
-  if (hasResult) return askForSetup(analyzed, setup, setup.chain.source === 'auto');
-  return { ...withSetup(analyzed, setup), isExported: false };
+/** Auto Wash's reasons. It has none to give for controls that it set from an earlier analysis. */
+export function tuningOf({ setup, report }: RenderStep): TuningStep[] | null {
+  if (setup.chain.source !== 'auto') return null;
+  const { controls, steps } = planAutoWash(report);
+  return sameControls(controls, setup.chain.controls) ? steps : null;
 }
 
-export function afterRender(state: ProjectState, { order, setup }: StepOf<'render'>, render: Render): ProjectState {
-  const rendered = edited({ ...state, render, purgedRender: null, isExported: false });
-  const latest = state.pending.render;
+/** A preset's controls follow the analysis. Those that made a result stay when a lost analysis is made again. */
+function isRetuned({ chain, report, pending, exports }: ProjectState): boolean {
+  if (chain.source === 'manual') return false;
+  return report !== null || pending.render === 'wash' || (!pending.render && exports.length === 0);
+}
+
+export function afterAnalysis(state: ProjectState, step: AnalyzeStep, report: TrackReport): ProjectState {
+  // Another correction, or a cancel, can arrive while the result is being stored.
+  if (!isStillWanted(step, state)) return state;
+  const { project, pending } = state;
+  const { durationMs, sampleRate, channels, playsAsIs } = report.source;
+  const sourceAsBefore = playsAsIs ? { fileUri: project.sourceUri, gainDb: 0 } : null;
+  return {
+    ...withProject(state, { durationMs: Math.round(durationMs), sampleRate, channels }),
+    report,
+    settledReport: (pending.render && state.settledReport) ?? report,
+    chain: isRetuned(state) ? presetChain(project.presetId, report) : state.chain,
+    before: state.report ? state.before : sourceAsBefore,
+    pending: { ...pending, analyze: false, previous: pending.render && pending.previous },
+  };
+}
+
+export function afterRender(state: ProjectState, step: RenderStep, render: Render): ProjectState {
+  const rendered = { ...state, render, settledReport: step.report };
+  if (isStillWanted(step, state)) return withPending(rendered, { render: null, previous: null });
   // A newer change, or a cancel, can arrive while the result is being stored.
-  if (latest && latest !== order)
-    return { ...rendered, pending: { ...state.pending, render: { ...latest, previous: setup } } };
-  return { ...withSetup(rendered, setup), pending: { ...state.pending, render: null } };
+  if (state.pending.render) return withPending(rendered, { previous: step.setup });
+  return { ...withSetup(rendered, step.setup), report: step.report };
 }
 
 /** An export that fails verification is kept for its report, and stays pending so that Retry makes another. */
-export function afterExport(state: ProjectState, { order }: StepOf<'export'>, record: ExportRecord): ProjectState {
-  const listed = edited({
-    ...state,
-    exports: [record, ...state.exports],
-    releaseItems: releaseItemsFor(state.report, record, state.releaseItems),
-  });
+export function afterExport(state: ProjectState, step: ExportStep, record: ExportRecord): ProjectState {
+  const listed = edited({ ...state, exports: [record, ...state.exports] });
   if (record.verification.overall === 'fail') return withError(listed, record.verification.summary);
-  const { pending } = state;
-  const settled = pending.render?.previous.chain ?? state.chain;
-  return {
-    ...listed,
-    pending: { ...pending, export: pending.export === order ? null : pending.export },
-    isExported: sameControls(record.controls, settled.controls),
-  };
+  return isStillWanted(step, state) ? withPending(listed, { export: null }) : listed;
 }

@@ -9,7 +9,7 @@ const SAME_DB = 0.05;
 export function takesOf(before: BeforeFile | null, render: Pick<Render, 'fileUri' | 'matchGainDb'> | null): Take[] {
   const takes: Take[] = [];
   if (before) takes.push({ side: 'before', path: before.fileUri, offsetDb: before.gainDb });
-  if (render) takes.push({ side: 'after', path: render.fileUri, offsetDb: -render.matchGainDb });
+  if (render?.fileUri) takes.push({ side: 'after', path: render.fileUri, offsetDb: -render.matchGainDb });
   return takes;
 }
 

@@ -6,6 +6,7 @@ import { ChoiceGroup } from '@/src/components/common/ChoiceGroup';
 import { InsetGroup } from '@/src/components/common/InsetGroup';
 import { SwitchRow } from '@/src/components/common/SwitchRow';
 import { TextField } from '@/src/components/common/TextField';
+import type { ExportOrder } from '@/src/storage/records';
 import {
   EXPORT_FORMAT_IDS,
   EXPORT_FORMATS,
@@ -16,7 +17,7 @@ import {
   type SourceInfo,
 } from 'audio-engine';
 
-import type { ExportFormValues } from './exportForm';
+import { FIELD_LABELS, type ExportFormValues } from './exportForm';
 
 const FORMAT_USES: Record<ExportFormat, string> = {
   wav16: 'CD quality, and plays everywhere',
@@ -30,7 +31,7 @@ const FORMAT_CHOICES = EXPORT_FORMAT_IDS.map((value) => ({
 }));
 
 interface ExportFieldsProps {
-  control: Control<ExportFormValues>;
+  control: Control<ExportFormValues, unknown, ExportOrder>;
   source: SourceInfo;
   plan: ExportPlan;
 }
@@ -42,8 +43,7 @@ export function ExportFields({ control, source, plan }: ExportFieldsProps): Reac
   }));
 
   const textField = (
-    name: 'fileName' | `metadata.${'title' | 'artist' | 'aiNote'}`,
-    label: string,
+    name: 'fileName' | 'title' | 'artist' | 'aiNote',
     input?: TextInputProps,
   ): ReactElement => (
     <Controller
@@ -51,7 +51,9 @@ export function ExportFields({ control, source, plan }: ExportFieldsProps): Reac
       name={name}
       render={({ field, fieldState }) => (
         <TextField
-          label={label}
+          // The form focuses the first field that needs a change, which scrolls it into view.
+          ref={field.ref}
+          label={FIELD_LABELS[name]}
           value={field.value}
           onChangeText={field.onChange}
           error={fieldState.error?.message}
@@ -60,11 +62,11 @@ export function ExportFields({ control, source, plan }: ExportFieldsProps): Reac
       )}
     />
   );
-  const switchRow = (name: 'choices.stereo' | 'metadata.explicit', title: string): ReactElement => (
+  const switchRow = (name: 'stereo' | 'explicit'): ReactElement => (
     <Controller
       control={control}
       name={name}
-      render={({ field }) => <SwitchRow title={title} value={field.value} onChange={field.onChange} />}
+      render={({ field }) => <SwitchRow title={FIELD_LABELS[name]} value={field.value} onChange={field.onChange} />}
     />
   );
 
@@ -72,14 +74,14 @@ export function ExportFields({ control, source, plan }: ExportFieldsProps): Reac
     <>
       <Controller
         control={control}
-        name="choices.format"
+        name="format"
         render={({ field }) => (
           <ChoiceGroup title="Format" choices={FORMAT_CHOICES} value={field.value} onChange={field.onChange} />
         )}
       />
       <Controller
         control={control}
-        name="choices.rate"
+        name="rate"
         render={({ field }) => (
           <ChoiceGroup
             title="Sample rate"
@@ -92,18 +94,18 @@ export function ExportFields({ control, source, plan }: ExportFieldsProps): Reac
       />
       {source.channels === 1 && (
         <InsetGroup footnote="This recording is mono. As stereo, both sides carry the same sound.">
-          {switchRow('choices.stereo', 'Export as stereo')}
+          {switchRow('stereo')}
         </InsetGroup>
       )}
       <InsetGroup
         title="Details"
         footnote="These are written into the file as tags. A tag is not a disclosure to a distributor, who will ask on its own form."
       >
-        {textField('fileName', 'File name', { autoCorrect: false })}
-        {textField('metadata.title', 'Title', { placeholder: 'Optional' })}
-        {textField('metadata.artist', 'Artist', { placeholder: 'Optional', autoCorrect: false })}
-        {switchRow('metadata.explicit', 'Explicit content')}
-        {textField('metadata.aiNote', 'AI-use note', {
+        {textField('fileName', { autoCorrect: false })}
+        {textField('title', { placeholder: 'Optional' })}
+        {textField('artist', { placeholder: 'Optional', autoCorrect: false })}
+        {switchRow('explicit')}
+        {textField('aiNote', {
           placeholder: 'Optional: what a tool generated',
           multiline: true,
         })}

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { exportProject } from '@/src/actions/exportProject';
+import { amendFailedExport, exportProject } from '@/src/actions/exportProject';
 import { Button } from '@/src/components/common/Button';
 import { Callout } from '@/src/components/common/Callout';
 import { FooterBar } from '@/src/components/common/FooterBar';
@@ -19,44 +19,57 @@ import { formatBytes, planExport, PRESETS, type SourceInfo } from 'audio-engine'
 
 import { EarlierExports } from './EarlierExports';
 import { ExportFields } from './ExportFields';
-import { exportFormSchema, initialExportValues, type ExportFormValues } from './exportForm';
+import { exportFormSchema, FIELD_LABELS, initialExportValues, type ExportFormValues } from './exportForm';
 import { useReportOpener } from './useReportOpener';
 
-/** What was typed for each project, so that going back to listen once more loses nothing. */
-const drafts = new Map<string, ExportFormValues>();
+/** The fields changed for each project, so that going back to listen loses nothing and the others follow a rename. */
+const drafts = new Map<string, Partial<ExportFormValues>>();
 
 function ExportForm({ view, source }: { view: ProjectView; source: SourceInfo }): ReactElement {
-  const { project, render } = view;
+  const { project, pending, render } = view;
   const openReport = useReportOpener(project.id);
   const jobKind = useProjectJobKind(project.id);
   const { defaultFormat } = useSettings();
   const { control, handleSubmit, subscribe, formState } = useForm({
     resolver: zodResolver(exportFormSchema),
-    defaultValues: drafts.get(project.id) ?? initialExportValues(view, source.tags, defaultFormat),
+    defaultValues: { ...initialExportValues(view, source.tags, defaultFormat), ...drafts.get(project.id) },
   });
-  const plan = planExport(source, useWatch({ control, name: 'choices' }));
+  const values = useWatch({ control }) as ExportFormValues;
+  const plan = planExport(source, values);
   const size = `About ${formatBytes(plan.estimatedBytes)}`;
+  const invalidLabel = Object.entries(FIELD_LABELS).find(([name]) => name in formState.errors)?.[1];
+  const awaitsRetry = pending.export !== null && project.errorMessage !== null;
 
   useEffect(
-    () => subscribe({ formState: { values: true }, callback: ({ values }) => drafts.set(project.id, values) }),
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ name, values: all }) => {
+          if (name) drafts.set(project.id, { ...drafts.get(project.id), [name]: all[name as keyof ExportFormValues] });
+        },
+      }),
     [subscribe, project.id],
   );
 
-  const submit = handleSubmit((order) => exportProject(project.id, order).then(openReport));
+  // Retry is offered on other screens too, and writes what this form shows from there as well.
+  useEffect(() => {
+    const order = awaitsRetry && exportFormSchema.safeParse(values).data;
+    if (order) void amendFailedExport(project.id, order);
+  }, [awaitsRetry, project.id, values]);
+
+  const submit = (): void => void handleSubmit((order) => exportProject(project.id, order).then(openReport))();
 
   return (
     <>
       <ScrollColumn>
         <ExportFields control={control} source={source} plan={plan} />
-        <EarlierExports exports={view.exports} />
+        <EarlierExports view={view} />
       </ScrollColumn>
       <FooterBar>
-        <ProjectError />
+        <ProjectError onRetry={awaitsRetry ? submit : undefined} />
         {plan.refusal && <Callout tone="fail" message={plan.refusal} />}
-        {Object.keys(formState.errors).length > 0 && (
-          <Callout tone="fail" message="A field under Details needs a change first." />
-        )}
-        {jobKind && jobKind !== 'prepare' ? (
+        {invalidLabel && <Callout tone="fail" message={`${invalidLabel} needs a change first.`} />}
+        {jobKind ? (
           <JobProgressLine projectId={project.id} />
         ) : (
           <>
@@ -64,7 +77,7 @@ function ExportForm({ view, source }: { view: ProjectView; source: SourceInfo })
               kind="filled"
               title="Export and verify"
               disabled={plan.refusal !== null || formState.isSubmitting}
-              onPress={() => void submit()}
+              onPress={submit}
             />
             <Label look="footnote" color="mutedInk" centered>
               {render

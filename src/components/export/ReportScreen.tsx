@@ -17,19 +17,41 @@ import { useOpenProject } from '@/src/components/workspace/OpenProject';
 import { useAttempt } from '@/src/hooks/useAttempt';
 import { TONES } from '@/src/theme/tones';
 import { dayAndTime } from '@/src/utils/dayAndTime';
-import { formatBytes } from 'audio-engine';
+import { formatBytes, type Verification } from 'audio-engine';
 
 import { CheckRow } from './CheckRow';
+import { FIELD_LABELS } from './exportForm';
+import { OutOfDate } from './OutOfDate';
 
 const WORST_FIRST = ['fail', 'warn', 'pass'];
 
+function TagsReadBack({ tags }: { tags: NonNullable<Verification['tags']> }): ReactElement {
+  const { explicit, artwork } = tags;
+  const textRow = (name: 'title' | 'artist' | 'aiNote'): ReactElement => (
+    <InsetRow title={FIELD_LABELS[name]} {...(tags[name] ? { detail: tags[name] } : { value: 'None' })} />
+  );
+  return (
+    <InsetGroup title="Tags read back">
+      {textRow('title')}
+      {textRow('artist')}
+      <InsetRow title={FIELD_LABELS.explicit} value={explicit ? 'Yes' : 'No'} />
+      {textRow('aiNote')}
+      <InsetRow
+        title="Cover art"
+        value={artwork ? `${artwork.mimeType.replace('image/', '').toUpperCase()}, ${formatBytes(artwork.sizeBytes)}` : 'None'}
+      />
+    </InsetGroup>
+  );
+}
+
 export function ReportScreen({ exportId }: { exportId: string }): ReactElement {
-  const { project, exports } = useOpenProject();
+  const view = useOpenProject();
+  const { project, exports } = view;
   const sharing = useAttempt();
   const record = exports.find(({ id }) => id === exportId);
   if (!record) return <Redirect href={`/project/${project.id}`} />;
 
-  const { overall, summary, checks, bitRateKbps, leftOut } = record.verification;
+  const { overall, summary, checks, tags, bitRateKbps, leftOut } = record.verification;
   const worstFirst = [...checks].sort((a, b) => WORST_FIRST.indexOf(a.verdict) - WORST_FIRST.indexOf(b.verdict));
 
   return (
@@ -44,15 +66,16 @@ export function ReportScreen({ exportId }: { exportId: string }): ReactElement {
           <Label look="headline" role="heading" centered testID="report-verdict">
             {summary}
           </Label>
-          <Label look="secondary" color="mutedInk" centered>
+          <Label look="secondary" color="mutedInk" centered style={styles.fileName}>
             {record.fileName}
           </Label>
         </View>
-        <InsetGroup title="Read back from the file">
+        {checks.length > 0 && (<InsetGroup title="Read back from the file">
           {worstFirst.map((check) => (
             <CheckRow key={check.id} check={check} />
           ))}
-        </InsetGroup>
+        </InsetGroup>)}
+        {tags && <TagsReadBack tags={tags} />}
         <InsetGroup
           title="File"
           footnote="These checks are technical. They say nothing about what a distributor or platform will accept."
@@ -64,6 +87,7 @@ export function ReportScreen({ exportId }: { exportId: string }): ReactElement {
         </InsetGroup>
       </ScrollColumn>
       <FooterBar>
+        <OutOfDate view={view} record={record} since="this file was made" />
         {sharing.error && <Callout tone="fail" message={sharing.error} />}
         <Button
           kind={overall === 'fail' ? 'tinted' : 'filled'}
@@ -84,4 +108,6 @@ export function ReportScreen({ exportId }: { exportId: string }): ReactElement {
 
 const styles = StyleSheet.create({
   verdict: { alignItems: 'center', gap: 6, paddingHorizontal: 8 },
+  // A name with no spaces wraps only inside a width.
+  fileName: { alignSelf: 'stretch' },
 });

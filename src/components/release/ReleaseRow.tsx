@@ -26,15 +26,18 @@ interface ReleaseRowProps {
   item: ReleaseItem;
   /** `null` for an item that the user ticks. */
   finding: ReleaseFinding | null;
+  /** What is known about an item that the user ticks. */
+  reminder: string | null;
   onTick: (ticked: boolean) => void;
   onDismiss: () => void;
 }
 
-export function ReleaseRow({ item, finding, onTick, onDismiss }: ReleaseRowProps): ReactElement {
+export function ReleaseRow({ item, finding, reminder, onTick, onDismiss }: ReleaseRowProps): ReactElement {
   const palette = usePalette();
   const { title, advice, notice } = ITEM_WORDING[item.key];
   const isTicked = item.state === 'ok';
   const look = finding && FINDING_LOOKS[finding.state];
+  const evidence = finding?.evidence ?? reminder;
   const heading = (
     <Label look="row" style={styles.title}>
       {title}
@@ -60,7 +63,12 @@ export function ReleaseRow({ item, finding, onTick, onDismiss }: ReleaseRowProps
             style={styles.heading}
           >
             <View aria-hidden style={styles.inert}>
-              <Checkbox value={isTicked} color={isTicked ? palette.blueFill : palette.grey} style={styles.box} />
+              {isTicked ? (
+                <Checkbox value color={palette.blueFill} style={styles.box} />
+              ) : (
+                // Unticked, the library's box is solid white on the web, whatever the page's colour.
+                <View style={[styles.box, styles.emptyBox, { borderColor: palette.grey }]} />
+              )}
             </View>
             {heading}
           </Tappable>
@@ -72,7 +80,7 @@ export function ReleaseRow({ item, finding, onTick, onDismiss }: ReleaseRowProps
         </Tappable>
       </View>
       <View style={styles.words}>
-        {finding && <Label look="secondary">{finding.evidence}</Label>}
+        {evidence && <Label look="secondary">{evidence}</Label>}
         <Label look="secondary" color="mutedInk">
           {advice}
         </Label>
@@ -92,7 +100,8 @@ const styles = StyleSheet.create({
   heading: { flex: 1, minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: MARK_GAP },
   title: { flexShrink: 1 },
   inert: { pointerEvents: 'none' },
-  box: { width: MARK_SIZE, height: MARK_SIZE, borderRadius: 6 },
+  box: { width: MARK_SIZE, height: MARK_SIZE, borderRadius: 6, overflow: 'hidden' },
+  emptyBox: { borderWidth: 2 },
   dismiss: { justifyContent: 'center', paddingHorizontal: GUTTER },
   words: { paddingLeft: MARK_SIZE + MARK_GAP, paddingRight: GUTTER, gap: 6 },
   notice: { borderLeftWidth: 2, paddingLeft: 8 },
