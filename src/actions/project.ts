@@ -7,7 +7,7 @@ import { discard } from '@/src/storage/strayFiles';
 import { eraseProjects } from '@/src/storage/writeProjects';
 import { EngineError } from 'audio-engine';
 
-import { cancelImports } from './importAudio';
+import { cancelImports } from './importing';
 import type { Change } from './jobs/OpenProject';
 import { forgetProjects, missingPreviews, usingProject } from './jobs/openProjects';
 import { ask, askForNewExport, askProject, stopJobs } from './jobs/runJobs';

@@ -41,7 +41,7 @@ export function launchApp() {
   const { usingProject } = require('@/src/actions/jobs/openProjects');
   const app = {
     ...require('@/src/actions/exportProject'),
-    ...require('@/src/actions/importAudio'),
+    ...require('@/src/actions/importing'),
     ...require('@/src/actions/project'),
     ...require('@/src/actions/releasePrep'),
     ...require('@/src/actions/rules/recipe'),

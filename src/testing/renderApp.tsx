@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot, router, type Href } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 
-import { importFile } from '@/src/actions/importAudio';
+import { importFile } from '@/src/actions/importing';
 import { openProject } from '@/src/actions/project';
 import { startApp } from '@/src/actions/startApp';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { cancelImports } from '@/src/actions/importAudio';
+import { cancelImports } from '@/src/actions/importing';
 import { Button } from '@/src/components/common/Button';
 import { Callout } from '@/src/components/common/Callout';
 import { Label } from '@/src/components/common/Label';

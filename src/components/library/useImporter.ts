@@ -1,7 +1,7 @@
 import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 
-import { importSample, pickAndImport } from '@/src/actions/importAudio';
+import { importSample, pickAndImport } from '@/src/actions/importing';
 import { type Attempt, useAttempt } from '@/src/hooks/useAttempt';
 import { isCancellation } from 'audio-engine';
 
