@@ -6,7 +6,7 @@ import { Screen } from '@/src/components/common/Screen';
 import { PlayerProvider } from '@/src/components/compare/PlayerProvider';
 import { useProjectView } from '@/src/hooks/useProject';
 import type { ProjectView } from '@/src/storage/records';
-import { diagnosisOf, recipeFor, type Diagnosis } from 'audio-engine';
+import { diagnosisOf, type Diagnosis } from 'audio-engine';
 
 const ViewContext = createContext<ProjectView | null>(null);
 const DiagnosisContext = createContext<Diagnosis | null>(null);
@@ -26,15 +26,7 @@ export function useDiagnosis(): Diagnosis | null {
 export function OpenProject({ id, children }: { id: string; children: ReactNode }): ReactElement {
   const view = useProjectView(id);
   const { report = null, render = null } = view ?? {};
-  const diagnosis = useMemo(
-    () =>
-      report &&
-      diagnosisOf(
-        report,
-        render && { after: render.after, recipe: { ...recipeFor(report), controls: render.controls } },
-      ),
-    [report, render],
-  );
+  const diagnosis = useMemo(() => report && diagnosisOf(report, render), [report, render]);
 
   useEffect(() => {
     void openProject(id);

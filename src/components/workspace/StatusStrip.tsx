@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Callout } from '@/src/components/common/Callout';
 import { useProjectJobKind } from '@/src/hooks/useProject';
 import { GUTTER } from '@/src/theme/measures';
-import { describeMastering, recipeFor } from 'audio-engine';
+import { describeMastering } from 'audio-engine';
 
 import { JobProgressLine } from './JobProgressLine';
 import { useOpenProject } from './OpenProject';
@@ -21,8 +21,7 @@ export function StatusStrip(): ReactElement | null {
   const [dismissedAt, setDismissedAt] = useState<string>();
   const hasFailed = project.errorMessage !== null;
   const isNews = !isBusy && !hasFailed && report && render && render.createdAt !== dismissedAt;
-  const shortfall =
-    isNews && describeMastering(report, { ...recipeFor(report), controls: render.controls }, render).shortfall;
+  const shortfall = isNews && describeMastering(report, render.recipe, render).shortfall;
   if (!isBusy && !hasFailed && !shortfall) return null;
 
   return (

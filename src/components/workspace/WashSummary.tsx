@@ -13,14 +13,11 @@ import {
   formatControl,
   formatLevel,
   PRESETS,
-  recipeFor,
-  type Recipe,
   type TrackReport,
   type TuningStep,
 } from 'audio-engine';
 
 import { Disclosure, Fact } from './Disclosure';
-import { useOpenProject } from './OpenProject';
 
 interface StepProps {
   name: string;
@@ -72,7 +69,7 @@ export function LiveTuning({ projectId }: { projectId: string }): ReactElement |
   );
 }
 
-function headingOf({ source, recipe, tuning }: Pick<Render, 'tuning'> & { source: string; recipe: Recipe }): {
+function headingOf({ source, recipe, tuning }: Render): {
   title: string;
   detail: string;
 } {
@@ -92,8 +89,7 @@ function headingOf({ source, recipe, tuning }: Pick<Render, 'tuning'> & { source
 
 export function WashSummary({ report, render }: { report: TrackReport; render: Render }): ReactElement {
   const [isOpen, setOpen] = useState(false);
-  const { project, chain } = useOpenProject();
-  const recipe = { ...recipeFor(report, project.presetId), controls: render.controls };
+  const { recipe } = render;
   const { repairs, level, limiter, noise } = describeMastering(report, recipe, render);
   return (
     <InsetGroup fill="well">
@@ -101,7 +97,7 @@ export function WashSummary({ report, render }: { report: TrackReport; render: R
         testID="wash-summary"
         symbol="wash"
         color="blue"
-        {...headingOf({ source: chain.source, recipe, tuning: render.tuning })}
+        {...headingOf(render)}
         open={isOpen}
         onToggle={() => setOpen(!isOpen)}
       >
