@@ -24,8 +24,6 @@ async function holdsIn(page: Page, name: WindowName) {
 
 async function workspaceHoldsIn(page: Page, name: WindowName, mainButton: string) {
   await holdsIn(page, name);
-  if (name !== 'half a phone')
-    await inView(slider(page, 'Playback position'), chip(page, 'Before'), chip(page, 'Split'));
   await inView(button(page, 'Play'), button(page, mainButton), button(page, 'Controls'), button(page, 'Release Prep'));
 
   await cards(page).last().scrollIntoViewIfNeeded();
@@ -41,6 +39,8 @@ test('the diagnosis shows in every window, before and after a wash, and nothing 
     for (const name of NAMES) {
       await workspaceHoldsIn(page, name, mainButton);
       await inView(page.getByTestId('verdict'));
+      if (name !== 'half a phone')
+        await inView(slider(page, 'Playback position'), chip(page, 'Before'), chip(page, 'Split'));
       if (WINDOWS[name].height < 800) continue;
       const meters = await page.getByTestId(/^meter-/).all();
       expect(meters).toHaveLength(4);

@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 8,
   },
-  inBar: { paddingHorizontal: 8, paddingVertical: 0, gap: 6 },
+  inBar: { paddingHorizontal: 6, paddingVertical: 0, gap: 6 },
   title: { flexShrink: 1 },
 });

@@ -7,9 +7,10 @@ import { InsetGroup } from '@/src/components/common/InsetGroup';
 import { Label } from '@/src/components/common/Label';
 import { useOpenProject } from '@/src/components/workspace/OpenProject';
 import type { PaletteColor } from '@/src/theme/palette';
-import { CONTROL_IDS, PRESETS, type ControlId } from 'audio-engine';
+import { CONTROL_IDS, PRESETS, repairsFor, type ControlId } from 'audio-engine';
 
 import { ControlRow } from './ControlRow';
+import { RepairSwitch } from './RepairSwitch';
 
 const GROUP_OF: Record<ControlId, string> = {
   lowCutHz: 'Tone',
@@ -27,14 +28,22 @@ const GROUPS = [...new Set(Object.values(GROUP_OF))];
 /** The nine sliders, the repairs and Re-tune chain, for the Controls screen and the Workspace's side column. */
 export function ControlList({ fill }: { fill?: PaletteColor }): ReactElement {
   const view = useOpenProject();
-  const { project, chain } = view;
+  const { project, chain, report } = view;
   const { name, purpose } = PRESETS[project.presetId];
   const resting = restingControls(view);
+  const repairs = report ? repairsFor(report) : [];
   return (
     <View style={styles.list}>
       <Label look="footnote" color="mutedInk" centered>
         {chain.source === 'manual' ? `Adjusted from ${name}` : `${name}: ${purpose}`}
       </Label>
+      {repairs.length > 0 && (
+        <InsetGroup title="Repairs" fill={fill}>
+          {repairs.map((id) => (
+            <RepairSwitch key={id} id={id} />
+          ))}
+        </InsetGroup>
+      )}
       {GROUPS.map((group) => (
         <InsetGroup key={group} title={group} fill={fill}>
           {CONTROL_IDS.filter((id) => GROUP_OF[id] === group).map((id) => (

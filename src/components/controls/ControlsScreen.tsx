@@ -9,21 +9,27 @@ import { useOpenProject } from '@/src/components/workspace/OpenProject';
 import { PresetChips } from '@/src/components/workspace/PresetChips';
 import { StatusStrip } from '@/src/components/workspace/StatusStrip';
 import { useWindowShape } from '@/src/hooks/useWindowShape';
-import { PLAYER_WIDTH } from '@/src/theme/measures';
+import { GUTTER, PLAYER_WIDTH } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 
 import { ControlList } from './ControlList';
 
 export function ControlsScreen(): ReactElement {
   const view = useOpenProject();
-  const isSideways = useWindowShape() === 'sideways';
+  const shape = useWindowShape();
+  const isSideways = shape === 'sideways';
   const edge = { borderColor: usePalette().hairline };
   return (
     <Screen title="Controls" grouped>
-      <PresetChips />
+      {shape !== 'cramped' && <PresetChips />}
       <View style={[styles.fill, isSideways && styles.panes]}>
         <View style={styles.fill}>
           <ScrollColumn>
+            {shape === 'cramped' && (
+              <View style={styles.fullWidth}>
+                <PresetChips />
+              </View>
+            )}
             <ControlList />
           </ScrollColumn>
         </View>
@@ -39,6 +45,7 @@ export function ControlsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  fullWidth: { margin: -GUTTER },
   panes: { flexDirection: 'row-reverse' },
   below: { borderTopWidth: StyleSheet.hairlineWidth, paddingTop: 4 },
   beside: { width: PLAYER_WIDTH, justifyContent: 'flex-end' },

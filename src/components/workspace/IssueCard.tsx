@@ -7,6 +7,7 @@ import { ButtonRow } from '@/src/components/common/ButtonRow';
 import { Chip } from '@/src/components/common/Chip';
 import { Label } from '@/src/components/common/Label';
 import { usePlayer } from '@/src/components/compare/usePlayer';
+import { RepairSwitch } from '@/src/components/controls/RepairSwitch';
 import { ISSUE_STYLES } from '@/src/theme/issueStyles';
 import type { Tone } from '@/src/theme/tones';
 import {
@@ -56,7 +57,7 @@ interface IssueCardProps {
 }
 
 function Details({ card, shown, onShow }: IssueCardProps & { shown: Issue }): ReactElement {
-  const { before, after, advice } = card;
+  const { before, after, advice, repair } = card;
   const player = usePlayer();
   const places = markedIssues(card).sort((a, b) => a.startMs - b.startMs);
   const goTo = (place: Issue): void => {
@@ -73,14 +74,15 @@ function Details({ card, shown, onShow }: IssueCardProps & { shown: Issue }): Re
           ))}
         </View>
       )}
-      <Fact name={card.outcome ? `Measured before: ${shown.severity} severity` : 'Measured'} text={shown.evidence} />
       {before && after && (
         <FactRow>
           <Fact name="Before" text={before} />
           <Fact name="After" text={after} />
         </FactRow>
       )}
+      <Fact name={card.outcome ? `Measured before: ${shown.severity} severity` : 'Measured'} text={shown.evidence} />
       {advice && <Fact name={adviceHeading(card)} text={advice} />}
+      {repair && <RepairSwitch id={repair} onCard />}
       {!shown.wholeTrack && (
         <ButtonRow>
           <Button
@@ -95,7 +97,7 @@ function Details({ card, shown, onShow }: IssueCardProps & { shown: Issue }): Re
 }
 
 export function IssueCard({ card, shown, onShow }: IssueCardProps): ReactElement {
-  const { issue, outcome, isCreated, before, after } = card;
+  const { issue, outcome, isCreated } = card;
   const { name, color, symbol } = ISSUE_STYLES[issue.type];
   const count = markedIssues(card).length;
   const where = count > 1 ? `${count} places` : timeRange(issue);

@@ -1,39 +1,67 @@
-import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { undoPreset } from '@/src/actions/wash';
+import { Button } from '@/src/components/common/Button';
 import { Callout } from '@/src/components/common/Callout';
+import { Label } from '@/src/components/common/Label';
 import { useProjectJobKind } from '@/src/hooks/useProject';
 import { GUTTER } from '@/src/theme/measures';
-import { describeMastering } from 'audio-engine';
+import { describeMastering, PRESETS } from 'audio-engine';
 
 import { JobProgressLine } from './JobProgressLine';
 import { useOpenProject } from './OpenProject';
 import { ProjectError } from './ProjectError';
 
-/** The share of the window that a long message may take before it scrolls. */
-const MOST_HEIGHT = 0.36;
-
-/** What became of the user's last change. It stays over the presets, so it is in view wherever they have scrolled. */
-export function StatusStrip(): ReactElement | null {
-  const { project, report, render } = useOpenProject();
-  const isBusy = useProjectJobKind(project.id) !== null;
-  const maxHeight = useWindowDimensions().height * MOST_HEIGHT;
-  const [dismissedAt, setDismissedAt] = useState<string>();
-  const hasFailed = project.errorMessage !== null;
-  const isNews = !isBusy && !hasFailed && report && render && render.createdAt !== dismissedAt;
-  const shortfall = isNews && describeMastering(report, render.recipe, render).shortfall;
-  if (!isBusy && !hasFailed && !shortfall) return null;
-
+/** Scrolls where it would crowd out the rest of the window. */
+function Message({ children }: { children: ReactNode }): ReactElement {
   return (
-    <ScrollView testID="status-strip" style={[styles.strip, { maxHeight }]} contentContainerStyle={styles.content}>
-      <ProjectError />
-      {shortfall && <Callout tone="warn" message={shortfall} onDismiss={() => setDismissedAt(render.createdAt)} />}
-      {isBusy && <JobProgressLine projectId={project.id} />}
+    <ScrollView style={[styles.message, { maxHeight: Math.max(150, useWindowDimensions().height * 0.28) }]}>
+      {children}
     </ScrollView>
   );
 }
 
+/** What became of the user's last change. It does not scroll away, so it is in view wherever they made that. */
+export function StatusStrip(): ReactElement {
+  const { project, report, render, handSet } = useOpenProject();
+  const isBusy = useProjectJobKind(project.id) !== null;
+  const [dismissed, setDismissed] = useState<string>();
+  if (project.errorMessage !== null)
+    return (
+      <Message>
+        <ProjectError />
+      </Message>
+    );
+  if (isBusy)
+    return (
+      <View style={styles.line}>
+        <JobProgressLine projectId={project.id} />
+      </View>
+    );
+
+  const shortfall = report && render && describeMastering(report, render.recipe, render).shortfall;
+  return (
+    <>
+      {shortfall && shortfall !== dismissed && (
+        <Message>
+          <Callout tone="warn" message={shortfall} onDismiss={() => setDismissed(shortfall)} />
+        </Message>
+      )}
+      {handSet && (
+        <View style={styles.line}>
+          <Label look="footnote" color="mutedInk" inBar numberOfLines={2} style={styles.words}>
+            {PRESETS[project.presetId].name} replaced your settings
+          </Label>
+          <Button kind="plain" inBar symbol="undo" title="Undo" onPress={() => void undoPreset(project.id)} />
+        </View>
+      )}
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0 },
-  content: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 2 },
+  message: { flexGrow: 0, marginHorizontal: GUTTER, marginVertical: 4 },
+  line: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: GUTTER / 2 },
+  words: { flex: 1 },
 });
