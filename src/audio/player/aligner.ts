@@ -9,8 +9,8 @@ const JOINED_MS = 20;
 /** Beyond this a seek is quicker than a slide. */
 const SLIDE_LIMIT_MS = 60;
 const SLIDE_MS = 300;
-/** A change of rate has to pass through the output buffer before the position shows it. */
-const SLIDE_SETTLE_MS = 500;
+/** A change of rate shows in the position only after the output's buffers: up to 750 ms on Android, and Bluetooth's. */
+const SLIDE_SETTLE_MS = 1200;
 const MAX_JOIN_SEEKS = 4;
 const READINGS = 3;
 

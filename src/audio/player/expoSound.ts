@@ -42,12 +42,21 @@ async function untilOpened(sound: Audio.Sound): Promise<void> {
   }
 }
 
-export const openExpoSound: OpenSound = async (path, onDoubt) => {
-  await Audio.setAudioModeAsync({
+let audioMode: Promise<void> | undefined;
+
+/** On Android this also sets the phone's mode and speaker, which disturbs a call. So it waits for the first Play. */
+function claimAudio(): void {
+  audioMode ??= Audio.setAudioModeAsync({
     playsInSilentModeIOS: true,
     interruptionModeIOS: InterruptionModeIOS.DoNotMix,
     interruptionModeAndroid: InterruptionModeAndroid.DoNotMix,
+  }).catch((error: unknown) => {
+    audioMode = undefined;
+    throw error;
   });
+}
+
+export const openExpoSound: OpenSound = async (path, onDoubt) => {
   const file = await holdPlayable(path);
   const sound = new Audio.Sound();
   let wasPlaying = false;
@@ -76,11 +85,14 @@ export const openExpoSound: OpenSound = async (path, onDoubt) => {
     return { motion: isPlaying ? 'playing' : stopped ? 'stopped' : 'waiting', positionMs: positionMillis };
   };
   const set = async (change: AVPlaybackStatusToSet): Promise<void> => {
+    // Every command waits, so that none overtakes the first Play.
+    await audioMode;
     await sound.setStatusAsync(change);
   };
 
   return {
     play: (fromMs) => {
+      claimAudio();
       stillSince = null;
       return set({ shouldPlay: true, ...(fromMs === undefined ? null : exactly(fromMs)) });
     },
