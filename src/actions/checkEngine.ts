@@ -1,5 +1,5 @@
 import { checkEngine } from '@/src/audio/engine/engineCheck';
-import { measureSkew } from '@/src/audio/player/measureSkew';
+import { measurePlayer } from '@/src/audio/player/measurePlayer';
 import type { CheckLine } from '@/src/reports/report';
 import { EXPORT_FORMATS, isCancellation, type JobOptions, type Verdict } from 'audio-engine';
 
@@ -26,7 +26,14 @@ function playersLine(skewMs: number | null): CheckLine {
 }
 
 async function checkLines(options: JobOptions): Promise<CheckLine[]> {
-  const check = await checkEngine((signal) => measureSkew(signal, PLAYED_MS).catch(() => null), options);
+  const check = await checkEngine(
+    (signal) =>
+      measurePlayer(signal, PLAYED_MS).then(
+        ({ driftMs }) => driftMs,
+        () => null,
+      ),
+    options,
+  );
   const lines = check.formats.map<CheckLine>(({ format, verdict, summary }) => ({
     label: EXPORT_FORMATS[format].label,
     value: VERDICT_WORDS[verdict],

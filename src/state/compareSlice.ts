@@ -1,18 +1,21 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { CompareMode, Side } from '@/src/audio/player/listening';
+import type { Span } from 'audio-engine';
 
 export interface Comparison {
   mode: CompareMode;
   /** Where Split changes over, from 0 to 1 of the track. */
   dividerShare: number;
-  /** Heard in place of `mode` during a blind check, while the screen goes on showing `mode`. */
-  blindSide: Side | null;
+  /** Off, each side plays at its real level. Every visit starts matched. */
+  isMatched: boolean;
+  /** Heard in place of the mode and the loop during a blind check, while the screen goes on showing those. */
+  blind: { side: Side; passage: Span } | null;
 }
 
 type ComparisonByProject = Partial<Record<string, Comparison>>;
 
-const UNTOUCHED: Comparison = { mode: 'after', dividerShare: 0.5, blindSide: null };
+const UNTOUCHED: Comparison = { mode: 'after', dividerShare: 0.5, isMatched: true, blind: null };
 
 const slice = createSlice({
   name: 'compare',

@@ -10,11 +10,13 @@ export interface Playback {
   /** Kept while looping is off, so that it can be switched on again. */
   loop: Span | null;
   looping: boolean;
+  /** The card whose removed sound plays in place of the track. */
+  soloed: { key: string; span: Span } | null;
 }
 
 type PlaybackByProject = Partial<Record<string, Playback>>;
 
-const AT_REST: Playback = { playing: false, problem: null, loop: null, looping: false };
+const AT_REST: Playback = { playing: false, problem: null, loop: null, looping: false, soloed: null };
 
 const slice = createSlice({
   name: 'playback',

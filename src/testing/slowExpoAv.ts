@@ -14,14 +14,16 @@ const CALL_MS = 3;
 const LOAD_MS = 120;
 const INEXACT_SEEK_MS = 250;
 
-const USUAL = { durationMs: 30_000, answerMs: 3, statusMs: 150, refusesToPlay: false };
+const USUAL = { durationMs: 30_000, answerMs: 3, statusMs: 150, refusesToPlay: false, bufferMs: 0, modesSet: 0 };
 export const phone = {
   ...USUAL,
   sounds: [] as Sound[],
   unloadable: new Set<string>(),
   seekMs: {} as Record<string, number>,
+  /** Of the files that are shorter than the track. */
+  lengthsMs: {} as Record<string, number>,
   reset() {
-    Object.assign(phone, USUAL, { sounds: [], unloadable: new Set(), seekMs: {} });
+    Object.assign(phone, USUAL, { sounds: [], unloadable: new Set(), seekMs: {}, lengthsMs: {} });
   },
   sound: (uri: string) => phone.sounds.find((sound) => sound.uri === uri)!,
   audible: () => phone.sounds.filter((sound) => sound.moving && sound.volume > 0),
@@ -44,9 +46,13 @@ class Sound {
   private endTimer?: ReturnType<typeof setTimeout>;
   private listener: (status: unknown) => void = () => {};
 
+  get lengthMs() {
+    return phone.lengthsMs[this.uri] ?? phone.durationMs;
+  }
+
   get positionMs() {
     const played = this.moving ? (Date.now() - this.anchor.at) * this.rate * this.speed : 0;
-    return Math.min(phone.durationMs, this.anchor.positionMs + played);
+    return Math.min(this.lengthMs, this.anchor.positionMs + played);
   }
 
   /** A call, or unplugged headphones. */
@@ -95,7 +101,7 @@ class Sound {
     await this.arrive();
     this.move(this.moving);
     this.volume = change.volume ?? this.volume;
-    this.rate = change.rate ?? this.rate;
+    if (change.rate !== undefined) this.changeRate(change.rate);
     this.wantsToPlay = change.shouldPlay ?? this.wantsToPlay;
     if (this.wantsToPlay && phone.refusesToPlay) throw new Error('Audio focus could not be acquired.');
     if (positionMillis !== undefined) {
@@ -104,6 +110,16 @@ class Sound {
     }
     this.move(this.wantsToPlay && !this.seeking);
     await after(phone.answerMs);
+  }
+
+  /** Android plays out what it has buffered at the old rate. */
+  private changeRate(rate: number) {
+    const apply = () => {
+      this.move(this.moving);
+      this.rate = rate;
+    };
+    if (phone.bufferMs > 0) setTimeout(apply, phone.bufferMs);
+    else apply();
   }
 
   private async arrive() {
@@ -126,7 +142,7 @@ class Sound {
     const changed = moving !== this.moving;
     this.moving = moving && !this.failed;
     clearTimeout(this.endTimer);
-    if (this.moving) this.endTimer = setTimeout(() => this.finish(), phone.durationMs - this.positionMs);
+    if (this.moving) this.endTimer = setTimeout(() => this.finish(), this.lengthMs - this.positionMs);
     const status = this.status();
     if (changed) setTimeout(() => this.listener(status), phone.statusMs);
   }
@@ -139,10 +155,11 @@ class Sound {
   private status() {
     const { moving: isPlaying, seeking: isBuffering } = this;
     const positionMillis = Math.round(this.positionMs);
-    return { isLoaded: true, isPlaying, isBuffering, positionMillis, durationMillis: phone.durationMs };
+    return { isLoaded: true, isPlaying, isBuffering, positionMillis, durationMillis: this.lengthMs };
   }
 }
 
-export const Audio = { Sound, setAudioModeAsync: async () => {} };
+/** On Android, setting the mode also sets the phone's own mode and speaker. */
+export const Audio = { Sound, setAudioModeAsync: async () => void phone.modesSet++ };
 export const InterruptionModeIOS = { DoNotMix: 1 };
 export const InterruptionModeAndroid = { DoNotMix: 1 };

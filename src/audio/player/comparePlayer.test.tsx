@@ -1,10 +1,11 @@
 import { phone } from '@/src/testing/slowExpoAv';
-import { gainToDb } from 'audio-engine';
+import { EngineError, gainToDb } from 'audio-engine';
 
 import { ComparePlayer, type PlayerState } from './comparePlayer';
 import { openExpoSound } from './expoSound';
-import { takesOf } from './matchedLevel';
-import { measureSkew } from './measureSkew';
+import { levelOffset } from './matchedLevel';
+import { measurePlayer } from './measurePlayer';
+import { plainTake } from './take';
 
 const mockHeld = new Set<object>();
 jest.mock('expo-av', () => jest.requireActual('@/src/testing/slowExpoAv'));
@@ -28,7 +29,7 @@ const heard = () =>
 const heardMs = () => phone.audible()[0].positionMs;
 const skewMs = () => Math.abs(phone.sound('before').positionMs - phone.sound('after').positionMs);
 const give = (fileUri = 'after', matchGainDb = -6, gainDb = 0) =>
-  player.setTakes(takesOf({ fileUri: 'before', gainDb }, { fileUri, matchGainDb }));
+  player.setSources([plainTake('before', 'before', gainDb), { ...plainTake('after', fileUri), matchGainDb }]);
 
 async function startPlaying(...takes: Parameters<typeof give>) {
   give(...takes);
@@ -66,6 +67,16 @@ afterEach(async () => {
   await pass(1000);
   expect([phone.sounds.length, mockHeld.size, jest.getTimerCount()]).toEqual([0, 0, 0]);
   jest.clearAllTimers();
+});
+
+test('the audio mode is set at the first Play, and never again', async () => {
+  give();
+  await pass(500);
+  expect([phone.sounds.length, phone.modesSet]).toEqual([2, 0]);
+  await startPlaying('newer');
+  player.pause();
+  await startPlaying('newest');
+  expect(phone.modesSet).toBe(1);
 });
 
 test.each([
@@ -247,8 +258,156 @@ test('closing while files load leaves nothing open', async () => {
   expect(phone.sounds).toEqual([]);
 });
 
-test('the skew check plays silently and reports the corrected skew', async () => {
-  const skew = measureSkew('check', phone.durationMs);
-  expect((await listen(3500)).filter(({ uri }) => uri !== '')).toEqual([]);
-  expect(await skew).toBeLessThan(10);
+test('a correction does not overshoot behind the buffers of Android and Bluetooth', async () => {
+  phone.bufferMs = 1000;
+  await startPlaying();
+  player.seek(5000);
+  const skewsMs = [];
+  for (let at = 0; at < 60; at++) {
+    await pass(100);
+    skewsMs.push(phone.sound('before').positionMs - phone.sound('after').positionMs);
+  }
+  expect(skewsMs[2]).toBeGreaterThan(40);
+  expect(Math.min(...skewsMs)).toBeGreaterThan(-7);
+  expect(skewMs()).toBeLessThan(7);
+});
+
+test('the check of the player is silent, and reports the corrected drift and the time of a switch', async () => {
+  const timing = measurePlayer('check', phone.durationMs);
+  expect((await listen(7000)).filter(({ uri }) => uri !== '')).toEqual([]);
+  const { worstDriftMs, switchMs } = await timing;
+  expect(worstDriftMs).toBeLessThan(10);
+  expect(switchMs).toBe(6);
+});
+
+test('a loop is matched by its own loudness, and the real level is the true difference', async () => {
+  const series = (first: number, second: number) => ({ stepMs: 15_000, values: [first, second] });
+  const source = series(-20, -32);
+  player.setSources([
+    plainTake('before', 'before'),
+    { ...plainTake('after', 'after'), matchGainDb: -4, passageLufs: series(-16, -16) },
+  ]);
+  player.play();
+  const levelsDb = [];
+  for (const match of [
+    { loop: null },
+    { loop: { startMs: 16_000, endMs: 20_000 } },
+    { loop: null, isMatched: false },
+  ]) {
+    player.setLevels(levelOffset({ source, isMatched: true, ...match }));
+    await pass(1000);
+    levelsDb.push(Math.round(gainToDb(phone.audible()[0].volume)));
+  }
+  expect(levelsDb).toEqual([-4, -16, 0]);
+});
+
+describe('excerpts', () => {
+  const files = new Map();
+  let made = 0;
+  const excerpts = (side, id, { renderMs = 50, failure = null } = {}) => ({
+    side,
+    id,
+    async make(span) {
+      await new Promise((resolve) => setTimeout(resolve, renderMs));
+      if (failure) throw failure;
+      const path = `${id} ${++made}`;
+      files.set(path, span);
+      starts[path] = span.startMs;
+      phone.lengthsMs[path] = span.endMs - span.startMs;
+      return { ...plainTake(side, path), span, matchGainDb: side === 'after' ? -6 : 0, master: { id, gainDb: 6 } };
+    },
+    discard: ({ path }) => files.delete(path),
+  });
+  const starts = {};
+  const inTrack = (moments) =>
+    moments.map(({ uri, positionMs }) => ({ uri, positionMs: positionMs + (starts[uri] ?? 0) }));
+  const soundsOf = (moments) => [...new Set(moments.map(({ uri }) => uri.split(' ')[0]))];
+  const change = (...maker) => player.setSources([plainTake('before', 'before'), excerpts('after', ...maker)]);
+
+  beforeEach(() => {
+    made = 0;
+    phone.durationMs = 2_400_000;
+    player = new ComparePlayer(openExpoSound, phone.durationMs, { onState: (next) => (state = next) });
+    player.listen({ mode: 'after' });
+  });
+  afterEach(async () => {
+    player.close();
+    await pass(10_000);
+    expect(files.size).toBe(0);
+  });
+
+  test('a change is heard at once and unbroken, until the whole render takes over without a step', async () => {
+    await startPlaying();
+    change('new');
+    const moments = await listen(700);
+    expect(soundsOf(moments)).toEqual(['after', 'new']);
+    moments.push(...(await listen(30_000)));
+    expect([made, files.size]).toEqual([3, 1]);
+
+    const whole = { ...plainTake('after', 'whole'), matchGainDb: -6, master: { id: 'new', gainDb: 7.5 } };
+    player.setSources([plainTake('before', 'before'), whole]);
+    const levelsDb = [];
+    for (let at = 0; at < 500; at++) {
+      moments.push(...(await listen(5)));
+      levelsDb.push(gainToDb(phone.audible()[0].volume) + (heard() === 'whole' ? 7.5 : 6));
+    }
+    expectUnbroken(inTrack(moments));
+    expect(soundsOf(moments)).toEqual(['after', 'new', 'whole']);
+    expect(Math.max(...levelsDb.slice(1).map((db, at) => Math.abs(db - levelsDb[at])))).toBeLessThan(0.3);
+    expect(levelsDb.at(-1)).toBeCloseTo(1.5);
+  });
+
+  test('none is made until Play, and a seek is served by a new one on both sides', async () => {
+    player.setSources([excerpts('before', 'source'), excerpts('after', 'new')]);
+    await pass(1000);
+    expect(made).toBe(0);
+    player.play();
+    await pass(1500);
+    player.seek(1_000_000);
+    await pass(1500);
+    expect(Math.abs(inTrack(await listen(5))[0].positionMs - 1_001_250)).toBeLessThan(150);
+    player.listen({ mode: 'before' });
+    expect(soundsOf(await listen(10))).toEqual(['source']);
+  });
+
+  test.each([5000, 40_000])('a loop of %d ms goes round with no more excerpts once one holds it', async (lengthMs) => {
+    await startPlaying();
+    player.listen({ loop: { startMs: 60_000, endMs: 60_000 + lengthMs } });
+    await pass(2000);
+    change('new');
+    await pass(2000);
+    const madeSoFar = made;
+    await pass(3 * lengthMs);
+    expect([made, state.playing, heard()]).toEqual([madeSoFar, true, `new ${made}`]);
+  });
+
+  test('playback waits for an engine that falls behind, and goes on from the same place', async () => {
+    change('slow', { renderMs: 7000 });
+    player.play();
+    const moments = inTrack(await listen(20_000)).filter(({ uri }) => uri !== '');
+    expect([state.playing, moments.at(-1).uri]).toEqual([true, 'slow 2']);
+    const resumed = moments.findIndex(({ uri }) => uri === 'slow 2');
+    expect(Math.abs(moments[resumed].positionMs - moments[resumed - 1].positionMs)).toBeLessThan(130);
+  });
+
+  test('the end of the track stops and rewinds', async () => {
+    change('new');
+    player.seek(phone.durationMs - 2000);
+    player.play();
+    await pass(3000);
+    expect([state, player.positionMs]).toEqual([{ playing: false, problem: null }, 0]);
+  });
+
+  test('a failure leaves the last render playing, and is named where there is nothing else to play', async () => {
+    const failure = new EngineError('no-space', 'There is no space left.');
+    await startPlaying();
+    change('new', { failure });
+    await pass(1000);
+    expect([heard(), state.problem]).toEqual(['after', null]);
+    player.close();
+    change('new', { failure });
+    player.play();
+    await pass(1000);
+    expect(state).toEqual({ playing: false, problem: 'After could not be loaded. There is no space left.' });
+  });
 });

@@ -1,12 +1,13 @@
-import { clamp } from 'audio-engine';
+import { clamp, dbToGain } from 'audio-engine';
 
 import { Aligner } from './aligner';
 import { positionAt, standingAt, type Clock } from './clock';
 import { Lineup } from './lineup';
 import { contains, sideAt, type Listening, type Side } from './listening';
-import { matchedVolume } from './matchedLevel';
+import { handOverStepDb, matchedVolume, wholeTrackOffset, type LevelOffset } from './matchedLevel';
 import type { OpenSound } from './sound';
-import type { Reading, Take, Voice } from './voice';
+import { END_ZONE_MS, holds, type SideSource, type Take } from './take';
+import type { Reading, Voice } from './voice';
 
 export interface PlayerState {
   playing: boolean;
@@ -15,7 +16,9 @@ export interface PlayerState {
 
 interface PlayerEvents {
   onState(state: PlayerState): void;
-  onClock(clock: Clock): void;
+  onClock?(clock: Clock): void;
+  /** The take that stands for After has changed. */
+  onAfter?(take: Take | null): void;
 }
 
 const WATCH_MS = 120;
@@ -24,8 +27,7 @@ const WATCH_CLOSELY_MS = 15;
 const CLOCK_TOLERANCE_MS = 6;
 /** A timer fires late and a change of volume takes a buffer to be heard, so Split acts this much early. */
 const SPLIT_LEAD_MS = 30;
-/** The last stretch counts as the end. A loop turns before it, or iOS's own stop at the end could undo the turn. */
-const END_ZONE_MS = 40;
+const GLIDE_STEP_DB = 0.2;
 
 const SIDE_NAMES: Record<Side, string> = { before: 'Before', after: 'After' };
 const REFUSED = 'The sound could not start. End any call, then press play.';
@@ -37,6 +39,10 @@ export class ComparePlayer {
   private listening: Listening = { mode: 'before', dividerMs: 0, loop: null };
   private state: PlayerState = { playing: false, problem: null };
   private clock = standingAt(0);
+  private offsetOf: LevelOffset = wholeTrackOffset;
+  private after: Take | null = null;
+  /** What is left of the gain that hides a step in level as a whole render takes over from an excerpt. */
+  private glideDb = 0;
   /** The furthest point since the last seek, so that a clock corrected backwards cannot recross the divider. */
   private reachedMs = 0;
   /** `null` while paused, and while playback waits for its side to load. */
@@ -49,7 +55,8 @@ export class ComparePlayer {
     private readonly durationMs: number,
     private readonly events: PlayerEvents,
   ) {
-    this.lineup = new Lineup(open, {
+    this.lineup = new Lineup(open, durationMs, {
+      positionMs: () => this.positionMs,
       onLoaded: (voice) => this.admit(voice),
       onFailed: () => this.review(),
       onRefused: () => this.interrupt(REFUSED),
@@ -65,9 +72,14 @@ export class ComparePlayer {
     return positionAt(this.clock, Date.now());
   }
 
-  /** A changed take is loaded beside the one that is playing, and takes over when it is in step. */
-  setTakes(takes: Take[]): void {
-    this.lineup.setTakes(takes);
+  /** A changed side is loaded beside the one that is playing, and takes over when it is in step. */
+  setSources(sources: SideSource[]): void {
+    this.lineup.setSources(sources);
+    this.review();
+  }
+
+  setLevels(offsetOf: LevelOffset): void {
+    this.offsetOf = offsetOf;
     this.review();
   }
 
@@ -98,10 +110,10 @@ export class ComparePlayer {
     else this.restart(positionMs);
   }
 
-  /** Unloads everything. Giving it takes again makes it usable again. */
+  /** Unloads everything. Giving it sources again makes it usable again. */
   close(): void {
     this.pause();
-    this.setTakes([]);
+    this.setSources([]);
     clearTimeout(this.watchTimer);
   }
 
@@ -110,9 +122,11 @@ export class ComparePlayer {
     this.reachedMs = fromMs;
     this.heard = null;
     this.aligner.forget();
-    const canStart = this.lineup.voices.some(({ take }) => take.side === this.wantedSide());
+    this.lineup.keepUp(this.listening.loop);
+    const canStart = this.lineup.voices.some(({ take }) => take.side === this.wantedSide() && holds(take, fromMs));
     for (const voice of this.lineup.voices) {
-      if (canStart) voice.start(fromMs);
+      if (!holds(voice.take, fromMs)) voice.standAside();
+      else if (canStart) voice.start(fromMs);
       else voice.park(fromMs);
     }
     this.mix();
@@ -139,7 +153,7 @@ export class ComparePlayer {
   }
 
   private admit(voice: Voice): void {
-    if (this.isRunning()) this.aligner.join(voice);
+    if (this.isRunning()) voice.standAside();
     else this.seek(this.positionMs);
     this.review();
     this.watchIn(WATCH_CLOSELY_MS);
@@ -147,23 +161,42 @@ export class ComparePlayer {
 
   /** Brings the sound and the reported problem into line with the voices that there are now. */
   private review(): void {
-    const failed = this.lineup.missing().map(({ side }) => side);
-    const problem = failed.length > 0 ? `${SIDE_NAMES[failed[0]]} could not be loaded. Press play to try again.` : null;
+    const failures = this.lineup.failures();
+    const problem = failures
+      .map(({ side, reason }) => `${SIDE_NAMES[side]} could not be loaded. ${reason ?? 'Press play to try again.'}`)
+      .at(0);
     this.setState({ ...this.state, problem: problem ?? (this.state.problem === REFUSED ? REFUSED : null) });
+    const after = this.lineup.compared().find(({ side }) => side === 'after') ?? null;
+    if (after !== this.after) this.events.onAfter?.((this.after = after));
     if (!this.state.playing) return;
-    if (failed.includes(this.wantedSide())) this.pause();
-    else if (!this.heard || !this.lineup.voices.includes(this.heard)) this.restart(this.positionMs);
-    else this.mix();
+    const { heard, positionMs } = this;
+    if (failures.some(({ side }) => side === this.wantedSide())) this.pause();
+    else if (!heard || !this.lineup.voices.includes(heard) || !holds(heard.take, positionMs)) this.restart(positionMs);
+    else this.keepPlaying(positionMs);
+  }
+
+  /** A hidden voice runs only while the playhead is inside its take. */
+  private keepPlaying(positionMs: number): void {
+    this.lineup.keepUp(this.listening.loop);
+    for (const voice of this.lineup.voices) {
+      if (!holds(voice.take, positionMs)) voice.standAside();
+      else if (voice.phase === 'parked' && this.isRunning()) this.aligner.join(voice);
+    }
+    this.mix();
   }
 
   /** Makes the right voice the heard one, and sets a timer for the next divider or end of the loop. */
   private mix(): void {
     clearTimeout(this.boundaryTimer);
     const heard = this.lineup.current(this.wantedSide()) ?? this.heard;
-    if (heard !== this.heard) this.aligner.forget();
+    const compared = this.lineup.compared();
+    if (heard && heard !== this.heard) {
+      this.aligner.forget();
+      this.glideDb = this.heard ? -handOverStepDb(this.heard.take, heard.take, compared, this.offsetOf) : 0;
+    }
     this.heard = heard;
     // Up before down: an overlap of a moment is not heard, and a gap is.
-    heard?.setVolume(matchedVolume(heard.take, this.lineup.compared()));
+    heard?.setVolume(Math.min(1, matchedVolume(heard.take, compared, this.offsetOf) * dbToGain(this.glideDb)));
     for (const voice of this.lineup.voices) if (voice !== heard) voice.setVolume(0);
     this.lineup.retireReplaced();
     if (!this.isRunning()) return;
@@ -198,9 +231,12 @@ export class ComparePlayer {
     const lead = this.heard && readings.get(this.heard);
     // A seek between the first answer and the last has set a new clock, and outdates them.
     if (lead && clock === this.clock) this.follow(lead, readings);
+    this.glideDb -= clamp(this.glideDb, -GLIDE_STEP_DB, GLIDE_STEP_DB);
     this.review();
     if (!this.heard) return;
-    const unsettled = this.lineup.voices.some((voice) => voice.phase === 'starting' || voice.joining);
+    const unsettled = this.lineup.voices.some(
+      ({ phase, joining }) => phase === 'starting' || (phase === 'running' && joining),
+    );
     this.watchIn(unsettled ? WATCH_CLOSELY_MS : WATCH_MS);
   }
 
@@ -208,7 +244,7 @@ export class ComparePlayer {
     if (lead.motion !== 'playing' && lead.positionMs >= this.durationMs - END_ZONE_MS) return this.finish();
     const interrupted = [...readings].some(
       ([voice, { motion, positionMs }]) =>
-        voice.phase !== 'parked' && motion === 'stopped' && !this.isAtEnd(positionMs),
+        voice.phase !== 'parked' && motion === 'stopped' && !this.isAtEnd(positionMs) && holds(voice.take, positionMs),
     );
     if (interrupted) return this.stopAt(lead.positionMs);
     if (lead.motion !== 'playing') return this.setClock(standingAt(lead.positionMs));
@@ -246,7 +282,7 @@ export class ComparePlayer {
 
   private setClock(clock: Clock): void {
     this.clock = clock;
-    this.events.onClock(clock);
+    this.events.onClock?.(clock);
   }
 
   private setState(state: PlayerState): void {

@@ -1,37 +1,69 @@
-import type { BeforeFile, Render } from '@/src/storage/records';
-import { dbToGain, formatChange, formatLevel } from 'audio-engine';
+// How loud each side plays, and what the indicator says of that.
+import { dbToGain, formatChange, formatLevel, gainToDb, passageLufs, type Series, type Span } from 'audio-engine';
 
-import type { Take } from './voice';
+import type { Take } from './take';
 
 /** Under this, a difference reads as 0.0 dB. */
 const SAME_DB = 0.05;
 
-export function takesOf(before: BeforeFile | null, render: Pick<Render, 'fileUri' | 'matchGainDb'> | null): Take[] {
-  const takes: Take[] = [];
-  if (before) takes.push({ side: 'before', path: before.fileUri, offsetDb: before.gainDb });
-  if (render?.fileUri) takes.push({ side: 'after', path: render.fileUri, offsetDb: -render.matchGainDb });
-  return takes;
+export interface LevelMatch {
+  isMatched: boolean;
+  /** The source's loudness over time. */
+  source: Series;
+  /** What is being played, where that is not the whole track. */
+  loop: Span | null;
 }
 
-/** A player cannot amplify, so every take comes down to the quietest of them. */
-export function matchedVolume(take: Take, among: Take[]): number {
-  return dbToGain(Math.min(take.offsetDb, ...among.map(({ offsetDb }) => offsetDb)) - take.offsetDb);
+/** How much louder a take's file is than it should be heard. */
+export type LevelOffset = (take: Take) => number;
+
+export const wholeTrackOffset: LevelOffset = ({ gainDb, matchGainDb }) => gainDb - matchGainDb;
+
+/** What brings a side to the source's loudness in what is being played. A silent loop keeps the whole track's. */
+export function matchGainFor(
+  take: Pick<Take, 'span' | 'matchGainDb' | 'passageLufs'>,
+  { source, loop }: LevelMatch,
+): number {
+  if (!loop || !take.passageLufs) return take.matchGainDb;
+  const { span } = take;
+  const [startMs, endMs] = [Math.max(loop.startMs, span.startMs), Math.min(loop.endMs, span.endMs)];
+  const before = passageLufs(source, { startMs, endMs });
+  const after = passageLufs(take.passageLufs, { startMs: startMs - span.startMs, endMs: endMs - span.startMs });
+  return before === null || after === null ? take.matchGainDb : before - after;
 }
 
-export function describeMatch(matchGainDb: number): string {
-  const offset = `Matched level ${formatChange(matchGainDb, 'dB')}`;
-  if (Math.abs(matchGainDb) < SAME_DB) return `${offset}: both are equally loud`;
-  return `${offset}: ${matchGainDb > 0 ? 'Before' : 'After'} is turned down`;
+export function levelOffset(match: LevelMatch): LevelOffset {
+  // The player asks many times a second.
+  const known = new WeakMap<Take, number>();
+  return (take) => {
+    const offsetDb = known.get(take) ?? take.gainDb - (match.isMatched ? matchGainFor(take, match) : 0);
+    known.set(take, offsetDb);
+    return offsetDb;
+  };
 }
 
-/** Whole tracks are matched, so one passage can still be louder on one side. `null` where either side is silent. */
-export function describePassage(
-  beforeLufs: number | null,
-  afterLufs: number | null,
-  matchGainDb: number,
-): string | null {
-  if (beforeLufs === null || afterLufs === null) return null;
-  const differenceDb = afterLufs + matchGainDb - beforeLufs;
-  if (Math.abs(differenceDb) < SAME_DB) return 'In this loop both are equally loud';
-  return `In this loop After is ${formatLevel(Math.abs(differenceDb), 'dB')} ${differenceDb > 0 ? 'louder' : 'quieter'}`;
+/** A player cannot amplify, so every take comes down to the quietest of them. Before alone keeps its own level. */
+export function matchedVolume(take: Take, among: Take[], offsetOf: LevelOffset): number {
+  const takes = [take, ...among];
+  const highestDb = takes.some(({ side }) => side === 'after') ? Infinity : 0;
+  return dbToGain(Math.min(highestDb, ...takes.map(offsetOf)) - offsetOf(take));
+}
+
+/** How much louder the same sound would be heard from `to` than from `from`. */
+export function handOverStepDb(from: Take, to: Take, among: Take[], offsetOf: LevelOffset): number {
+  if (!from.master || from.master.id !== to.master?.id) return 0;
+  const others = among.filter(({ side }) => side !== to.side);
+  const volumeDb = (take: Take): number => gainToDb(matchedVolume(take, others, offsetOf));
+  return to.master.gainDb + volumeDb(to) - (from.master.gainDb + volumeDb(from));
+}
+
+/** One short line. It says "for listening", since a beginner takes a level that is turned down to be the export's. */
+export function describeMatch(matchGainDb: number, { isMatched, loop }: LevelMatch): string {
+  const isSame = Math.abs(matchGainDb) < SAME_DB;
+  if (isMatched)
+    return `Matched level ${formatChange(matchGainDb, 'dB')}, ${loop ? 'for this loop' : 'for listening'} only`;
+  const difference = isSame
+    ? 'just as loud'
+    : `${formatLevel(Math.abs(matchGainDb), 'dB')} ${matchGainDb < 0 ? 'louder' : 'quieter'}`;
+  return `Real level: After is ${difference}${loop ? ' here' : ''}`;
 }

@@ -1,14 +1,7 @@
-import type { AppPath } from '@/src/storage/files/appFiles';
+import { clamp, lengthOf } from 'audio-engine';
 
-import type { Side } from './listening';
 import type { Sound, SoundStatus } from './sound';
-
-export interface Take {
-  side: Side;
-  path: AppPath;
-  /** How much louder this file is than the source. */
-  offsetDb: number;
-}
+import type { Take } from './take';
 
 export interface Reading extends SoundStatus {
   /** When the position held, give or take `slackMs`. */
@@ -22,10 +15,13 @@ const START_LIMIT_MS = 3000;
 /** A failed player is noticed by the next reading, so a lost volume or rate needs no handling of its own. */
 const ignore = (): void => {};
 
-/** A loaded take and what it was last told to do, which tells a sound that is still seeking from one that stopped. */
+/**
+ * A loaded take and what it was last told to do, which tells a sound that is still seeking from one that stopped.
+ * Its positions are the track's, not the file's.
+ */
 export class Voice {
   phase: 'parked' | 'starting' | 'running' = 'parked';
-  /** Started on its own, and not yet close enough to the heard voice to take over from it. */
+  /** Not close enough to the heard voice to take over from it: started on its own, or waiting outside its excerpt. */
   joining = false;
   /** How long its last seek kept it from playing. */
   seekLagMs: number | null = null;
@@ -38,12 +34,14 @@ export class Voice {
     readonly take: Take,
     private readonly sound: Sound,
     private readonly onRefused: () => void,
-  ) {}
+  ) {
+    this.cue.positionMs = take.span.startMs;
+  }
 
   start(fromMs: number): void {
     const sought = this.phase !== 'parked' || this.cue.positionMs !== fromMs;
     const cue = this.recue('starting', fromMs, sought);
-    this.sound.play(sought ? fromMs : undefined).then(
+    this.sound.play(sought ? this.inFile(fromMs) : undefined).then(
       () => (cue.accepted = true),
       // A newer command makes iOS and the web reject the one that it overtook.
       () => cue === this.cue && this.onRefused(),
@@ -52,8 +50,15 @@ export class Voice {
 
   /** Also withdraws the wish to play, without which a phone resumes by itself after a call or at the next command. */
   park(atMs: number): void {
+    const isThere = this.phase === 'parked' && this.cue.positionMs === atMs;
     this.recue('parked', atMs, true);
-    this.sound.pause(atMs).catch(ignore);
+    if (!isThere) this.sound.pause(this.inFile(atMs)).catch(ignore);
+  }
+
+  /** Waits, unfit to be heard, until it is joined to the heard voice. */
+  standAside(): void {
+    if (this.phase !== 'parked') this.park(this.take.span.startMs);
+    this.joining = true;
   }
 
   setVolume(volume: number): void {
@@ -75,8 +80,9 @@ export class Voice {
     const { cue } = this;
     const { accepted } = cue;
     const askedAt = Date.now();
-    const status = await this.sound.status();
+    const answer = await this.sound.status();
     if (cue !== this.cue) return null;
+    const status = { ...answer, positionMs: this.take.span.startMs + answer.positionMs };
 
     const slackMs = (Date.now() - askedAt) / 2;
     const reading = { ...status, at: askedAt + slackMs, slackMs };
@@ -93,6 +99,11 @@ export class Voice {
   close(): void {
     this.recue('parked', 0, false);
     this.sound.close().catch(ignore);
+  }
+
+  private inFile(positionMs: number): number {
+    const { span } = this.take;
+    return clamp(positionMs - span.startMs, 0, lengthOf(span));
   }
 
   private recue(phase: Voice['phase'], positionMs: number, sought: boolean): Voice['cue'] {

@@ -1,15 +1,15 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import type { Side } from '@/src/audio/player/listening';
+import { steadyPassage, type Side } from '@/src/audio/player/listening';
 import { Button } from '@/src/components/common/Button';
 import { ButtonRow } from '@/src/components/common/ButtonRow';
 import { Dialog } from '@/src/components/common/Dialog';
 import { Label } from '@/src/components/common/Label';
+import { formatLevel, formatTime, type Span } from 'audio-engine';
 
-import { PlayButtons } from './PlayButtons';
 import { Segments } from './Segments';
-import { usePlayer } from './usePlayer';
+import { useLevelMatch, usePlayback, usePlayer } from './usePlayer';
 
 const LETTERS = ['A', 'B'] as const;
 type Letter = (typeof LETTERS)[number];
@@ -29,28 +29,40 @@ function headlineOf(pick: Preference): string {
 function adviceOf(picks: Preference[]): string {
   const forAfter = picks.filter((pick) => pick === 'after').length;
   if (picks.length > 1) return `You picked After in ${forAfter} of ${picks.length} rounds.`;
-  if (picks[0] === null) return 'On a clean recording the main change is the level, which is matched here.';
+  if (picks[0] === null) return 'The changes are slight here. Try another passage, or headphones.';
   if (picks[0] === 'before') return 'Trust your ears: try Light Polish, or ease off in Controls.';
   return 'One round can be luck, so try a few.';
 }
 
-function Listening({ afterLetter, onPick }: { afterLetter: Letter; onPick: (pick: Preference) => void }): ReactElement {
-  const { play, pause, setBlindSide } = usePlayer();
+interface ListeningProps {
+  afterLetter: Letter;
+  passage: Span;
+  onNextPassage: () => void;
+  onPick: (pick: Preference) => void;
+}
+
+function Listening({ afterLetter, passage, onNextPassage, onPick }: ListeningProps): ReactElement {
+  const { play, pause, setBlind } = usePlayer();
+  const { playing } = usePlayback();
+  const offsetDb = Math.abs(useLevelMatch()?.matchGainDb ?? 0);
   const [letter, setLetter] = useState<Letter>('A');
   const [heardBoth, setHeardBoth] = useState(false);
   const sideOf = (choice: Letter): Side => (choice === afterLetter ? 'after' : 'before');
 
+  const side = sideOf(letter);
   useEffect(() => {
-    setBlindSide(afterLetter === 'A' ? 'after' : 'before');
+    setBlind({ side, passage });
     play();
-    return () => {
+  }, [passage, play, setBlind, side]);
+  useEffect(
+    () => () => {
       pause();
-      setBlindSide(null);
-    };
-  }, [afterLetter, pause, play, setBlindSide]);
+      setBlind(null);
+    },
+    [pause, setBlind],
+  );
 
   const listenTo = (choice: Letter): void => {
-    setBlindSide(sideOf(choice));
     play();
     setLetter(choice);
     if (choice === 'B') setHeardBoth(true);
@@ -58,7 +70,10 @@ function Listening({ afterLetter, onPick }: { afterLetter: Letter; onPick: (pick
   return (
     <>
       <Label look="secondary" centered>
-        One is Before and one is After, equally loud. Listen to both, then pick.
+        One is Before and one is After. Listen to both, then pick.
+      </Label>
+      <Label look="footnote" color="mutedInk" centered figures testID="blind-match">
+        {`${formatTime(passage.startMs)}–${formatTime(passage.endMs)}, made equally loud by ${formatLevel(offsetDb, 'dB')}`}
       </Label>
       <Segments
         label="Version"
@@ -66,7 +81,10 @@ function Listening({ afterLetter, onPick }: { afterLetter: Letter; onPick: (pick
         value={letter}
         onChange={listenTo}
       />
-      <PlayButtons gap={14} />
+      <ButtonRow>
+        <Button kind="plain" title={playing ? 'Pause' : 'Play'} onPress={playing ? pause : play} />
+        <Button kind="plain" title="Next passage" onPress={onNextPassage} />
+      </ButtonRow>
       <ButtonRow>
         {LETTERS.map((choice) => (
           <Button
@@ -83,6 +101,17 @@ function Listening({ afterLetter, onPick }: { afterLetter: Letter; onPick: (pick
 }
 
 function Rounds({ onClose }: { onClose: () => void }): ReactElement {
+  const { playlist, positionMs, durationMs } = usePlayer();
+  const { loop, looping } = usePlayback();
+  const passageFrom = (fromMs: number): Span =>
+    playlist?.render
+      ? steadyPassage(playlist.report, playlist.render.after, fromMs)
+      : { startMs: 0, endMs: durationMs };
+  const [passage, setPassage] = useState(() => (looping && loop ? loop : passageFrom(positionMs())));
+  const nextPassage = (): void => {
+    const next = passageFrom(passage.endMs);
+    setPassage(next.startMs > passage.startMs ? next : passageFrom(0));
+  };
   const [afterLetter, setAfterLetter] = useState(drawAfterLetter);
   const [picks, setPicks] = useState<Preference[]>([]);
   const [revealed, setRevealed] = useState(false);
@@ -99,7 +128,7 @@ function Rounds({ onClose }: { onClose: () => void }): ReactElement {
   if (!revealed) {
     return (
       <>
-        <Listening afterLetter={afterLetter} onPick={reveal} />
+        <Listening afterLetter={afterLetter} passage={passage} onNextPassage={nextPassage} onPick={reveal} />
         <Button kind="plain" title="Close" onPress={onClose} />
       </>
     );

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CompareMode } from '@/src/audio/player/listening';
-import { describeMatch } from '@/src/audio/player/matchedLevel';
 import { Icon } from '@/src/components/common/Icon';
 import { Label } from '@/src/components/common/Label';
 import { Tappable, type TappableProps } from '@/src/components/common/Tappable';
@@ -15,7 +14,7 @@ import { nothingToClean } from 'audio-engine';
 
 import { BlindCheck } from './BlindCheck';
 import { Segments, type Segment } from './Segments';
-import { useComparison, usePlayback, usePlayer } from './usePlayer';
+import { useComparison, useLevelMatch, usePlayback, usePlayer } from './usePlayer';
 
 /** Two lines of the level's text fit their row up to this size. */
 const LINE_TEXT_SCALE = 1.2;
@@ -75,11 +74,10 @@ function BlindTool(): ReactElement {
 }
 
 /** Says how the two sides' levels stand, or why there is nothing to compare yet. */
-function LevelLine({ view: { report, render } }: { view: ProjectView }): ReactElement {
+function LevelLine({ view: { report } }: { view: ProjectView }): ReactElement {
   const { problem } = usePlayback();
-  const text = render
-    ? describeMatch(render.matchGainDb)
-    : report && !nothingToClean(report) && 'Run Auto Wash to hear the difference';
+  const match = useLevelMatch();
+  const text = match ? match.text : report && !nothingToClean(report) && 'Run Auto Wash to hear the difference';
   return (
     <View role={problem ? 'alert' : undefined} style={styles.line}>
       <Label

@@ -1,3 +1,4 @@
+import type { SavedListening } from '@/src/storage/records';
 import type { Store } from '@reduxjs/toolkit';
 
 import type { ComparePlayer } from '@/src/audio/player/comparePlayer';
@@ -16,7 +17,12 @@ export interface PlayerControls {
   /** Stays inside the loop. */
   skip(byMs: number): void;
   setMode(mode: CompareMode): void;
-  setBlindSide(side: Side | null): void;
+  setMatched(isMatched: boolean): void;
+  setBlind(blind: Comparison['blind']): void;
+  /** Pauses the track, for a card to play what was removed from `span`. */
+  solo(key: string, span: Span): void;
+  endSolo(key: string): void;
+  positionMs(): number;
   /** Is heard at once and renders nothing, for the course of a drag. */
   previewDivider(dividerMs: number): void;
   setDivider(dividerMs: number): void;
@@ -35,24 +41,51 @@ interface Session {
   projectId: string;
   durationMs: number;
   onSeek(): void;
+  /** Keeps a choice with the project. */
+  save(change: Partial<SavedListening>): void;
 }
 
 const FIRST_LOOP_MS = 8000;
 /** Long enough for the next screen to take hold as the last one lets go. */
 const HANDOVER_MS = 250;
 
+/** The passage that playback goes round. */
+export function loopOf({ blind }: Comparison, { loop, looping }: Playback): Span | null {
+  return blind?.passage ?? (looping ? loop : null);
+}
+
 /** Each control tells the player first and the store second, so that the sound never waits for a render. */
-export function createPlayerControls({ player, store, projectId, durationMs, onSeek }: Session): PlayerControls {
+export function createPlayerControls({ player, store, projectId, durationMs, onSeek, save }: Session): PlayerControls {
   const playback = (): Playback => selectPlayback(store.getState(), projectId);
 
   const changeComparison = (change: Partial<Comparison>): void => {
-    const { mode, blindSide, dividerShare } = { ...selectComparison(store.getState(), projectId), ...change };
-    player.listen({ mode: blindSide ?? mode, dividerMs: dividerShare * durationMs });
+    const next = { ...selectComparison(store.getState(), projectId), ...change };
+    player.listen({
+      mode: next.blind?.side ?? next.mode,
+      dividerMs: next.dividerShare * durationMs,
+      loop: loopOf(next, playback()),
+    });
     store.dispatch(comparisonChanged({ projectId, ...change }));
+  };
+  const choose = (change: Partial<Pick<Comparison, 'mode' | 'dividerShare'>>): void => {
+    changeComparison(change);
+    save(change);
   };
   const changeLoop = (loop: Span | null, looping: boolean): void => {
     player.listen({ loop: looping ? loop : null });
     store.dispatch(playbackChanged({ projectId, loop, looping }));
+    save({ loop, looping });
+  };
+  const setSolo = (soloed: Playback['soloed']): void => {
+    if (soloed !== playback().soloed) store.dispatch(playbackChanged({ projectId, soloed }));
+  };
+  const play = (): void => {
+    setSolo(null);
+    player.play();
+  };
+  const pause = (): void => {
+    setSolo(null);
+    player.pause();
   };
   const seekTo = (positionMs: number): void => {
     const { loop, looping } = playback();
@@ -63,18 +96,27 @@ export function createPlayerControls({ player, store, projectId, durationMs, onS
 
   let holders = 0;
   return {
-    play: () => player.play(),
-    pause: () => player.pause(),
+    play,
+    pause,
+    positionMs: () => player.positionMs,
+    solo: (key, span) => {
+      player.pause();
+      setSolo({ key, span });
+    },
+    endSolo: (key) => {
+      if (playback().soloed?.key === key) setSolo(null);
+    },
     seekTo,
     skip: (byMs) => {
       const { loop, looping } = playback();
       const targetMs = player.positionMs + byMs;
       seekTo(loop && looping && !contains(loop, targetMs) ? loop.startMs : targetMs);
     },
-    setMode: (mode) => changeComparison({ mode }),
-    setBlindSide: (blindSide) => changeComparison({ blindSide }),
+    setMode: (mode) => choose({ mode }),
+    setMatched: (isMatched) => changeComparison({ isMatched }),
+    setBlind: (blind) => changeComparison({ blind }),
     previewDivider: (dividerMs) => player.listen({ dividerMs }),
-    setDivider: (dividerMs) => changeComparison({ dividerShare: clamp(dividerMs / durationMs, 0, 1) }),
+    setDivider: (dividerMs) => choose({ dividerShare: clamp(dividerMs / durationMs, 0, 1) }),
     setLoop: (loop) => changeLoop(loop, true),
     toggleLoop: () => {
       const { loop, looping } = playback();
@@ -88,21 +130,22 @@ export function createPlayerControls({ player, store, projectId, durationMs, onS
       const loop = loopAround({ startMs, endMs }, durationMs);
       changeLoop(loop, true);
       seekTo(loop.startMs);
-      player.play();
+      play();
     },
     holdOpen: () => {
       holders++;
       return () => {
         holders--;
-        setTimeout(() => holders === 0 && player.pause(), HANDOVER_MS);
+        setTimeout(() => holders === 0 && pause(), HANDOVER_MS);
       };
     },
   };
 }
 
-/** Gives a new player what the store remembers of its project. */
-export function restoreListening({ player, store, projectId, durationMs }: Omit<Session, 'onSeek'>): void {
-  const { mode, dividerShare } = selectComparison(store.getState(), projectId);
-  const { loop, looping } = selectPlayback(store.getState(), projectId);
+/** Gives a new player, and the store, what was kept with the project. */
+export function restoreListening({ player, store, projectId, durationMs }: Session, saved: SavedListening): void {
+  const { mode, dividerShare, loop, looping } = saved;
   player.listen({ mode, dividerMs: dividerShare * durationMs, loop: looping ? loop : null });
+  store.dispatch(comparisonChanged({ projectId, mode, dividerShare, isMatched: true, blind: null }));
+  store.dispatch(playbackChanged({ projectId, loop, looping, soloed: null }));
 }

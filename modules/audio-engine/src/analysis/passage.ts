@@ -1,16 +1,16 @@
-import { lufsToPower, powerToLufs } from '../dsp/loudnessScale';
-import type { TrackProfile } from '../model/analysis';
+import { gatedLufs, lufsToPower, STEPS_PER_SECOND } from '../dsp/loudnessScale';
+import type { Series } from '../model/analysis';
+import { lengthOf, type Span } from '../model/span';
 
-/** The ungated loudness between two times; `null` for silence. A window that is partly inside counts in part. */
-export function passageLufs({ detail }: TrackProfile, startMs: number, endMs: number): number | null {
-  const { stepMs, values } = detail.passageLufs;
-  let energy = 0;
-  let coveredMs = 0;
-  for (let at = Math.max(0, Math.floor(startMs / stepMs)); at < values.length && at * stepMs < endMs; at++) {
-    const insideMs = Math.min(endMs, (at + 1) * stepMs) - Math.max(startMs, at * stepMs);
-    const lufs = values[at];
-    if (lufs !== null) energy += insideMs * lufsToPower(lufs);
-    coveredMs += insideMs;
-  }
-  return coveredMs > 0 ? powerToLufs(energy / coveredMs) : null;
+/** A longer passage is read in longer steps, which keeps this quick on a phone. */
+const MOST_STEPS = 3600;
+
+/** The loudness of a passage, gated as a whole track's is; `null` for silence. */
+export function passageLufs({ stepMs, values }: Series, span: Span): number | null {
+  const steps = Math.min(MOST_STEPS, Math.round((lengthOf(span) * STEPS_PER_SECOND) / 1000));
+  const powers = Array.from({ length: steps }, (_, at) => {
+    const lufs = values[Math.floor((span.startMs + ((at + 0.5) * lengthOf(span)) / steps) / stepMs)] ?? null;
+    return lufs === null ? 0 : lufsToPower(lufs);
+  });
+  return gatedLufs(powers);
 }
