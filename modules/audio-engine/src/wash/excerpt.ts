@@ -1,7 +1,8 @@
 // A few seconds of a track for the player, made in a time that does not grow with the track.
+import { beforeGainDb } from './findings';
 import { predictSolution } from './loudness/montage';
 import { goalOf } from './loudness/solve';
-import { amplified, beforeGainDb, matchGainDb, playableOf, writePlayable } from './playable';
+import { amplified, matchGainDb, playableOf, writePlayable } from './playable';
 import { Premaster } from './premaster';
 import { reported } from './reported';
 import { passageSeries } from '../analysis/level/levels';
@@ -55,7 +56,8 @@ function compressorPreRollMs(profile: TrackProfile, startMs: number): number {
   const soundLufs = (profile.analysis.integratedLufs ?? 0) - SOUND_LU;
   let backMs = 0;
   for (let soundMs = 0; soundMs < COMPRESSOR_PRE_ROLL_MS && backMs < LONGEST_PRE_ROLL_MS; backMs += PRE_ROLL_STEP_MS) {
-    const lufs = passageLufs(profile, startMs - backMs - PRE_ROLL_STEP_MS, startMs - backMs);
+    const endMs = startMs - backMs;
+    const lufs = passageLufs(profile.detail.passageLufs, { startMs: endMs - PRE_ROLL_STEP_MS, endMs });
     if (lufs !== null && lufs > soundLufs) soundMs += PRE_ROLL_STEP_MS;
   }
   return backMs;
@@ -145,7 +147,7 @@ async function removedAudio(stage: StageId, work: Work): Promise<ExcerptAudio> {
   return {
     blocks: amplified(audio.blocks(0), gainDb),
     gainDb,
-    matchGainDb: Math.min(0, sourceLufs - REMOVED_RMS_DB),
+    matchGainDb: Math.min(0, sourceLufs + beforeGainDb(request.profile) - REMOVED_RMS_DB),
     isSilent,
   };
 }

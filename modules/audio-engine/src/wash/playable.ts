@@ -7,15 +7,10 @@ import type { TrackProfile } from '../model/analysis';
 import type { JobProgress } from '../model/engine';
 import type { SourceInfo } from '../model/source';
 import type { Block, FilePorts } from '../ports';
+import { playableRate } from './findings';
 import { reported } from './reported';
 
 const BYTES_PER_SAMPLE = 2;
-
-/** The source's own rate where every system player takes it, so that Before and After line up sample for sample. */
-function playableRate(sampleRate: number): number {
-  if (sampleRate >= 8000 && sampleRate <= 96_000) return sampleRate;
-  return sampleRate % 44_100 === 0 ? 44_100 : 48_000;
-}
 
 /** The file that the player gets for this source, as After or as a copy of Before. */
 export function playableOf(source: SourceInfo): SourceInfo {
@@ -24,14 +19,6 @@ export function playableOf(source: SourceInfo): SourceInfo {
   const bytes = frames * source.channels * BYTES_PER_SAMPLE;
   const sizes = { frames, sizeBytes: bytes, audioBytes: bytes };
   return { ...source, ...sizes, format: 'wav', codec: 'pcm-s16', sampleRate, notices: [], playsAsIs: true };
-}
-
-/** Turns a source that peaks above full scale down to it. */
-export function beforeGainDb({ source, analysis }: TrackProfile): number {
-  // Resampling can put a sample on any of the peaks between the old ones.
-  const peakDb =
-    playableRate(source.sampleRate) === source.sampleRate ? analysis.samplePeakDbfs : analysis.truePeakDbtp;
-  return peakDb !== null && peakDb > 0 ? -peakDb : 0;
 }
 
 /** Brings a result that measures `lufs` to the loudness of its source. */

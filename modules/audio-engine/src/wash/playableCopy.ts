@@ -3,7 +3,8 @@ import type { Track } from '../formats/track';
 import type { Job } from '../job';
 import type { PlayableCopy, PlayableCopyRequest } from '../model/render';
 import type { FilePorts } from '../ports';
-import { amplified, beforeGainDb, playableOf, writePlayable } from './playable';
+import { beforeGainDb } from './findings';
+import { amplified, playableOf, writePlayable } from './playable';
 
 /** Writes the source as it is, at the rate of its After, in a form that every system player takes. */
 export async function copyPlayable(

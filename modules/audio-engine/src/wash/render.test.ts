@@ -80,3 +80,12 @@ test('the copy of a source above full scale is turned down instead of clipped', 
   const [left] = wavIn(files, 'out.wav').channels;
   audio.channels[0].forEach((sample, at) => assertNear(left[at], sample * 10 ** (gainDb / 20), 1e-4));
 });
+
+test('the copy of a faint source is raised until it can be heard, as far as its peaks allow', async () => {
+  const audio = songAt(44100, -55);
+  const gainOf = async () =>
+    (await copyPlayable(trackOf(audio), requestFor(audio), new MemoryFiles(), new Job())).gainDb;
+  assertNear(reportOf(audio).analysis.integratedLufs + (await gainOf()), -20, 0.01);
+  audio.channels[0][5000] = 0.1;
+  assertNear(await gainOf(), 20, 0.01);
+});

@@ -35,7 +35,9 @@ function cutsOf(profile: TrackProfile): IndexRange[] {
   const ranked = Array.from({ length: Math.floor(frames / length) }, (_, at) => ({
     start: at * length,
     end: (at + 1) * length,
-    power: lufsToPower(passageLufs(profile, at * CUT_MS, (at + 1) * CUT_MS) ?? -Infinity),
+    power: lufsToPower(
+      passageLufs(profile.detail.passageLufs, { startMs: at * CUT_MS, endMs: (at + 1) * CUT_MS }) ?? -Infinity,
+    ),
   })).sort((a, b) => a.power - b.power);
   return Array.from({ length: CUTS }, (_, at) => {
     const group = ranked.slice((at * ranked.length) / CUTS, ((at + 1) * ranked.length) / CUTS);
