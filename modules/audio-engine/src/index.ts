@@ -30,5 +30,6 @@ export * from './model/span';
 export * from './model/waveform';
 export * from './model/wording';
 export * from './verify/verifyExport';
+export { playsAsItIs } from './wash/findings';
 export * from './wash/plan';
 export * from './wash/summary';
