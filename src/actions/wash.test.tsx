@@ -207,6 +207,16 @@ describe('repairs', () => {
     expect(render.mock.calls[0][1]).toMatchObject({ presetId: 'voice-clean', repairs: ['hum', 'noise'] });
   });
 
+  test('can be switched before the first render, without starting it', async () => {
+    const id = await app.imported();
+    await app.setRepair(id, 'noise', false);
+    expect(status()).toBe('ready');
+    app.engine.hold('render');
+    void app.autoWash(id);
+    await app.cancelJob(id);
+    expect((await app.view(id)).recipe.repairs).toEqual(['hum']);
+  });
+
   test('stay off under every preset, in the export, and after a restart', async () => {
     const id = await app.washed();
     await app.setRepair(id, 'hum', false);

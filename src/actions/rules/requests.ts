@@ -78,15 +78,20 @@ function asked(state: ProjectState, steps: Partial<Pending>): ProjectState {
 /** Replaces any change that is still pending, and keeps that one's way back. */
 function askForSetup(state: ProjectState, change: Partial<Setup>, render: Pending['render']): ProjectState {
   const changed = withSetup(state, { ...setupOf(state), ...change });
-  const previous = state.pending.previous ?? setupOf(state);
-  return asked(changed, { analyze: needsAnalysis(changed), render, previous });
+  const analyze = needsAnalysis(changed);
+  const previous = analyze || render ? (state.pending.previous ?? setupOf(state)) : null;
+  return asked(changed, { analyze, render, previous });
+}
+
+/** For a change that is heard only in a result, and so does not start a project's first render. */
+function again(state: ProjectState, render: Pending['render']): Pending['render'] {
+  return state.render || state.pending.render ? render : null;
 }
 
 /** The chain aims by the analysis, so a result is rendered again even where its controls stay. */
 export function askForContent(state: ProjectState, correction: Content): ProjectState {
   if (correction === (state.correction ?? state.report?.content)) return state;
-  if (!state.render && !state.pending.render) return askForSetup(state, { correction }, null);
-  return askForSetup(state, { correction }, state.chain.source === 'auto' ? 'wash' : 'render');
+  return askForSetup(state, { correction }, again(state, state.chain.source === 'auto' ? 'wash' : 'render'));
 }
 
 /** Hand-set sliders are kept for Undo however many presets are tried after them. */
@@ -98,14 +103,19 @@ export function askForPreset(state: ProjectState, presetId: PresetId): ProjectSt
   return askForSetup(state, { ...change, repairSwitches: { ...repairSwitches, byDefault: true } }, 'wash');
 }
 
-export function askForChain(state: ProjectState, chain: ChainSettings, presetId = state.project.presetId): ProjectState {
+export function askForChain(
+  state: ProjectState,
+  chain: ChainSettings,
+  presetId = state.project.presetId,
+): ProjectState {
   return askForSetup(state, { presetId, chain, handSet: null }, 'render');
 }
 
 export function askForRepair(state: ProjectState, repair: RepairId, isOn: boolean): ProjectState {
   const { byDefault, switched } = state.repairSwitches;
   if (isOn === (switched[repair] ?? byDefault)) return state;
-  return askForSetup(state, { repairSwitches: { byDefault, switched: { ...switched, [repair]: isOn } } }, 'render');
+  const repairSwitches = { byDefault, switched: { ...switched, [repair]: isOn } };
+  return askForSetup(state, { repairSwitches }, again(state, 'render'));
 }
 
 /** A second tap while an export is under way asks for nothing more. */
