@@ -16,10 +16,13 @@ export const appEngine = Object.assign(new StandInEngine(copyFile), {
 const analyze = appEngine.analyze.bind(appEngine);
 appEngine.analyze = async (...args) => {
   const report = await analyze(...args);
-  return { ...report, issues: [...report.issues, ...appEngine.repairs.map((repair) => ({ ...report.issues[0], repair }))] };
+  return {
+    ...report,
+    issues: [...report.issues, ...appEngine.repairs.map((repair) => ({ ...report.issues[0], repair }))],
+  };
 };
 
-for (const call of ['probe', 'analyze', 'render', 'copyPlayable', 'encode', 'measure'] as const) {
+for (const call of ['probe', 'analyze', 'render', 'renderExcerpt', 'copyPlayable', 'encode', 'measure'] as const) {
   const run = appEngine[call].bind(appEngine) as (...args: unknown[]) => Promise<never>;
   appEngine[call] = async (...args: unknown[]) => {
     await gate(`engine ${call}`);
