@@ -1,11 +1,8 @@
 import { projectsDeleted } from '@/src/state/librarySlice';
 import { store } from '@/src/state/store';
-import type { AppPath } from '@/src/storage/files/appFiles';
-import { PREVIEWS } from '@/src/storage/paths';
 import type { SavedListening } from '@/src/storage/records';
-import { discard } from '@/src/storage/strayFiles';
+import { discard, makingRoom } from '@/src/storage/strayFiles';
 import { eraseProjects } from '@/src/storage/writeProjects';
-import { EngineError } from 'audio-engine';
 
 import { cancelImports } from './importing';
 import type { Change } from './jobs/OpenProject';
@@ -27,7 +24,7 @@ export async function openProject(id: string): Promise<void> {
   await usingProject(id, async (open) => {
     for (const path of await missingPreviews(open.state)) await open.forgetPreview(path);
     if (open.state.render) await remember(id, (state) => withProject(state, { usedAt: new Date().toISOString() }));
-    await ask(open, (state) => state);
+    await ask(open, (state) => state, { mustBeSaved: false });
   }).catch(() => {});
 }
 
@@ -35,9 +32,9 @@ export function saveListening(id: string, change: Partial<SavedListening>): Prom
   return remember(id, (state) => ({ ...state, listening: { ...state.listening, ...change } }));
 }
 
-/** Also dismisses an error. */
+/** Also dismisses an error, which has to work on the full disk that may have caused it. */
 export function cancelJob(id: string): Promise<void> {
-  return askProject(id, cancelled);
+  return askProject(id, cancelled, { mustBeSaved: false });
 }
 
 /** Repeats the step that failed. Resolves with the export's id if that step was an export. */
@@ -51,20 +48,9 @@ export async function renameProject(id: string, typed: string): Promise<void> {
   await usingProject(id, (open) => open.commit((state) => edited(state, { name })));
 }
 
-/** Deleting rows takes a little space itself. On a full disk the previews, which can be made again, give it up. */
-async function eraseMakingRoom(ids: string[]): Promise<AppPath[]> {
-  try {
-    return await eraseProjects(ids);
-  } catch (error) {
-    if (!(error instanceof EngineError && error.code === 'no-space')) throw error;
-    await discard(PREVIEWS);
-    return eraseProjects(ids);
-  }
-}
-
 /** The rows go first: a kill then leaves stray files for the sweep, never a project without its audio. */
 async function deleteProjects(ids: string[]): Promise<void> {
-  const paths = await eraseMakingRoom(ids);
+  const paths = await makingRoom(() => eraseProjects(ids));
   const forgotten = await forgetProjects(ids);
   store.dispatch(projectsDeleted(ids));
   await Promise.all(forgotten.map(stopJobs));

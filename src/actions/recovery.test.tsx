@@ -164,6 +164,16 @@ describe('on a full disk', () => {
     expect((await launchApp().view(id)).render.recipe.controls).toEqual(PRESETS['deep-clean'].base);
   });
 
+  test('Dismiss takes the change back, and the error does not return', async () => {
+    const app = freshApp();
+    const id = await app.washed();
+    fillDisk();
+    await app.choosePreset(id, 'deep-clean');
+    await app.cancelJob(id);
+    await app.openProject(id);
+    expect(app.projects()[0]).toMatchObject({ status: 'processed', presetId: 'auto' });
+  });
+
   test("SQLite's own refusal is named, and the last good state stays", async () => {
     const app = freshApp();
     const id = await app.washed();

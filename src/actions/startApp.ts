@@ -5,14 +5,15 @@ import { libraryLoaded } from '@/src/state/librarySlice';
 import { store } from '@/src/state/store';
 import { readProjectHeads } from '@/src/storage/readProjects';
 import { readSettings, refreshPresets } from '@/src/storage/settingsRows';
-import { sweepStrayFiles } from '@/src/storage/strayFiles';
+import { makingRoom, sweepStrayFiles } from '@/src/storage/strayFiles';
 
 import { recovered } from './rules/status';
 
 let started: Promise<void> | undefined;
 
 async function start(): Promise<void> {
-  await refreshPresets();
+  // The first start after an update writes: it migrates the database, and stores the presets that have changed.
+  await makingRoom(refreshPresets);
   const projects = (await readProjectHeads()).map((head) => recovered(head).project);
   store.dispatch(libraryLoaded({ projects, settings: await readSettings() }));
   // Stray files cost only space, so a sweep that fails is left to the next start.

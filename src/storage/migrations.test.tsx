@@ -22,8 +22,14 @@ function installVersion1() {
   return Object.fromEntries(
     rows('SELECT * FROM projects').map((project) => {
       const [{ projectId, source, ...controls }] = rows('SELECT * FROM chainSettings WHERE projectId = ?', project.id);
-      const exports = rows('SELECT * FROM exportRecords JOIN verifications ON exportId = id WHERE projectId = ? ORDER BY position DESC', projectId);
-      const ticks = rows(`SELECT key, state FROM releaseItems WHERE projectId = ? AND (NOT auto OR state = 'dismissed')`, projectId);
+      const exports = rows(
+        'SELECT * FROM exportRecords JOIN verifications ON exportId = id WHERE projectId = ? ORDER BY position DESC',
+        projectId,
+      );
+      const ticks = rows(
+        `SELECT key, state FROM releaseItems WHERE projectId = ? AND (NOT auto OR state = 'dismissed')`,
+        projectId,
+      );
       return [project.name, { ...project, chain: { source, controls }, exports, ticks }];
     }),
   );
@@ -42,11 +48,16 @@ describe('of a version 1 database', () => {
 
   test('the Library, the settings and the queued reports open with no analysis', async () => {
     const app = launchApp();
-    expect(await app.currentSettings()).toMatchObject({ defaultPresetId: 'natural-master', defaultFormat: 'm4a', crashReports: false });
+    expect(await app.currentSettings()).toMatchObject({
+      defaultPresetId: 'natural-master',
+      defaultFormat: 'm4a',
+      crashReports: false,
+    });
     expect(await jest.requireActual('./reportRows').listReports()).toMatchObject([{ failure: 'unreachable' }]);
     await app.renameProject(stored['Corrected'].id, 'Corrected');
     expect(app.projects()).toHaveLength(9);
-    for (const { name, status } of app.projects()) expect(status).toBe(/^Cut off/.test(name) ? 'error' : stored[name].status);
+    for (const { name, status } of app.projects())
+      expect(status).toBe(/^Cut off/.test(name) ? 'error' : stored[name].status);
     expect(app.calls()).toEqual([]);
   });
 
@@ -66,12 +77,19 @@ describe('of a version 1 database', () => {
 
     const { app: next, view } = await opened(id);
     expect(next.calls()).toEqual([]);
-    expect(view).toMatchObject({ project: { name, status, presetId, updatedAt }, chain, recipe: { content, repairs: [] } });
+    expect(view).toMatchObject({
+      project: { name, status, presetId, updatedAt },
+      chain,
+      recipe: { content, repairs: [] },
+    });
     expect(view.render?.recipe).toEqual(calls.includes('render') ? view.recipe : undefined);
     expect(view.releaseItems).toEqual(expect.arrayContaining(ticks.map((tick) => expect.objectContaining(tick))));
     expect(view.exports).toMatchObject(
       exports.map(({ fileUri, fileName, sizeBytes, createdAt, metadata, controls, overall, summary, checks }) => ({
-        fileUri, fileName, sizeBytes, createdAt,
+        fileUri,
+        fileName,
+        sizeBytes,
+        createdAt,
         metadata: JSON.parse(metadata),
         recipe: { presetId, content, controls: JSON.parse(controls), repairs: [] },
         verification: { overall, summary, checks: JSON.parse(checks) },
@@ -83,7 +101,8 @@ describe('of a version 1 database', () => {
   test.each(['Never washed', 'Corrected'])('“%s” gets no repair until Auto Wash is run on it', async (name) => {
     const { id } = stored[name];
     const { app } = await opened(id);
-    const repairsUnder = (presetId) => app.choosePreset(id, presetId).then(async () => (await app.view(id)).render.recipe.repairs);
+    const repairsUnder = (presetId) =>
+      app.choosePreset(id, presetId).then(async () => (await app.view(id)).render.recipe.repairs);
     expect(await repairsUnder('deep-clean')).toEqual([]);
     expect(await repairsUnder('auto')).toEqual(['hum']);
     expect(await repairsUnder('deep-clean')).toEqual(['hum']);
@@ -93,7 +112,10 @@ describe('of a version 1 database', () => {
     ['Cut off in its analysis', { project: { status: 'ready' } }],
     ['Cut off in a render', { render: { recipe: { presetId: 'deep-clean', repairs: [] } } }],
     ['Cut off in a correction', { render: { lufs: -16, recipe: { content: 'speech' } } }],
-    ['Cut off in an export', { project: { status: 'exported' }, exports: [{ fileName: 'Teaser.wav', sampleRate: 48000 }] }],
+    [
+      'Cut off in an export',
+      { project: { status: 'exported' }, exports: [{ fileName: 'Teaser.wav', sampleRate: 48000 }] },
+    ],
     ['Out of space', { render: { tuning: { length: 9 }, recipe: { repairs: ['hum'] } } }],
   ])('“%s” waits for Retry, which finishes it', async (name, finished) => {
     const { id } = stored[name];
@@ -110,6 +132,16 @@ describe('of a version 1 database', () => {
     await app.retryProject(id);
     await app.cancelJob(id);
     expect((await opened(id)).view.render.recipe.presetId).toBe('light-polish');
+  });
+
+  test('the previews make room for the migration on a full disk', async () => {
+    const app = launchApp();
+    device.intercept = (operation) => {
+      const isFull = filesOnDevice().some((path) => path.startsWith('cache/'));
+      if (isFull && operation.startsWith('sql')) throw new Error('database or disk is full');
+    };
+    await app.startApp();
+    expect(app.projects()).toHaveLength(9);
   });
 
   test('damaged JSON does not stop the migration, and no export is lost', async () => {

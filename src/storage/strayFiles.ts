@@ -1,12 +1,25 @@
+import { EngineError } from 'audio-engine';
+
 import { read } from './database';
 import type { AppPath } from './files/appFiles';
 import { deviceFiles } from './files/deviceFiles';
-import { PROJECT_FOLDERS, WORK } from './paths';
+import { PREVIEWS, PROJECT_FOLDERS, WORK } from './paths';
 import { ownedPaths } from './readProjects';
 
 /** Removes what no record owns. It never fails: what it cannot remove, the next start's sweep does. */
 export async function discard(path: AppPath): Promise<void> {
   await deviceFiles.remove(path).catch(() => {});
+}
+
+/** For a write without which a full disk could never be cleared. The previews, which can be made again, give it room. */
+export async function makingRoom<T>(write: () => Promise<T>): Promise<T> {
+  try {
+    return await write();
+  } catch (error) {
+    if (!(error instanceof EngineError && error.code === 'no-space')) throw error;
+    await discard(PREVIEWS);
+    return write();
+  }
 }
 
 /** Removes all that a kill left behind. Call it only while no job runs. */

@@ -14,6 +14,10 @@ import { derived, withError } from '../rules/status';
 
 export type Change = (state: ProjectState) => ProjectState;
 
+export interface RequestOptions {
+  mustBeSaved?: boolean;
+}
+
 /** A project in memory: what the screens show, and how much of that the database has. */
 export class OpenProject {
   private readonly saving = new Mutex();
@@ -41,14 +45,14 @@ export class OpenProject {
 
   /**
    * For what the user asks: shown at once, and saved together with whatever follows it in a burst. A failed save
-   * keeps the change and sets the error, and Retry saves it again.
+   * keeps the change and, where it `mustBeSaved`, sets the error, so that Retry saves it again.
    */
-  async request(change: Change): Promise<void> {
+  async request(change: Change, { mustBeSaved = true }: RequestOptions = {}): Promise<void> {
     this.show(change(this.shown));
     try {
       await this.commit((state) => state);
     } catch (error) {
-      await this.fail(error);
+      if (mustBeSaved) await this.fail(error);
     }
   }
 

@@ -4,7 +4,7 @@ import { store } from '@/src/state/store';
 import type { JobProgress } from 'audio-engine';
 
 import { aheadOfPreviews, stopPreviews, wantPreviews } from './idleWork';
-import type { Change, OpenProject } from './OpenProject';
+import type { Change, OpenProject, RequestOptions } from './OpenProject';
 import { usingProject } from './openProjects';
 import { performStep } from './performStep';
 import { askForLost } from '../rules/requests';
@@ -20,7 +20,9 @@ const running = new WeakMap<OpenProject, { step: JobStep; controller: AbortContr
 function showJob({ state, isGone }: OpenProject): void {
   const { id } = state.project;
   const step = isGone ? null : nextStep(state);
-  store.dispatch(step ? jobStarted({ id, kind: step.kind, tuning: step.kind === 'wash' ? tuningOf(step) : null }) : jobEnded(id));
+  store.dispatch(
+    step ? jobStarted({ id, kind: step.kind, tuning: step.kind === 'wash' ? tuningOf(step) : null }) : jobEnded(id),
+  );
 }
 
 /** Passes on every new stage and round, and only as many fractions as a progress bar needs. */
@@ -67,8 +69,8 @@ export async function runJobs(open: OpenProject): Promise<void> {
 }
 
 /** Applies what the user asked for, stops a step that this makes pointless, and runs what is then needed. */
-export async function ask(open: OpenProject, change: Change): Promise<void> {
-  const saved = open.request((state) => change(askForLost(state)));
+export async function ask(open: OpenProject, change: Change, options?: RequestOptions): Promise<void> {
+  const saved = open.request((state) => change(askForLost(state)), options);
   const current = running.get(open);
   if (current && !isStillWanted(current.step, open.state)) current.controller.abort();
   if (!current || current.controller.signal.aborted) showJob(open);
@@ -77,8 +79,8 @@ export async function ask(open: OpenProject, change: Change): Promise<void> {
   if (!open.isGone) wantPreviews(open.state.project.id);
 }
 
-export async function askProject(id: string, change: Change): Promise<void> {
-  await usingProject(id, (open) => ask(open, change));
+export async function askProject(id: string, change: Change, options?: RequestOptions): Promise<void> {
+  await usingProject(id, (open) => ask(open, change, options));
 }
 
 /** Resolves with the id of the export that the change leads to, if it leads to one. */
