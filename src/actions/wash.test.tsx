@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { device } from '@/src/testing/device';
 import { filesOf, filesOnDevice, freshApp, launchApp, settled, WAV_ORDER } from '@/src/testing/launchApp';
 import { PRESET_IDS, PRESETS } from 'audio-engine';
@@ -168,6 +170,17 @@ describe('a result', () => {
 });
 
 describe('correcting the content', () => {
+  test('and reversing that after a kill gives the first controls again', async () => {
+    const id = await app.washed();
+    const { recipe } = await app.view(id);
+    app.engine.hold('render');
+    void app.correctContent(id, 'speech');
+    await settled();
+    app = launchApp();
+    await app.correctContent(id, 'music');
+    expect((await app.view(id)).render.recipe).toEqual(recipe);
+  });
+
   test('analyzes and tunes again', async () => {
     const id = await app.washed();
     await app.correctContent(id, 'speech');
@@ -265,4 +278,53 @@ describe('undo', () => {
     await app.changeControl(id, 'lowCutHz', 99);
     expect((await app.view(id)).handSet).toBeNull();
   });
+});
+
+test('after any run of taps, cancels, failures and kills, the project agrees with its result and with storage', async () => {
+  const taps = {
+    wash: (id) => app.autoWash(id),
+    preset: (id) => app.choosePreset(id, 'social-preview'),
+    slider: (id) => app.changeControl(id, 'deEssDb', 9),
+    undo: (id) => app.undoPreset(id),
+    speech: (id) => app.correctContent(id, 'speech'),
+    music: (id) => app.correctContent(id, 'music'),
+    repair: (id) => app.setRepair(id, 'hum', false),
+    export: (id) => app.exportProject(id, WAV_ORDER),
+    cancel: (id) => app.cancelJob(id),
+    retry: (id) => app.retryProject(id),
+    failure: () => app.engine.failNext('render'),
+    kill: () => relaunch(),
+  };
+  function relaunch() {
+    app = launchApp();
+    Object.assign(app.engine, { repairs: ['hum'], source: { ...app.engine.source, playsAsIs: false } });
+  }
+  // Each tap comes after that many writes and engine calls of those before it.
+  const run = fc.array(fc.tuple(fc.constantFrom(...Object.keys(taps)), fc.nat(24)), { minLength: 3, maxLength: 8 });
+
+  const property = fc.asyncProperty(run, fc.constantFrom('cancel', 'retry'), async (steps, ending) => {
+    device.reset();
+    relaunch();
+    const id = await app.washed();
+    const waiting = [];
+    for (const [tap, operations] of [...steps, [ending, 200]]) {
+      device.intercept = () => new Promise((proceed) => waiting.push(proceed));
+      void taps[tap](id);
+      await settled();
+      for (let count = 0; count < operations && waiting.length > 0; count++) {
+        waiting.shift()();
+        await settled();
+      }
+    }
+
+    const view = await app.view(id);
+    const { project, report, chain, correction } = view;
+    expect([app.state().render, filesOnDevice()]).toEqual([{}, filesOf(view)]);
+    fc.pre(project.status !== 'error');
+    expect(view.render.recipe).toEqual(view.recipe);
+    expect(report.content).toBe(correction ?? 'music');
+    if (chain.source !== 'manual') expect(chain.controls).toEqual(app.restingControls(view));
+    expect(await launchApp().view(id)).toEqual(view);
+  });
+  await fc.assert(property, { seed: 12, numRuns: 40 });
 });

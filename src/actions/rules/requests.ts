@@ -56,8 +56,9 @@ export function withPending(state: ProjectState, steps: Partial<Pending>): Proje
   return { ...state, pending: { ...state.pending, ...steps } };
 }
 
-export function needsAnalysis({ report, correction }: Pick<ProjectState, 'report' | 'correction'>): boolean {
-  return !report || (correction !== null && correction !== report.content);
+/** One that is pending still runs when a correction is reversed, since it also sets the preset's controls back. */
+function needsAnalysis({ pending, report, correction }: ProjectState): boolean {
+  return pending.analyze || !report || (correction !== null && correction !== report.content);
 }
 
 /** Asks for whatever storage could not give back. That is no edit, and leaves an error standing. */
