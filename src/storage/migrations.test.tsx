@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { device } from '@/src/testing/device';
-import { filesOf, filesOnDevice, freshApp, launchApp, WAV_ORDER } from '@/src/testing/launchApp';
+import { filesOf, filesOnDevice, freshApp, launchApp, settled, WAV_ORDER } from '@/src/testing/launchApp';
 import { PRESETS } from 'audio-engine';
 
 import { MIGRATIONS } from './migrations';
@@ -39,6 +39,7 @@ async function opened(id) {
   const app = launchApp();
   app.engine.repairs = ['hum'];
   await app.openProject(id);
+  await settled();
   return { app, view: await app.view(id) };
 }
 
@@ -62,9 +63,9 @@ describe('of a version 1 database', () => {
   });
 
   test.each([
-    ['Washed 夜 🎶', 'music', ['analyze', 'render']],
-    ['Corrected', 'speech', ['analyze', 'render']],
-    ['Exported unheard', 'music', ['analyze']],
+    ['Washed 夜 🎶', 'music', ['analyze', 'render', 'measure']],
+    ['Corrected', 'speech', ['analyze', 'render', 'measure']],
+    ['Exported unheard', 'music', ['analyze', 'measure']],
   ])('“%s” is measured again once, and keeps all that is the user’s', async (name, content, calls) => {
     const { id, status, presetId, updatedAt, chain, exports, ticks } = stored[name];
     const written = [];
@@ -72,6 +73,7 @@ describe('of a version 1 database', () => {
     app.engine.repairs = ['hum'];
     device.intercept = (operation) => void written.push(operation);
     await app.openProject(id);
+    await settled();
     expect(app.calls()).toEqual(calls);
     expect(written.filter((operation) => operation.includes('data/'))).toEqual([]);
 

@@ -5,7 +5,7 @@ import type { TrackReport } from 'audio-engine';
 import { write, type Database } from './database';
 import type { AppPath } from './files/appFiles';
 import { ownedPaths } from './readProjects';
-import type { ExportRecord, ProjectState, Render } from './records';
+import type { ExportRecord, ProjectState } from './records';
 import {
   analyses,
   chainSettings,
@@ -38,13 +38,26 @@ function rowOf<T extends object>(table: Table, record: T): T & { rest: object } 
 async function writeReport(db: Database, projectId: string, report: TrackReport): Promise<void> {
   const { analysis, issues: found, ...rest } = report;
   await replaceRows(db, analyses, projectId, [{ ...analysis, rest }]);
-  const issueRows = found.map((issue, position) => ({ ...rowOf(issues, issue), id: `${projectId}:${position}`, position }));
+  const issueRows = found.map((issue, position) => ({
+    ...rowOf(issues, issue),
+    id: `${projectId}:${position}`,
+    position,
+  }));
   await replaceRows(db, issues, projectId, issueRows);
 }
 
-async function addExport(db: Database, { verification, ...record }: ExportRecord, position: number): Promise<void> {
-  await db.insert(exportRecords).values({ ...record, position });
-  await db.insert(verifications).values({ ...rowOf(verifications, verification), exportId: record.id });
+/** An export is added once, and after that only its verification can change. */
+async function writeExportRecord(
+  db: Database,
+  { verification, ...record }: ExportRecord,
+  position: number,
+): Promise<void> {
+  const row = { ...rowOf(verifications, verification), exportId: record.id };
+  await db
+    .insert(exportRecords)
+    .values({ ...record, position })
+    .onConflictDoNothing({ target: exportRecords.id });
+  await db.insert(verifications).values(row).onConflictDoUpdate({ target: verifications.exportId, set: row });
 }
 
 /** Writes the parts of `next` that are not the very objects in `saved`, in one transaction. `null` is a new project. */
@@ -60,9 +73,9 @@ export function writeProject(saved: ProjectState | null, next: ProjectState): Pr
     if (render && render !== saved?.render) await replaceRows(db, renders, id, [rowOf(renders, render)]);
     if (chain !== saved?.chain) await replaceRows(db, chainSettings, id, [{ source: chain.source, ...chain.controls }]);
     if (next.releaseItems !== saved?.releaseItems) await replaceRows(db, releaseItems, id, next.releaseItems);
-    // Exports are only ever added. Their position orders them even if the clock is set back.
-    for (let position = saved?.exports.length ?? 0; position < exports.length; position++) {
-      await addExport(db, exports[exports.length - 1 - position], position);
+    // Their position orders exports even if the clock is set back.
+    for (const [position, record] of [...exports].reverse().entries()) {
+      if (!saved?.exports.includes(record)) await writeExportRecord(db, record, position);
     }
   });
 }

@@ -5,11 +5,11 @@ import { exportFolder, newId, newPreviewPath } from '@/src/storage/paths';
 import type { ExportRecord, Render } from '@/src/storage/records';
 import { discard } from '@/src/storage/strayFiles';
 import { successHaptic } from '@/src/utils/haptics';
-import { cancellation, profileOf, type JobOptions, type TrackReport } from 'audio-engine';
+import { cancellation, type JobOptions, type TrackReport } from 'audio-engine';
 
 import type { Change, OpenProject } from './OpenProject';
 import { exportFileName } from '../rules/names';
-import { PREVIEW_BUDGET_BYTES, previewBytes } from '../rules/previews';
+import { previewBytes, wantsBeforeCopy } from '../rules/previews';
 import { masterRequest } from '../rules/recipe';
 import { afterAnalysis, afterExport, afterRender, tuningOf } from '../rules/steps';
 import type { AnalyzeStep, ExportStep, JobStep, RenderStep } from '../rules/steps';
@@ -17,7 +17,7 @@ import { makeRoomForPreview, requireSpace } from '../steps/requireSpace';
 import { writeExport } from '../steps/writeExport';
 
 /** Stores the change that `work` gives. The file that it wrote at `path` stays only with that record. */
-async function produce(
+export async function produce(
   open: OpenProject,
   path: AppPath | null,
   { signal }: JobOptions,
@@ -34,13 +34,8 @@ async function produce(
   }
 }
 
-/** Before gets a copy only where the source does not play, and the budget holds that copy beside After. */
-function wantsBeforeCopy(report: TrackReport): boolean {
-  return !report.source.playsAsIs && 2 * previewBytes(report) <= PREVIEW_BUDGET_BYTES;
-}
-
 /** `null` where the disk has no room for one. */
-async function placePreview({ state }: OpenProject, report: TrackReport): Promise<AppPath | null> {
+export async function placePreview({ state }: OpenProject, report: TrackReport): Promise<AppPath | null> {
   const { id } = state.project;
   const bytes = previewBytes(report);
   return (await makeRoomForPreview(id, bytes, wantsBeforeCopy(report) ? 2 * bytes : bytes)) ? newPreviewPath(id) : null;
@@ -83,7 +78,13 @@ function exportFile(open: OpenProject, step: ExportStep, options: JobOptions): P
   const output = `${exportFolder(id)}/${fileName}`;
 
   return produce(open, exportFolder(id), options, async () => {
-    const task = { ...masterRequest(step.report, step.recipe), sourceUri: project.sourceUri, choices, metadata, output };
+    const task = {
+      ...masterRequest(step.report, step.recipe),
+      sourceUri: project.sourceUri,
+      choices,
+      metadata,
+      output,
+    };
     const { plan, ...written } = await writeExport(task, options);
     const record: ExportRecord = {
       ...written,
@@ -111,30 +112,5 @@ export function performStep(open: OpenProject, step: JobStep, options: JobOption
       return render(open, step, options);
     case 'export':
       return exportFile(open, step, options);
-  }
-}
-
-/** Makes the previews that a washed project lacks, as far as there is room for them. */
-export async function makeMissingPreviews(open: OpenProject, options: JobOptions): Promise<void> {
-  const { project, pending, report, before, render: result } = open.state;
-  if (!report || !result || pending.render) return;
-
-  const make = async (write: (output: AppPath) => Promise<Change>): Promise<void> => {
-    const output = await placePreview(open, report);
-    if (output) await produce(open, output, options, () => write(output));
-  };
-  if (!result.fileUri) {
-    await make(async (output) => {
-      const request = { ...masterRequest(report, result.recipe), output };
-      const restored = { ...result, ...(await appEngine.render(project.sourceUri, request, options)), fileUri: output };
-      return (state) => (state.render === result ? { ...state, render: restored } : state);
-    });
-  }
-  if (!before && wantsBeforeCopy(report)) {
-    await make(async (output) => {
-      const { gainDb } = await appEngine.copyPlayable(project.sourceUri, { profile: profileOf(report), output }, options);
-      const copy = { fileUri: output, gainDb };
-      return (state) => ({ ...state, before: copy });
-    });
   }
 }

@@ -3,7 +3,7 @@ import { jobEnded, jobProgressed, jobStarted } from '@/src/state/renderSlice';
 import { store } from '@/src/state/store';
 import type { JobProgress } from 'audio-engine';
 
-import { aheadOfPreviews, stopPreviews, wantPreviews } from './idleWork';
+import { aheadOfPreviews, catchUpWhenIdle, stopIdleWork } from './idleWork';
 import type { Change, OpenProject, RequestOptions } from './OpenProject';
 import { usingProject } from './openProjects';
 import { performStep } from './performStep';
@@ -76,7 +76,7 @@ export async function ask(open: OpenProject, change: Change, options?: RequestOp
   if (!current || current.controller.signal.aborted) showJob(open);
   await saved;
   await runJobs(open);
-  if (!open.isGone) wantPreviews(open.state.project.id);
+  if (!open.isGone) catchUpWhenIdle(open.state.project.id);
 }
 
 export async function askProject(id: string, change: Change, options?: RequestOptions): Promise<void> {
@@ -95,5 +95,5 @@ export function askForNewExport(id: string, change: Change): Promise<string | nu
 /** For a deleted project: resolves once its job has stopped and removed what it was writing. */
 export async function stopJobs(open: OpenProject): Promise<void> {
   running.get(open)?.controller.abort();
-  await Promise.all([runs.get(open), stopPreviews(open.state.project.id)]);
+  await Promise.all([runs.get(open), stopIdleWork(open.state.project.id)]);
 }

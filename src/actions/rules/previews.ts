@@ -12,6 +12,11 @@ export function previewBytes({ source }: TrackReport): number {
   return source.frames * source.channels * BYTES_PER_SAMPLE;
 }
 
+/** Before gets a copy only where the source does not play, and the budget holds that copy beside After. */
+export function wantsBeforeCopy(report: TrackReport): boolean {
+  return !report.source.playsAsIs && 2 * previewBytes(report) <= PREVIEW_BUDGET_BYTES;
+}
+
 export function previewsOf({ project, before, render }: ProjectState): AppPath[] {
   return [before, render].flatMap((file) => file?.fileUri ?? []).filter((path) => path !== project.sourceUri);
 }

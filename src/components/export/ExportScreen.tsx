@@ -95,7 +95,14 @@ export function ExportScreen(): ReactElement {
   const view = useOpenProject();
   return (
     <Screen title="Export" grouped>
-      {view.report && <ExportForm view={view} source={view.report.source} />}
+      {view.report ? (
+        <ExportForm view={view} source={view.report.source} />
+      ) : (
+        <ScrollColumn>
+          <ProjectError />
+          <EarlierExports view={view} />
+        </ScrollColumn>
+      )}
     </Screen>
   );
 }
