@@ -1,7 +1,7 @@
 // A preview is a whole file that is made only to be played: After, or Before for a source that does not play as it is.
 import type { AppPath } from '@/src/storage/files/appFiles';
 import type { ProjectState } from '@/src/storage/records';
-import type { TrackReport } from 'audio-engine';
+import { playsAsItIs, type TrackReport } from 'audio-engine';
 
 /** For all projects together: Before and After of about six songs. */
 export const PREVIEW_BUDGET_BYTES = 500e6;
@@ -14,7 +14,7 @@ export function previewBytes({ source }: TrackReport): number {
 
 /** Before gets a copy only where the source does not play, and the budget holds that copy beside After. */
 export function wantsBeforeCopy(report: TrackReport): boolean {
-  return !report.source.playsAsIs && 2 * previewBytes(report) <= PREVIEW_BUDGET_BYTES;
+  return !playsAsItIs(report) && 2 * previewBytes(report) <= PREVIEW_BUDGET_BYTES;
 }
 
 export function previewsOf({ project, before, render }: ProjectState): AppPath[] {

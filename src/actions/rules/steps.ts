@@ -1,6 +1,6 @@
 // Which step a project runs next, and what each step's result does to it.
 import type { ExportOrder, ExportRecord, ProjectState, Render, Setup } from '@/src/storage/records';
-import { planAutoWash, sameControls } from 'audio-engine';
+import { planAutoWash, playsAsItIs, sameControls } from 'audio-engine';
 import type { Content, Recipe, TrackReport, TuningStep } from 'audio-engine';
 
 import { isCurrent, presetChain, setupOf } from './recipe';
@@ -68,14 +68,15 @@ export function afterAnalysis(state: ProjectState, step: AnalyzeStep, report: Tr
   // Another correction, or a cancel, can arrive while the result is being stored.
   if (!isStillWanted(step, state)) return state;
   const { project, pending } = state;
-  const { durationMs, sampleRate, channels, playsAsIs } = report.source;
-  const sourceAsBefore = playsAsIs ? { fileUri: project.sourceUri, gainDb: 0 } : null;
+  const { durationMs, sampleRate, channels } = report.source;
+  const sourceAsBefore = playsAsItIs(report) ? { fileUri: project.sourceUri, gainDb: 0 } : null;
   return {
     ...withProject(state, { durationMs: Math.round(durationMs), sampleRate, channels }),
     report,
     settledReport: (pending.render && state.settledReport) ?? report,
     chain: isRetuned(state) ? presetChain(project.presetId, report) : state.chain,
-    before: state.report ? state.before : sourceAsBefore,
+    // A copy that was made for a lost report may not match this one.
+    before: (state.report && state.before) ?? sourceAsBefore,
     pending: { ...pending, analyze: false, previous: pending.render && pending.previous },
   };
 }
