@@ -25,6 +25,8 @@ export class BandGrid {
 
 /** Sixths of an octave from 44 Hz to 22.6 kHz. */
 export const TONE_GRID = new BandGrid(6, -27, 54);
+/** The same range in thirds: each is two of those bands. */
+export const THIRDS_GRID = new BandGrid(3, -13.5, 27);
 /** Thirds of an octave centred on 12.5 to 250 Hz. */
 export const BASS_GRID = new BandGrid(3, -19.5, 14);
 

@@ -93,7 +93,7 @@ export function graded({
 /** A smaller change than this is not heard. */
 export const HEARD_DB = 1;
 /** A fault that was plain to hear is not gone until it has fallen this far. */
-const CLEAR_DB = 2;
+export const CLEAR_DB = 2;
 
 /** For a fault whose normal is a matter of degree: slipping under the line is not enough. */
 export const byFall: Judge = ({ issue, after }) => {

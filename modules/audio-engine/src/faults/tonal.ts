@@ -1,8 +1,9 @@
-import { byFall, graded, type Facts, type FaultRule, type FaultRules } from './rule';
+import { byFall, graded, type Facts, type FaultRule, type FaultRules, type Remeasured } from './rule';
 import type { ToneKind } from '../analysis/tone/schema';
-import type { Band, Content, IssueType } from '../model/analysis';
-import { CONTROLS, type ControlId } from '../model/controls';
-import { formatHz, formatLevel } from '../model/wording';
+import type { Band, Content, Issue, IssueType, TrackProfile } from '../model/analysis';
+import { CONTROLS, snapControl, type ControlId } from '../model/controls';
+import { REPAIRS } from '../model/repairs';
+import { formatHz, formatLevel, formatTime } from '../model/wording';
 
 interface Tonal {
   type: IssueType;
@@ -15,38 +16,8 @@ interface Tonal {
   cause: string;
 }
 
-function tonal({ type, control, phrase, title, passageTitle, heard, cause }: Tonal): FaultRule<Facts & { band: Band }> {
-  const { label } = CONTROLS[control];
-  return {
-    type,
-    phrase,
-    words: ({ excess, span, band }, content) => ({
-      title: span ? passageTitle : title,
-      note: `${heard[content]}${span ? ', more here than elsewhere' : ''}.`,
-      evidence: `The sound around ${formatHz(band.centreHz)} is ${formatLevel(excess, 'dB')} past normal.`,
-      fix: span
-        ? `Loop it and listen. If it is not meant that way, raise ${label}.`
-        : `Raise ${label}, which aims at that spot. Auto Wash sets it for you.`,
-    }),
-    figure: (excess) =>
-      excess > 0 ? `${formatLevel(excess, 'dB')} past normal` : `${formatLevel(-excess, 'dB')} inside normal`,
-    severity: graded({ over: 0.5, medium: 0.7, high: 6 }),
-    treatment: {
-      control,
-      tune: ({ excess, band }) => ({
-        wanted: excess,
-        because: (db) =>
-          `Cut ${type === 'mud' ? '' : 'up to '}${formatLevel(db, 'dB')} at ${formatHz(band?.centreHz ?? 0)}: ${cause}`,
-      }),
-    },
-    passageTreatment: null,
-    judge: byFall,
-    undo: `Other cuts have left this range standing out. Ease them, or raise ${label}.`,
-  };
-}
-
-export const TONAL_FAULTS = {
-  mud: tonal({
+const TONAL: Record<ToneKind, Tonal> = {
+  mud: {
     type: 'mud',
     control: 'mudCutDb',
     phrase: 'muddy low mids',
@@ -57,8 +28,8 @@ export const TONAL_FAULTS = {
       speech: 'The voice sounds boomy and boxy, which makes words harder to follow',
     },
     cause: 'the low mids were thick',
-  }),
-  presence: tonal({
+  },
+  presence: {
     type: 'harshness',
     control: 'harshCutDb',
     phrase: 'a harsh edge',
@@ -69,8 +40,8 @@ export const TONAL_FAULTS = {
       speech: 'The voice has a hard, piercing edge that tires the ear',
     },
     cause: 'the upper mids were piercing',
-  }),
-  brittle: tonal({
+  },
+  brittle: {
     type: 'harshness',
     control: 'harshCutDb',
     phrase: 'brittle highs',
@@ -81,8 +52,8 @@ export const TONAL_FAULTS = {
       speech: 'A thin, glassy fizz sits on top of the voice',
     },
     cause: 'the highs were brittle',
-  }),
-  sibilance: tonal({
+  },
+  sibilance: {
     type: 'sibilance',
     control: 'deEssDb',
     phrase: 'sharp S sounds',
@@ -93,5 +64,88 @@ export const TONAL_FAULTS = {
       speech: 'S and T sounds hiss and spit, most of all on headphones',
     },
     cause: 'S and T sounds were sharp',
-  }),
+  },
+};
+
+/** One step of a control. A larger one would be a cliff between no cut and the first. */
+const LEAST_EXCESS_DB = 0.1;
+/** A little over 1, since a bell is at its full depth only in the middle of the band. */
+const CUT_PER_DB = 1.25;
+/** A passage stands far over the rest of its track before it is marked at all, so its cut starts where it is heard. */
+const PASSAGE_CUT_DB = { least: 2, most: 10 };
+
+const decibels = (db: number): string => formatLevel(db, 'dB');
+
+/** The cut that a fault of the whole track calls for. Within normal it is negative: the room that is left. */
+export function cutFor(kind: ToneKind, excessDb: number): number {
+  return Math.min(CUT_PER_DB * excessDb, CONTROLS[TONAL[kind].control].max);
+}
+
+export function passageCutFor(excessDb: number): number {
+  return Math.min(PASSAGE_CUT_DB.least + CUT_PER_DB * excessDb, PASSAGE_CUT_DB.most);
+}
+
+/** Every cut that a control makes: Harshness cut has one for a hard edge and one for brittle highs. */
+function describeCuts(control: ControlId, { issues }: TrackProfile): string {
+  const cuts = (Object.keys(TONAL) as ToneKind[]).flatMap((kind) => {
+    const issue = issues.find((found) => found.kind === kind && found.control === control && found.wholeTrack);
+    if (!issue) return [];
+    const depth = decibels(snapControl(control, cutFor(kind, issue.excess)));
+    return { amount: `${depth} at ${placeOf(issue)}`, cause: TONAL[kind].cause };
+  });
+  const all = (part: 'amount' | 'cause'): string => cuts.map((cut) => cut[part]).join(' and ');
+  return `Cut ${control === 'mudCutDb' ? '' : 'up to '}${all('amount')}: ${all('cause')}`;
+}
+
+function placeOf({ band }: Issue): string {
+  return formatHz(band?.centreHz ?? 0);
+}
+
+function describePassage({ issue, after }: Remeasured): string {
+  const fall = decibels(Math.max(0, issue.excess - after));
+  return `${issue.title} at ${formatTime(issue.startMs)}: eased by ${fall} around ${placeOf(issue)}.`;
+}
+
+function tonal(kind: ToneKind): FaultRule<Facts & { band: Band }> {
+  const { type, control, phrase, title, passageTitle, heard } = TONAL[kind];
+  const { label } = CONTROLS[control];
+  return {
+    type,
+    phrase,
+    words: ({ excess, span, band }, content) => ({
+      title: span ? passageTitle : title,
+      note: `${heard[content]}${span ? ', more here than elsewhere' : ''}.`,
+      evidence:
+        `The sound around ${formatHz(band.centreHz)} is ${decibels(excess)} past what is normal ` +
+        (span ? 'within one track.' : `for ${content === 'music' ? 'a finished mix' : 'a recorded voice'}.`),
+      fix: span
+        ? `Auto Wash eases just this passage. If it is meant that way, switch off ${REPAIRS.passages.label}.`
+        : `Raise ${label}, which aims at that spot. Auto Wash sets it for you.`,
+    }),
+    figure: (excess) =>
+      `${Math.abs(excess) < LEAST_EXCESS_DB ? 'just' : decibels(Math.abs(excess))} ${excess > 0 ? 'past' : 'inside'} normal`,
+    severity: graded({ over: LEAST_EXCESS_DB, medium: 1, high: 4 }),
+    treatment: {
+      control,
+      tune: ({ excess }, profile) => ({ wanted: cutFor(kind, excess), because: () => describeCuts(control, profile) }),
+    },
+    passageTreatment: {
+      repair: 'passages',
+      control,
+      did: (measured) =>
+        [...measured]
+          .sort((a, b) => a.issue.startMs - b.issue.startMs)
+          .map(describePassage)
+          .join(' '),
+    },
+    judge: byFall,
+    undo: `Other cuts have left this range standing out. Ease them, or raise ${label}.`,
+  };
+}
+
+export const TONAL_FAULTS = {
+  mud: tonal('mud'),
+  presence: tonal('presence'),
+  brittle: tonal('brittle'),
+  sibilance: tonal('sibilance'),
 } satisfies FaultRules<ToneKind>;

@@ -1,4 +1,6 @@
+import { byKind, REGIONS } from '../analysis/tone/regions';
 import { issuesFrom } from '../faults/table';
+import { cutFor } from '../faults/tonal';
 import { ANALYSIS_VERSION, type Analysis, type Content, type TrackReport } from '../model/analysis';
 import type { SourceInfo } from '../model/source';
 import { peakCode } from '../model/waveform';
@@ -26,7 +28,7 @@ export function standInReport(source: SourceInfo, content: Content, analysis: An
   const centresHz = Array.from({ length: 30 }, (_, band) => 1000 * 2 ** ((band - 16) / 3));
   const steady = { stepMs: 1000, values: new Array(Math.ceil(source.durationMs / 1000)).fill(analysis.integratedLufs) };
   const level = (length: number): string => String.fromCharCode(peakCode(1)).repeat(length);
-  const mudDb = Math.round((analysis.lowMidEnergyRatio - 0.25) * 400) / 10;
+  const mudDb = Math.round((analysis.lowMidEnergyRatio - 0.25) * 400) / 10 / cutFor('mud', 1);
   return {
     version: ANALYSIS_VERSION,
     source,
@@ -41,9 +43,10 @@ export function standInReport(source: SourceInfo, content: Content, analysis: An
       noiseFloorDbfs: null,
       dcOffset: 0,
       traits: {
-        mud,
-        harshness: { centreHz: 3500, widthOctaves: 1 },
-        sibilance: { centreHz: 7000, widthOctaves: 1 },
+        tone: {
+          ...byKind((kind) => ({ centreHz: REGIONS[kind].usualHz, excessDb: -4 })),
+          mud: { centreHz: mud.centreHz, excessDb: mudDb },
+        },
         lowestContentHz: 40,
         rumbleDb: null,
         background: null,

@@ -38,9 +38,9 @@ const FAULTS = [
   ['lowCutHz', 34, { traits: { rumbleDb: -8, lowestContentHz: 40 } }, /^Cut below 34 Hz: there was rumble/],
   ['mudCutDb', 2.5, { analysis: { lowMidEnergyRatio: 0.3125 } }, /^Cut 2.5 dB at 320 Hz: the low mids were thick$/],
   ['mudCutDb', 8, { analysis: { lowMidEnergyRatio: 0.9 } }, /^Cut 8.0 dB/],
-  ['harshCutDb', 4, tonal('presence', 4, 3500), /4.0 dB at 3.5 kHz: .* piercing/],
-  ['harshCutDb', 6, tonal('brittle', 6, 12000), /brittle/],
-  ['deEssDb', 4.2, tonal('sibilance', 4.2, 7000), /4.2 dB at 7 kHz: S and T/],
+  ['harshCutDb', 4, tonal('presence', 3.2, 3500), /4.0 dB at 3.5 kHz: .* piercing/],
+  ['harshCutDb', 6, tonal('brittle', 4.8, 12000), /brittle/],
+  ['deEssDb', 4.2, tonal('sibilance', 3.36, 7000), /4.2 dB at 7 kHz: S and T/],
   [
     'stereoWidth',
     0.56,

@@ -1,45 +1,43 @@
 // A passage is judged against the track's own habit: its band has to stand out more than usual, and not be quieter.
-import { strongestBump } from './balance';
 import { bellGains } from './bellGain';
-import { FAULT_REGIONS, type ToneFault } from './faults';
-import { PROGRAMME_BANDS, type Cell, type ToneLog } from './toneLog';
+import { MODEL_RATE, REGIONS, responseDb, strongestBumpHz } from './regions';
+import type { ToneKind } from './schema';
+import { noiseFloorOf } from './spectra';
+import { CELL_MS, PROGRAMME_BANDS, type Cell, type ToneLog } from './toneLog';
+import { bell } from '../../dsp/filterShape';
 import { gainToDb, powerToDb } from '../../dsp/level';
 import { mean, median, percentile } from '../../dsp/statistics';
-import type { Band, Content } from '../../model/analysis';
-import { grouped, highestOf, spanOf, type Span } from '../../model/span';
+import type { Content } from '../../model/analysis';
+import { grouped, highestOf, spanOf, timed, type Span } from '../../model/span';
 import { sumOver, TONE_GRID } from '../bandGrid';
 
-export interface TonePassage extends Span {
-  fault: ToneFault;
+export interface TonePassage {
+  span: Span;
   /** Over the rest of the track. */
   riseDb: number;
-  /** Past the rise at which a passage is reported; a little under 0 for a near miss. */
-  excessDb: number;
-  band: Band;
+  centreHz: number;
 }
 
-const LEAST_RISE_DB: Record<Content, Record<ToneFault, number>> = {
-  music: { mud: 4.7, presence: 4.7, brittle: 9, sibilance: 8 },
-  speech: { mud: 6, presence: 6, brittle: 10, sibilance: 5 },
-};
+const BOOSTS = ['mud', 'presence', 'brittle'] as const;
 /** Where a boost is looked for, against the fault's usual frequency. */
 const TRIED_RATIOS = [1 / 1.2, 1, 1.2];
-const TRIED_OCTAVES = 1.3;
+const TRIED = { octaves: 1.3, db: 9 };
 /** The band's own level has to rise to within this of the boost; otherwise the rest has only dropped away. */
 const LEVEL_SLACK_DB = 4;
-/** The lower sixth of each third of an octave from 63 Hz to 12.5 kHz. */
-const THIRDS = TONE_GRID.within([56, 14000]).filter((band) => band % 2 === 0);
+const FITTED_BANDS = TONE_GRID.within([56, 16000]);
 /** A band is followed this far under the loudest, so that a codec switching it off is no event. */
 const DEPTH = 10 ** (-70 / 20);
-const NEAR_MISS_DB = 1.5;
 const WINDOW_CELLS = 7;
+/** A window is read without its highest cells, so that a crash or a loud word is no passage. */
+const IGNORED_CELLS = 2;
 const LEAST_CELLS = 3 * WINDOW_CELLS;
-/** A share of the mean amplitude, under which a cell is a pause. */
-const ACTIVE = 0.15;
+const BRIDGED_MS = 2000;
+/** Against the mean amplitude and against the noise: under either, a cell is a pause. */
+const ACTIVE = { ofMean: 0.15, ofNoise: 2 };
 /** A passage of S sounds is no fault while they stay this far under the track's level. */
 const SOFT_ESS_DB = -4;
-
-interface TimedCell extends Cell, Span {}
+/** In music an open cymbal can pass for an S, so it takes this much more. */
+const CYMBAL_DB = 2.5;
 
 function windowsOf(values: number[], summary: (values: number[]) => number): number[] {
   return values.slice(WINDOW_CELLS - 1).map((_, at) => summary(values.slice(at, at + WINDOW_CELLS)));
@@ -50,28 +48,45 @@ function overMedian(values: number[]): number[] {
   return values.map((value) => value - usual);
 }
 
-function thirdLevels({ amplitudes }: Cell): number[] {
-  const thirds = THIRDS.map((band) => amplitudes[band] + amplitudes[band + 1]);
-  const floor = DEPTH * Math.max(...thirds) + 1e-20;
-  return thirds.map((amplitude) => gainToDb(Math.max(floor, amplitude)));
+function sustained(values: number[]): number[] {
+  return overMedian(windowsOf(values, (window) => mean(window.sort((a, b) => b - a).slice(IGNORED_CELLS))));
 }
 
-function boostRises(cells: Cell[], gainsAt: (bell: Band) => number[], usualHz: number): number[] {
-  const rises = (values: number[]): number[] => overMedian(windowsOf(values, mean));
-  const boosts = TRIED_RATIOS.map((ratio) =>
-    rises(gainsAt({ centreHz: ratio * usualHz, widthOctaves: TRIED_OCTAVES })),
-  );
+function fittedLevels({ amplitudes }: Cell): number[] {
+  const floor = DEPTH * highestOf(FITTED_BANDS, (band) => amplitudes[band]) + 1e-20;
+  return FITTED_BANDS.map((band) => gainToDb(Math.max(floor, amplitudes[band])));
+}
+
+const TRIED_BELLS = BOOSTS.flatMap((kind) =>
+  TRIED_RATIOS.map((ratio) => {
+    const band = { centreHz: ratio * REGIONS[kind].usualHz, widthOctaves: TRIED.octaves };
+    const gainsDb = responseDb([bell(band, TRIED.db, MODEL_RATE)]);
+    return FITTED_BANDS.map((at) => gainsDb[at] / TRIED.db);
+  }),
+);
+
+/** How far a fault stands over the track's habit. */
+interface Rises {
+  /** In each run of WINDOW_CELLS. */
+  windows: number[];
+  /** In each cell, where one is enough to tell. */
+  cells?: number[];
+}
+
+function boostRises(kind: ToneKind, cells: Cell[], gains: number[][]): Rises {
+  const { usualHz } = REGIONS[kind];
   const bands = TONE_GRID.within([usualHz / 1.5, usualHz * 1.5]);
-  return rises(cells.map(({ amplitudes }) => gainToDb(sumOver(amplitudes, bands) + 1e-20))).map((level, at) =>
-    Math.min(
-      level + LEVEL_SLACK_DB,
-      highestOf(boosts, (boost) => boost[at]),
-    ),
-  );
+  const levelOf = ({ amplitudes }: Cell): number => mean(bands.map((band) => gainToDb(amplitudes[band] + 1e-20)));
+  const levels = overMedian(windowsOf(cells.map(levelOf), mean));
+  const best = (tried: number[][]): number[] => tried[0].map((_, at) => highestOf(tried, (series) => series[at]));
+  return {
+    windows: best(gains.map(sustained)).map((riseDb, at) => Math.min(riseDb, levels[at] + LEVEL_SLACK_DB)),
+    cells: best(gains.map(overMedian)),
+  };
 }
 
 /** The second strongest S of each window, against the strong ones elsewhere and against the voice around it. */
-function essRises(cells: Cell[]): number[] {
+function essRises(cells: Cell[], allowedDb: number): Rises {
   const voice = windowsOf(
     cells.map(({ amplitudes }) => PROGRAMME_BANDS.reduce((power, band) => power + amplitudes[band] ** 2, 0)),
     mean,
@@ -82,48 +97,73 @@ function essRises(cells: Cell[]): number[] {
   );
   const shares = ess.map((power, at) => powerToDb(power / voice[at]));
   const [usualShare, usualLevel] = [percentile(shares, 0.75), percentile(ess, 0.75)];
-  return shares.map((share, at) =>
-    Math.min(share - usualShare, powerToDb(ess[at] / usualLevel), 2 * (share - SOFT_ESS_DB)),
-  );
+  return {
+    windows: shares.map(
+      (share, at) =>
+        Math.min(share - usualShare, powerToDb(ess[at] / usualLevel), 2 * (share - SOFT_ESS_DB)) - allowedDb,
+    ),
+  };
 }
 
-function meanLevels(cells: Cell[]): number[] {
-  return TONE_GRID.centresHz.map((_, band) =>
-    gainToDb(cells.reduce((total, cell) => total + cell.amplitudes[band], 1e-20) / cells.length),
-  );
+function meanLevels(cells: { item: Cell }[]): number[] {
+  return TONE_GRID.centresHz.map((_, band) => gainToDb(mean(cells.map(({ item }) => item.amplitudes[band])) + 1e-20));
 }
 
-/** Every passage that is past its threshold, or nearly so. */
-export function tonePassages(log: ToneLog, content: Content): TonePassage[] {
-  const loudness = log.cells.map(({ amplitudes }) => sumOver(amplitudes, PROGRAMME_BANDS));
-  const floor = ACTIVE * mean(loudness);
-  const cells = log.cells.flatMap((cell, at): TimedCell[] =>
-    loudness[at] > floor ? [{ ...cell, startMs: at * log.cellMs, endMs: (at + 1) * log.cellMs }] : [],
-  );
-  if (cells.length < LEAST_CELLS) return [];
-  const usualLevels = meanLevels(cells);
-  const gainsAt = bellGains(
-    cells.map(thirdLevels),
-    THIRDS.map((band) => TONE_GRID.edgesHz[band + 1]),
-  );
+/** The first and last cell of a window, moved out or in to where `rises` cross `edgeDb`. */
+function edgesAround(window: number, rises: number[], edgeDb: number): [number, number] {
+  const middle = window + (WINDOW_CELLS >> 1);
+  let [from, to] = [window, window + WINDOW_CELLS - 1];
+  while (from < middle && rises[from] <= edgeDb) from++;
+  while (to > middle && rises[to] <= edgeDb) to--;
+  while (rises[from - 1] > edgeDb) from--;
+  while (rises[to + 1] > edgeDb) to++;
+  return [from, to];
+}
 
-  return (Object.keys(FAULT_REGIONS) as ToneFault[]).flatMap((fault) => {
-    const { search, usualHz } = FAULT_REGIONS[fault];
-    const least = LEAST_RISE_DB[content][fault];
-    const rises = fault === 'sibilance' ? essRises(cells) : boostRises(cells, gainsAt, usualHz);
-    const windows = rises.flatMap((riseDb, at) =>
-      riseDb > least - NEAR_MISS_DB ? [{ at, riseDb, ...spanOf(cells.slice(at, at + WINDOW_CELLS)) }] : [],
-    );
-    return grouped(windows, 0).map((group) => {
-      const riseDb = highestOf(group, (window) => window.riseDb);
-      const core = group.filter((window) => window.riseDb >= Math.min(riseDb, Math.max(least, 0.85 * riseDb)));
-      const levels = meanLevels(cells.slice(core[0].at, core[core.length - 1].at + WINDOW_CELLS));
-      const band = strongestBump(
-        levels.map((level, at) => level - usualLevels[at]),
-        search,
-        usualHz,
-      );
-      return { fault, ...spanOf(core), riseDb, excessDb: riseDb - least, band };
+/** How each tonal fault comes and goes over a track. */
+export class ToneTimeline {
+  private readonly sounding: (Span & { item: Cell })[];
+  private readonly rises: Partial<Record<ToneKind, Rises>> = {};
+
+  constructor(log: ToneLog, content: Content) {
+    const sizeOf = ({ amplitudes }: Cell): number => sumOver(amplitudes, PROGRAMME_BANDS);
+    const noise = content === 'speech' ? sumOver(noiseFloorOf(log).map(Math.sqrt), PROGRAMME_BANDS) : 0;
+    const floor = Math.max(ACTIVE.ofMean * mean(log.cells.map(sizeOf)), ACTIVE.ofNoise * noise);
+    this.sounding = timed(log.cells, CELL_MS, (cell) => sizeOf(cell) > floor);
+    const cells = this.sounding.map(({ item }) => item);
+    if (cells.length < LEAST_CELLS) return;
+    const gains = bellGains(cells.map(fittedLevels), TRIED_BELLS);
+    for (const kind of BOOSTS) this.rises[kind] = boostRises(kind, cells, gains.splice(0, TRIED_RATIOS.length));
+    this.rises.sibilance = essRises(cells, content === 'music' ? CYMBAL_DB : 0);
+  }
+
+  /** The highest rise that is centred in `span`; `-Infinity` where there is too little sound to tell. */
+  riseIn(kind: ToneKind, { startMs, endMs }: Span): number {
+    const inside = this.rises[kind]?.windows.filter((_, at) => {
+      const middle = this.sounding[at + (WINDOW_CELLS >> 1)];
+      return middle.startMs >= startMs && middle.startMs < endMs;
     });
-  });
+    return highestOf(inside ?? [], (riseDb) => riseDb);
+  }
+
+  /** In time order. */
+  passagesOver(kind: ToneKind, leastDb: number): TonePassage[] {
+    const { windows = [], cells } = this.rises[kind] ?? {};
+    const heights = this.sounding.map(() => 0);
+    windows.forEach((riseDb, at) => {
+      if (riseDb <= leastDb) return;
+      const [from, to] = cells ? edgesAround(at, cells, riseDb / 2) : [at, at + WINDOW_CELLS - 1];
+      for (let cell = from; cell <= to; cell++) heights[cell] = Math.max(heights[cell], riseDb);
+    });
+    const marked = this.sounding.flatMap((cell, at) => (heights[at] > 0 ? { ...cell, riseDb: heights[at] } : []));
+    const usualLevels = marked.length > 0 ? meanLevels(this.sounding) : [];
+    return grouped(marked, BRIDGED_MS).map((group) => ({
+      span: spanOf(group),
+      riseDb: highestOf(group, ({ riseDb }) => riseDb),
+      centreHz: strongestBumpHz(
+        kind,
+        meanLevels(group).map((level, band) => level - usualLevels[band]),
+      ),
+    }));
+  }
 }

@@ -1,9 +1,12 @@
-// The average spectrum of a good recording depends on its notes and its voice more than on a fault. So the
-// spectrum is looked at in several ways: a colouration shows in all of them, and a loud note only in one.
+// The average spectrum of a good recording depends on its notes and its voice as much as on a fault. So it is averaged
+// in several ways: a colouration shows in all of them, and a loud note only in one.
+import { ESS_BANDS, heldPower, PROGRAMME_BANDS, type ToneLog } from './toneLog';
+import { HIGHEST_CORNER } from '../../dsp/filterShape';
 import { powerToDb } from '../../dsp/level';
 import { mean, percentile } from '../../dsp/statistics';
+import type { Content } from '../../model/analysis';
 import { sumOver, TONE_GRID } from '../bandGrid';
-import { heldPower, PROGRAMME_BANDS, type ToneLog } from './toneLog';
+import { HARMONIC_BANDS } from '../contentLog';
 
 /** Each is an amplitude per band of TONE_GRID. Only its shape has meaning. */
 export interface Spectra {
@@ -12,72 +15,110 @@ export interface Spectra {
   average: ArrayLike<number>;
   /** Only the sound that newly arrives, so held notes drop out. */
   attack: ArrayLike<number>;
-  /** The geometric mean, which shows what is always there and overlooks single hits. */
+  /** The share of the sound that each band keeps nine tenths of the time. Fizz shows in it, and hi-hats do not. */
   constant: ArrayLike<number>;
-  /** The brightest frames: in speech, consonants that have no pitch. */
-  bright: ArrayLike<number>;
-  /** The quietest frames: breath and room, through the same microphone and equalizer as the voice. */
-  quiet: ArrayLike<number>;
+  /** As `loud`, with 5 to 9 kHz at the level of the strongest S sounds. */
+  ess: ArrayLike<number>;
 }
 
-export interface EssLevels {
-  /** The strongest 5% of held levels at 5 to 9 kHz, against the track's mean level. */
-  overTrackDb: number;
-  /** The same, against that band's own median. */
-  overBandDb: number;
+export interface Timbre {
+  spectra: Spectra;
+  /** The sample rate leaves the bands above this empty. */
+  topHz: number;
+  /** How far the strongest S sounds stand over their band's median. Cymbals, distortion and hiss hardly do. */
+  essContrastDb: number;
+  /** The inverse of spectral flatness at 160 Hz to 2 kHz: 3 to 10 dB in a mix, and more for one note at a time. */
+  sparsenessDb: number;
 }
 
-const BRIGHT_BANDS = TONE_GRID.within([2800, 14000]);
 /** Shares of the mean frame power. */
 const PRESENT = 1e-6;
 const ACTIVE = 10 ** -2.5;
 const STRONG = 10 ** -1.5;
-const EXTREME_SHARE = 0.12;
+const PAUSE_SHARE = 0.1;
+/** Ranking more frames would only cost time. */
+const MOST_RANKED = 1500;
+/** Spectral subtraction after Berouti: noise swings above its mean, so more than the mean is taken. */
+const OVER_SUBTRACTION = 2;
+const SPECTRAL_FLOOR = 0.03;
 
-interface Frame {
-  powers: Float32Array;
-  total: number;
-}
+const totalOf = (powers: ArrayLike<number>): number => sumOver(powers, PROGRAMME_BANDS);
 
-function geometricMean(frames: Frame[]): Float64Array {
-  const logs = new Float64Array(TONE_GRID.count);
-  for (const { powers, total } of frames) {
-    for (let band = 0; band < logs.length; band++) logs[band] += Math.log(Math.max(powers[band], total * 1e-12));
+function meanOver(frames: Float32Array[], valueOf: (power: number) => number): Float64Array {
+  const means = new Float64Array(TONE_GRID.count);
+  for (const powers of frames) {
+    for (let band = 0; band < means.length; band++) means[band] += valueOf(Math.max(0, powers[band])) / frames.length;
   }
-  return logs.map((log) => Math.exp(log / (2 * frames.length)));
+  return means;
 }
 
-function lowestBy(frames: Frame[], rank: (frame: Frame) => number): Frame[] {
-  const ranks = frames.map(rank);
-  const limit = percentile(ranks, EXTREME_SHARE);
-  return frames.filter((_, at) => ranks[at] <= limit);
+function louderThan(share: number, frames: Float32Array[]): Float32Array[] {
+  const least = share * mean(frames.map(totalOf));
+  return frames.filter((powers) => totalOf(powers) > least);
 }
 
-/** `null` for a track with no sound in the bands. */
-export function spectraOf(log: ToneLog): Spectra | null {
-  const frames = log.sample.frames().map((powers) => ({ powers, total: sumOver(powers, PROGRAMME_BANDS) }));
-  const meanPower = mean(frames.map(({ total }) => total));
-  if (!(meanPower > 0)) return null;
-  const above = (share: number): Frame[] => frames.filter(({ total }) => total > share * meanPower);
-  return {
-    loud: log.powerSums.map(Math.sqrt),
-    average: log.amplitudeSums,
-    attack: log.attackSums,
-    constant: geometricMean(above(STRONG)),
-    bright: geometricMean(lowestBy(above(ACTIVE), ({ powers, total }) => -sumOver(powers, BRIGHT_BANDS) / total)),
-    quiet: geometricMean(lowestBy(above(PRESENT), ({ total }) => total)),
-  };
+/** The band powers behind a voice, from its quietest frames. */
+export function noiseFloorOf(log: ToneLog): Float64Array {
+  const frames = louderThan(PRESENT, log.sample.frames());
+  const limit = percentile(frames.map(totalOf), PAUSE_SHARE);
+  return meanOver(
+    frames.filter((powers) => totalOf(powers) <= limit),
+    (power) => power,
+  );
 }
 
-export function essLevelsOf({ voicePowers, essPowers }: ToneLog): EssLevels {
+export function lessNoise(power: number, noisePower: number): number {
+  return Math.max(power - OVER_SUBTRACTION * noisePower, SPECTRAL_FLOOR * power);
+}
+
+function constantOf(frames: Float32Array[]): number[] {
+  const totals = frames.map(totalOf);
+  return TONE_GRID.centresHz.map((_, band) => {
+    const shares = frames.map((powers, at) => Math.max(0, powers[band]) / totals[at]);
+    return Math.sqrt(percentile(shares, 0.1));
+  });
+}
+
+function sparsenessOf(powers: Float32Array, floor: number): number {
+  const harmonics = HARMONIC_BANDS.map((band) => Math.max(floor, powers[band]));
+  return powerToDb(mean(harmonics)) - mean(harmonics.map(powerToDb));
+}
+
+/** The power at 5 to 9 kHz that holds as an S does, in each frame that has sound. */
+function heldEssPowers({ voicePowers, essPowers }: ToneLog): number[] {
   const audible = ACTIVE * mean(voicePowers);
-  const active = voicePowers.flatMap((power, frame) => (power + essPowers[frame] > audible ? [frame] : []));
-  const level = mean(active.map((frame) => voicePowers[frame]));
-  const held = active.map((frame) => heldPower(essPowers, frame));
-  const floor = level * 1e-9;
-  const strongest = Math.max(floor, percentile(held, 0.96));
+  return essPowers
+    .map((_, frame) => heldPower(essPowers, frame))
+    .filter((_, frame) => voicePowers[frame] + essPowers[frame] > audible);
+}
+
+/** Without the noise behind a voice, which is no fault of tone. `null` for a track with no sound in the bands. */
+export function timbreOf(log: ToneLog, content: Content): Timbre | null {
+  let frames = log.sample.frames();
+  if (content === 'speech') {
+    const noise = noiseFloorOf(log);
+    frames = frames.map((powers) =>
+      powers.map((power, band) => Math.max(power - OVER_SUBTRACTION * noise[band], SPECTRAL_FLOOR * power)),
+    );
+  }
+  const powers = meanOver(frames, (power) => power);
+  const floor = 1e-12 * totalOf(powers);
+  if (!(floor > 0)) return null;
+
+  const strong = louderThan(STRONG, frames).filter((_, at, { length }) => at % Math.ceil(length / MOST_RANKED) === 0);
+  const held = heldEssPowers(log);
+  const [strongestEss, usualEss] = [0.96, 0.5].map((share) => Math.max(floor, percentile(held, share)));
+  const essGain = strongestEss / (sumOver(powers, ESS_BANDS) + floor);
   return {
-    overTrackDb: powerToDb(strongest / level) || 0,
-    overBandDb: powerToDb(strongest / Math.max(floor, percentile(held, 0.5))) || 0,
+    spectra: {
+      loud: powers.map(Math.sqrt),
+      average: meanOver(frames, Math.sqrt),
+      attack: log.attackSums,
+      constant: constantOf(strong),
+      ess: powers.map((power, band) => Math.sqrt(ESS_BANDS.includes(band) ? essGain * power : power)),
+    },
+    topHz: HIGHEST_CORNER * log.sampleRate,
+    essContrastDb: powerToDb(strongestEss / usualEss),
+    sparsenessDb: mean(strong.map((frame) => sparsenessOf(frame, floor))),
   };
 }

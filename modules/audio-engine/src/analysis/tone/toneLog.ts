@@ -4,7 +4,7 @@ import { ContentLog } from '../contentLog';
 import { FrameSample } from '../frameSample';
 
 const FRAME_MS = 48;
-const CELL_MS = 500;
+export const CELL_MS = 500;
 const SAMPLED_FRAMES = 4096;
 const BANDS = TONE_GRID.count;
 
@@ -14,8 +14,11 @@ export const ESS_BANDS = TONE_GRID.within([5000, 9000]);
 
 /** Half a second of the spectrum. */
 export interface Cell {
+  frames: number;
   /** Each band's mean amplitude. */
   amplitudes: Float32Array;
+  /** The frames' powers added up, in each band of THIRDS_GRID. */
+  energies: Float32Array;
   /** The highest power at 5 to 9 kHz that held for three frames, as an S does and a closed hi-hat does not. */
   heldEss: number;
 }
@@ -24,9 +27,7 @@ export interface Cell {
 export class ToneLog {
   readonly spectrum: BandSpectrum;
   readonly hopMs: number;
-  readonly cellMs: number;
   readonly powerSums = new Float64Array(BANDS);
-  readonly amplitudeSums = new Float64Array(BANDS);
   /** Each band's rises in amplitude, added up. */
   readonly attackSums = new Float64Array(BANDS);
   readonly sample = new FrameSample(BANDS, SAMPLED_FRAMES);
@@ -35,11 +36,14 @@ export class ToneLog {
   readonly voicePowers: number[] = [];
   readonly essPowers: number[] = [];
   readonly content: ContentLog;
-  private readonly cellFrames: number;
   /** The amplitudes of the last two frames. The older one does not overlap the next. */
   private readonly earlier = [new Float32Array(BANDS), new Float32Array(BANDS)];
 
-  constructor(sampleRate: number, channels: number, onFrame?: (powers: Float32Array) => void) {
+  constructor(
+    readonly sampleRate: number,
+    channels: number,
+    onFrame?: (powers: Float32Array) => void,
+  ) {
     const setup = { sampleRate, channels, frameMs: FRAME_MS, edgesHz: TONE_GRID.edgesHz };
     this.spectrum = new BandSpectrum(setup, (powers) => {
       this.add(powers);
@@ -47,22 +51,26 @@ export class ToneLog {
     });
     this.hopMs = (1000 * this.spectrum.hopFrames) / sampleRate;
     this.content = new ContentLog(this.hopMs);
-    this.cellFrames = Math.max(1, Math.round(CELL_MS / this.hopMs));
-    this.cellMs = this.cellFrames * this.hopMs;
   }
 
   private add(powers: Float32Array): void {
     const frame = this.voicePowers.length;
-    if (frame % this.cellFrames === 0) this.cells.push({ amplitudes: new Float32Array(BANDS), heldEss: 0 });
-    const cell = this.cells[this.cells.length - 1];
+    // By the clock, so that a result at another rate has the same cells.
+    const cell = (this.cells[Math.floor(((frame + 1) * this.hopMs) / CELL_MS)] ??= {
+      frames: 0,
+      amplitudes: new Float32Array(BANDS),
+      energies: new Float32Array(BANDS / 2),
+      heldEss: 0,
+    });
+    const share = 1 / ++cell.frames;
     const earlier = this.earlier[frame % 2];
     for (let band = 0; band < BANDS; band++) {
       const power = Math.max(0, powers[band]);
       const amplitude = Math.sqrt(power);
       this.powerSums[band] += power;
-      this.amplitudeSums[band] += amplitude;
       this.attackSums[band] += Math.max(0, amplitude - earlier[band]);
-      cell.amplitudes[band] += amplitude / this.cellFrames;
+      cell.amplitudes[band] += share * (amplitude - cell.amplitudes[band]);
+      cell.energies[band >> 1] += power;
       earlier[band] = amplitude;
     }
     this.sample.add(powers);

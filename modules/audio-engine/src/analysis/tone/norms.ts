@@ -1,0 +1,22 @@
+// Written by corpus/fit/fitTone.ts.
+import type { Norm } from './readTone';
+import type { ToneKind } from './schema';
+import type { Content } from '../../model/analysis';
+
+export const NORMS: Record<Content, Record<ToneKind, Norm>> = {
+  music: {
+    mud: { typicalBalanceDb: 0.1, normalRiseDb: 4.4 },
+    presence: { typicalBalanceDb: -0.4, normalRiseDb: 4.4 },
+    brittle: { typicalBalanceDb: -10.4, normalRiseDb: 12.1 },
+    sibilance: { typicalBalanceDb: -4.7, normalRiseDb: 9.7 },
+  },
+  speech: {
+    mud: { typicalBalanceDb: 2.4, normalRiseDb: 4.4 },
+    presence: { typicalBalanceDb: -0.1, normalRiseDb: 4.4 },
+    brittle: { typicalBalanceDb: -11.4, normalRiseDb: 14 },
+    sibilance: { typicalBalanceDb: -0.7, normalRiseDb: 5 },
+  },
+};
+
+/** How far a passage of a good recording may stand over the rest of it. */
+export const NORMAL_PASSAGE_RISE_DB = 5.8;
