@@ -32,4 +32,5 @@ export * from './model/wording';
 export * from './verify/verifyExport';
 export { playsAsItIs } from './wash/findings';
 export * from './wash/plan';
+export * from './wash/presetToTry';
 export * from './wash/summary';
