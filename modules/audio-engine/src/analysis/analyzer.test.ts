@@ -97,9 +97,9 @@ test('the waveform and the passage loudness follow the level', () => {
   assertNear(peakBetween(report.waveform, 0, 5000), 0.5, 0.01);
   assert.equal(peakBetween(report.waveform, 2300, 2700), 0);
   assertNear(peakBetween(report.waveform, 4000, 4010), 0.05, 0.003);
-  assertNear(passageLufs(report, 250, 1750), -9, 0.1);
-  assertNear(passageLufs(report, 3000, 9000), -29, 0.1);
-  assert.equal(passageLufs(report, 2200, 2900), null);
+  assertNear(passageLufs(report.detail.passageLufs, { startMs: 250, endMs: 1750 }), -9, 0.1);
+  assertNear(passageLufs(report.detail.passageLufs, { startMs: 3000, endMs: 9000 }), -29, 0.1);
+  assert.equal(passageLufs(report.detail.passageLufs, { startMs: 2200, endMs: 2900 }), null);
 });
 
 test('the noise floor is read in the pauses, and only there', () => {
