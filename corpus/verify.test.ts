@@ -4,11 +4,12 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { before, describe, test } from 'node:test';
 
-import { verifyExport } from 'audio-engine/verify/verifyExport';
+import { EXPORT_FORMAT_IDS, verifyExport } from 'audio-engine';
 
+import { saved } from './formats/generated';
 import { engine, exportOf } from './support/exporting';
 import { ffmpeg } from './support/ffmpeg';
-import { recordings, sampleOf, scratchFolder } from './support/recordings';
+import { recording, recordings, sampleOf, scratchFolder } from './support/recordings';
 
 const folder = scratchFolder();
 let files = 0;
@@ -16,13 +17,13 @@ const newFile = (extension = 'wav') => join(folder, `${files++}.${extension}`);
 
 for (const shelf of ['music', 'speech']) {
   const all = recordings(shelf);
-  for (const recording of sampleOf(all, 1, 11)) {
-    describe(basename(recording), () => {
+  for (const original of sampleOf(all, 1, 11)) {
+    describe(basename(original), () => {
       let exported;
       let loudSecond;
       before(async () => {
         const source = newFile();
-        await ffmpeg('-t', '20', '-i', recording, '-vn', '-c:a', 'pcm_f32le', source);
+        await ffmpeg('-t', '20', '-i', original, '-vn', '-c:a', 'pcm_f32le', source);
         exported = await exportOf(source);
         const { stepMs, values } = (await engine.analyze(source, {})).detail.passageLufs;
         loudSecond = (values.indexOf(Math.max(...values.map((lufs) => lufs ?? -99))) * stepMs) / 1000;
@@ -83,7 +84,7 @@ for (const shelf of ['music', 'speech']) {
 
       test('another recording of the same length', async () => {
         const { sampleRate, channels, frames } = exported.request.plan;
-        const [other, file] = [all[(all.indexOf(recording) + 3) % all.length], newFile()];
+        const [other, file] = [all[(all.indexOf(original) + 3) % all.length], newFile()];
         const fitted = `aresample=${sampleRate},alimiter=limit=0.5:level=0,apad,atrim=end_sample=${frames}`;
         await ffmpeg('-i', other, '-vn', '-af', fitted, '-ac', String(channels), '-c:a', 'pcm_s24le', file);
         await assertFinds(file, 'fail', 'content', /does not line up/);
@@ -96,11 +97,60 @@ for (const shelf of ['music', 'speech']) {
   }
 }
 
-test('the report names the artwork and tags that stay behind', async () => {
-  const source = newFile('flac');
-  const inputs = ['-t', '3', '-i', recordings('speech')[0], '-f', 'lavfi', '-i', 'color=s=16x16:d=0.04'];
-  const cover = ['-map', '0:a', '-map', '1', '-c:v', 'png', '-disposition:v', 'attached_pic'];
-  await ffmpeg(...inputs, ...cover, '-map_metadata', '-1', '-metadata', 'album=Tapes', source);
-  const { verification } = await exportOf(source);
-  assert.deepEqual([verification.overall, verification.leftOut], ['pass', ['artwork', 'album']]);
+describe('cover art', () => {
+  const coverOf = (file) => ffmpeg('-i', file, '-an', '-c:v', 'copy', '-f', 'image2pipe', '-');
+  for (const [index, format] of EXPORT_FORMAT_IDS.entries()) {
+    test(`is kept in ${format} and verified, and the report names the tags that stay behind`, async () => {
+      const source = newFile('flac');
+      const inputs = ['-t', '3', '-i', recordings('music')[0], '-f', 'lavfi', '-i', 'color=s=16x16:d=0.04'];
+      const attached = [
+        '-map',
+        '0:a',
+        '-map',
+        '1',
+        '-c:v',
+        index % 2 ? 'png' : 'mjpeg',
+        '-disposition:v',
+        'attached_pic',
+      ];
+      await ffmpeg(...inputs, ...attached, '-map_metadata', '-1', '-metadata', 'album=Tapes', source);
+      const { output, request, verification } = await exportOf(source, { format });
+      assert.deepEqual([verification.overall, verification.leftOut], ['pass', ['album']], verification.summary);
+      const cover = await coverOf(source);
+      assert.deepEqual([await coverOf(output), verification.tags.artwork.sizeBytes], [cover, cover.length]);
+
+      const bytes = readFileSync(output);
+      bytes[bytes.indexOf(cover) + 50] ^= 1;
+      const { summary } = await verifyExport(engine, saved(`changed.${format}`, bytes), request);
+      assert.match(summary, /but its artwork did not read back/);
+    });
+  }
+});
+
+test('an export of a recording that was not read whole warns, and gives the place', async () => {
+  const { overall, summary, checks } = (await exportOf(recording('faults/one-bad.m4a'))).verification;
+  assert.deepEqual([overall, checks[0].verdict], ['warn', 'warn']);
+  assert.match(`${summary} ${checks[0].meaning}`, /that you imported was damaged.*at 0:0[34]/);
+});
+
+describe('a repaired export passes the content check', () => {
+  const reported = [
+    'quiet-click.flac',
+    'faint.wav',
+    'left.wav',
+    'one-voice-a-side.flac',
+    'guest-24dB.flac',
+    'plosives.flac',
+  ];
+  const files = [...reported.map((name) => recording(`faults/${name}`)), ...recordings('spoken')];
+  const cases = files.flatMap((file) => ['auto', 'deep-clean'].map((preset) => ({ file, preset })));
+  for (const { file, preset } of [
+    { file: recording('faults/quiet-dc.flac'), preset: 'auto' },
+    ...sampleOf(cases, 4, 2),
+  ]) {
+    test(`${basename(file)}, ${preset}`, async () => {
+      const { overall, summary } = (await exportOf(file, { preset })).verification;
+      assert.notEqual(overall, 'fail', summary);
+    });
+  }
 });

@@ -28,9 +28,18 @@ export interface SoundExtent {
   isAsStated: boolean;
 }
 
+function zeroShare(values: Uint8Array | Float32Array): number {
+  return values.filter((value) => value === 0).length / values.length;
+}
+
 /** The mean square step between samples, at the start of a range of bytes. */
 async function roughness(reader: ByteReader, range: IndexRange, codec: PackedCodec): Promise<number> {
   for await (const [samples] of packedStream(reader, range, codec).decode(0)) {
+    if (codec.name.startsWith('pcm-f')) {
+      // Other data makes floats that are mostly out of range, and those are read as silence.
+      const bytes = await reader.read(range.start, samples.length * codec.unitBytes);
+      if (zeroShare(samples) > 2 * zeroShare(bytes) + 0.1) return Infinity;
+    }
     const steps = samples.subarray(1).map((sample, at) => sample - samples[at]);
     return dot(steps, steps) / samples.length;
   }
@@ -42,7 +51,11 @@ async function soundGoesOn(reader: ByteReader, stated: IndexRange, end: number, 
   if (MORE_SOUND.test(codeAt(await reader.read(stated.end, 5), 0, 5))) return false;
   const inUnits = (bytes: number): number => Math.floor(bytes / codec.unitBytes) * codec.unitBytes;
   const join = stated.start + inUnits(stated.end - stated.start);
-  const before = await roughness(reader, { start: Math.max(stated.start, join - inUnits(TRIAL_BYTES)), end: join }, codec);
+  const before = await roughness(
+    reader,
+    { start: Math.max(stated.start, join - inUnits(TRIAL_BYTES)), end: join },
+    codec,
+  );
   return (await roughness(reader, { start: join, end }, codec)) <= Math.max(NOISE_ROUGHNESS, 2 * before);
 }
 
@@ -69,7 +82,11 @@ async function findTrailing(file: IffFile, soundStart: number, near: number): Pr
 }
 
 /** `codec` is `null` for sound that comes in frames, whose reader tells them from other data by itself. */
-export async function findSoundExtent(file: IffFile, stated: IndexRange, codec: PackedCodec | null): Promise<SoundExtent> {
+export async function findSoundExtent(
+  file: IffFile,
+  stated: IndexRange,
+  codec: PackedCodec | null,
+): Promise<SoundExtent> {
   const { reader } = file;
   const { start } = stated;
   const size = stated.end - start;
@@ -79,7 +96,8 @@ export async function findSoundExtent(file: IffFile, stated: IndexRange, codec: 
   const asStated = { range: stated, trailing: following.chunks, losses: { unreadBytes }, isAsStated: true };
   if (following.chunks.length > 0 || over === 0) return asStated;
 
-  const tagsStart = (over < 0 ? await findTrailing(file, start, stated.end) : undefined) ?? (await findTrailing(file, start, file.end));
+  const tagsStart =
+    (over < 0 ? await findTrailing(file, start, stated.end) : undefined) ?? (await findTrailing(file, start, file.end));
   const end = tagsStart ?? file.end;
   if (size > 0 && end > stated.end && tagsStart === undefined) {
     if (unreadBytes === 0 || (codec && !(await soundGoesOn(reader, stated, end, codec)))) return asStated;
@@ -87,5 +105,10 @@ export async function findSoundExtent(file: IffFile, stated: IndexRange, codec: 
   const missing = stated.end - end;
   const countsHeader = missing <= SLIP_BYTES || [missing, over].some((bytes) => bytes === start || bytes === start - 8);
   const isCutShort = !countsHeader && size < PLACEHOLDER_SIZE;
-  return { range: { start, end }, trailing: (await chunksFrom(file, end)).chunks, losses: { isCutShort }, isAsStated: false };
+  return {
+    range: { start, end },
+    trailing: (await chunksFrom(file, end)).chunks,
+    losses: { isCutShort },
+    isAsStated: false,
+  };
 }

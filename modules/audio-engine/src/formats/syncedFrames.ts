@@ -66,6 +66,8 @@ export async function findFirstFrame<Header extends FrameHeader>(
 }
 
 export class SyncedFrames<Header extends FrameHeader> {
+  /** Where the last whole frame ends, once a run has got there. */
+  framesEnd = 0;
   private readonly points: SeekPoints<{ position: number; offset: number }>;
 
   constructor(
@@ -110,7 +112,9 @@ export class SyncedFrames<Header extends FrameHeader> {
   }
 
   estimateCount(sampled: Uint8Array[]): number {
-    return Math.ceil((this.range.end - this.range.start) / (mean(sampled.map(({ length }) => length)) || this.first.bytes));
+    return Math.ceil(
+      (this.range.end - this.range.start) / (mean(sampled.map(({ length }) => length)) || this.first.bytes),
+    );
   }
 
   /** The stream as runs of frames, each of which decodes to `packetFrames`. */
@@ -154,6 +158,7 @@ export class SyncedFrames<Header extends FrameHeader> {
       }
       offset += Math.max(at, limit);
     }
+    this.framesEnd = junk?.start ?? range.end;
     if (junk && !junk.isTag) losses.unreadBytes += await unreadBytesIn(reader, { start: junk.start, end: range.end });
   }
 }

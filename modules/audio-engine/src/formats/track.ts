@@ -10,7 +10,7 @@ export interface Cover {
 /** An opened audio file. */
 export interface Track {
   /** Names the audio, so that costly work on it can be kept between calls. */
-  readonly key?: string;
+  readonly key: string;
   /** What the headers say, until a full run of `blocks` makes `frames`, `durationMs` and `notices` exact. */
   readonly info: SourceInfo;
   readonly cover?: Cover;

@@ -109,6 +109,12 @@ test('refusals name the cause after reading little', async () => {
   assert.equal((await silentWav(4 * 44100 * 3600).store.probe('hour')).durationMs, 3_600_000);
 });
 
+test('an export over the import limit is still read back', async () => {
+  const { store } = silentWav(3 * 2 ** 30, { bits: 24, rate: 192_000 });
+  const lastFrames = (track) => countFrames({ blocks: () => track.blocks(2 ** 29 - 100) });
+  assert.equal(await store.useFresh('export', lastFrames), 100);
+});
+
 test('integer PCM of any width unpacks exactly', async () => {
   const widths = fc.integer({ min: 2, max: 4 });
   await fc.assert(

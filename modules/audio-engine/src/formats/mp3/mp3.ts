@@ -47,12 +47,17 @@ export async function openMp3(found: SyncedFrames<Mp3Header>): Promise<AudioStre
       const left = rangesAfter(ranges, from);
       const runsFrom = synced.runs(first.frames, losses);
       let reached = from;
-      for await (const piece of keepRanges(decodeRange(codec, runsFrom, { start: left[0].start, end: Infinity }), left, left[0].start)) {
+      for await (const piece of keepRanges(
+        decodeRange(codec, runsFrom, { start: left[0].start, end: Infinity }),
+        left,
+        left[0].start,
+      )) {
         reached += framesOf(piece);
         yield piece;
       }
       // Encoders disagree on whether the count takes in the info frame, and a damaged stretch's length is a guess.
-      losses.isCutShort ||= losses.damage.length === 0 && reached < end - start - (audioBytes < statedBytes ? 0 : first.frames);
+      const slack = synced.framesEnd - range.start < statedBytes ? 0 : first.frames;
+      losses.isCutShort ||= losses.damage.length === 0 && reached < end - start - slack;
     },
   };
 }

@@ -1,1 +1,0 @@
-export { keepRanges } from './pieces';
