@@ -17,7 +17,8 @@ export function Toggle({ title, value, onChange }: ToggleProps): ReactElement {
   const thumb = { thumbColor: palette.onFill, activeThumbColor: palette.onFill };
   return (
     <Switch
-      aria-label={title}
+      // A phone's Switch does not translate `aria-label`.
+      accessibilityLabel={title}
       value={value}
       onValueChange={onChange}
       trackColor={{ false: palette.hairline, true: palette.blue }}
