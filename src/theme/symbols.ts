@@ -19,6 +19,7 @@ export const SYMBOLS = {
   undo: ['arrow.uturn.backward', 'arrow-u-left-top'],
   play: ['play.fill', 'play'],
   pause: ['pause.fill', 'pause'],
+  stop: ['stop.fill', 'stop'],
   skipBack: ['gobackward.15', 'rewind-15'],
   skipForward: ['goforward.15', 'fast-forward-15'],
   loop: ['repeat', 'repeat'],

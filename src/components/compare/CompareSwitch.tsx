@@ -57,7 +57,7 @@ function LoopTool(): ReactElement {
 }
 
 function BlindTool(): ReactElement {
-  const { canPlay, canCompare } = usePlayer();
+  const { canBlindCheck } = usePlayer();
   const [isOpen, setOpen] = useState(false);
   return (
     <>
@@ -65,7 +65,7 @@ function BlindTool(): ReactElement {
         symbol="blind"
         title="Blind"
         aria-label="Blind Check"
-        disabled={!canPlay || !canCompare}
+        disabled={!canBlindCheck}
         onPress={() => setOpen(true)}
       />
       <BlindCheck visible={isOpen} onClose={() => setOpen(false)} />
@@ -73,24 +73,53 @@ function BlindTool(): ReactElement {
   );
 }
 
-/** Says how the two sides' levels stand, or why there is nothing to compare yet. */
+/** The switch between matched and real level, or why there is nothing to compare. */
 function LevelLine({ view: { report } }: { view: ProjectView }): ReactElement {
+  const palette = usePalette();
   const { problem } = usePlayback();
-  const match = useLevelMatch();
-  const text = match ? match.text : report && !nothingToClean(report) && 'Run Auto Wash to hear the difference';
+  const { canCompare } = usePlayer();
+  const level = useLevelMatch();
+  const hint = report && !nothingToClean(report) && !canCompare && 'Run Auto Wash to hear the difference';
+  const words = (
+    <Label
+      look="footnote"
+      color={problem ? 'failInk' : 'mutedInk'}
+      figures
+      maxFontSizeMultiplier={LINE_TEXT_SCALE}
+      style={styles.words}
+    >
+      {problem ?? level?.text ?? hint}
+    </Label>
+  );
+  if (problem || !level)
+    return (
+      <View role={problem ? 'alert' : undefined} style={styles.line}>
+        {words}
+      </View>
+    );
   return (
-    <View role={problem ? 'alert' : undefined} style={styles.line}>
-      <Label
-        look="footnote"
-        color={problem ? 'failInk' : 'mutedInk'}
-        centered
-        figures
-        maxFontSizeMultiplier={LINE_TEXT_SCALE}
-        style={styles.words}
+    <Tappable
+      role="switch"
+      aria-checked={level.isMatched}
+      aria-label="Matched level"
+      accessibilityHint={level.text}
+      style={styles.line}
+      onPress={() => {
+        level.toggle();
+        selectionHaptic();
+      }}
+    >
+      <View
+        style={[
+          styles.track,
+          level.isMatched && styles.on,
+          { backgroundColor: level.isMatched ? palette.blue : palette.grey },
+        ]}
       >
-        {problem ?? text}
-      </Label>
-    </View>
+        <View style={[styles.knob, { backgroundColor: palette.onFill }]} />
+      </View>
+      {words}
+    </Tappable>
   );
 }
 
@@ -131,5 +160,8 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingHorizontal: 6,
   },
+  track: { width: 28, padding: 2, borderRadius: 8 },
+  on: { alignItems: 'flex-end' },
+  knob: { width: 12, height: 12, borderRadius: 6 },
   words: { flexShrink: 1 },
 });

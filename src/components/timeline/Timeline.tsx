@@ -41,7 +41,7 @@ export const Timeline = memo(function Timeline(props: TimelineProps): ReactEleme
   const { report, render } = view;
   const palette = usePalette();
   const { playhead, durationMs } = usePlayer();
-  const { mode, dividerShare } = useComparison();
+  const { mode, dividerShare, isMatched } = useComparison();
 
   const [{ width, height }, onLayout] = useSize(useWindowDimensions().width, LEAST_TIMELINE_HEIGHT);
   const bandHeight = height - STRIP_HEIGHT - RULER_HEIGHT;
@@ -73,8 +73,9 @@ export const Timeline = memo(function Timeline(props: TimelineProps): ReactEleme
               {report && (
                 <WaveBars
                   before={report.waveform}
-                  render={render}
-                  mode={mode}
+                  after={render?.after.waveform}
+                  afterGainDb={render && isMatched ? render.matchGainDb : 0}
+                  mode={render ? mode : 'before'}
                   dividerMs={dividerMs}
                   viewport={viewport}
                   height={bandHeight}

@@ -2,7 +2,6 @@ import { useMemo, type ReactElement } from 'react';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
 import type { CompareMode, Side } from '@/src/audio/player/listening';
-import type { Render } from '@/src/storage/records';
 import { usePalette } from '@/src/theme/palette';
 import { dbToGain, type Waveform } from 'audio-engine';
 
@@ -17,14 +16,15 @@ const GHOST_OPACITY: Record<Side, number> = { before: 0.55, after: 0.3 };
 
 interface WaveBarsProps {
   before: Waveform;
-  render: Render | null;
+  after?: Waveform;
+  afterGainDb: number;
   mode: CompareMode;
   dividerMs: SharedValue<number>;
   viewport: SharedValue<Viewport>;
   height: number;
 }
 
-interface SideBarsProps extends Omit<WaveBarsProps, 'before' | 'render'> {
+interface SideBarsProps extends Omit<WaveBarsProps, 'before' | 'after' | 'afterGainDb'> {
   side: Side;
   waveform: Waveform;
   reach: number;
@@ -60,10 +60,9 @@ function SideBars({
   );
 }
 
-/** Both waveforms at matched level: the heard one in front, and the other showing where it stands out behind. */
-export function WaveBars({ before, render, ...shared }: WaveBarsProps): ReactElement {
-  const after = render?.after.waveform;
-  const afterGain = dbToGain(render?.matchGainDb ?? 0);
+/** Both waveforms at the levels they play at: the heard one in front, and the other showing where it stands out. */
+export function WaveBars({ before, after, afterGainDb, ...shared }: WaveBarsProps): ReactElement {
+  const afterGain = dbToGain(afterGainDb);
   const highest = Math.max(before.peak, (after?.peak ?? 0) * afterGain);
   const reach = highest > 0 ? (FILL * shared.height) / 2 / highest : 0;
   return (

@@ -84,7 +84,7 @@ export function Diagnosis({ focus, onFocus, listening, meters, charts }: Diagnos
                 })}
               </InsetGroup>
             )}
-            {render && <WashSummary report={report} render={render} />}
+            {render && <WashSummary projectId={project.id} report={report} render={render} />}
             {charts}
           </>
         )}

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/src/components/common/Badge';
 import { Button } from '@/src/components/common/Button';
-import { ButtonRow } from '@/src/components/common/ButtonRow';
 import { Chip } from '@/src/components/common/Chip';
 import { Label } from '@/src/components/common/Label';
 import { usePlayer } from '@/src/components/compare/usePlayer';
+import { useRemovedSound } from '@/src/components/compare/useRemovedSound';
 import { RepairSwitch } from '@/src/components/controls/RepairSwitch';
 import { ISSUE_STYLES } from '@/src/theme/issueStyles';
 import type { Tone } from '@/src/theme/tones';
@@ -59,6 +59,7 @@ interface IssueCardProps {
 function Details({ card, shown, onShow }: IssueCardProps & { shown: Issue }): ReactElement {
   const { before, after, advice, repair } = card;
   const player = usePlayer();
+  const removed = useRemovedSound({ ...card, issue: shown });
   const places = markedIssues(card).sort((a, b) => a.startMs - b.startMs);
   const goTo = (place: Issue): void => {
     if (!place.wholeTrack) player.seekTo(place.startMs);
@@ -84,13 +85,23 @@ function Details({ card, shown, onShow }: IssueCardProps & { shown: Issue }): Re
       {advice && <Fact name={adviceHeading(card)} text={advice} />}
       {repair && <RepairSwitch id={repair} onCard />}
       {!shown.wholeTrack && (
-        <ButtonRow>
-          <Button
-            title="Loop this passage"
-            symbol="loop"
-            onPress={() => player.loopPassage(shown.startMs, shown.endMs)}
-          />
-        </ButtonRow>
+        <Button
+          title="Loop this passage"
+          symbol="loop"
+          onPress={() => player.loopPassage(shown.startMs, shown.endMs)}
+        />
+      )}
+      {removed && (
+        <Button
+          title={removed.isOn ? 'Stop' : 'Hear what was removed'}
+          symbol={removed.isOn ? 'stop' : 'listen'}
+          onPress={removed.toggle}
+        />
+      )}
+      {removed?.text && (
+        <Label look="footnote" color="mutedInk" centered aria-live="polite">
+          {removed.text}
+        </Label>
       )}
     </>
   );

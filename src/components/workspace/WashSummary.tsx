@@ -2,6 +2,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { choosePreset } from '@/src/actions/wash';
+import { Button } from '@/src/components/common/Button';
 import { Icon } from '@/src/components/common/Icon';
 import { InsetGroup } from '@/src/components/common/InsetGroup';
 import { Label } from '@/src/components/common/Label';
@@ -13,6 +15,7 @@ import {
   formatControl,
   formatLevel,
   PRESETS,
+  presetToTry,
   type TrackReport,
   type TuningStep,
 } from 'audio-engine';
@@ -78,7 +81,7 @@ function headingOf({ source, recipe, tuning }: Render): {
     const count = recipe.repairs.length;
     return {
       title: 'What Auto Wash did',
-      detail: count > 0 ? `${count} ${count === 1 ? 'repair' : 'repairs'}, and set ${controls}` : `Set ${controls}`,
+      detail: count > 0 ? `Made ${count} ${count === 1 ? 'repair' : 'repairs'}, set ${controls}` : `Set ${controls}`,
     };
   }
   const { name, purpose } = PRESETS[recipe.presetId];
@@ -87,10 +90,17 @@ function headingOf({ source, recipe, tuning }: Render): {
     : { title: 'What your settings did', detail: `Adjusted from ${name}` };
 }
 
-export function WashSummary({ report, render }: { report: TrackReport; render: Render }): ReactElement {
+interface WashSummaryProps {
+  projectId: string;
+  report: TrackReport;
+  render: Render;
+}
+
+export function WashSummary({ projectId, report, render }: WashSummaryProps): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const { recipe } = render;
   const { repairs, level, limiter, noise } = describeMastering(report, recipe, render);
+  const worthTrying = render.source === 'auto' && presetToTry(report);
   return (
     <InsetGroup fill="well">
       <Disclosure
@@ -109,6 +119,15 @@ export function WashSummary({ report, render }: { report: TrackReport; render: R
         <Fact name="Limiter" text={limiter} />
         {noise && <Fact name="Background noise" text={noise} />}
       </Disclosure>
+      {worthTrying && (
+        <View style={styles.suggestion}>
+          <Label look="secondary">{worthTrying.reason}</Label>
+          <Button
+            title={`Try ${PRESETS[worthTrying.presetId].name}`}
+            onPress={() => void choosePreset(projectId, worthTrying.presetId)}
+          />
+        </View>
+      )}
     </InsetGroup>
   );
 }
@@ -116,5 +135,6 @@ export function WashSummary({ report, render }: { report: TrackReport; render: R
 const styles = StyleSheet.create({
   step: { flexDirection: 'row', gap: 8 },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
+  suggestion: { padding: 12, gap: 10 },
   grow: { flex: 1 },
 });
