@@ -1,0 +1,167 @@
+// Weighted least squares for the hum's frequency, and each harmonic's amplitude and phase, over a few seconds. A frame
+// counts by how still it is around that harmonic, so the hum is learnt wherever the voice is not.
+import { PARTS, powerOf, type HarmonicMeter, type Harmonics } from './harmonicMeter';
+
+/** How far the mains usually is from the frequency that analysis found, and how fast it moves. */
+const USUAL = { offHz: 0.1, hzPerSecond: 0.01 };
+const SEARCH = { offHz: 0.4, stepHz: 0.08, lines: 3 };
+/** Each round of Newton's method settles the course well enough for the harmonics of the next. */
+const ROUNDS = [2, 4, 10, 25];
+/** How many times its own error a harmonic's power must be: one that analysis saw, and any other. */
+const CLEAR = { known: 1, other: 16 };
+/** No hum is steadier than this share of its power. So one very quiet pause cannot outweigh all the rest. */
+const STEADIEST = 3e-3;
+const NO_CHANGE = 1e-18;
+
+/** Against the meter's frequency, the fundamental is ahead by `turn * t + bend * t * t` radians, t frames from the middle. */
+export interface Course {
+  turn: number;
+  bend: number;
+}
+
+export interface HumFit extends Course {
+  /** As the meter reads them, at the middle frame. */
+  harmonics: Harmonics;
+}
+
+export interface HumPrior {
+  /** The harmonics that analysis saw, rising. */
+  known: number[];
+  /** By harmonic: the greatest power that can still be hum. */
+  limits: number[];
+}
+
+/** One harmonic's weighted mean along a course, and what it says of that course. */
+interface Line {
+  harmonic: number;
+  amplitude: number[];
+  /** Its power over the error of that mean. */
+  clarity: number;
+  /** The slope of the fit by turn and by bend, then its curvature by turn, by both, and by bend. */
+  terms: number[];
+}
+
+/** By harmonic and then by frame: one over the power of what disturbs it, tapered towards both ends. */
+function weightsOf(frames: (Harmonics | null)[], highest: number): Float32Array {
+  const { length } = frames;
+  const changes = new Float32Array((highest + 2) * length).fill(Infinity);
+  const weights = new Float32Array(changes.length);
+  for (let frame = 1; frame < length; frame++) {
+    const earlier = frames[frame - 1];
+    const later = frames[frame];
+    if (!earlier || !later) continue;
+    for (let harmonic = 0, at = 0; harmonic <= highest + 1; harmonic++) {
+      let change = NO_CHANGE;
+      for (const end = at + PARTS; at < end; at++) change += (later[at] - earlier[at]) * (later[at] - earlier[at]);
+      changes[harmonic * length + frame] = change;
+    }
+    const taper = 1 - ((2 * (frame - 1)) / (length - 1) - 1) ** 2;
+    for (let harmonic = 1, at = length + frame - 1; harmonic <= highest; harmonic++, at += length) {
+      const beside = changes[at - length] + changes[at - length + 1] + changes[at + length] + changes[at + length + 1];
+      weights[at] = taper / ((changes[at] + changes[at + 1] + beside / 4) / 6 + STEADIEST * powerOf(earlier, harmonic));
+    }
+  }
+  return weights;
+}
+
+/** Scratch for weighted sums: of each part times t to the power of 0 to 2, and of t to the power of 0 to 4. */
+const sums = new Float64Array(3 * PARTS);
+const times = new Float64Array(5);
+
+function lineOf(frames: (Harmonics | null)[], weights: Float32Array, harmonic: number, { turn, bend }: Course): Line {
+  const middle = (frames.length - 1) / 2;
+  // The phase is undone by a phasor whose step itself turns, which spares a sine for every frame.
+  const start = harmonic * (turn - bend * middle) * middle;
+  const step = -harmonic * (turn + bend * (1 - 2 * middle));
+  const bendCos = Math.cos(2 * harmonic * bend);
+  const bendSin = -Math.sin(2 * harmonic * bend);
+  let [cos, sin, stepCos, stepSin] = [Math.cos(start), Math.sin(start), Math.cos(step), Math.sin(step)];
+  sums.fill(0);
+  times.fill(0);
+  for (let at = 0; at < frames.length; at++) {
+    const frame = frames[at];
+    const time = at - middle;
+    const weight = weights[harmonic * frames.length + at];
+    for (let part = 0; frame && part < PARTS; part += 2) {
+      const re = frame[PARTS * harmonic + part] * cos - frame[PARTS * harmonic + part + 1] * sin;
+      const im = frame[PARTS * harmonic + part] * sin + frame[PARTS * harmonic + part + 1] * cos;
+      for (let to = part, scale = weight; to < sums.length; to += PARTS, scale *= time) {
+        sums[to] += scale * re;
+        sums[to + 1] += scale * im;
+      }
+    }
+    for (let power = 0, scale = weight; power < times.length; power++, scale *= time) times[power] += scale;
+    const nextCos = cos * stepCos - sin * stepSin;
+    sin = cos * stepSin + sin * stepCos;
+    cos = nextCos;
+    const nextStepCos = stepCos * bendCos - stepSin * bendSin;
+    stepSin = stepCos * bendSin + stepSin * bendCos;
+    stepCos = nextStepCos;
+  }
+  const total = times[0] + NO_CHANGE;
+  const amplitude = [sums[0] / total, sums[1] / total, sums[2] / total, sums[3] / total];
+  const [a, b, c, d] = amplitude;
+  const square = a * a + b * b + c * c + d * d;
+  const slope = (at: number): number =>
+    harmonic * (a * sums[at + 1] - b * sums[at] + c * sums[at + 3] - d * sums[at + 2]);
+  const curvature = (one: number, other: number): number =>
+    harmonic ** 2 * square * (times[one + other] - (times[one] * times[other]) / total);
+  return {
+    harmonic,
+    amplitude,
+    clarity: square * total,
+    terms: [slope(PARTS), slope(2 * PARTS), curvature(1, 1), curvature(1, 2), curvature(2, 2)],
+  };
+}
+
+/** One step of Newton's method. Where the lines say little, the course stays within what is `usual`. */
+function refined({ turn, bend }: Course, lines: Line[], usual: Course): Course {
+  const [turnHold, bendHold] = [0.5 / usual.turn ** 2, 0.5 / usual.bend ** 2];
+  const [byTurn, byBend, turns, both, bends] = lines.reduce<number[]>(
+    (totals, { terms }) => totals.map((total, at) => total + terms[at]),
+    [-turnHold * turn, -bendHold * bend, turnHold, 0, bendHold],
+  );
+  const determinant = turns * bends - both * both;
+  return {
+    turn: turn + (byTurn * bends - byBend * both) / determinant,
+    bend: bend + (byBend * turns - byTurn * both) / determinant,
+  };
+}
+
+/** A frame that has no hum is `null`. */
+export function fitHum(frames: (Harmonics | null)[], meter: HarmonicMeter, { known, limits }: HumPrior): HumFit {
+  const weights = weightsOf(frames, meter.highest);
+  const hopSeconds = meter.hop / meter.sampleRate;
+  const turnPerHz = 2 * Math.PI * hopSeconds;
+  const usual = { turn: USUAL.offHz * turnPerHz, bend: (USUAL.hzPerSecond * hopSeconds * turnPerHz) / 2 };
+  const linesOn = (course: Course, harmonics: number[]): Line[] =>
+    harmonics.map((harmonic) => lineOf(frames, weights, harmonic, course));
+  /** From 0 for a harmonic that is lost in its error, to 1 for a clear one. */
+  const trustIn = ({ harmonic, clarity }: Line): number =>
+    Math.max(0, 1 - (CLEAR[known.includes(harmonic) ? 'known' : 'other'] / clarity) ** 2);
+
+  const lowest = known.slice(0, SEARCH.lines);
+  let course = { turn: 0, bend: 0 };
+  for (let offHz = -SEARCH.offHz, best = 0; offHz <= SEARCH.offHz; offHz += SEARCH.stepHz / Math.max(...lowest)) {
+    const tried = { turn: offHz * turnPerHz, bend: 0 };
+    const fit = linesOn(tried, lowest).reduce((sum, { clarity }) => sum + clarity, -0.5 * (offHz / USUAL.offHz) ** 2);
+    if (fit > best) [course, best] = [tried, fit];
+  }
+  for (const highest of ROUNDS) {
+    const settled = known.filter((harmonic) => harmonic <= Math.max(highest, known[0]));
+    course = refined(course, linesOn(course, settled), usual);
+  }
+  const allowed = limits.flatMap((limit, harmonic) => (limit > 0 ? [harmonic] : []));
+  const clear = linesOn(course, allowed).filter((line) => trustIn(line) > 0);
+  course = refined(course, clear, usual);
+
+  const taken = clear.map(({ harmonic }) => harmonic);
+  const harmonics = new Float32Array(PARTS * (Math.max(0, ...taken) + 1));
+  for (const line of linesOn(course, taken)) {
+    const { harmonic, amplitude } = line;
+    const scale = trustIn(line) / Math.max(0.5, meter.response(harmonic, meter.hz + course.turn / turnPerHz));
+    amplitude.forEach((part, at) => (harmonics[PARTS * harmonic + at] = scale * part));
+    if (powerOf(harmonics, harmonic) > limits[harmonic]) harmonics.fill(0, PARTS * harmonic, PARTS * (harmonic + 1));
+  }
+  return { ...course, harmonics };
+}
