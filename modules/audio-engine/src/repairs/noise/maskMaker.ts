@@ -1,0 +1,185 @@
+// The costly half of noise reduction. RNNoise's own output changes even a clean voice, so it is used only to learn
+// where the speech is. That is small enough to keep, and is later applied to the source itself.
+import { RNNOISE_RATE, type Rnnoise } from './rnnoise';
+import { BANDS, CENTRES_HZ, FULL_GAIN, HOPS_PER_FRAME, SpectralFilter } from './spectralFilter';
+import { TONE_GRID } from '../../analysis/bandGrid';
+import { clamp, dbToGain, dbToPower, powerToDb } from '../../dsp/level';
+import { resampledLength } from '../../dsp/resampledLength';
+import { Resampler } from '../../dsp/resampler';
+import { designFilter } from '../../dsp/resamplerFilter';
+import { dot, mean, percentile, sum } from '../../dsp/statistics';
+import type { Block } from '../../ports';
+
+/** The network hears every track at one loudness. */
+const NETWORK_LUFS = -26;
+const FULL_SCALE = 32_768;
+/** A band's quietest frames show its noise. */
+const QUIET_SHARE = 0.15;
+/** In unbroken speech they show the voice too, so they may stand only this far over the noise that analysis heard. */
+const OVER_ANALYSIS = dbToPower(6);
+/** A frame this far under that noise is silence, and shows nothing. */
+const SILENT = dbToPower(-35);
+const NO_POWER = 1e-20;
+/** The network is believed less the further a sound stands over the noise, so a laugh or a sung line is safe. */
+const BELIEVED_OVER_NOISE = dbToPower(22);
+/** Between these levels of speech against the noise, a frame goes from a pause to a word. */
+const SPEAKING_DB = { from: -6, to: 3 };
+const SPEECH_BANDS = CENTRES_HZ.indexOf(8000);
+const PAUSE_DB = -18;
+/** A word is held, and then faded, for this many hops on either side. */
+const HOLD_HOPS = 3;
+
+export interface MaskSetup {
+  sampleRate: number;
+  lufs: number;
+  /** The noise that analysis heard, on the TONE_GRID. */
+  levelsDb: number[];
+}
+
+export interface Mask {
+  /** The noise's power in each bin. */
+  noise: Float32Array;
+  /** For each frame, the gain of each band. */
+  gains: Uint8Array;
+}
+
+/** Each value together with those up to `reach` away. */
+function around(values: Float32Array, reach: number, pool: (near: Float32Array) => number): Float32Array {
+  return values.map((_, at) => pool(values.subarray(Math.max(0, at - reach), at + reach + 1)));
+}
+
+/** For each band, its power in the frames from each of `starts` on. */
+function bandPowers(filter: SpectralFilter, samples: Block, starts: number[]): Float32Array[] {
+  const bands = CENTRES_HZ.map(() => new Float32Array(starts.length));
+  starts.forEach((start, frame) => {
+    const powers = filter.analyze(samples, start);
+    for (let band = 0, bin = 0; band < BANDS; band++) {
+      let power = NO_POWER;
+      for (const end = filter.edges[band + 1]; bin < end; bin++) power += powers[bin];
+      bands[band][frame] = power;
+    }
+  });
+  return bands;
+}
+
+function powerBetween(levelsDb: number[], lowHz: number, highHz: number): number {
+  const { edgesHz } = TONE_GRID;
+  return sum(
+    levelsDb.map((db, band) => {
+      const sharedHz = Math.min(highHz, edgesHz[band + 1]) - Math.max(lowHz, edgesHz[band]);
+      return (dbToPower(db) * Math.max(0, sharedHz)) / (edgesHz[band + 1] - edgesHz[band]);
+    }),
+  );
+}
+
+export class MaskMaker {
+  private readonly filter: SpectralFilter;
+  private readonly networkFilter = new SpectralFilter(RNNOISE_RATE, 1);
+  /** By band. */
+  private readonly expectedNoise: number[];
+  private readonly resampler: Resampler | null;
+  private readonly mono: Float32Array;
+  private readonly heard: Float32Array;
+
+  /** All segments are as long, and have as many channels, as `like`. */
+  constructor(
+    private readonly network: Rnnoise,
+    private readonly setup: MaskSetup,
+    like: Block,
+  ) {
+    this.filter = new SpectralFilter(setup.sampleRate, like.length);
+    const edgesHz = this.filter.edges.map((bin) => (bin - 0.5) * this.filter.binHz);
+    this.expectedNoise = CENTRES_HZ.map((_, band) => powerBetween(setup.levelsDb, edgesHz[band], edgesHz[band + 1]));
+    this.resampler =
+      setup.sampleRate === RNNOISE_RATE ? null : new Resampler(designFilter(setup.sampleRate, RNNOISE_RATE), 1);
+    this.mono = new Float32Array(like[0].length);
+    this.heard = new Float32Array(resampledLength(like[0].length, setup.sampleRate, RNNOISE_RATE));
+  }
+
+  maskOf(samples: Block): Mask {
+    const { filter } = this;
+    const starts = Array.from({ length: filter.framesIn(samples) }, (_, frame) => frame * filter.hop);
+    const powers = bandPowers(filter, samples, starts);
+    const noise = this.noiseIn(samples, powers);
+    const bandNoise = powers.map((_, band) => sum(noise.subarray(filter.edges[band], filter.edges[band + 1])));
+    const shares = this.speechShares(samples, starts);
+    shares.forEach((band, at) =>
+      band.forEach((share, frame) => {
+        band[frame] = Math.max(share, 1 - (BELIEVED_OVER_NOISE * bandNoise[at]) / powers[at][frame]);
+      }),
+    );
+
+    const voiced = bandNoise.slice(0, SPEECH_BANDS).filter((power) => power > 0);
+    const speaking = Float32Array.from(starts, (_, frame) => {
+      const speechDb = powerToDb(
+        mean(voiced.map((power, band) => (shares[band][frame] * powers[band][frame]) / power)),
+      );
+      return clamp((speechDb - SPEAKING_DB.from) / (SPEAKING_DB.to - SPEAKING_DB.from), 0, 1);
+    });
+    const held = around(speaking, HOLD_HOPS, (near) => Math.max(...near));
+    const gains = new Uint8Array(starts.length * BANDS);
+    around(held, HOLD_HOPS, mean).forEach((degree, frame) => {
+      const gain = FULL_GAIN * dbToGain(PAUSE_DB * (1 - degree));
+      // The estimator takes the same noise again, so the network gets half the say.
+      for (let band = 0; band < BANDS; band++)
+        gains[frame * BANDS + band] = Math.round(gain * shares[band][frame] ** 0.25);
+    });
+    return { noise, gains };
+  }
+
+  /** In each band, the mean spectrum of the frames in which that band is quietest. */
+  private noiseIn(samples: Block, powers: Float32Array[]): Float32Array {
+    const { filter, expectedNoise } = this;
+    const { edges } = filter;
+    const silence = SILENT * sum(expectedNoise);
+    const isSilent = powers[0].map((_, frame) => Number(sum(powers.map((band) => band[frame])) < silence));
+    const levels = powers.map((band) =>
+      around(
+        band.map((power, frame) => (isSilent[frame] ? Infinity : power)),
+        HOPS_PER_FRAME,
+        mean,
+      ),
+    );
+    const quiet = levels.map((band) => percentile(band.filter(Number.isFinite), QUIET_SHARE));
+    const noise = new Float32Array(edges[BANDS]);
+    const counts = quiet.map(() => 0);
+    for (let frame = 0; frame < isSilent.length; frame++) {
+      let spectrum: Float32Array | undefined;
+      for (let band = 0; band < BANDS; band++) {
+        if (levels[band][frame] > quiet[band]) continue;
+        spectrum ??= filter.analyze(samples, frame * filter.hop);
+        for (let bin = edges[band]; bin < edges[band + 1]; bin++) noise[bin] += spectrum[bin];
+        counts[band]++;
+      }
+    }
+    counts.forEach((count, band) => {
+      const bins = noise.subarray(edges[band], edges[band + 1]);
+      // Analysis does not hear the rumble at the foot of the first band.
+      const most = band === 0 ? Infinity : OVER_ANALYSIS * expectedNoise[band];
+      const scale = Math.min(1 / Math.max(1, count), most / (sum(bins) + NO_POWER));
+      bins.set(bins.map((power) => scale * power + NO_POWER));
+    });
+    return noise;
+  }
+
+  /** For each band, the share of each frame's power that the network lets through. */
+  private speechShares([left, right = left]: Block, starts: number[]): Float32Array[] {
+    const { filter, networkFilter, mono, heard } = this;
+    const { sampleRate, lufs } = this.setup;
+    // An inverted channel would cancel the voice.
+    const polarity = dot(left, right) < 0 ? -1 : 1;
+    const gain = (FULL_SCALE * dbToGain(NETWORK_LUFS - lufs)) / 2;
+    for (let at = 0; at < mono.length; at++) mono[at] = gain * (left[at] + polarity * right[at]);
+    if (this.resampler) this.resampler.convert(mono, heard);
+    else heard.set(mono);
+    const networkStarts = starts.map((start) => {
+      const centre = Math.round(((start + filter.size / 2) * RNNOISE_RATE) / sampleRate);
+      return clamp(centre - networkFilter.size / 2, 0, heard.length - networkFilter.size);
+    });
+    const before = bandPowers(networkFilter, [heard], networkStarts);
+    this.network.keepSpeech(heard);
+    return bandPowers(networkFilter, [heard], networkStarts).map((after, band) =>
+      after.map((power, frame) => Math.min(1, power / before[band][frame])),
+    );
+  }
+}
