@@ -48,7 +48,14 @@ function writeModule(name: string, text: string): void {
   renameSync(part, target);
 }
 
-const workerSource = await bundle('workerMain.ts', { target: ['safari16.4', 'chrome110'] });
+mkdirSync(generated, { recursive: true });
+const target = ['safari16.4', 'chrome110'];
+// First, since the engine holds this script, in Node too.
+writeModule(
+  'noiseThreadSource',
+  await bundle('../repairs/noise/threadMain.ts', { target, loader: { '.wasm': 'binary' } }),
+);
+const workerSource = await bundle('workerMain.ts', { target });
 // The page must still parse in a WebView that is too old for the worker, so that it can say so.
 const pageScript = await bundle('pageMain.ts', {
   target: 'es2015',
@@ -56,6 +63,5 @@ const pageScript = await bundle('pageMain.ts', {
   define: { WORKER_SOURCE: JSON.stringify(workerSource) },
 });
 
-mkdirSync(generated, { recursive: true });
 writeModule('workerSource', workerSource);
 writeModule('enginePage', pageAround(pageScript));
