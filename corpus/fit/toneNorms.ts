@@ -26,7 +26,7 @@ const NORMAL_SHARE = { track: 0.97, passages: 0.8 };
 /** Recordings differ by more than this, but with a wider normal a plain fault, such as a 9 dB boost, would not be halved. */
 const WIDEST_NORMAL_DB: Record<Content, Partial<Record<ToneKind, number>>> = {
   music: { mud: 4.4, presence: 4.4 },
-  speech: { mud: 4.4, presence: 4.4, brittle: 14, sibilance: 5 },
+  speech: { mud: 3.4, presence: 4.4, brittle: 14, sibilance: 5 },
 };
 const BOOST_DB = 9;
 

@@ -41,10 +41,12 @@ export const FEATURES: Record<Content, Record<ToneKind, Feature[]>> = {
     sibilance: [{ spectrum: 'ess', against: [100, 4000], tiltDbPerOctave: 0 }],
   },
   speech: {
-    mud: [{ spectrum: 'loud', against: [88, 4000], tiltDbPerOctave: 3 }],
+    mud: [{ spectrum: 'average', against: [88, 4000], tiltDbPerOctave: 3 }],
     presence: [
       { spectrum: 'average', against: [1400, 9000], tiltDbPerOctave: 3 },
       { spectrum: 'loud', against: [88, 16000], tiltDbPerOctave: 3 },
+      { spectrum: 'quiet', against: [1400, 7200], tiltDbPerOctave: 3 },
+      { spectrum: 'quiet', against: [1400, 9000], tiltDbPerOctave: 3 },
     ],
     brittle: [{ spectrum: 'constant', against: [2000, 7200], tiltDbPerOctave: 0 }],
     sibilance: [

@@ -11,8 +11,8 @@ export const NORMS: Record<Content, Record<ToneKind, Norm>> = {
     sibilance: { typicalBalanceDb: -4.7, normalRiseDb: 9.7 },
   },
   speech: {
-    mud: { typicalBalanceDb: 2.4, normalRiseDb: 4.4 },
-    presence: { typicalBalanceDb: -0.1, normalRiseDb: 4.4 },
+    mud: { typicalBalanceDb: 3.2, normalRiseDb: 3.4 },
+    presence: { typicalBalanceDb: -0.2, normalRiseDb: 4.4 },
     brittle: { typicalBalanceDb: -11.4, normalRiseDb: 14 },
     sibilance: { typicalBalanceDb: -0.7, normalRiseDb: 5 },
   },

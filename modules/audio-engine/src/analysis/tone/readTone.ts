@@ -5,10 +5,10 @@ import type { ToneKind, ToneReadings } from './schema';
 import type { Spectra, Timbre } from './spectra';
 import { PROGRAMME_BANDS } from './toneLog';
 import { gainToDb, powerToDb } from '../../dsp/level';
-import { mean } from '../../dsp/statistics';
+import { mean, sum } from '../../dsp/statistics';
 import { cutFor } from '../../faults/tonal';
 import type { Content } from '../../model/analysis';
-import { sumOver, TONE_GRID } from '../bandGrid';
+import { TONE_GRID } from '../bandGrid';
 
 /** What good recordings are like, for one fault. */
 export interface Norm {
@@ -18,18 +18,28 @@ export interface Norm {
   normalRiseDb: number;
 }
 
-/** A band this far under the whole sound offends nobody, whatever its shape. */
-const AUDIBLE_DB: Record<ToneKind, number> = { mud: -18, presence: -32, brittle: -28, sibilance: -36 };
+/** A band this far under the whole sound offends nobody, whatever its shape and whatever colours the pauses. */
+const AUDIBLE_DB: Record<Content, Record<ToneKind, number>> = {
+  music: { mud: -18, presence: -32, brittle: -27, sibilance: -36 },
+  speech: { mud: -18, presence: -17, brittle: -27, sibilance: -24 },
+};
 const LEAST_ESS_CONTRAST_DB = 9;
 /** The spectrum of a lone singer or instrument is that of its notes, so normal widens with sparseness. */
 const SOLO = { fromDb: 8, allowance: 2.5 };
 const FAR_INSIDE_DB = -10;
 
 /** The most that a fault can be past normal and still be heard as that fault. */
-function ceilingOf(kind: ToneKind, { spectra, essContrastDb }: Timbre): number {
-  const powers = Array.from(spectra.loud, (amplitude) => amplitude ** 2);
-  const shareDb = powerToDb(sumOver(powers, TONE_GRID.within(FAULT_BANDS[kind])) / sumOver(powers, PROGRAMME_BANDS));
-  return Math.min(shareDb - AUDIBLE_DB[kind], kind === 'sibilance' ? essContrastDb - LEAST_ESS_CONTRAST_DB : Infinity);
+function ceilingOf(kind: ToneKind, content: Content, { spectra, essContrastDb }: Timbre): number {
+  const powerOf = (spectrum: ArrayLike<number>, bands = TONE_GRID.within(FAULT_BANDS[kind])): number =>
+    sum(bands.map((band) => spectrum[band] ** 2));
+  // Of the highs, only what is always there is fizz. The rest is cymbals and S sounds.
+  const shareDb = powerToDb(
+    kind === 'brittle' ? powerOf(spectra.constant) : powerOf(spectra.loud) / powerOf(spectra.loud, PROGRAMME_BANDS),
+  );
+  return Math.min(
+    shareDb - AUDIBLE_DB[content][kind],
+    kind === 'sibilance' ? essContrastDb - LEAST_ESS_CONTRAST_DB : Infinity,
+  );
 }
 
 /** The spectra that find a fault also place it. S sounds keep their own shape in the loud one. */
@@ -49,7 +59,7 @@ export function readTone(timbre: Timbre | null, content: Content, norms: Record<
     const { typicalBalanceDb, normalRiseDb } = norms[kind];
     const normalDb = normalRiseDb + (kind === 'mud' || kind === 'presence' ? soloDb : 0);
     const riseDb = riseOf(kind, balanceOf(kind, content, timbre), typicalBalanceDb, behind);
-    return Math.max(FAR_INSIDE_DB, Math.min(riseDb - normalDb, ceilingOf(kind, timbre)));
+    return Math.max(FAR_INSIDE_DB, Math.min(riseDb - normalDb, ceilingOf(kind, content, timbre)));
   };
   const alone = byKind((kind) => {
     const excessDb = excessOf(kind);

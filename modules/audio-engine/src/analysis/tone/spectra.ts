@@ -17,6 +17,8 @@ export interface Spectra {
   attack: ArrayLike<number>;
   /** The share of the sound that each band keeps nine tenths of the time. Fizz shows in it, and hi-hats do not. */
   constant: ArrayLike<number>;
+  /** The quietest frames: breath and room, through the same microphone as a voice, but without its formants. */
+  quiet: ArrayLike<number>;
   /** As `loud`, with 5 to 9 kHz at the level of the strongest S sounds. */
   ess: ArrayLike<number>;
 }
@@ -94,13 +96,10 @@ function heldEssPowers({ voicePowers, essPowers }: ToneLog): number[] {
 
 /** Without the noise behind a voice, which is no fault of tone. `null` for a track with no sound in the bands. */
 export function timbreOf(log: ToneLog, content: Content): Timbre | null {
-  let frames = log.sample.frames();
-  if (content === 'speech') {
-    const noise = noiseFloorOf(log);
-    frames = frames.map((powers) =>
-      powers.map((power, band) => Math.max(power - OVER_SUBTRACTION * noise[band], SPECTRAL_FLOOR * power)),
-    );
-  }
+  const noise = noiseFloorOf(log);
+  const withoutNoise = (powers: Float32Array): Float32Array =>
+    powers.map((power, band) => Math.max(power - OVER_SUBTRACTION * noise[band], SPECTRAL_FLOOR * power));
+  const frames = content === 'speech' ? log.sample.frames().map(withoutNoise) : log.sample.frames();
   const powers = meanOver(frames, (power) => power);
   const floor = 1e-12 * totalOf(powers);
   if (!(floor > 0)) return null;
@@ -115,6 +114,7 @@ export function timbreOf(log: ToneLog, content: Content): Timbre | null {
       average: meanOver(frames, Math.sqrt),
       attack: log.attackSums,
       constant: constantOf(strong),
+      quiet: noise.map(Math.sqrt),
       ess: powers.map((power, band) => Math.sqrt(ESS_BANDS.includes(band) ? essGain * power : power)),
     },
     topHz: HIGHEST_CORNER * log.sampleRate,
