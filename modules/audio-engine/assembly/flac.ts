@@ -2,6 +2,7 @@
 // 33 bits, and a prediction more, so both are 64-bit integers.
 const MOST_FRAMES = 65536;
 const MOST_ORDER = 32;
+const NARROW_ORDER = 12;
 const CONSTANT = 0;
 const VERBATIM = 1;
 const FIRST_FIXED = 8;
@@ -13,7 +14,9 @@ const MID_SIDE = 10;
 
 /** The largest frame: 65,536 stereo samples of 33 bits, stored plainly. */
 export const INPUT_BYTES = 544 * 1024;
-export const input = memory.data(INPUT_BYTES + 8, 16);
+export const input = memory.data(INPUT_BYTES + 32, 16);
+/** The input back to front, ending here, so that a plain load gives its bits in order. */
+const mirrorEnd = memory.data(INPUT_BYTES + 32, 16) + INPUT_BYTES + 32;
 export const left = memory.data(4 * MOST_FRAMES, 16);
 export const right = memory.data(4 * MOST_FRAMES, 16);
 const first = memory.data(8 * MOST_FRAMES, 16);
@@ -21,34 +24,38 @@ const second = memory.data(8 * MOST_FRAMES, 16);
 /** Newest sample first. */
 const weights = memory.data(8 * MOST_ORDER, 16);
 const FIXED_WEIGHTS = memory.data<i8>([0, 0, 0, 0, 1, 0, 0, 0, 2, -1, 0, 0, 3, -3, 1, 0, 4, -6, 4, -1]);
-/** What a byte adds to the checksum, then what it adds with another byte after it. */
-const crcTable = memory.data(2 * 512, 16);
+/** What a byte adds to the checksum, with 0 to 7 more bytes after it. */
+const crcTable = memory.data(2 * 8 * 256, 16);
 
 /** In bits. After a frame that is not whole, it is where reading stopped. */
 export let position: u32 = 0;
 let inputBytes: u32 = 0;
 
-for (let entry = 0; entry < 512; entry++) {
+for (let entry = 0; entry < 8 * 256; entry++) {
   let crc = (entry & 0xff) << 8;
-  for (let bit = entry < 256 ? 8 : 16; bit > 0; bit--) crc = (crc << 1) ^ (crc & 0x8000 ? 0x8005 : 0);
+  for (let bit = 8 + 8 * (entry >> 8); bit > 0; bit--) crc = (crc << 1) ^ (crc & 0x8000 ? 0x8005 : 0);
   store<u16>(crcTable + 2 * entry, crc);
+}
+
+function crcOf(byte: u32, bytesAfter: u32): u32 {
+  return load<u16>(crcTable + 512 * bytesAfter + 2 * byte);
 }
 
 /** Zero over a whole frame, which ends in its own checksum. */
 function crc16(from: usize, to: usize): u32 {
   let crc: u32 = 0;
-  if ((to - from) & 1) crc = load<u16>(crcTable + 2 * (load<u8>(from++) as u32));
-  for (; from < to; from += 2) {
-    const high = (crc >> 8) ^ (load<u8>(from) as u32);
-    const low = (crc & 0xff) ^ (load<u8>(from, 1) as u32);
-    crc = (load<u16>(crcTable + 2 * high, 512) as u32) ^ (load<u16>(crcTable + 2 * low) as u32);
+  for (; from + 8 <= to; from += 8) {
+    const middle = crcOf(load<u8>(from, 2), 5) ^ crcOf(load<u8>(from, 3), 4) ^ crcOf(load<u8>(from, 4), 3);
+    const last = crcOf(load<u8>(from, 5), 2) ^ crcOf(load<u8>(from, 6), 1) ^ crcOf(load<u8>(from, 7), 0);
+    crc = middle ^ last ^ crcOf((crc >> 8) ^ load<u8>(from), 7) ^ crcOf((crc & 0xff) ^ load<u8>(from, 1), 6);
   }
+  for (; from < to; from++) crc = ((crc & 0xff) << 8) ^ crcOf((crc >> 8) ^ load<u8>(from), 0);
   return crc;
 }
 
 /** At least 57 bits from `at`, at the top of the word. Past the end it reads zeros. */
 function peek(at: u32): u64 {
-  return bswap<u64>(load<u64>(input + min(at >> 3, inputBytes))) << (at & 7);
+  return load<u64>(mirrorEnd - 8 - min(at >> 3, inputBytes)) << (at & 7);
 }
 
 function read(count: i32): i32 {
@@ -70,22 +77,32 @@ function readUnary(): u32 {
   return position - start - 1;
 }
 
+function storeSigned(at: usize, folded: u32): void {
+  store<i64>(at, ((folded >> 1) ^ -(folded & 1)) as i32);
+}
+
+/** A code is some zeros, a one, and `shift` low bits. Two mostly fit in one look at the input. */
 function readRice(shift: u32, from: usize, to: usize): void {
   let at = position;
-  for (; from < to; from += 8) {
+  while (from < to) {
     const word = inline.always(peek(at));
     const zeros = clz(word) as u32;
-    let value: u32;
-    if (zeros + shift < 57) {
-      value = (zeros << shift) | ((((word << (zeros + 1)) >> 1) >> (63 - shift)) as u32);
-      at += zeros + 1 + shift;
+    const length = zeros + 1 + shift;
+    const rest = word << length;
+    const nextZeros = clz(rest) as u32;
+    const nextLength = nextZeros + 1 + shift;
+    if (length + nextLength <= 57 && from + 8 < to) {
+      // The one is read with the low bits, and taken off again with the zeros.
+      inline.always(storeSigned(from, ((zeros - 1) << shift) + ((word >> (64 - length)) as u32)));
+      inline.always(storeSigned(from + 8, ((nextZeros - 1) << shift) + ((rest >> (64 - nextLength)) as u32)));
+      at += length + nextLength;
+      from += 16;
     } else {
       position = at;
-      value = readUnary() << shift;
-      value |= read(shift);
+      storeSigned(from, (readUnary() << shift) | read(shift));
       at = position;
+      from += 8;
     }
-    store<i64>(from, ((value >> 1) ^ -(value & 1)) as i32);
   }
   position = at;
 }
@@ -122,12 +139,41 @@ function addPrediction(from: usize, to: usize, order: i32, shift: i32): void {
   }
 }
 
+function fourWeights(tap: usize): v128 {
+  return v128.shuffle<i32>(v128.load(weights + 8 * tap), v128.load(weights + 8 * tap, 16), 0, 2, 4, 6);
+}
+
+/**
+ * The same for the usual 16-bit frame. Each sample adds its share to the sums of the twelve that follow. Those may
+ * wrap round in 32 bits on the way, since a finished one, with its residual, is the sample and fits.
+ */
+function addNarrowPrediction(from: usize, to: usize, order: i32, shift: i32): void {
+  const nearWeights = fourWeights(0);
+  const middleWeights = fourWeights(4);
+  const farWeights = fourWeights(8);
+  const zeros = i32x4.splat(0);
+  let near = zeros;
+  let middle = zeros;
+  let far = zeros;
+  for (let at = from - 8 * order; at < to; at += 8) {
+    let sample = v128.load32_splat(at);
+    if (at >= from) {
+      sample = i32x4.shr_s(i32x4.add(i32x4.shl(sample, shift), v128.shuffle<i32>(near, near, 0, 0, 0, 0)), shift);
+      store<i64>(at, i32x4.extract_lane(sample, 0));
+    }
+    near = i32x4.add(v128.shuffle<i32>(near, middle, 1, 2, 3, 4), i32x4.mul(nearWeights, sample));
+    middle = i32x4.add(v128.shuffle<i32>(middle, far, 1, 2, 3, 4), i32x4.mul(middleWeights, sample));
+    far = i32x4.add(v128.shuffle<i32>(far, zeros, 1, 2, 3, 4), i32x4.mul(farWeights, sample));
+  }
+}
+
 function readPredicted(type: i32, bits: i32, samples: usize, frames: i32): bool {
   const isFixed = type < FIRST_LINEAR;
   const order = isFixed ? type - FIRST_FIXED : type - FIRST_LINEAR + 1;
   if (order < 0 || (isFixed && order > MOST_FIXED_ORDER)) return false;
   readPlain(bits, samples, samples + 8 * order);
   let shift = 0;
+  memory.fill(weights, 0, 8 * MOST_ORDER);
   if (isFixed) {
     for (let tap = 0; tap < order; tap++) store<i64>(weights + 8 * tap, load<i8>(FIXED_WEIGHTS + 4 * order + tap));
   } else {
@@ -136,7 +182,9 @@ function readPredicted(type: i32, bits: i32, samples: usize, frames: i32): bool 
     readPlain(weightBits, weights, weights + 8 * order);
   }
   if (!readResiduals(samples, frames, order)) return false;
-  if (order > 0) addPrediction(samples + 8 * order, samples + 8 * frames, order, shift);
+  if (order <= NARROW_ORDER && bits + shift <= 32)
+    addNarrowPrediction(samples + 8 * order, samples + 8 * frames, order, shift);
+  else if (order > 0) addPrediction(samples + 8 * order, samples + 8 * frames, order, shift);
   return true;
 }
 
@@ -155,21 +203,32 @@ function readSubframe(statedBits: i32, samples: usize, frames: i32): bool {
   return true;
 }
 
-function writeFloats(layout: i32, frames: i32, scale: f32): void {
-  for (let at: usize = 0; at < ((4 * frames) as usize); at += 4) {
-    let a = load<i64>(first + 2 * at);
-    let b = load<i64>(second + 2 * at);
-    if (layout === MID_SIDE) a += (b + 1) >> 1;
-    if (layout === SIDE_RIGHT) a += b;
-    else if (layout >= LEFT_SIDE) b = a - b;
-    store<f32>(left + at, (a as f32) * scale);
-    store<f32>(right + at, (b as f32) * scale);
+/** Turns a mid or side channel back into left and right. */
+function unmix(layout: i32, frames: i32): void {
+  for (let at: usize = 0; at < ((8 * frames) as usize); at += 16) {
+    let a = v128.load(first + at);
+    const b = v128.load(second + at);
+    if (layout === MID_SIDE) a = i64x2.add(a, i64x2.sub(b, i64x2.shr_u(b, 1)));
+    v128.store(first + at, layout === SIDE_RIGHT ? i64x2.add(a, b) : a);
+    if (layout !== SIDE_RIGHT) v128.store(second + at, i64x2.sub(a, b));
+  }
+}
+
+/** Left and right fit in 32 bits, so only those are taken. */
+function writeFloats(samples: usize, floats: usize, frames: i32, scale: f32): void {
+  for (const end = floats + 4 * frames; floats < end; floats += 16, samples += 32) {
+    const integers = v128.shuffle<i32>(v128.load(samples), v128.load(samples, 16), 0, 2, 4, 6);
+    v128.store(floats, f32x4.mul(f32x4.convert_i32x4_s(integers), f32x4.splat(scale)));
   }
 }
 
 export function setInput(bytes: u32): void {
   inputBytes = bytes;
   store<u64>(input + bytes, 0);
+  for (let at: usize = 0; at < bytes + 8; at += 16) {
+    const part = v128.load(input + at);
+    v128.store(mirrorEnd - 16 - at, i8x16.shuffle(part, part, 15, 14, 13, 12, 11, 10, 9, 8, 7, 6, 5, 4, 3, 2, 1, 0));
+  }
 }
 
 /** Decodes the frame that starts at bit `start`, and whose header ends at bit `body`. False if it is not whole. */
@@ -180,6 +239,9 @@ export function decodeFrame(start: u32, body: u32, frames: i32, layout: i32, bit
   if (layout > 0 && !readSubframe(bits + (isSecondSide as i32), second, frames)) return false;
   position = ((position + 7) & ~7) + 16;
   if (position > 8 * inputBytes || crc16(input + (start >> 3), input + (position >> 3)) !== 0) return false;
-  writeFloats(layout, frames, 2 / (((1 as u64) << bits) as f32));
+  if (layout >= LEFT_SIDE) unmix(layout, frames);
+  const scale: f32 = 2 / (((1 as u64) << bits) as f32);
+  writeFloats(first, left, frames, scale);
+  if (layout > 0) writeFloats(second, right, frames, scale);
   return true;
 }
