@@ -35,4 +35,7 @@ export async function readyProject(fileName?: string) {
 export const PATIENT = { timeout: 20_000 };
 export const find = (role, name) => screen.findByRole(role, { name, disabled: false }, PATIENT);
 export const seen = async (text) => expect(await screen.findByText(text, {}, PATIENT)).toBeOnTheScreen();
-export const press = async (name, role = 'button') => fireEvent.press(await find(role, name));
+export const press = async (name, role = 'button') => {
+  const target = await find(role, name);
+  await act(async () => fireEvent.press(target));
+};
