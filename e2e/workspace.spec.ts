@@ -10,6 +10,7 @@ import { scratchFolder } from '../corpus/support/recordings';
 import { PRESETS } from '../modules/audio-engine/src/model/presets';
 
 const NAMES = Object.keys(WINDOWS) as WindowName[];
+const TIGHTEST: WindowName[] = ['small phone on its side', 'small phone'];
 const cards = (page: Page) => page.getByTestId(/^issue-/);
 const chip = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 
@@ -55,10 +56,9 @@ test('the Workspace and Controls hold with the largest text', async ({ page }) =
   await expect(page.getByTestId('verdict')).toHaveCSS('font-size', '30px');
   await workspaceHoldsIn(page, 'small phone', 'Auto Wash');
   await autoWash(page);
-  const tightest: WindowName[] = ['small phone on its side', 'small phone'];
-  for (const name of tightest) await workspaceHoldsIn(page, name, 'Export');
+  for (const name of TIGHTEST) await workspaceHoldsIn(page, name, 'Export');
   await button(page, 'Controls').click();
-  for (const name of tightest) {
+  for (const name of TIGHTEST) {
     await holdsIn(page, name);
     await inView(button(page, 'Play'), chip(page, 'After'));
   }
@@ -108,10 +108,28 @@ test('each preset says what it is for before it is chosen, and the chosen chip i
   await inView(chip(page, 'Light Polish'));
 });
 
-test('a double tap on Auto Wash washes', async ({ page }) => {
+test('progress and a failure show wherever the user has scrolled, and a double tap cancels nothing', async ({
+  page,
+}) => {
   await openSample(page);
+  // A hidden page holds the engine, so the job lasts until the reload kills it.
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
   await button(page, 'Auto Wash').dblclick({ delay: 60 });
-  await expect(page.getByTestId('wash-summary')).toContainText('What Auto Wash did');
+  await holdsIn(page, 'small phone');
+  await inView(button(page, 'Cancel'), page.getByRole('progressbar'));
+  await button(page, 'Controls').click();
+  await expect(slider(page, 'Low cut')).toBeVisible();
+  await inView(button(page, 'Cancel'));
+
+  await page.reload();
+  await slider(page, 'Loudness').scrollIntoViewIfNeeded();
+  for (const name of TIGHTEST) {
+    await holdsIn(page, name);
+    await inView(page.getByRole('alert'), button(page, 'Retry'));
+  }
 });
 
 test('a render that stops short says so beside the slider that asked for it', async ({ page }) => {
@@ -127,6 +145,8 @@ test('a render that stops short says so beside the slider that asked for it', as
   await expect(reason).toBeInViewport({ ratio: 0.9 });
   await button(page, 'Dismiss').click();
   await expect(reason).toHaveCount(0);
+  await button(page, 'Back').click();
+  await expect(page.getByText(/short of −9\.0/)).toBeInViewport({ ratio: 0.5 });
 });
 
 test('a silent file is not offered Auto Wash', async ({ page }) => {

@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
   callout: { borderRadius: GROUP_RADIUS, padding: 12, gap: 10 },
   line: { flexDirection: 'row', gap: 10 },
   message: { flex: 1 },
-  close: { margin: -12 },
+  close: { margin: -12, marginLeft: -10 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useWindowShape } from '@/src/hooks/useWindowShape';
 import { CARD_RADIUS, GUTTER } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 
@@ -23,6 +24,7 @@ interface DialogProps {
 export function Dialog({ visible, title, message, onClose, sticky, children }: DialogProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const isSideways = useWindowShape() === 'sideways';
   return (
     <Modal
       visible={visible}
@@ -36,8 +38,14 @@ export function Dialog({ visible, title, message, onClose, sticky, children }: D
       <AboveKeyboard style={[styles.fill, { backgroundColor: palette.scrim }]}>
         <View style={[styles.stage, { paddingTop: insets.top + GUTTER, paddingBottom: insets.bottom + GUTTER }]}>
           {!sticky && <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />}
-          <View onAccessibilityEscape={onClose} style={[styles.card, { backgroundColor: palette.surface }]}>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <View
+            onAccessibilityEscape={onClose}
+            style={[styles.card, isSideways && styles.wide, { backgroundColor: palette.surface }]}
+          >
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, isSideways && styles.low]}
+            >
               <Label look="headline" role="heading" centered>
                 {title}
               </Label>
@@ -59,5 +67,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: GUTTER },
   card: { width: '100%', maxWidth: 340, flexShrink: 1, borderRadius: CARD_RADIUS, overflow: 'hidden' },
+  wide: { maxWidth: 480 },
+  low: { paddingVertical: 12, gap: 4 },
   content: { padding: 20, gap: 12 },
 });

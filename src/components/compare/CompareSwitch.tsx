@@ -79,7 +79,9 @@ function LevelLine({ view: { report } }: { view: ProjectView }): ReactElement {
   const { problem } = usePlayback();
   const { canCompare } = usePlayer();
   const level = useLevelMatch();
-  const hint = report && !nothingToClean(report) && !canCompare && 'Run Auto Wash to hear the difference';
+  const hint = canCompare
+    ? 'Play to hear it while it renders'
+    : report && !nothingToClean(report) && 'Run Auto Wash to hear the difference';
   const words = (
     <Label
       look="footnote"

@@ -35,7 +35,7 @@ export function ControlList({ fill }: { fill?: PaletteColor }): ReactElement {
   return (
     <View style={styles.list}>
       <Label look="footnote" color="mutedInk" centered>
-        {chain.source === 'manual' ? `Adjusted from ${name}` : `${name}: ${purpose}`}
+        {chain.source === 'manual' ? `Adjusted from ${name}` : purpose}
       </Label>
       {repairs.length > 0 && (
         <InsetGroup title="Repairs" fill={fill}>

@@ -34,7 +34,7 @@ export function ControlsScreen(): ReactElement {
           </ScrollColumn>
         </View>
         <View style={[isSideways ? styles.beside : styles.below, edge]}>
-          <StatusStrip />
+          <StatusStrip forControls />
           <CompareSwitch view={view} />
           <Transport />
         </View>

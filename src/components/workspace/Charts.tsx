@@ -12,7 +12,7 @@ import { GROUP_RADIUS } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 import { formatHz, formatLevel, type Band, type Issue, type TrackReport } from 'audio-engine';
 
-import { bandSpan, loudnessPlot, spectrumPlot, withGain, type Plot } from './plots';
+import { bandSpan, loudnessPlot, SCALE_WIDTH, spectrumPlot, withGain, type Plot } from './plots';
 
 const HEIGHT = 120;
 const TICK_WIDTH = 60;
@@ -63,7 +63,7 @@ function Chart({ title, description, plot, names, backdrop, children }: ChartPro
             <Line key={text} x1={at} x2={at} y2={HEIGHT} {...grid} />
           ))}
           {rows.map(({ at, text }) => (
-            <Line key={text} y1={at} y2={at} x2={width} {...grid} />
+            <Line key={text} y1={at} y2={at} x1={SCALE_WIDTH} x2={width} {...grid} />
           ))}
           {curves.map((path, side) => (
             <Path
@@ -182,7 +182,7 @@ const styles = StyleSheet.create({
   card: { flexBasis: 300, flexGrow: 1, flexShrink: 1, borderRadius: GROUP_RADIUS, padding: 12, gap: 8 },
   plot: { paddingBottom: 18 },
   column: { position: 'absolute', top: HEIGHT + 3, width: TICK_WIDTH },
-  row: { position: 'absolute', left: 0 },
+  row: { position: 'absolute', width: SCALE_WIDTH - 4, marginTop: -7, textAlign: 'right' },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, rowGap: 4 },
   key: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 5 },
   keyText: { flexShrink: 1 },

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Callout } from '@/src/components/common/Callout';
@@ -9,7 +9,7 @@ import { GUTTER } from '@/src/theme/measures';
 import type { Issue } from 'audio-engine';
 
 import { IssueCard } from './IssueCard';
-import { useDiagnosis, useOpenProject } from './OpenProject';
+import { useDiagnosis, useOpenProject, useShortfall } from './OpenProject';
 import { Verdict } from './Verdict';
 import { LiveTuning, WashSummary } from './WashSummary';
 
@@ -39,17 +39,25 @@ export function Diagnosis({ focus, onFocus, listening, meters, charts }: Diagnos
   const scroller = useRef<ScrollView>(null);
   const page = useRef<View>(null);
   const openCard = useRef<View>(null);
+  const summary = useRef<View>(null);
+  const [isSummaryOpen, setSummaryOpen] = useState(false);
   const isWashing = useProjectJobKind(project.id) === 'wash';
+  const shortfall = useShortfall();
+  const hasNews = isWashing || shortfall !== null;
 
+  // Measured when it is needed, since whatever has opened above a part has moved it without a layout event.
+  const reveal = useCallback((part: View | null) => {
+    if (page.current) part?.measureLayout(page.current, (_, y) => scroller.current?.scrollTo({ y: y - GAP }));
+  }, []);
   useEffect(() => {
-    if (isWashing) scroller.current?.scrollTo({ y: 0 });
-  }, [isWashing]);
-
-  // Measured now, since whatever has opened above the card has moved it without a layout event.
+    if (focus?.reveal) reveal(openCard.current);
+  }, [focus, reveal]);
   useEffect(() => {
-    if (!focus?.reveal || !page.current) return;
-    openCard.current?.measureLayout(page.current, (_, y) => scroller.current?.scrollTo({ y: y - GAP }));
-  }, [focus]);
+    if (isSummaryOpen) reveal(summary.current);
+  }, [isSummaryOpen, reveal]);
+  useEffect(() => {
+    if (hasNews) scroller.current?.scrollTo({ y: 0 });
+  }, [hasNews, isWashing]);
 
   return (
     <ScrollView ref={scroller} testID="diagnosis">
@@ -63,6 +71,7 @@ export function Diagnosis({ focus, onFocus, listening, meters, charts }: Diagnos
         {report && diagnosis && (
           <>
             <Verdict projectId={project.id} report={report} diagnosis={diagnosis} />
+            {shortfall && <Callout tone="warn" message={shortfall} />}
             {report.source.notices.map(({ message }) => (
               <Callout key={message} tone="warn" message={message} />
             ))}
@@ -84,7 +93,17 @@ export function Diagnosis({ focus, onFocus, listening, meters, charts }: Diagnos
                 })}
               </InsetGroup>
             )}
-            {render && <WashSummary projectId={project.id} report={report} render={render} />}
+            {render && (
+              <View ref={summary} collapsable={false}>
+                <WashSummary
+                  projectId={project.id}
+                  report={report}
+                  render={render}
+                  open={isSummaryOpen}
+                  onToggle={() => setSummaryOpen(!isSummaryOpen)}
+                />
+              </View>
+            )}
             {charts}
           </>
         )}

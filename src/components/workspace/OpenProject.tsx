@@ -6,7 +6,7 @@ import { Screen } from '@/src/components/common/Screen';
 import { PlayerProvider } from '@/src/components/compare/PlayerProvider';
 import { useProjectView } from '@/src/hooks/useProject';
 import type { ProjectView } from '@/src/storage/records';
-import { diagnosisOf, type Diagnosis } from 'audio-engine';
+import { describeMastering, diagnosisOf, type Diagnosis } from 'audio-engine';
 
 const ViewContext = createContext<ProjectView | null>(null);
 const DiagnosisContext = createContext<Diagnosis | null>(null);
@@ -20,6 +20,12 @@ export function useOpenProject(): ProjectView {
 /** `null` until analysis has finished. */
 export function useDiagnosis(): Diagnosis | null {
   return use(DiagnosisContext);
+}
+
+/** Why the result is quieter than was asked for, if it is. */
+export function useShortfall(): string | null {
+  const { report, render } = useOpenProject();
+  return report && render && describeMastering(report, render.recipe, render).shortfall;
 }
 
 /** Loads a project once for all of its screens, and gives them one player. */

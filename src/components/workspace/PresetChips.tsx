@@ -7,6 +7,7 @@ import { Chip } from '@/src/components/common/Chip';
 import { Dialog } from '@/src/components/common/Dialog';
 import { Icon } from '@/src/components/common/Icon';
 import { Label } from '@/src/components/common/Label';
+import { IconButton } from '@/src/components/common/RoundButton';
 import { Tappable } from '@/src/components/common/Tappable';
 import { useSize } from '@/src/hooks/useSize';
 import { GUTTER, TOUCH_SIZE } from '@/src/theme/measures';
@@ -68,13 +69,7 @@ function PresetGuide({ chosen, disabled, onChoose }: PresetChoice): ReactElement
   const close = (): void => setOpen(false);
   return (
     <>
-      <Tappable aria-label="All presets" onPress={() => setOpen(true)} style={styles.all}>
-        <View style={[styles.divide, { backgroundColor: palette.hairline }]} />
-        <Label look="chip" color="blueInk" inBar>
-          All
-        </Label>
-        <Icon name="info" size={15} color="blueInk" />
-      </Tappable>
+      <IconButton symbol="info" label="All presets" onPress={() => setOpen(true)} style={styles.all} />
       <Dialog visible={isOpen} title="Presets" onClose={close}>
         <View role="radiogroup" aria-label="All presets">
           {PRESET_IDS.map((id) => (
@@ -117,8 +112,8 @@ export function PresetChips(): ReactElement {
   };
   return (
     <View style={styles.row}>
-      <Chips {...choice} />
       <PresetGuide {...choice} />
+      <Chips {...choice} />
     </View>
   );
 }
@@ -126,9 +121,8 @@ export function PresetChips(): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'center' },
   scroller: { flexGrow: 0 },
-  chips: { paddingLeft: GUTTER, paddingRight: 10, gap: 8 },
-  all: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 3, paddingRight: GUTTER },
-  divide: { width: StyleSheet.hairlineWidth, height: 32, marginRight: 8 },
+  chips: { paddingLeft: 4, paddingRight: GUTTER, gap: 8 },
+  all: { marginLeft: 6 },
   entry: {
     minHeight: TOUCH_SIZE,
     flexDirection: 'row',

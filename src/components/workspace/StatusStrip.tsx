@@ -7,10 +7,10 @@ import { Callout } from '@/src/components/common/Callout';
 import { Label } from '@/src/components/common/Label';
 import { useProjectJobKind } from '@/src/hooks/useProject';
 import { GUTTER } from '@/src/theme/measures';
-import { describeMastering, PRESETS } from 'audio-engine';
+import { PRESETS } from 'audio-engine';
 
 import { JobProgressLine } from './JobProgressLine';
-import { useOpenProject } from './OpenProject';
+import { useOpenProject, useShortfall } from './OpenProject';
 import { ProjectError } from './ProjectError';
 
 /** Scrolls where it would crowd out the rest of the window. */
@@ -22,9 +22,15 @@ function Message({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+interface StatusStripProps {
+  /** The controls are showing, and not the diagnosis, which has a missed target under its verdict. */
+  forControls: boolean;
+}
+
 /** What became of the user's last change. It does not scroll away, so it is in view wherever they made that. */
-export function StatusStrip(): ReactElement {
-  const { project, report, render, handSet } = useOpenProject();
+export function StatusStrip({ forControls }: StatusStripProps): ReactElement {
+  const { project, handSet } = useOpenProject();
+  const shortfall = useShortfall();
   const isBusy = useProjectJobKind(project.id) !== null;
   const [dismissed, setDismissed] = useState<string>();
   if (project.errorMessage !== null)
@@ -40,10 +46,9 @@ export function StatusStrip(): ReactElement {
       </View>
     );
 
-  const shortfall = report && render && describeMastering(report, render.recipe, render).shortfall;
   return (
     <>
-      {shortfall && shortfall !== dismissed && (
+      {forControls && shortfall && shortfall !== dismissed && (
         <Message>
           <Callout tone="warn" message={shortfall} onDismiss={() => setDismissed(shortfall)} />
         </Message>

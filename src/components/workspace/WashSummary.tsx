@@ -1,5 +1,5 @@
 // What was done to the track: as Auto Wash decides it, and afterwards from the result's own record.
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { choosePreset } from '@/src/actions/wash';
@@ -62,9 +62,9 @@ export function LiveTuning({ projectId }: { projectId: string }): ReactElement |
       <Label look="strong" role="heading">
         Auto Wash is tuning
       </Label>
-      {job.progress?.rounds?.map(({ lufs, truePeakDbtp }, round) => (
+      {job.progress?.rounds?.map(({ lufs }, round) => (
         <Label key={round} look="footnote" figures>
-          Round {round + 1} measured {formatLevel(lufs, 'LUFS')}, peaking at {formatLevel(truePeakDbtp, 'dBTP')}
+          Round {round + 1} measured {formatLevel(lufs, 'LUFS')}
         </Label>
       ))}
       <TuningSteps steps={job.tuning} />
@@ -94,23 +94,17 @@ interface WashSummaryProps {
   projectId: string;
   report: TrackReport;
   render: Render;
+  open: boolean;
+  onToggle: () => void;
 }
 
-export function WashSummary({ projectId, report, render }: WashSummaryProps): ReactElement {
-  const [isOpen, setOpen] = useState(false);
+export function WashSummary({ projectId, report, render, ...disclosure }: WashSummaryProps): ReactElement {
   const { recipe } = render;
   const { repairs, level, limiter, noise } = describeMastering(report, recipe, render);
   const worthTrying = render.source === 'auto' && presetToTry(report);
   return (
     <InsetGroup fill="well">
-      <Disclosure
-        testID="wash-summary"
-        symbol="wash"
-        color="blue"
-        {...headingOf(render)}
-        open={isOpen}
-        onToggle={() => setOpen(!isOpen)}
-      >
+      <Disclosure testID="wash-summary" symbol="wash" color="blue" {...headingOf(render)} {...disclosure}>
         {repairs.map(({ id, label, text }) => (
           <Step key={id} name={label} reason={text} changed />
         ))}

@@ -54,8 +54,8 @@ function Tools({ controlsOpen, onToggleControls }: ToolsProps): ReactElement {
 }
 
 /**
- * The player's pane, and the reading: the diagnosis, or the controls in its place. Upright, the reading lies in the
- * middle of the player's pane; on a tablet or a phone on its side it has a column of its own.
+ * On an upright phone the diagnosis lies between the waveform and the transport. On a tablet or a phone on its side it
+ * has a column of its own, which the controls can take over.
  */
 export function WorkspaceScreen(): ReactElement {
   const view = useOpenProject();
@@ -95,7 +95,7 @@ export function WorkspaceScreen(): ReactElement {
   );
   const presets = (
     <View style={[styles.presets, edge]}>
-      <StatusStrip />
+      <StatusStrip forControls={hasSide && areControlsOpen} />
       <PresetChips />
     </View>
   );

@@ -10,7 +10,7 @@ const RANGE_DB = 54;
 const TOP_MARGIN_DB = 4;
 
 /** At the left of the loudness curves, for the scale's figures. */
-const SCALE_WIDTH = 32;
+export const SCALE_WIDTH = 34;
 const POINT_PITCH = 2;
 const TIME_PITCH = 64;
 /** A fade or a pause runs off the bottom this far under its track's usual level, and does not squeeze the rest. */
