@@ -44,6 +44,11 @@ export function steepHighPass(hz: number, sampleRate: number): FilterShape[] {
   return STEEP_DAMPINGS.map((damping) => highPass(hz, sampleRate, damping));
 }
 
+/** 24 dB an octave, and 3 dB down at `hz`. */
+export function steepLowPass(hz: number, sampleRate: number): FilterShape[] {
+  return STEEP_DAMPINGS.map((damping) => ({ ...lowPass(hz, sampleRate), damping }));
+}
+
 /** Unity gain at the centre. */
 export function bandPass(band: Band, sampleRate: number): FilterShape {
   const damping = dampingOf(band);
