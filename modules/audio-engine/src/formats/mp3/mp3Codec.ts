@@ -10,11 +10,12 @@ import type { PacketCodec } from '../packets';
 import { partOf } from '../pieces';
 import { unsupported } from '../refusals';
 import { sideBySide } from '../sideBySide';
+import { LONG_MS } from '../track';
 import { withTimeout } from '../withTimeout';
 import { MP3_FRAMING, type Mp3Header } from './frameHeader';
 
-/** Fixed, not taken from the core count, so that every device gets the same samples. */
-const DECODERS = 3;
+/** Fixed, not taken from the core count, so that every device gets the same samples. Each costs 25 MB. */
+const DECODERS = { song: 3, long: 2 };
 const RUN_FRAMES = 96;
 /** The filter bank carries over less than two frames, even where a frame is a single granule. */
 const SETTLING_FRAMES = 2;
@@ -35,7 +36,8 @@ const OPTIONS = { enableGapless: false };
 /** The last of `frames` that a decoder needs in order to get the next one right. */
 function leadInFrom(frames: Uint8Array[]): Uint8Array[] {
   let from = Math.max(0, frames.length - SETTLING_FRAMES);
-  for (let bytes = 0; from > 0 && bytes < RESERVOIR_BYTES;) bytes += Math.max(1, frames[--from].length - LARGEST_HEAD_BYTES);
+  for (let bytes = 0; from > 0 && bytes < RESERVOIR_BYTES;)
+    bytes += Math.max(1, frames[--from].length - LARGEST_HEAD_BYTES);
   return frames.slice(from);
 }
 
@@ -62,7 +64,9 @@ class DecoderThread {
 function soundOf(run: Uint8Array[], [left, right]: Block, header: Mp3Header): Piece[] {
   const frames = run.length * header.frames;
   const isFolded = header.channels === 1 && run.some((frame) => MP3_FRAMING(frame, 0)?.channels === 2);
-  const block = isFolded ? [left.map((sample, at) => (sample + right[at]) / 2)] : [left, right].slice(0, header.channels);
+  const block = isFolded
+    ? [left.map((sample, at) => (sample + right[at]) / 2)]
+    : [left, right].slice(0, header.channels);
   const extra = left.length - frames;
   return extra < 0 ? [{ frames: -extra, isDamage: false }, block] : [partOf(block, extra)];
 }
@@ -71,6 +75,7 @@ async function* decodeSideBySide(
   batches: AsyncIterator<Uint8Array[]>,
   leadIn: Uint8Array[],
   header: Mp3Header,
+  lanes: number,
 ): AsyncIterable<Piece> {
   async function* runs(): AsyncIterable<Uint8Array[]> {
     const run: Uint8Array[] = [];
@@ -78,8 +83,8 @@ async function* decodeSideBySide(
     if (run.length > 0) yield run;
   }
 
-  const threads = Array.from({ length: DECODERS }, () => new DecoderThread());
-  const decoded = sideBySide(runs(), DECODERS, async (run, lane) => {
+  const threads = Array.from({ length: lanes }, () => new DecoderThread());
+  const decoded = sideBySide(runs(), lanes, async (run, lane) => {
     const frames = [...leadIn, ...run];
     leadIn = leadInFrom(frames);
     return soundOf(run, await threads[lane].decode(joinBytes(frames)), header);
@@ -109,7 +114,12 @@ export function mp3Codec(header: Mp3Header, trackFrames: number): PacketCodec {
         leadIn = leadInFrom([...leadIn, ...run]);
         done += run.length * frames;
       }
-      yield* decodeSideBySide(source, leadIn, header);
+      yield* decodeSideBySide(
+        source,
+        leadIn,
+        header,
+        DECODERS[(1000 * trackFrames) / sampleRate > LONG_MS ? 'long' : 'song'],
+      );
     } finally {
       decoder.free();
       await source.return?.();
