@@ -88,7 +88,7 @@ export function PlayerProvider({ view, children }: { view: ProjectView; children
 
   const player = useMemo(() => {
     const canCompare = Boolean(playlist?.render ?? playlist?.coming);
-    const canBlindCheck = Boolean(playlist?.render && !playlist.coming && !changesOnlyLevel(playlist.render.recipe));
+    const canBlindCheck = Boolean(playlist?.render && !playlist.coming && !changesOnlyLevel(playlist.render));
     return {
       ...controls,
       projectId,

@@ -6,7 +6,7 @@ import { join, parse } from 'node:path';
 import type { WashOptions } from './options';
 import { planExport } from '../export/plan';
 import { suggestedTags } from '../export/tags';
-import type { MeasuredResult } from '../faults/outcomes';
+import type { MasteredResult } from '../faults/diagnosis';
 import { profileOf, type TrackReport } from '../model/analysis';
 import type { AudioEngine, JobOptions } from '../model/engine';
 import type { EncodeResult, Verification } from '../model/export';
@@ -19,7 +19,7 @@ import { planAutoWash, recipeFor } from '../wash/plan';
 export interface Washed {
   recipe: Recipe;
   /** The written file, analyzed as the source was; `null` where it cannot be read back. */
-  result: MeasuredResult | null;
+  result: MasteredResult | null;
   /** Auto Wash's reasons, for the controls that --set left alone. */
   steps: TuningStep[];
   encoded: EncodeResult;
@@ -73,7 +73,7 @@ async function washTo(
   const request = { profile, ...recipe, ...choices, metadata, output };
   const { encoded, verification, after } = await exportAndVerify(engine, input, request, { ...job, analyzes: true });
   const steps = preset === 'auto' ? planAutoWash(profile).steps.filter(({ control }) => !(control in overrides)) : [];
-  return { washed: { recipe, result: after ? { recipe, after } : null, steps, encoded }, verification };
+  return { washed: { recipe, result: after ? { ...encoded, recipe, after } : null, steps, encoded }, verification };
 }
 
 async function inScratchFolder<Result>(work: (output: string) => Promise<Result>): Promise<Result> {

@@ -2,8 +2,7 @@
 import type { Outcome, Washed } from './jobs';
 import type { WashOptions } from './options';
 import { formatRate } from '../export/formatRate';
-import { diagnosisOf } from '../faults/diagnosis';
-import type { MeasuredResult } from '../faults/outcomes';
+import { diagnosisOf, type MasteredResult } from '../faults/diagnosis';
 import type { TrackReport } from '../model/analysis';
 import { CONTROL_IDS, CONTROLS, formatControl } from '../model/controls';
 import type { Verification } from '../model/export';
@@ -49,7 +48,7 @@ function describeChain({ recipe: { controls }, steps }: Washed, { preset }: Wash
   return [`Chain: ${PRESETS[preset].name}`, ...table(rows)];
 }
 
-function describeResult(report: TrackReport, result: MeasuredResult): string[] {
+function describeResult(report: TrackReport, result: MasteredResult): string[] {
   const { verdict, cards } = diagnosisOf(report, result);
   const rows = cards.map(({ issue, outcome, before, after, advice }) => [
     outcome ?? 'new',

@@ -1,7 +1,7 @@
 // A track's issues as the cards that the user reads.
 import { createdIssues, judged, type Judged, type MeasuredResult } from './outcomes';
 import { HEARD_DB, type IssueOutcome } from './rule';
-import { ruleOf } from './table';
+import { ruleOf, treatmentOf } from './table';
 import { issueKey, type Issue, type TrackProfile } from '../model/analysis';
 import { CONTROLS, type ControlId } from '../model/controls';
 import { PRESETS } from '../model/presets';
@@ -18,6 +18,8 @@ export interface Card {
   isCreated: boolean;
   /** The least good among its issues; `null` without a result, and on a created card. */
   outcome: IssueOutcome | null;
+  /** Its outcome is unchanged, and it has even grown by enough to hear. */
+  isWorse: boolean;
   /** The figure in the source; `null` on a created card. */
   before: string | null;
   /** The figure in the result; `null` without one, or where it cannot be read there. */
@@ -88,6 +90,7 @@ function sourceCard(issues: Issue[]): Card {
     issues,
     isCreated: false,
     outcome: null,
+    isWorse: false,
     before,
     after: null,
     advice: issue.fix,
@@ -107,6 +110,7 @@ function withResult(card: Card, result: MeasuredResult): Card {
   return {
     ...card,
     outcome,
+    isWorse: treatmentOf(issue) !== null && after - issue.excess >= HEARD_DB,
     before: figure(issue.excess),
     // A meter can lose sight of a fault that nothing treated, and that is no figure to show.
     after: outcome === 'unchanged' && issue.excess - after >= HEARD_DB ? null : figure(after),
