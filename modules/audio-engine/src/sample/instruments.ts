@@ -1,4 +1,4 @@
-import { filtered } from './filtered';
+import { filtered } from '../dsp/filtered';
 import { bandPass, highPass, highShelf, type FilterShape } from '../dsp/filterShape';
 import { seededRandom } from '../dsp/random';
 

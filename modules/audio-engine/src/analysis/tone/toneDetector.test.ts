@@ -4,7 +4,7 @@ import { test } from 'node:test';
 
 import { REGIONS, toneFilter } from './regions';
 import { bell } from '../../dsp/filterShape';
-import { filtered } from '../../sample/filtered';
+import { filtered } from '../../dsp/filtered';
 import { analyzed } from '../../testing/analyzed';
 import { assertNear } from '../../testing/assertNear';
 import { concat, mix } from '../../testing/signals';

@@ -1,4 +1,4 @@
-import type { FilterShape } from '../dsp/filterShape';
+import type { FilterShape } from './filterShape';
 
 /** Runs filters in series over a whole signal, in place. */
 export function filtered(signal: Float32Array, shapes: readonly FilterShape[]): Float32Array {
