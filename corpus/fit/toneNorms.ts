@@ -22,7 +22,7 @@ export interface Measured {
 type Norms = Record<ToneKind, Norm>;
 
 /** The share of good recordings that are within normal: for each fault of the whole track, and for all passages. */
-const NORMAL_SHARE = { track: 0.97, passages: 0.8 };
+const NORMAL_SHARE = { track: 0.97, passages: 0.87 };
 /** Recordings differ by more than this, but with a wider normal a plain fault, such as a 9 dB boost, would not be halved. */
 const WIDEST_NORMAL_DB: Record<Content, Partial<Record<ToneKind, number>>> = {
   music: { mud: 4.4, presence: 4.4 },

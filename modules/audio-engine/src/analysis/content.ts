@@ -3,7 +3,7 @@
 import type { Heard } from './detector';
 import type { StereoImage } from './stereo/stereoImage';
 import type { ToneLog } from './tone/toneLog';
-import { clamp, powerToDb } from '../dsp/level';
+import { powerToDb } from '../dsp/level';
 import { dot, mean, median, percentile } from '../dsp/statistics';
 import type { Content } from '../model/analysis';
 
@@ -81,17 +81,17 @@ function speechScoreDb({ voicePowers, essPowers, content, hopMs }: ToneLog, from
   const voicedFrom = (voicePower + percentile(voice, 0.1)) / 2;
   const voiced = sustains.filter((_, at) => voice[at] > voicedFrom);
   const heldShare = mean(voiced.map((sustain) => Number(sustain > HELD.sustain)));
-  const bassDb = powerToDb(mean(bass) / voicePower);
-  const bassWeight = clamp((bassDb - BEAT_BASS_DB.from) / (BEAT_BASS_DB.to - BEAT_BASS_DB.from), 0, 1);
-  const beat =
-    bassWeight > 0 ? beatOf(content.bassPowers.slice(Math.max(0, from - frames), from + 3 * frames), hopMs) : 0;
-  return (
+  const scoreDb =
     gapDb -
     WEIGHTS.inStep * Math.min(MOST_IN_STEP, inStepOf(voice, ess, hopMs)) -
     WEIGHTS.sustain * mean(voiced) -
-    WEIGHTS.heldNotes * Math.max(0, heldShare - HELD.spokenShare) -
-    WEIGHTS.beat * bassWeight * Math.max(0, beat - BEAT.byChance)
-  );
+    WEIGHTS.heldNotes * Math.max(0, heldShare - HELD.spokenShare);
+  const bassDb = powerToDb(mean(bass) / voicePower);
+  // The beat is the costliest sign, so it is sought only where it can change the vote.
+  if (scoreDb < LEAST_SCORE_DB.monoLike || !(bassDb > BEAT_BASS_DB.from)) return scoreDb;
+  const bassWeight = Math.min(1, (bassDb - BEAT_BASS_DB.from) / (BEAT_BASS_DB.to - BEAT_BASS_DB.from));
+  const beat = beatOf(content.bassPowers.slice(Math.max(0, from - frames), from + 3 * frames), hopMs);
+  return scoreDb - WEIGHTS.beat * bassWeight * Math.max(0, beat - BEAT.byChance);
 }
 
 /** One voice is mono-like also with a channel inverted or dead. */

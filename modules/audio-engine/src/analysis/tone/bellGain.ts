@@ -14,33 +14,74 @@ const LEVEL_VARIANCE = 100;
 /** In median swings. Without a limit, a strong fault would be learnt as one of the track's habits. */
 const SWING_LIMIT = 4;
 
-/** Solves for each vector, by Gauss-Jordan without pivoting, which a positive definite matrix does not need. */
-function solved(matrix: number[][], vectors: number[][]): number[][] {
-  const rows = matrix.map((row, at) => [...row, ...vectors.map((vector) => vector[at])]);
-  rows.forEach((pivot, column) => {
-    for (const row of rows) {
-      const factor = row === pivot ? 0 : row[column] / pivot[column];
-      for (let at = column; at < row.length; at++) row[at] -= factor * pivot[at];
-    }
-  });
-  return vectors.map((_, index) => rows.map((row, at) => row[rows.length + index] / row[at]));
+/** Forward substitution, as far as `factor` has rows. */
+function whitened(factor: Float64Array[], vector: ArrayLike<number>): Float64Array {
+  const result = new Float64Array(factor.length);
+  for (let at = 0; at < result.length; at++) {
+    const row = factor[at];
+    let left = vector[at];
+    for (let known = 0; known < at; known++) left -= row[known] * result[known];
+    result[at] = left / row[at];
+  }
+  return result;
 }
 
-/** For each of `bells`, whose tops are 1, its gain in each of `spectraDb`. */
-export function bellGains(spectraDb: number[][], bells: number[][]): number[][] {
+/** The lower triangle of a positive definite matrix is enough. */
+function choleskyOf(matrix: number[][]): Float64Array[] {
+  const factor: Float64Array[] = [];
+  for (const row of matrix) {
+    const left = whitened(factor, row);
+    factor.push(Float64Array.of(...left, Math.sqrt(row[left.length] - dot(left, left))));
+  }
+  return factor;
+}
+
+export interface BellFit {
+  /** At each moment, against the track's median spectrum. */
+  gainsDb: number[];
+  /** The standard error of the mean gain over a run of moments. It is large where much else changes too. */
+  errorDb(from: number, to: number): number;
+}
+
+/**
+ * Takes one spectrum in dB for each moment, and bells whose tops are 1. Gives a function that fits them, learning the
+ * track's habits from the moments that pass `isUsual`.
+ */
+export function bellFitter(
+  spectraDb: number[][],
+  bells: number[][],
+): (isUsual: (moment: number) => boolean) => BellFit[] {
   const levels = spectraDb.map(mean);
-  const swings = bells[0].map((_, band) => {
-    const shares = Float64Array.from(spectraDb, (spectrum, at) => spectrum[band] - levels[at]);
+  const bands = bells[0].map((_, band) => {
+    const shares = spectraDb.map((spectrum, at) => spectrum[band] - levels[at]);
     const usual = median(shares);
-    const limit = SWING_LIMIT * median(shares.map((share) => Math.abs(share - usual)));
-    return shares.map((share) => clamp(share - usual, -limit, limit));
+    const swings = shares.map((share) => share - usual);
+    return { swings, limit: SWING_LIMIT * median(swings.map(Math.abs)) };
   });
-  const loading = LOADING.least + LOADING.overMoments / spectraDb.length;
-  const covariance = swings.map((a) =>
-    swings.map((b) => dot(a, b) / spectraDb.length + LEVEL_VARIANCE + (a === b ? loading : 0)),
-  );
-  return solved(covariance, bells).map((weights, at) => {
-    const response = dot(weights, bells[at]);
-    return spectraDb.map((spectrum) => dot(weights, spectrum) / response);
-  });
+  const moments = spectraDb.map((_, at) => bands.map(({ swings }) => swings[at]));
+  const loading = LOADING.least + LOADING.overMoments / moments.length;
+
+  return (isUsual) => {
+    const usual = [...moments.keys()].filter(isUsual);
+    const habits = bands.map(({ swings, limit }) => usual.map((at) => clamp(swings[at], -limit, limit)));
+    const factor = choleskyOf(
+      habits.map((a, row) =>
+        habits.slice(0, row + 1).map((b) => dot(a, b) / (usual.length || 1) + LEVEL_VARIANCE + (a === b ? loading : 0)),
+      ),
+    );
+    const white = moments.map((moment) => whitened(factor, moment));
+    return bells.map((heights) => {
+      const bell = whitened(factor, heights);
+      const precision = dot(bell, bell);
+      return {
+        gainsDb: white.map((moment) => dot(bell, moment) / precision),
+        errorDb: (from, to) => {
+          const run = white.slice(from, to);
+          const average = bell.map((_, band) => mean(run.map((moment) => moment[band])));
+          const residual = dot(average, average) - dot(bell, average) ** 2 / precision;
+          return Math.sqrt(Math.max(0, residual) / bell.length / precision);
+        },
+      };
+    });
+  };
 }

@@ -19,4 +19,4 @@ export const NORMS: Record<Content, Record<ToneKind, Norm>> = {
 };
 
 /** How far a passage of a good recording may stand over the rest of it. */
-export const NORMAL_PASSAGE_RISE_DB = 5.8;
+export const NORMAL_PASSAGE_RISE_DB = 5.5;

@@ -1,5 +1,5 @@
 // A passage is judged against the track's own habit: its band has to stand out more than usual, and not be quieter.
-import { bellGains } from './bellGain';
+import { bellFitter, type BellFit } from './bellGain';
 import { MODEL_RATE, REGIONS, responseDb, strongestBumpHz } from './regions';
 import type { ToneKind } from './schema';
 import { noiseFloorOf } from './spectra';
@@ -24,6 +24,10 @@ const TRIED_RATIOS = [1 / 1.2, 1, 1.2];
 const TRIED = { octaves: 1.3, db: 9 };
 /** The band's own level has to rise to within this of the boost; otherwise the rest has only dropped away. */
 const LEVEL_SLACK_DB = 4;
+/** Where other instruments play, the fit is poor, and a rise that could matter is lowered by its standard errors. */
+const DOUBT = { fromRiseDb: 3, usualErrorDb: 1, errors: 3 };
+/** Of the highest rise. */
+const SUSPECT_SHARE = 0.75;
 const FITTED_BANDS = TONE_GRID.within([56, 16000]);
 /** A band is followed this far under the loudest, so that a codec switching it off is no event. */
 const DEPTH = 10 ** (-70 / 20);
@@ -73,15 +77,33 @@ interface Rises {
   cells?: number[];
 }
 
-function boostRises(kind: ToneKind, cells: Cell[], gains: number[][]): Rises {
+function highestAtEach(series: number[][]): number[] {
+  return series[0].map((_, at) => highestOf(series, (values) => values[at]));
+}
+
+/** Twice, so that the track's habits are learnt without the passages that stood out most at first. */
+function fitBells(cells: Cell[]): BellFit[] {
+  const fit = bellFitter(cells.map(fittedLevels), TRIED_BELLS);
+  const first = highestAtEach(fit(() => true).map(({ gainsDb }) => windowsOf(gainsDb, mean)));
+  const suspectDb = SUSPECT_SHARE * highestOf(first, (riseDb) => riseDb);
+  return fit((cell) => first.slice(Math.max(0, cell + 1 - WINDOW_CELLS), cell + 1).every((db) => db < suspectDb));
+}
+
+function boostRises(kind: ToneKind, cells: Cell[], fits: BellFit[]): Rises {
   const { usualHz } = REGIONS[kind];
   const bands = TONE_GRID.within([usualHz / 1.5, usualHz * 1.5]);
   const levelOf = ({ amplitudes }: Cell): number => mean(bands.map((band) => gainToDb(amplitudes[band] + 1e-20)));
   const levels = overMedian(windowsOf(cells.map(levelOf), mean));
-  const best = (tried: number[][]): number[] => tried[0].map((_, at) => highestOf(tried, (series) => series[at]));
+  const certain = fits.map(({ gainsDb, errorDb }) =>
+    sustained(gainsDb).map((riseDb, at) =>
+      riseDb < DOUBT.fromRiseDb
+        ? riseDb
+        : riseDb - DOUBT.errors * Math.max(0, errorDb(at, at + WINDOW_CELLS) - DOUBT.usualErrorDb),
+    ),
+  );
   return {
-    windows: best(gains.map(sustained)).map((riseDb, at) => Math.min(riseDb, levels[at] + LEVEL_SLACK_DB)),
-    cells: best(gains.map(overMedian)),
+    windows: highestAtEach(certain).map((riseDb, at) => Math.min(riseDb, levels[at] + LEVEL_SLACK_DB)),
+    cells: highestAtEach(fits.map(({ gainsDb }) => overMedian(gainsDb))),
   };
 }
 
@@ -132,8 +154,8 @@ export class ToneTimeline {
     this.sounding = timed(log.cells, CELL_MS, (cell) => sizeOf(cell) > floor);
     const cells = this.sounding.map(({ item }) => item);
     if (cells.length < LEAST_CELLS) return;
-    const gains = bellGains(cells.map(fittedLevels), TRIED_BELLS);
-    for (const kind of BOOSTS) this.rises[kind] = boostRises(kind, cells, gains.splice(0, TRIED_RATIOS.length));
+    const fits = fitBells(cells);
+    for (const kind of BOOSTS) this.rises[kind] = boostRises(kind, cells, fits.splice(0, TRIED_RATIOS.length));
     this.rises.sibilance = essRises(cells, content === 'music' ? CYMBAL_DB : 0);
   }
 

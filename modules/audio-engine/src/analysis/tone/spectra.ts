@@ -39,19 +39,24 @@ const ACTIVE = 10 ** -2.5;
 const STRONG = 10 ** -1.5;
 const PAUSE_SHARE = 0.1;
 /** Ranking more frames would only cost time. */
-const MOST_RANKED = 1500;
+const MOST_RANKED = 1000;
 /** Spectral subtraction after Berouti: noise swings above its mean, so more than the mean is taken. */
 const OVER_SUBTRACTION = 2;
 const SPECTRAL_FLOOR = 0.03;
 
 const totalOf = (powers: ArrayLike<number>): number => sumOver(powers, PROGRAMME_BANDS);
 
-function meanOver(frames: Float32Array[], valueOf: (power: number) => number): Float64Array {
-  const means = new Float64Array(TONE_GRID.count);
-  for (const powers of frames) {
-    for (let band = 0; band < means.length; band++) means[band] += valueOf(Math.max(0, powers[band])) / frames.length;
+function meansOf(frames: Float32Array[]): { powers: Float64Array; amplitudes: Float64Array } {
+  const [powers, amplitudes] = [new Float64Array(TONE_GRID.count), new Float64Array(TONE_GRID.count)];
+  const share = 1 / frames.length;
+  for (const frame of frames) {
+    for (let band = 0; band < frame.length; band++) {
+      const power = Math.max(0, frame[band]);
+      powers[band] += share * power;
+      amplitudes[band] += share * Math.sqrt(power);
+    }
   }
-  return means;
+  return { powers, amplitudes };
 }
 
 function louderThan(share: number, frames: Float32Array[]): Float32Array[] {
@@ -63,27 +68,34 @@ function louderThan(share: number, frames: Float32Array[]): Float32Array[] {
 export function noiseFloorOf(log: ToneLog): Float64Array {
   const frames = louderThan(PRESENT, log.sample.frames());
   const limit = percentile(frames.map(totalOf), PAUSE_SHARE);
-  return meanOver(
-    frames.filter((powers) => totalOf(powers) <= limit),
-    (power) => power,
-  );
+  return meansOf(frames.filter((powers) => totalOf(powers) <= limit)).powers;
 }
 
-export function lessNoise(power: number, noisePower: number): number {
-  return Math.max(power - OVER_SUBTRACTION * noisePower, SPECTRAL_FLOOR * power);
+function withoutNoise(frames: Float32Array[], noise: Float64Array): Float32Array[] {
+  const store = new Float32Array(frames.length * noise.length);
+  return frames.map((frame, at) => {
+    const left = store.subarray(at * noise.length, (at + 1) * noise.length);
+    for (let band = 0; band < noise.length; band++) {
+      left[band] = Math.max(frame[band] - OVER_SUBTRACTION * noise[band], SPECTRAL_FLOOR * frame[band]);
+    }
+    return left;
+  });
 }
 
 function constantOf(frames: Float32Array[]): number[] {
   const totals = frames.map(totalOf);
+  const shares = new Float64Array(frames.length);
   return TONE_GRID.centresHz.map((_, band) => {
-    const shares = frames.map((powers, at) => Math.max(0, powers[band]) / totals[at]);
+    for (let at = 0; at < shares.length; at++) shares[at] = Math.max(0, frames[at][band]) / totals[at];
     return Math.sqrt(percentile(shares, 0.1));
   });
 }
 
 function sparsenessOf(powers: Float32Array, floor: number): number {
-  const harmonics = HARMONIC_BANDS.map((band) => Math.max(floor, powers[band]));
-  return powerToDb(mean(harmonics)) - mean(harmonics.map(powerToDb));
+  const average = floor + sumOver(powers, HARMONIC_BANDS) / HARMONIC_BANDS.length;
+  let product = 1;
+  for (const band of HARMONIC_BANDS) product *= average / (floor + Math.max(0, powers[band]));
+  return powerToDb(product) / HARMONIC_BANDS.length;
 }
 
 /** The power at 5 to 9 kHz that holds as an S does, in each frame that has sound. */
@@ -97,11 +109,9 @@ function heldEssPowers({ voicePowers, essPowers }: ToneLog): number[] {
 /** Without the noise behind a voice, which is no fault of tone. `null` for a track with no sound in the bands. */
 export function timbreOf(log: ToneLog, content: Content): Timbre | null {
   const noise = noiseFloorOf(log);
-  const withoutNoise = (powers: Float32Array): Float32Array =>
-    powers.map((power, band) => Math.max(power - OVER_SUBTRACTION * noise[band], SPECTRAL_FLOOR * power));
-  const frames = content === 'speech' ? log.sample.frames().map(withoutNoise) : log.sample.frames();
-  const powers = meanOver(frames, (power) => power);
-  const floor = 1e-12 * totalOf(powers);
+  const frames = content === 'speech' ? withoutNoise(log.sample.frames(), noise) : log.sample.frames();
+  const { powers, amplitudes } = meansOf(frames);
+  const floor = 1e-9 * totalOf(powers);
   if (!(floor > 0)) return null;
 
   const strong = louderThan(STRONG, frames).filter((_, at, { length }) => at % Math.ceil(length / MOST_RANKED) === 0);
@@ -111,7 +121,7 @@ export function timbreOf(log: ToneLog, content: Content): Timbre | null {
   return {
     spectra: {
       loud: powers.map(Math.sqrt),
-      average: meanOver(frames, Math.sqrt),
+      average: amplitudes,
       attack: log.attackSums,
       constant: constantOf(strong),
       quiet: noise.map(Math.sqrt),
