@@ -16,18 +16,28 @@ for (const packing of ['long-vbr.mp3 -q:a 5 -ar 48000', 'long-small.mp3 -b:a 8k 
   });
 }
 
-test('a reader that stops early leaves no thread running', async () => {
-  const file = await generate('long-left.mp3 -ac 1 -compression_level 9', 95);
-  const threads = () => process.report.getReport().workers.length;
-  const before = threads();
-  await new TrackStore(nodeFiles, nodeAac).useFresh(file, async (track) => {
-    for await (const block of track.blocks()) {
-      assert.ok(block[0].length > 0 && threads() > before);
-      break;
+test('a long FLAC is the same from its thread', async () => {
+  await assertReadsLikeFfmpeg(await generate('long.flac', 40));
+});
+
+for (const [packing, seconds] of [
+  ['long-left.mp3 -ac 1 -compression_level 9', 95],
+  ['long-left.flac', 40],
+] as const)
+  test(`a short read starts no thread, and one that stops early leaves none running: ${packing}`, async () => {
+    const file = await generate(packing, seconds);
+    const threads = () => process.report.getReport().workers.length;
+    const before = threads();
+    await new TrackStore(nodeFiles, nodeAac).useFresh(file, async (track) => {
+      let frames = 0;
+      for await (const block of track.blocks()) {
+        if (frames === 0) assert.equal(threads(), before);
+        if ((frames += block[0].length) < 25 * track.info.sampleRate) continue;
+        return assert.ok(threads() > before);
+      }
+    });
+    for (let tries = 0; threads() > before; tries++) {
+      assert.ok(tries < 200, 'a thread is still running');
+      await new Promise((resolve) => setTimeout(resolve, 50));
     }
   });
-  for (let tries = 0; threads() > before; tries++) {
-    assert.ok(tries < 200, 'a thread is still running');
-    await new Promise((resolve) => setTimeout(resolve, 50));
-  }
-});

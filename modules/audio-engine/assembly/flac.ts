@@ -12,8 +12,7 @@ const LEFT_SIDE = 8;
 const SIDE_RIGHT = 9;
 const MID_SIDE = 10;
 
-/** The largest frame: 65,536 stereo samples of 33 bits, stored plainly. */
-export const INPUT_BYTES = 544 * 1024;
+const INPUT_BYTES = 544 * 1024;
 export const input = memory.data(INPUT_BYTES + 32, 16);
 /** The input back to front, ending here, so that a plain load gives its bits in order. */
 const mirrorEnd = memory.data(INPUT_BYTES + 32, 16) + INPUT_BYTES + 32;

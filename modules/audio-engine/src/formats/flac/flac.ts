@@ -11,7 +11,8 @@ import { framesOf, keepRanges } from '../pieces';
 import { cutBeforeAudio } from '../refusals';
 import { readLibraryTags } from '../tags/libraryTags';
 import type { RawTag } from '../tags/sourceTags';
-import { FlacFrameDecoder, type FlacFormat } from './frameDecoder';
+import type { FlacFormat } from './frameDecoder';
+import { framesIn } from './frames';
 
 const MOST_METADATA_BLOCKS = 1000;
 /** The kinds of metadata block that mediabunny passes over. */
@@ -28,7 +29,10 @@ interface SeekPoint {
   shift: number;
 }
 
-async function readMetadata(reader: ByteReader, { start, end }: IndexRange): Promise<{ audioStart: number; noted: RawTag[] }> {
+async function readMetadata(
+  reader: ByteReader,
+  { start, end }: IndexRange,
+): Promise<{ audioStart: number; noted: RawTag[] }> {
   const noted: RawTag[] = [];
   for (let at = start + 4, count = 0; at + 4 <= end && count < MOST_METADATA_BLOCKS; count++) {
     const header = viewOf(await reader.read(at, 4)).getInt32(0);
@@ -60,7 +64,7 @@ export async function openFlac(reader: ByteReader, body: IndexRange): Promise<Au
   const points = new SeekPoints<SeekPoint>({ position: 0, offset: audioStart, shift: 0 });
 
   /** Each frame states its place, so the one wanted is found by interpolating between two that lie either side. */
-  async function seek(decoder: FlacFrameDecoder, frame: number): Promise<SeekPoint> {
+  async function seek(frame: number): Promise<SeekPoint> {
     let low = points.atOrBefore(frame);
     let high = points.after(frame) ?? { position: Math.max(frames, frame + 1), offset: body.end };
     while (high.offset - low.offset > NEAR_BYTES) {
@@ -70,9 +74,9 @@ export async function openFlac(reader: ByteReader, body: IndexRange): Promise<Au
       const guess = low.offset + Math.floor(clamp(ahead - NEAR_BYTES / 2, 0, 0.95 * bytes));
       // The first frame gives the shift.
       const start = low.offset === audioStart ? audioStart : guess;
-      const { value: found } = await decoder.framesIn({ start, end: high.offset }).next();
+      const { value: found } = await framesIn(reader, format, { start, end: high.offset }).next();
       const shift = found?.start === audioStart ? -found.number : low.shift;
-      const position = found ? found.number + shift + framesOf(found.block) : high.position;
+      const position = found ? found.number + shift + found.frames : high.position;
       // The numbers start again where files were joined.
       if (position <= low.position) break;
       if (found && position <= frame) points.add((low = { position, offset: found.end, shift }));
@@ -81,9 +85,9 @@ export async function openFlac(reader: ByteReader, body: IndexRange): Promise<Au
     return low;
   }
 
-  async function* piecesFrom(decoder: FlacFrameDecoder, point: SeekPoint, losses: Losses): AsyncIterable<Piece> {
+  async function* piecesFrom(point: SeekPoint, losses: Losses): AsyncIterable<Piece> {
     let { position, offset, shift } = point;
-    for await (const { start, end, number, block } of decoder.framesIn({ start: offset, end: body.end })) {
+    for await (const { start, end, number, block } of framesIn(reader, format, { start: offset, end: body.end })) {
       const missing = number + shift - position;
       if (missing < 0 || start === audioStart) shift -= missing;
       else if (missing > 0) yield { frames: missing, isDamage: true };
@@ -108,9 +112,8 @@ export async function openFlac(reader: ByteReader, body: IndexRange): Promise<Au
     playsAsIs: false,
     tags: [...(await readLibraryTags(libraryInput(reader, body, FLAC))), ...noted],
     async *decode(from, losses) {
-      const decoder = new FlacFrameDecoder(reader, format);
-      const point = await seek(decoder, from);
-      yield* keepRanges(piecesFrom(decoder, point, losses), [{ start: from, end: Infinity }], point.position);
+      const point = await seek(from);
+      yield* keepRanges(piecesFrom(point, losses), [{ start: from, end: Infinity }], point.position);
     },
   };
 }

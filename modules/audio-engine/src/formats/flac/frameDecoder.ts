@@ -1,8 +1,6 @@
 import * as binary from '../../../generated/kernels/flac';
 import { kernelFactory } from '../../dsp/kernel';
-import type { Block } from '../../ports';
 import type { IndexRange } from '../audioStream';
-import type { ByteReader } from '../byteReader';
 import { BitReader } from '../bytes';
 
 export interface FlacFormat {
@@ -13,24 +11,37 @@ export interface FlacFormat {
   sampleBits: number;
 }
 
-/** A frame whose checksum is right, with its place in the file. The block lasts until the next frame is asked for. */
-interface FlacFrame extends IndexRange {
+/** A frame whose checksum is right, with its place among the bytes. */
+export interface FlacFrame extends IndexRange {
   /** Of its first sample, as its header says. */
   number: number;
-  block: Block;
+  frames: number;
 }
 
+/** A part of the file. The samples are room for its sound, which is lent and comes back. */
+export interface FlacWindow {
+  format: FlacFormat;
+  bytes: Uint8Array;
+  isLast: boolean;
+  samples: Float32Array<ArrayBuffer>[];
+}
+
+export interface DecodedWindow extends Pick<FlacWindow, 'samples'> {
+  frames: FlacFrame[];
+  /** The next window starts after these. */
+  usedBytes: number;
+}
+
+/** The largest frame: 65,536 stereo samples of 33 bits, stored plainly. The kernel has room for as much. */
+export const LARGEST_WINDOW_BYTES = 544 * 1024;
 const SYNC = 0x7ffc;
 const FIRST_JOINT_LAYOUT = 8;
 /** By a header's codes. For 0, and for a rate past the list, the stream's own is taken. */
 const RATES = [0, 88200, 176400, 192000, 8000, 16000, 22050, 24000, 32000, 44100, 48000, 96000];
 const SAMPLE_BITS = [0, 8, 12, 0, 16, 20, 24, 32];
 const LARGEST_HEADER_BYTES = 16;
-/** Reading starts small, since it may be a look for one frame. */
-const FIRST_WINDOW_BYTES = 32 * 1024;
 
 const createKernel = kernelFactory<{
-  INPUT_BYTES: WebAssembly.Global;
   input: WebAssembly.Global;
   left: WebAssembly.Global;
   right: WebAssembly.Global;
@@ -38,6 +49,8 @@ const createKernel = kernelFactory<{
   setInput(bytes: number): void;
   decodeFrame(start: number, body: number, frames: number, layout: number, bits: number): number;
 }>(binary);
+/** It carries nothing over from window to window. */
+let shared: ReturnType<typeof createKernel> | undefined;
 
 /** The header at the reader's position, if it is one of this stream's. */
 function readHeader(bits: BitReader, format: FlacFormat): { number: number; frames: number; layout: number } | null {
@@ -59,36 +72,28 @@ function readHeader(bits: BitReader, format: FlacFormat): { number: number; fram
   return { number: countsSamples ? number : number * format.blockFrames, frames, layout };
 }
 
-export class FlacFrameDecoder {
-  private readonly kernel = createKernel();
-  /** Where the file's bytes go. It has room for the largest frame. */
-  private readonly input = new Uint8Array(this.kernel.memory.buffer, this.kernel.input.value, this.kernel.INPUT_BYTES.value);
-
-  constructor(
-    private readonly reader: ByteReader,
-    private readonly format: FlacFormat,
-  ) {}
-
-  /** Every whole frame in a range of bytes, whatever lies between them. */
-  async *framesIn({ start, end }: IndexRange): AsyncGenerator<FlacFrame, undefined> {
-    const { kernel, input, format } = this;
-    const outputs = [kernel.left.value, kernel.right.value].slice(0, format.channels);
-    for (let offset = start, size = FIRST_WINDOW_BYTES; offset < end; size = Math.min(2 * size, input.length)) {
-      const window = await this.reader.stream(offset, input.subarray(0, Math.min(size, end - offset)));
-      kernel.setInput(window.length);
-      let at = 0;
-      while ((at = window.indexOf(0xff, at)) >= 0) {
-        const mayGoOn = offset + window.length < end && window.length - at < input.length;
-        if (mayGoOn && at + LARGEST_HEADER_BYTES > window.length) break;
-        const bits = new BitReader(window, 8 * at);
-        const header = readHeader(bits, format);
-        if (header && kernel.decodeFrame(8 * at, bits.position, header.frames, header.layout, format.sampleBits)) {
-          const block = outputs.map((address) => new Float32Array(kernel.memory.buffer, address, header.frames));
-          yield { start: offset + at, end: offset + (at = kernel.position.value / 8), number: header.number, block };
-        } else if (header && mayGoOn && kernel.position.value >= 8 * window.length) break;
-        else at++;
-      }
-      offset += at < 0 ? window.length : at;
-    }
+/** Every whole frame for which there is room, whatever lies between them. */
+export function decodeWindow({ format, bytes, isLast, samples }: FlacWindow): DecodedWindow {
+  const { memory, input, left, right, position, setInput, decodeFrame } = (shared ??= createKernel());
+  new Uint8Array(memory.buffer, input.value).set(bytes);
+  setInput(bytes.length);
+  const frames: FlacFrame[] = [];
+  let filled = 0;
+  let at = 0;
+  while ((at = bytes.indexOf(0xff, at)) >= 0) {
+    const mayGoOn = !isLast && bytes.length - at < LARGEST_WINDOW_BYTES;
+    if (mayGoOn && at + LARGEST_HEADER_BYTES > bytes.length) break;
+    const bits = new BitReader(bytes, 8 * at);
+    const header = readHeader(bits, format);
+    if (header && filled + header.frames > samples[0].length) break;
+    if (header && decodeFrame(8 * at, bits.position, header.frames, header.layout, format.sampleBits)) {
+      samples.forEach((channel, side) =>
+        channel.set(new Float32Array(memory.buffer, [left, right][side].value, header.frames), filled),
+      );
+      filled += header.frames;
+      frames.push({ start: at, end: (at = position.value / 8), number: header.number, frames: header.frames });
+    } else if (header && mayGoOn && position.value >= 8 * bytes.length) break;
+    else at++;
   }
+  return { frames, usedBytes: at < 0 ? bytes.length : at, samples };
 }

@@ -1,0 +1,11 @@
+// The entry of the FLAC decoder's thread, which scripts/build-engine-page.ts bundles.
+import type { ThreadPort } from '../../thread';
+import { decodeWindow, type DecodedWindow, type FlacWindow } from './frameDecoder';
+
+declare const port: ThreadPort<FlacWindow, DecodedWindow>;
+
+port.onmessage = ({ data }) =>
+  port.postMessage(
+    decodeWindow(data),
+    data.samples.map(({ buffer }) => buffer),
+  );
