@@ -50,11 +50,12 @@ function writeModule(name: string, text: string): void {
 
 mkdirSync(generated, { recursive: true });
 const target = ['safari16.4', 'chrome110'];
-// First, since the engine holds this script, in Node too.
+// First, since the engine holds these scripts, in Node too.
 writeModule(
   'noiseThreadSource',
   await bundle('../repairs/noise/threadMain.ts', { target, loader: { '.wasm': 'binary' } }),
 );
+writeModule('flacThreadSource', await bundle('../formats/flac/threadMain.ts', { target }));
 const workerSource = await bundle('workerMain.ts', { target });
 // The page must still parse in a WebView that is too old for the worker, so that it can say so.
 const pageScript = await bundle('pageMain.ts', {
