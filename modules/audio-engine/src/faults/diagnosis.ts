@@ -26,7 +26,7 @@ const HEARD_LIMITING = { db: 3, share: 0.1 };
 export type MasteredResult = MeasuredResult & Pick<MasterFigures, 'limiterMaxDb' | 'limiterShare'>;
 
 /** Nothing but the gain and the limiter acts. */
-function isBare({ controls, repairs }: Pick<Recipe, 'controls' | 'repairs'>): boolean {
+export function isBare({ controls, repairs }: Pick<Recipe, 'controls' | 'repairs'>): boolean {
   const isNeutral = CONTROL_IDS.every(
     (id) => id === 'targetLufs' || id === 'ceilingDbtp' || controls[id] === PRESETS.auto.base[id],
   );

@@ -1,5 +1,5 @@
 import { recipeFor } from './plan';
-import { changesOnlyLevel } from '../faults/diagnosis';
+import { isBare } from '../faults/diagnosis';
 import { HEARD_DB } from '../faults/rule';
 import { nothingToClean } from '../faults/table';
 import type { TrackProfile } from '../model/analysis';
@@ -21,7 +21,7 @@ function findsLittle(profile: TrackProfile): boolean {
   const controls = { ...recipeFor(profile).controls };
   for (const id of ['mudCutDb', 'harshCutDb', 'deEssDb'] as const) if (controls[id] < HEARD_DB) controls[id] = 0;
   const issues = profile.issues.filter(({ wholeTrack, severity }) => wholeTrack || severity !== 'low');
-  return changesOnlyLevel({ controls, repairs: repairsFor({ issues }) });
+  return isBare({ controls, repairs: repairsFor({ issues }) });
 }
 
 function choose({ content, detail }: TrackProfile): [PresetId, string] {
