@@ -140,16 +140,12 @@ async function removedAudio(stage: StageId, work: Work): Promise<ExcerptAudio> {
   const rmsDb = powerToDb(sum(removed.map((samples) => dot(samples, samples))) / taps.frames);
   const sourceLufs = analysis.integratedLufs ?? 0;
   const isSilent = peakDb < sourceLufs - NOTHING_DB;
-  const gainDb = isSilent ? 0 : Math.min(REMOVED_RMS_DB - rmsDb, REMOVED_PEAK_DB - peakDb);
+  // Someone who has turned the volume up for a quiet source must not be blasted.
+  const levelDb = Math.min(REMOVED_RMS_DB, sourceLufs + beforeGainDb(request.profile));
+  const gainDb = isSilent ? 0 : Math.min(levelDb - rmsDb, REMOVED_PEAK_DB - peakDb);
   const audio = new DecodedAudio(source.channels);
   audio.append(removed);
-  // Someone who has turned the volume up for a faint source must not be blasted.
-  return {
-    blocks: amplified(audio.blocks(0), gainDb),
-    gainDb,
-    matchGainDb: Math.min(0, sourceLufs + beforeGainDb(request.profile) - REMOVED_RMS_DB),
-    isSilent,
-  };
+  return { blocks: amplified(audio.blocks(0), gainDb), gainDb, matchGainDb: 0 - gainDb, isSilent };
 }
 
 async function afterAudio({ source, taps, request, last, job }: Work): Promise<ExcerptAudio> {
