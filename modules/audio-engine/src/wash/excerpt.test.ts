@@ -12,14 +12,16 @@ import { CONTROL_IDS } from '../model/controls';
 import { PRESET_IDS, PRESETS } from '../model/presets';
 import { assertNear } from '../testing/assertNear';
 import { MemoryFiles } from '../testing/memoryFiles';
-import { mix, sine, whiteNoise } from '../testing/signals';
+import { concat, mix, sine, whiteNoise } from '../testing/signals';
 import { streamOf } from '../testing/streams';
 import { differenceDb, mastered, reportOf, trackOf, wavIn } from './testing/bench';
 
 /** Notes and bursts of noise, twice a second, that differ between the channels. */
 function song(seconds, sampleRate = 22050, db = 0) {
   const channels = [1, 2].map((side) => {
-    const notes = [60, 320, 3300].map((hz) => sine({ hz: hz + side, db: db - 14 - 4 * side, seconds, sampleRate }));
+    const notes = [60, 320, 3300, 7000].map((hz) =>
+      sine({ hz: hz + side, db: db - 14 - 4 * side, seconds, sampleRate }),
+    );
     return mix(...notes, whiteNoise(notes[0].length, db - 22, side)).map(
       (sample, at) => sample * (0.1 + Math.exp((-30 * (at % (sampleRate / 2))) / sampleRate)),
     );
@@ -59,6 +61,18 @@ test('any span, under any preset and at any rate, is that span of the whole rend
     }),
     { seed: 3, numRuns: 8 },
   );
+});
+
+test('after a long pause, the compressor stands where it does in the whole render', async () => {
+  const [loud, soft] = [song(3), song(1, 22050, -10)];
+  const channels = loud.channels.map((first, side) =>
+    concat([first, new Float32Array(5 * 22050), soft.channels[side]]),
+  );
+  const audio = { ...loud, channels };
+  const controls = { ...PRESETS.auto.base, compAmount: 1, targetLufs: -23 };
+  const excerpt = await excerptOf(trackOf(audio), reportOf(audio), { startMs: 7900, endMs: 8500 }, controls);
+  const whole = await mastered(audio, controls);
+  assert.ok(differenceDb(excerpt.channels, within(whole, excerpt.span, excerpt.gainDb - whole.figures.gainDb)) < -50);
 });
 
 test('with no recipe it is the source, turned down only where that would clip', async () => {

@@ -1,11 +1,10 @@
 // Readings of a profile that the app and the chain must agree on.
 import { dbToGain } from '../dsp/level';
 import { nothingToClean } from '../faults/table';
-import type { Band, Content, TrackProfile } from '../model/analysis';
+import type { Content, TrackProfile } from '../model/analysis';
 
 export const STANDARD_LUFS: Record<Content, number> = { music: -14, speech: -16 };
 
-const BRITTLE_HZ = 8000;
 /** A smaller mean is just the wander of a short or bass-heavy signal. */
 const OFFSET_UNDER_LOUDNESS_DB = 40;
 /** A player matches two takes by turning the louder down, so under this, Before is raised or nothing would be heard. */
@@ -35,14 +34,4 @@ export function beforeGainDb(profile: TrackProfile): number {
 /** Whether the player can take the source's own file as Before. */
 export function playsAsItIs(profile: TrackProfile): boolean {
   return profile.source.playsAsIs && beforeGainDb(profile) === 0;
-}
-
-/** Brittle highs get a shelf, and a harsh presence region a bell. */
-export function isBrittle({ centreHz }: Band): boolean {
-  return centreHz >= BRITTLE_HZ;
-}
-
-/** A little under the band, so that the shelf is near its full depth across it. */
-export function shelfHzFor({ centreHz }: Band): number {
-  return 0.6 * centreHz;
 }

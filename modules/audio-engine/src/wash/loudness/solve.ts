@@ -34,15 +34,17 @@ type Candidate = Prediction & { gainDb: number; lufs: number };
 
 /** Covers dither and the differences between true-peak meters, and keeps a -0.1 ceiling clear of the clipping rule. */
 const CEILING_MARGIN_DB = 0.08;
-/** More than this off the track's usual peaks crushes the sound, so a loud target stops here. */
+/** More than this off the track's usual peaks crushes the sound, so a loud track stops here. */
 const MAX_LIMITING_DB = 12;
 /** The standard loudness is worth more: a rough mix must not be left too quiet to use. */
 const MAX_STANDARD_LIMITING_DB = 24;
+/** That allowance shrinks by this much for each LU above the standard loudness. */
+const LIMITING_DB_PER_LU = 3;
 /** The share of a track's sound whose peaks count as strays, and are limited as far as it takes. */
 const STRAY_SHARE = 0.05;
 const CLOSE_ENOUGH_LU = 0.01;
 const SHORT_LU = 0.1;
-const MAX_STEPS = 10;
+const MAX_STEPS = 12;
 
 /** Mono is processed as mono, and reads 3 LU louder where `channels` puts it on both sides. */
 export function goalOf(
@@ -75,26 +77,25 @@ function usualPeakDb({ peaks, powers, sampleRate, entryFrames, highestPeak }: Le
 }
 
 /**
- * Loudness rises with gain, ever more slowly as the limiter works, so secant steps close in from below. It can also
- * dip, where noise comes up through the meter's gate, so a step that leaves the known bounds halves them instead.
+ * Finds the gain at which `excessLu` is 0. That rises with gain, ever more slowly as the limiter works, so secant steps
+ * close in. It can also dip, where noise comes up through the meter's gate, so a step that leaves the known bounds
+ * halves them instead.
  */
 async function search(
   predict: (gainDb: number) => Promise<Candidate>,
-  targetLufs: number,
+  excessLu: (candidate: Candidate) => number,
   firstDb: number,
-  mostDb: number,
 ): Promise<Candidate> {
-  const miss = ({ lufs }: Candidate): number => Math.abs(targetLufs - lufs);
-  let last = await predict(Math.min(firstDb, mostDb));
+  const miss = (candidate: Candidate): number => Math.abs(excessLu(candidate));
+  let last = await predict(firstDb);
   let best = last;
   let [lowDb, highDb, slope] = [-Infinity, Infinity, 1];
   for (let step = 1; step < MAX_STEPS && miss(best) > CLOSE_ENOUGH_LU; step++) {
-    if (last.lufs < targetLufs) lowDb = last.gainDb;
+    if (excessLu(last) < 0) lowDb = last.gainDb;
     else highDb = last.gainDb;
-    if (lowDb === mostDb) break;
-    const secantDb = Math.min(mostDb, last.gainDb + (targetLufs - last.lufs) / slope);
+    const secantDb = last.gainDb - excessLu(last) / slope;
     const next = await predict(secantDb > lowDb && secantDb < highDb ? secantDb : (lowDb + highDb) / 2);
-    slope = clamp((next.lufs - last.lufs) / (next.gainDb - last.gainDb), 0.05, 1);
+    slope = clamp((excessLu(next) - excessLu(last)) / (next.gainDb - last.gainDb), 0.05, 1);
     last = next;
     if (miss(next) < miss(best)) best = next;
   }
@@ -122,16 +123,25 @@ export async function solve(envelope: LevelEnvelope, goal: Goal, breathe: () => 
     };
   const plainLimitDb = limitDb + extraHeadroomDb;
   const unlimitedDb = plainLimitDb - usualPeakDb(envelope, premasterLufs - biasLu);
-  const reach = (lufs: number): Promise<Candidate> => {
-    const limitingDb = lufs > standardLufs ? MAX_LIMITING_DB : MAX_STANDARD_LIMITING_DB;
-    return search(under(plainLimitDb), lufs, lufs - premasterLufs, unlimitedDb + limitingDb);
-  };
+  // What is allowed follows the loudness reached, not the target, so that asking for more never gives less.
+  const mostGainDb = (lufs: number): number =>
+    unlimitedDb +
+    clamp(
+      MAX_STANDARD_LIMITING_DB - LIMITING_DB_PER_LU * (lufs - standardLufs),
+      MAX_LIMITING_DB,
+      MAX_STANDARD_LIMITING_DB,
+    );
+  const past = ({ lufs, gainDb }: Candidate, mostLufs: number, mostDb: number): number =>
+    Math.max(lufs - mostLufs, (gainDb - mostDb) / LIMITING_DB_PER_LU);
 
-  let found = await reach(targetLufs);
-  // Asking for more must never give less than the standard loudness would.
-  if (targetLufs > standardLufs && found.lufs < standardLufs - CLOSE_ENOUGH_LU) found = await reach(standardLufs);
-  if (extraHeadroomDb > 0) {
-    found = await search(under(limitDb), found.lufs, found.gainDb, found.gainDb + MAX_LIMITING_DB);
-  }
+  const plain = await search(
+    under(plainLimitDb),
+    (at) => past(at, targetLufs, mostGainDb(at.lufs)),
+    targetLufs - premasterLufs,
+  );
+  const found =
+    extraHeadroomDb > 0
+      ? await search(under(limitDb), (at) => past(at, plain.lufs, plain.gainDb + MAX_LIMITING_DB), plain.gainDb)
+      : plain;
   return { ...found, premasterLufs, stoppedShort: found.lufs < targetLufs - SHORT_LU };
 }
