@@ -16,7 +16,7 @@ const PROGRESS_EVERY_MS = 100;
 const runs = new WeakMap<OpenProject, Promise<void>>();
 const running = new WeakMap<OpenProject, { step: JobStep; controller: AbortController }>();
 
-/** Shows the step that is next, also while it waits for its request to be stored or for another step to stop. */
+/** Shows the step that is next, also while it waits for another to stop. */
 function showJob({ state, isGone }: OpenProject): void {
   const { id } = state.project;
   const step = isGone ? null : nextStep(state);
@@ -56,6 +56,7 @@ async function runStep(open: OpenProject, step: JobStep): Promise<void> {
 async function runSteps(open: OpenProject): Promise<void> {
   for (let step = nextStep(open.state); step && !open.isGone; step = nextStep(open.state)) await runStep(open, step);
   runs.delete(open);
+  showJob(open);
 }
 
 /** Resolves when the project has nothing left to do. */
@@ -65,7 +66,6 @@ export async function runJobs(open: OpenProject): Promise<void> {
     runs.set(open, run);
   }
   await runs.get(open);
-  if (!runs.has(open)) showJob(open);
 }
 
 /** Applies what the user asked for, stops a step that this makes pointless, and runs what is then needed. */
@@ -73,8 +73,9 @@ export async function ask(open: OpenProject, change: Change, options?: RequestOp
   const saved = open.request((state) => change(askForLost(state)), options);
   const current = running.get(open);
   if (current && !isStillWanted(current.step, open.state)) current.controller.abort();
-  if (!current || current.controller.signal.aborted) showJob(open);
+  // A job that shows has been stored, so a kill from then on is offered Retry.
   await saved;
+  if (running.get(open)?.controller.signal.aborted) showJob(open);
   await runJobs(open);
   if (!open.isGone) catchUpWhenIdle(open.state.project.id);
 }
