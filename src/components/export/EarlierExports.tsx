@@ -4,21 +4,43 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/src/components/common/Badge';
 import { InsetGroup } from '@/src/components/common/InsetGroup';
-import { InsetRow } from '@/src/components/common/InsetRow';
+import { Label } from '@/src/components/common/Label';
+import { Tappable } from '@/src/components/common/Tappable';
 import type { ExportRecord, ProjectView } from '@/src/storage/records';
+import { GUTTER } from '@/src/theme/measures';
 import { dayAndTime } from '@/src/utils/dayAndTime';
 import { EXPORT_FORMATS, formatLevel, formatRate } from 'audio-engine';
 
 import { isOutOfDate } from './OutOfDate';
 import { VERDICT_WORDS } from './verdictWords';
 
-function factsOf({ format, sampleRate, channels, createdAt, verification: { integratedLufs } }: ExportRecord): string {
-  const loudness = integratedLufs === null ? 'No sound' : formatLevel(integratedLufs, 'LUFS');
-  return [
-    `${EXPORT_FORMATS[format].label} · ${formatRate(sampleRate)}`,
-    `${channels === 1 ? 'Mono' : 'Stereo'} · ${loudness}`,
-    dayAndTime(createdAt),
-  ].join('\n');
+function ExportRow({ record, isOld }: { record: ExportRecord; isOld: boolean }): ReactElement {
+  const { overall, integratedLufs } = record.verification;
+  const facts = [
+    EXPORT_FORMATS[record.format].label,
+    formatRate(record.sampleRate),
+    record.channels === 1 ? 'Mono' : 'Stereo',
+    integratedLufs === null ? 'No sound' : formatLevel(integratedLufs, 'LUFS'),
+  ];
+  return (
+    <Tappable
+      testID="earlier-export"
+      style={styles.row}
+      onPress={() => router.navigate(`/project/${record.projectId}/report/${record.id}`)}
+    >
+      <Label>{record.fileName}</Label>
+      <Label look="secondary" color="mutedInk">
+        {facts.join(' · ')}
+      </Label>
+      <View style={styles.standing}>
+        <Label look="secondary" color="mutedInk">
+          {dayAndTime(record.createdAt)}
+        </Label>
+        <Badge tone={overall} text={VERDICT_WORDS[overall]} />
+        {isOld && <Badge tone="warn" text="Out of date" />}
+      </View>
+    </Tappable>
+  );
 }
 
 export function EarlierExports({ view }: { view: ProjectView }): ReactElement | null {
@@ -26,24 +48,13 @@ export function EarlierExports({ view }: { view: ProjectView }): ReactElement | 
   return (
     <InsetGroup title="Earlier exports">
       {view.exports.map((record) => (
-        <InsetRow
-          key={record.id}
-          testID="earlier-export"
-          title={record.fileName}
-          detail={factsOf(record)}
-          trailing={
-            <View style={styles.badges}>
-              <Badge tone={record.verification.overall} text={VERDICT_WORDS[record.verification.overall]} />
-              {isOutOfDate(view, record) && <Badge tone="warn" text="Out of date" />}
-            </View>
-          }
-          onPress={() => router.navigate(`/project/${record.projectId}/report/${record.id}`)}
-        />
+        <ExportRow key={record.id} record={record} isOld={isOutOfDate(view, record)} />
       ))}
     </InsetGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  badges: { alignItems: 'flex-end', gap: 4 },
+  row: { paddingHorizontal: GUTTER, paddingVertical: 10, gap: 2 },
+  standing: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 2 },
 });

@@ -42,10 +42,7 @@ export function ExportFields({ control, source, plan }: ExportFieldsProps): Reac
     label: value === 'keep' ? `Keep source (${formatRate(source.sampleRate)})` : formatRate(value),
   }));
 
-  const textField = (
-    name: 'fileName' | 'title' | 'artist' | 'aiNote',
-    input?: TextInputProps,
-  ): ReactElement => (
+  const textField = (name: 'fileName' | 'title' | 'artist' | 'aiNote', input?: TextInputProps): ReactElement => (
     <Controller
       control={control}
       name={name}
@@ -108,6 +105,7 @@ export function ExportFields({ control, source, plan }: ExportFieldsProps): Reac
         {textField('aiNote', {
           placeholder: 'Optional: what a tool generated',
           multiline: true,
+          numberOfLines: 4,
         })}
       </InsetGroup>
     </>

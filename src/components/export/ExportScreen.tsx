@@ -7,6 +7,7 @@ import { Button } from '@/src/components/common/Button';
 import { Callout } from '@/src/components/common/Callout';
 import { FooterBar } from '@/src/components/common/FooterBar';
 import { Label } from '@/src/components/common/Label';
+import { PinnedNotes } from '@/src/components/common/PinnedNotes';
 import { Screen } from '@/src/components/common/Screen';
 import { ScrollColumn } from '@/src/components/common/ScrollColumn';
 import { JobProgressLine } from '@/src/components/workspace/JobProgressLine';
@@ -15,6 +16,7 @@ import { ProjectError } from '@/src/components/workspace/ProjectError';
 import { useSettings } from '@/src/hooks/useLibrary';
 import { useProjectJobKind } from '@/src/hooks/useProject';
 import type { ProjectView } from '@/src/storage/records';
+import { BAR_TEXT_SCALE } from '@/src/theme/typography';
 import { formatBytes, planExport, PRESETS, type SourceInfo } from 'audio-engine';
 
 import { EarlierExports } from './EarlierExports';
@@ -38,6 +40,8 @@ function ExportForm({ view, source }: { view: ProjectView; source: SourceInfo })
   const plan = planExport(source, values);
   const size = `About ${formatBytes(plan.estimatedBytes)}`;
   const invalidLabel = Object.entries(FIELD_LABELS).find(([name]) => name in formState.errors)?.[1];
+  const obstacle = invalidLabel ? `${invalidLabel} needs a change first.` : plan.refusal;
+  const hasNotes = obstacle !== null || project.errorMessage !== null;
   const awaitsRetry = pending.export !== null && project.errorMessage !== null;
 
   useEffect(
@@ -66,9 +70,15 @@ function ExportForm({ view, source }: { view: ProjectView; source: SourceInfo })
         <EarlierExports view={view} />
       </ScrollColumn>
       <FooterBar>
-        <ProjectError onRetry={awaitsRetry ? submit : undefined} />
-        {plan.refusal && <Callout tone="fail" message={plan.refusal} />}
-        {invalidLabel && <Callout tone="fail" message={`${invalidLabel} needs a change first.`} />}
+        {hasNotes && (
+          <PinnedNotes>
+            {obstacle ? (
+              <Callout tone="fail" message={obstacle} />
+            ) : (
+              <ProjectError onRetry={awaitsRetry ? submit : undefined} />
+            )}
+          </PinnedNotes>
+        )}
         {jobKind ? (
           <JobProgressLine projectId={project.id} />
         ) : (
@@ -79,11 +89,13 @@ function ExportForm({ view, source }: { view: ProjectView; source: SourceInfo })
               disabled={plan.refusal !== null || formState.isSubmitting}
               onPress={submit}
             />
-            <Label look="footnote" color="mutedInk" centered>
-              {render
-                ? `${size}, read back and measured once written`
-                : `${size}, with the ${PRESETS[project.presetId].name} preset, which you have not heard yet`}
-            </Label>
+            {!hasNotes && (
+              <Label look="footnote" color="mutedInk" centered maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+                {render
+                  ? `${size}, read back and measured once written`
+                  : `${size}, with the ${PRESETS[project.presetId].name} preset, which you have not heard yet`}
+              </Label>
+            )}
           </>
         )}
       </FooterBar>

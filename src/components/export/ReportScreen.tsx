@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { shareExport } from '@/src/actions/exportProject';
 import { Button } from '@/src/components/common/Button';
+import { ButtonRow } from '@/src/components/common/ButtonRow';
 import { Callout } from '@/src/components/common/Callout';
 import { FooterBar } from '@/src/components/common/FooterBar';
 import { Icon } from '@/src/components/common/Icon';
 import { InsetGroup } from '@/src/components/common/InsetGroup';
 import { InsetRow } from '@/src/components/common/InsetRow';
 import { Label } from '@/src/components/common/Label';
+import { PinnedNotes } from '@/src/components/common/PinnedNotes';
 import { RoundButton } from '@/src/components/common/RoundButton';
 import { Screen } from '@/src/components/common/Screen';
 import { ScrollColumn } from '@/src/components/common/ScrollColumn';
@@ -21,7 +23,7 @@ import { formatBytes, type Verification } from 'audio-engine';
 
 import { CheckRow } from './CheckRow';
 import { FIELD_LABELS } from './exportForm';
-import { OutOfDate } from './OutOfDate';
+import { isOutOfDate, OutOfDate } from './OutOfDate';
 
 const WORST_FIRST = ['fail', 'warn', 'pass'];
 
@@ -38,7 +40,11 @@ function TagsReadBack({ tags }: { tags: NonNullable<Verification['tags']> }): Re
       {textRow('aiNote')}
       <InsetRow
         title="Cover art"
-        value={artwork ? `${artwork.mimeType.replace('image/', '').toUpperCase()}, ${formatBytes(artwork.sizeBytes)}` : 'None'}
+        value={
+          artwork
+            ? `${artwork.mimeType.replace('image/', '').toUpperCase()}, ${formatBytes(artwork.sizeBytes)}`
+            : 'None'
+        }
       />
     </InsetGroup>
   );
@@ -70,11 +76,13 @@ export function ReportScreen({ exportId }: { exportId: string }): ReactElement {
             {record.fileName}
           </Label>
         </View>
-        {checks.length > 0 && (<InsetGroup title="Read back from the file">
-          {worstFirst.map((check) => (
-            <CheckRow key={check.id} check={check} />
-          ))}
-        </InsetGroup>)}
+        {checks.length > 0 && (
+          <InsetGroup title="Read back from the file">
+            {worstFirst.map((check) => (
+              <CheckRow key={check.id} check={check} />
+            ))}
+          </InsetGroup>
+        )}
         {tags && <TagsReadBack tags={tags} />}
         <InsetGroup
           title="File"
@@ -87,20 +95,26 @@ export function ReportScreen({ exportId }: { exportId: string }): ReactElement {
         </InsetGroup>
       </ScrollColumn>
       <FooterBar>
-        <OutOfDate view={view} record={record} since="this file was made" />
-        {sharing.error && <Callout tone="fail" message={sharing.error} />}
-        <Button
-          kind={overall === 'fail' ? 'tinted' : 'filled'}
-          symbol="export"
-          title="Share or Save to Files"
-          onPress={() => sharing.run(() => shareExport(record))}
-        />
-        <Button
-          kind="plain"
-          symbol="checklist"
-          title="Release Prep"
-          onPress={() => router.navigate(`/project/${project.id}/release`)}
-        />
+        {(isOutOfDate(view, record) || sharing.error !== null) && (
+          <PinnedNotes>
+            <OutOfDate view={view} record={record} since="this file was made" />
+            {sharing.error && <Callout tone="fail" message={sharing.error} />}
+          </PinnedNotes>
+        )}
+        <ButtonRow>
+          <Button
+            kind={overall === 'fail' ? 'tinted' : 'filled'}
+            symbol="export"
+            title="Share or Save to Files"
+            onPress={() => sharing.run(() => shareExport(record))}
+          />
+          <Button
+            kind="plain"
+            symbol="checklist"
+            title="Release Prep"
+            onPress={() => router.navigate(`/project/${project.id}/release`)}
+          />
+        </ButtonRow>
       </FooterBar>
     </Screen>
   );

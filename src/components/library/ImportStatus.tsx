@@ -37,5 +37,5 @@ export function ImportStatus({ importer: { progress, error, dismiss } }: { impor
 const styles = StyleSheet.create({
   status: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center', padding: GUTTER },
   progress: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 4 },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
 });

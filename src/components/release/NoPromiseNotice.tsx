@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { FooterBar } from '@/src/components/common/FooterBar';
 import { Icon } from '@/src/components/common/Icon';
 import { Label } from '@/src/components/common/Label';
+import { PinnedNotes } from '@/src/components/common/PinnedNotes';
 import { NO_PROMISE_NOTICE } from '@/src/release/wording';
+import { BAR_TEXT_SCALE } from '@/src/theme/typography';
 
 /** Pinned under the checklist. It takes no props, so no state can hide it. */
 export function NoPromiseNotice(): ReactElement {
-  // Under very large text the notice scrolls in place, so that it does not push the checklist out.
-  const maxHeight = useWindowDimensions().height / 3;
   return (
     <FooterBar>
-      <ScrollView style={{ maxHeight }} contentContainerStyle={styles.notice}>
+      <PinnedNotes contentContainerStyle={styles.notice}>
         <Icon name="info" size={18} color="blueInk" />
-        <Label look="footnote" style={styles.words}>
+        <Label look="footnote" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.words}>
           {NO_PROMISE_NOTICE}
         </Label>
-      </ScrollView>
+      </PinnedNotes>
     </FooterBar>
   );
 }

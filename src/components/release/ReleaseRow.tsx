@@ -13,6 +13,7 @@ import { GUTTER, TOUCH_SIZE } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 import type { SymbolName } from '@/src/theme/symbols';
 import { TONES, type Tone } from '@/src/theme/tones';
+import { useIsLargeText } from '@/src/theme/typography';
 
 const FINDING_LOOKS: Record<ReleaseFinding['state'], { tone: Tone; symbol: SymbolName; word: string }> = {
   ok: { tone: 'pass', symbol: 'pass', word: 'OK' },
@@ -35,6 +36,7 @@ interface ReleaseRowProps {
 export function ReleaseRow({ item, finding, reminder, onTick, onDismiss }: ReleaseRowProps): ReactElement {
   const palette = usePalette();
   const { title, advice, notice } = ITEM_WORDING[item.key];
+  const headingStyle = [styles.heading, useIsLargeText() && styles.wholeLine];
   const isTicked = item.state === 'ok';
   const look = finding && FINDING_LOOKS[finding.state];
   const evidence = finding?.evidence ?? reminder;
@@ -48,10 +50,12 @@ export function ReleaseRow({ item, finding, reminder, onTick, onDismiss }: Relea
     <View testID={`release-${item.key}`} style={styles.row}>
       <View style={styles.top}>
         {look ? (
-          <View accessible style={styles.heading}>
+          <View accessible style={headingStyle}>
             <Icon name={look.symbol} size={MARK_SIZE} color={TONES[look.tone].color} />
-            {heading}
-            <Badge tone={look.tone} text={look.word} />
+            <View style={styles.judged}>
+              {heading}
+              <Badge tone={look.tone} text={look.word} />
+            </View>
           </View>
         ) : (
           // The whole line is the target, since the box alone is too small for a thumb.
@@ -60,7 +64,7 @@ export function ReleaseRow({ item, finding, reminder, onTick, onDismiss }: Relea
             aria-checked={isTicked}
             aria-label={title}
             onPress={() => onTick(!isTicked)}
-            style={styles.heading}
+            style={headingStyle}
           >
             <View aria-hidden style={styles.inert}>
               {isTicked ? (
@@ -96,13 +100,24 @@ export function ReleaseRow({ item, finding, reminder, onTick, onDismiss }: Relea
 
 const styles = StyleSheet.create({
   row: { paddingLeft: GUTTER, paddingTop: 2, paddingBottom: 12 },
-  top: { flexDirection: 'row' },
+  // Under large text, Dismiss takes a line of its own.
+  top: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wholeLine: { minWidth: '100%' },
   heading: { flex: 1, minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: MARK_GAP },
+  judged: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: MARK_GAP,
+    rowGap: 2,
+    paddingVertical: 6,
+  },
   title: { flexShrink: 1 },
   inert: { pointerEvents: 'none' },
   box: { width: MARK_SIZE, height: MARK_SIZE, borderRadius: 6, overflow: 'hidden' },
   emptyBox: { borderWidth: 2 },
-  dismiss: { justifyContent: 'center', paddingHorizontal: GUTTER },
+  dismiss: { minHeight: TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: GUTTER },
   words: { paddingLeft: MARK_SIZE + MARK_GAP, paddingRight: GUTTER, gap: 6 },
   notice: { borderLeftWidth: 2, paddingLeft: 8 },
 });
