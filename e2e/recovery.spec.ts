@@ -1,46 +1,18 @@
 // A reload is the browser's kill: the page and its workers stop wherever they are.
-import { execFileSync } from 'node:child_process';
-import { join } from 'node:path';
-
 import type { Page } from '@playwright/test';
 
 import { autoWash, button, expect, importFile, jobsDone, meterReading, test } from './support/app';
-import { scratchFolder } from '../corpus/support/recordings';
+import { noiseTrack, storedFiles } from './support/library';
 
-function noise(seconds: number) {
-  const file = join(scratchFolder(), 'Noise.wav');
-  execFileSync('ffmpeg', [
-    '-v',
-    'error',
-    '-f',
-    'lavfi',
-    '-i',
-    `anoisesrc=d=${seconds}:c=pink:seed=1`,
-    '-ac',
-    '2',
-    file,
-  ]);
-  return file;
-}
-
-/** The paths in the browser's file system, without the database's. */
-function storedFiles(page: Page) {
-  return page.evaluate(async () => {
-    const paths: string[] = [];
-    const folders = [{ path: '', handle: await navigator.storage.getDirectory() }];
-    for (const { path, handle } of folders) {
-      for await (const [name, entry] of handle.entries()) {
-        if (entry.kind === 'file') paths.push(path + name);
-        else if (name !== 'expo-sqlite') folders.push({ path: `${path}${name}/`, handle: entry });
-      }
-    }
-    return paths.sort();
-  });
-}
+/** Without the player's excerpts, which come and go. */
+const storedPaths = async (page: Page) =>
+  Object.keys(await storedFiles(page))
+    .filter((path) => /^(data|drafts|cache\/previews)\//.test(path))
+    .sort();
 
 test('Auto Wash killed halfway offers Retry, leaves no stray file, and then finishes', async ({ page }) => {
-  await importFile(page, noise(240));
-  const imported = await storedFiles(page);
+  await importFile(page, await noiseTrack('Noise.wav', 240));
+  const imported = await storedPaths(page);
   // Hiding the page holds the engine, so the kill is sure to land inside the job.
   await page.evaluate(() => {
     Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
@@ -51,15 +23,15 @@ test('Auto Wash killed halfway offers Retry, leaves no stray file, and then fini
   await page.reload();
 
   await expect(page.getByText('The app closed before Auto Wash finished.').filter({ visible: true })).toBeVisible();
-  expect(await storedFiles(page)).toEqual(imported);
+  expect(await storedPaths(page)).toEqual(imported);
   await button(page, 'Retry').click();
   await expect(page.getByTestId('wash-summary')).toContainText('What Auto Wash did');
   await jobsDone(page);
-  expect(await storedFiles(page)).toHaveLength(2);
+  expect(await storedPaths(page)).toHaveLength(2);
 });
 
 test('a purged After is made again, and replaced ones do not pile up', async ({ page }) => {
-  await importFile(page, noise(10));
+  await importFile(page, await noiseTrack('Noise.wav', 10));
   await autoWash(page);
   const loudness = await meterReading(page, 'integratedLufs');
   await page.evaluate(async () => (await navigator.storage.getDirectory()).removeEntry('cache', { recursive: true }));
@@ -67,14 +39,30 @@ test('a purged After is made again, and replaced ones do not pile up', async ({ 
   await expect(page.getByTestId('wash-summary')).toContainText('What Auto Wash did');
   expect(await meterReading(page, 'integratedLufs')).toBe(loudness);
 
-  const restored = await storedFiles(page);
+  await expect.poll(() => storedPaths(page)).toContainEqual(expect.stringMatching(/^cache\/previews/));
+  const restored = await storedPaths(page);
   await page.getByText('Deep Clean', { exact: true }).click();
-  await expect.poll(() => storedFiles(page)).not.toContain(restored[0]);
-  expect(await storedFiles(page)).toHaveLength(2);
+  await expect.poll(() => storedPaths(page)).not.toContain(restored[0]);
+  expect(await storedPaths(page)).toHaveLength(2);
+});
+
+test('a full disk is shown on Controls, and stays dismissed', async ({ page }) => {
+  await importFile(page, await noiseTrack('Noise.mp3', 10));
+  expect(await storedPaths(page)).toHaveLength(1);
+  await autoWash(page);
+  await page.evaluate(() => void (navigator.storage.estimate = async () => ({ quota: 1, usage: 1 })));
+  await button(page, 'Controls').click();
+  await page.getByRole('slider', { name: 'De-esser' }).press('ArrowRight');
+  await expect(page.getByRole('alert')).toContainText('not enough free space');
+  await expect(page.getByRole('alert')).toBeInViewport();
+  await button(page, 'Dismiss').click();
+  await button(page, 'Back').click();
+  await expect(page.getByTestId('wash-summary')).toContainText('What Auto Wash did');
+  await expect(page.getByRole('alert')).toHaveCount(0);
 });
 
 test('a second tab says why it cannot open, and harms nothing', async ({ page, context }) => {
-  await importFile(page, noise(10));
+  await importFile(page, await noiseTrack('Noise.wav', 10));
   const second = await context.newPage();
   await second.goto('/');
   await expect(second.getByText('The app is open in another tab.')).toBeVisible();

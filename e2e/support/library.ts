@@ -6,13 +6,15 @@ import { button, expect, importFile } from './app';
 import { ffmpeg } from '../../corpus/support/ffmpeg';
 import { scratchFolder } from '../../corpus/support/recordings';
 
-/** Four seconds of stereo noise, for tests in which the sound does not matter. */
-export async function shortTrack(name: string, ...tags: string[]) {
+/** Stereo noise, for tests in which the sound does not matter. */
+export async function noiseTrack(name: string, seconds: number, tags: string[] = []) {
   const file = join(scratchFolder(), name);
-  const noise = 'anoisesrc=color=pink:amplitude=0.3:duration=4:sample_rate=44100:seed=1';
+  const noise = `anoisesrc=color=pink:amplitude=0.3:duration=${seconds}:sample_rate=44100:seed=1`;
   await ffmpeg('-f', 'lavfi', '-i', noise, '-ac', '2', ...tags.flatMap((tag) => ['-metadata', tag]), file);
   return file;
 }
+
+export const shortTrack = (name: string, ...tags: string[]) => noiseTrack(name, 4, tags);
 
 export function rows(page: Page) {
   return page.getByTestId('project-row');
