@@ -6,9 +6,13 @@ import { Icon } from '@/src/components/common/Icon';
 import { Label } from '@/src/components/common/Label';
 import { GUTTER } from '@/src/theme/measures';
 import { TONES } from '@/src/theme/tones';
-import type { VerificationCheck } from 'audio-engine';
+import type { Verdict, VerificationCheck } from 'audio-engine';
 
-import { VERDICT_WORDS } from './verdictWords';
+const VERDICT_WORDS: Record<Verdict, string> = { pass: 'Pass', warn: 'Warning', fail: 'Fail' };
+
+export function VerdictBadge({ verdict }: { verdict: Verdict }): ReactElement {
+  return <Badge tone={verdict} text={VERDICT_WORDS[verdict]} />;
+}
 
 function Reading({ name, value }: { name: string; value: string }): ReactElement {
   return (
@@ -33,7 +37,7 @@ export function CheckRow({ check }: { check: VerificationCheck }): ReactElement 
           <Label look="row" style={styles.grow}>
             {check.label}
           </Label>
-          <Badge tone={check.verdict} text={VERDICT_WORDS[check.verdict]} />
+          <VerdictBadge verdict={check.verdict} />
         </View>
         <View style={styles.readings}>
           <Reading name="Measured" value={check.measured} />

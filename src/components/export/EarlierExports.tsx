@@ -11,8 +11,8 @@ import { GUTTER } from '@/src/theme/measures';
 import { dayAndTime } from '@/src/utils/dayAndTime';
 import { EXPORT_FORMATS, formatLevel, formatRate } from 'audio-engine';
 
+import { VerdictBadge } from './CheckRow';
 import { isOutOfDate } from './OutOfDate';
-import { VERDICT_WORDS } from './verdictWords';
 
 function ExportRow({ record, isOld }: { record: ExportRecord; isOld: boolean }): ReactElement {
   const { overall, integratedLufs } = record.verification;
@@ -36,7 +36,7 @@ function ExportRow({ record, isOld }: { record: ExportRecord; isOld: boolean }):
         <Label look="secondary" color="mutedInk">
           {dayAndTime(record.createdAt)}
         </Label>
-        <Badge tone={overall} text={VERDICT_WORDS[overall]} />
+        <VerdictBadge verdict={overall} />
         {isOld && <Badge tone="warn" text="Out of date" />}
       </View>
     </Tappable>
