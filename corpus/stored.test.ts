@@ -3,8 +3,15 @@ import assert from 'node:assert/strict';
 import { basename, join } from 'node:path';
 import { test } from 'node:test';
 
-import { exportAndVerify, profileOf, recipeFor, suggestedTags } from 'audio-engine';
-import { renderResultSchema, trackReportSchema, verificationSchema } from 'audio-engine';
+import {
+  exportAndVerify,
+  profileOf,
+  recipeFor,
+  suggestedTags,
+  renderResultSchema,
+  trackReportSchema,
+  verificationSchema,
+} from 'audio-engine';
 import { createNodeEngine } from 'audio-engine/node/nodeEngine';
 
 import { ffmpeg } from './support/ffmpeg';
