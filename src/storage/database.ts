@@ -17,9 +17,15 @@ const READ_FAILED = 'Your projects could not be read. Close the app and open it 
 const WRITE_FAILED = 'The change could not be saved. Your earlier work is safe.';
 const CAUSES = [
   {
-    sign: /disk is full/i,
+    sign: /disk is full|QuotaExceeded/i,
     code: 'no-space',
-    message: 'There is no free space to save the change. Free some space, then try again.',
+    message: 'There is no free space to save your work. Free some space, then try again.',
+  },
+  {
+    // All that SQLite learns when a browser refuses it more room.
+    sign: /code 10: disk I\/O error/i,
+    code: 'no-space',
+    message: 'The change could not be saved, most likely for lack of space. Free some space, then try again.',
   },
   {
     sign: /access handle|Invalid VFS state/i,
