@@ -39,3 +39,8 @@ test('ordinary names keep their script, and are numbered only when taken', () =>
   assert.equal(projectNameOf('1000004512', 'Night Song'), 'Night Song');
   assert.equal(projectNameOf('Mix 3.FLAC', 'Night Song'), 'Mix 3');
 });
+
+test('a voice note or a video gives its name without the extension', () => {
+  for (const extension of ['opus', 'ogg', 'MOV', 'qta', '3gp'])
+    assert.equal(projectNameOf(`Note.${extension}`), 'Note');
+});

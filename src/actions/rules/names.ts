@@ -10,7 +10,7 @@ const MAX_STEM_BYTES = 200;
 // Half an emoji cannot be stored as UTF-8, and a direction override can disguise a file's extension.
 const UNSHOWABLE = /[\ud800-\udfff\u202a-\u202e\u2066-\u2069]/gu;
 const LINE_BREAKING = /[\u0000-\u001f\u007f-\u009f\u2028\u2029]+/g;
-const AUDIO_EXTENSION = /\.(wave?|aif[fc]?|flac|mp[34]|m4[ab]|aac)$/i;
+const AUDIO_EXTENSION = /\.(wave?|aif[fc]?|flac|mp[34]|m4[ab]|aac|opus|og[ag]|mov|qta|3gp)$/i;
 
 function asOneLine(text: string): string {
   return text.replace(UNSHOWABLE, '').replace(LINE_BREAKING, ' ').trim();

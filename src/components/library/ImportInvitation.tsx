@@ -11,7 +11,7 @@ export function ImportInvitation({ importer, isFirst }: { importer: Importer; is
     <CenteredMessage
       symbol="waveform"
       title={isFirst ? 'Import an audio file to start' : 'Open a project, or import another'}
-      message="A song or a voice, as WAV, MP3, M4A, FLAC or AIFF. It is cleaned and mastered on this device."
+      message="A song or a voice, as WAV, MP3, M4A, FLAC, AIFF or Opus. It is cleaned and mastered on this device."
     >
       <Button title="Import" kind="filled" symbol="import" disabled={importer.busy} onPress={importer.pick} />
       {isFirst && <Button title="Try a sample" disabled={importer.busy} onPress={importer.trySample} />}
