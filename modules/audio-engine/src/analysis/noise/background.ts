@@ -13,8 +13,8 @@ const ALIKE = dbToPower(3);
 /** Wide enough for a steady reading, and narrow enough to tell one note from the next. */
 const PITCH_BANDS = TONE_GRID.within([390, 3200]);
 const NOISE_ROUGHNESS_DB = 2.9;
-/** The share of a recording that has to be noisy. */
-const NOISY_SHARE = 0.25;
+/** Where nothing stands this far over the lulls, they are the sound itself, as a held chord is. */
+const VOICE_OVER = dbToPower(8);
 const COVER = { over: dbToPower(8), leastMs: 5000, mostSwing: dbToPower(16) };
 const ONLY_NOISE = { roughnessDb: 2.3, usualSwingDb: 5, bumpDb: 9, bumps: 3, mostSwingDb: 18, bands: 9, spreadDb: 25 };
 export const NO_POWER = 1e-20;
@@ -31,7 +31,10 @@ export interface Section {
   pauses: Lull[];
   heard: number;
   roughnessDb: number;
+  hasVoice: boolean;
 }
+
+const noisiestFirst = (a: Section, b: Section): number => b.heard - a.heard;
 
 function sectionOf(lulls: Lull[]): Section {
   const [first, second, third] = [...lulls].sort((a, b) => a.heard - b.heard);
@@ -42,6 +45,7 @@ function sectionOf(lulls: Lull[]): Section {
   return {
     pauses,
     heard: mean(pauses.map((pause) => pause.heard)),
+    hasVoice: lulls.some(({ loudest }) => loudest > VOICE_OVER * heard),
     roughnessDb: isBrief
       ? Math.SQRT2 * roughnessDb(first)
       : mean([roughnessDb(first, second), roughnessDb(second, third), roughnessDb(first, third)]),
@@ -55,17 +59,20 @@ export function sectionsOf(lulls: Lull[], durationMs: number): Section[] {
   return Array.from({ length: count }, (_, at) => sectionOf(lulls.slice(edge(at), edge(at + 1))));
 }
 
-/** The places of the sections whose pauses hold something other than noise. */
-export function pitchedAmong(sections: Section[]): number[] {
-  return sections.flatMap((section, at) => (section.roughnessDb > NOISE_ROUGHNESS_DB ? [at] : []));
+/** The places of the noisier half of the sections with a voice in them; none where under a quarter hold noise. */
+export function noisiestAmong(sections: Section[]): number[] {
+  const spoken = sections.map((section, at) => ({ ...section, at })).filter(({ hasVoice }) => hasVoice);
+  const noisy = spoken.filter(({ roughnessDb }) => roughnessDb <= NOISE_ROUGHNESS_DB).sort(noisiestFirst);
+  const quarter = Math.floor(spoken.length / 4);
+  return noisy.length > quarter ? noisy.slice(0, 2 * quarter + 1).map(({ at }) => at) : [];
 }
 
-/** The band powers of the noise, as loud as it is for a good share of the time. */
-export function noisePowers(sections: Section[], pitched: readonly number[]): Float32Array | null {
-  const noisiestFirst = sections.filter((_, at) => !pitched.includes(at)).sort((a, b) => b.heard - a.heard);
-  const section = noisiestFirst.at(Math.floor(NOISY_SHARE * sections.length));
-  if (!section) return null;
-  return Float32Array.from(TONE_GRID.centresHz, (_, band) => mean(section.pauses.map(({ powers }) => powers[band])));
+/** The band powers of the noise in the middle one of the sections at `places`. */
+export function noisePowers(sections: Section[], places: readonly number[]): Float32Array | null {
+  const chosen = sections.filter((_, at) => places.includes(at)).sort(noisiestFirst);
+  if (chosen.length === 0) return null;
+  const { pauses } = chosen[chosen.length >> 1];
+  return Float32Array.from(TONE_GRID.centresHz, (_, band) => mean(pauses.map(({ powers }) => powers[band])));
 }
 
 /** Speech keeps falling back to the noise, or at least far under its own peaks. Music and applause do neither. */

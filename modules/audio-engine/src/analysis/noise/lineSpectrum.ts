@@ -28,6 +28,10 @@ export interface LineSpectrum {
   swings: Float32Array;
 }
 
+function isMuted(frame: Block, cell: number): boolean {
+  return frame.every((samples) => samples.subarray(cell * CELL, (cell + 1) * CELL).every((sample) => sample === 0));
+}
+
 /** Weights under a Hann window that fall as a cell gets louder, so that the pauses outweigh the words. */
 function cellWeights(frame: Block): Float32Array {
   const cells = Math.floor(frame[0].length / CELL);
@@ -40,7 +44,10 @@ function cellWeights(frame: Block): Float32Array {
       powers[cell] += energy;
     }
   }
-  const quiet = Math.max(percentile(powers, QUIET_SHARE), DEEPEST_PAUSE * mean(powers), Number.MIN_VALUE);
+  const deepest = DEEPEST_PAUSE * mean(powers);
+  // A muted pause says nothing of the hum under the words.
+  for (let cell = 0; cell < cells; cell++) if (isMuted(frame, cell)) powers[cell] = Infinity;
+  const quiet = Math.max(percentile(powers.filter(Number.isFinite), QUIET_SHARE), deepest, Number.MIN_VALUE);
   // Each stands at the edge between two cells.
   return Float32Array.from({ length: cells + 1 }, (_, edge) => {
     const loudest = Math.max(quiet, powers[edge - 1] ?? 0, powers[edge] ?? 0);

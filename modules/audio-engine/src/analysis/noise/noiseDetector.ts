@@ -1,4 +1,4 @@
-import { coveredSpans, isOnlyNoise, NO_POWER, noisePowers, pitchedAmong, sectionsOf } from './background';
+import { coveredSpans, isOnlyNoise, NO_POWER, noisePowers, noisiestAmong, sectionsOf } from './background';
 import { findHum, humAt, spectraOf } from './hum';
 import { LineLog } from './lineSpectrum';
 import { heardPower, LullLog, STRETCH_FRAMES } from './lullLog';
@@ -51,8 +51,8 @@ export const noiseDetector: Detector<NoiseTraits, never, Heard> = ({ source: { c
 
       const lulls = lullLog.finish();
       const sections = sectionsOf(lulls, source.durationMs);
-      const pitched = pitchedAmong(sections);
-      const powers = content === 'speech' ? noisePowers(sections, pitched) : null;
+      const noisiest = noisiestAmong(sections);
+      const powers = content === 'speech' ? noisePowers(sections, noisiest) : null;
       const background = powers && {
         levelsDb: Array.from(powers, (power) => Math.round(10 * powerToDb(power + NO_POWER)) / 10),
         underDb: underDb(heardPower(withoutHum(powers, hum))),
@@ -66,7 +66,7 @@ export const noiseDetector: Detector<NoiseTraits, never, Heard> = ({ source: { c
       } else {
         if (hum) detections.push({ kind: 'hum', excess: HUM_UNDER_DB - underDb(humPower(hum)), hum, baseline: [part] });
         if (background)
-          detections.push({ kind: 'background', excess: NOISE_UNDER_DB - background.underDb, baseline: pitched });
+          detections.push({ kind: 'background', excess: NOISE_UNDER_DB - background.underDb, baseline: noisiest });
       }
 
       const sourceHum = before?.detail.traits.hum ?? null;
