@@ -26,6 +26,8 @@ const BELIEVED_OVER_NOISE = dbToPower(22);
 const SPEAKING_DB = { from: -6, to: 3 };
 const SPEECH_BANDS = CENTRES_HZ.indexOf(8000);
 const PAUSE_DB = -18;
+/** The share of the network's cut, in dB, that is made. Its whole cut would thin a word. */
+const NETWORK_SAY = { word: 0.4, pause: 1 };
 /** A word is held, and then faded, for this many hops on either side. */
 const HOLD_HOPS = 3;
 
@@ -120,9 +122,9 @@ export class MaskMaker {
     const gains = new Uint8Array(starts.length * BANDS);
     around(held, HOLD_HOPS, mean).forEach((degree, frame) => {
       const gain = FULL_GAIN * dbToGain(PAUSE_DB * (1 - degree));
-      // The estimator takes the same noise again, so the network gets half the say.
+      const exponent = (NETWORK_SAY.word * degree + NETWORK_SAY.pause * (1 - degree)) / 2;
       for (let band = 0; band < BANDS; band++)
-        gains[frame * BANDS + band] = Math.round(gain * shares[band][frame] ** 0.25);
+        gains[frame * BANDS + band] = Math.round(gain * shares[band][frame] ** exponent);
     });
     return { noise, gains };
   }
