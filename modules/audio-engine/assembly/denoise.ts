@@ -1,6 +1,7 @@
 // One frame of noise reduction. Left is the real part and right the imaginary, and both get the same real gain in
 // each bin, so the voice keeps its phase and its place.
 import { BUFFER_BYTES, configureFft, fft, HALF, MAX_SIZE } from './shared/fft';
+import { binPowers, reversed } from './shared/pairedBins';
 
 const BIN_BYTES = (MAX_SIZE / 2 + 8) * 4;
 
@@ -36,15 +37,6 @@ export function reset(): void {
   memory.fill(outLeft, 0, BUFFER_BYTES);
 }
 
-function reversed(at: usize): v128 {
-  const lanes = v128.load(at);
-  return v128.shuffle<f32>(lanes, lanes, 3, 2, 1, 0);
-}
-
-function squared(re: v128, im: v128): v128 {
-  return f32x4.add(f32x4.mul(re, re), f32x4.mul(im, im));
-}
-
 function blend(from: v128, to: v128, share: f32): v128 {
   return f32x4.add(from, f32x4.mul(f32x4.sub(to, from), f32x4.splat(share)));
 }
@@ -57,14 +49,8 @@ export function analyze(): void {
     v128.store(bufferA + at, f32x4.mul(v128.load(right + at), weight), HALF);
   }
   spectrum = fft(bufferA, bufferB);
-  store<f32>(spectrum + bytes, load<f32>(spectrum));
-  store<f32>(spectrum + bytes, load<f32>(spectrum, HALF), HALF);
-  const scale = f32x4.splat(32 / ((bytes as f32) * (bytes as f32)));
-  for (let at: usize = 0; at <= bytes >> 1; at += 16) {
-    const mirror = spectrum + bytes - at - 12;
-    const own = squared(v128.load(spectrum + at), v128.load(spectrum + at, HALF));
-    v128.store(powers + at, f32x4.mul(scale, f32x4.add(own, squared(reversed(mirror), reversed(mirror + HALF)))));
-  }
+  const size = (bytes >> 2) as f32;
+  binPowers(spectrum, bytes, powers, (bytes >> 1) + 4, 2 / (size * size));
 }
 
 /** Draws the network's gains as a straight line from one bin up to another. Lines are drawn in rising order. */

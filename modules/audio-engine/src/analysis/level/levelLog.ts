@@ -67,6 +67,7 @@ export class LevelLog {
   private overSilence: Sound | null = null;
   private readonly truePeak: TruePeakMeter;
   private slices = 0;
+  private peak = 0;
 
   constructor(sampleRate: number, channels: number) {
     this.truePeak = new TruePeakMeter(sampleRate, channels);
@@ -77,6 +78,7 @@ export class LevelLog {
     const step = this.steps[this.steps.length - 1];
     step.frames += slice.frames;
     step.peak = Math.max(step.peak, slice.peak);
+    this.peak = Math.max(this.peak, step.peak);
     step.leftSum += slice.sum(0);
     step.rightSum += slice.sum(1);
     step.leftEnergy += slice.energy(0);
@@ -88,13 +90,12 @@ export class LevelLog {
 
   /** `null` for digital silence. The ends of a faint track are known only to a step. */
   get sound(): Sound | null {
-    const { steps } = this;
-    const { peak, frames } = pooled(steps);
+    const { steps, peak } = this;
     if (peak === 0 || peak * SILENCE_UNDER_PEAK >= SILENCE) return this.overSilence;
     const isSound = (step: Step): boolean => step.peak >= peak * SILENCE_UNDER_PEAK;
     return {
       start: steps[0].frames * steps.findIndex(isSound),
-      end: Math.min(frames, steps[0].frames * (steps.findLastIndex(isSound) + 1)),
+      end: Math.min(pooled(steps).frames, steps[0].frames * (steps.findLastIndex(isSound) + 1)),
     };
   }
 

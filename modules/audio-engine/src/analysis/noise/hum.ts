@@ -1,5 +1,5 @@
 // Mains hum is a series of steady lines at the multiples of one frequency near 50 or 60 Hz.
-import { steadyPart, type FineFrames, type LineSpectrum } from './lineSpectrum';
+import type { LineLog, LineSpectrum } from './lineSpectrum';
 import type { Hum } from './schema';
 import { dbToPower, powerToDb } from '../../dsp/level';
 import { percentile, sum } from '../../dsp/statistics';
@@ -80,11 +80,12 @@ export function humAt(spectrum: LineSpectrum, hz: number, harmonics: readonly { 
 }
 
 /** The whole track, and then any parts of it. */
-export function spectraOf({ binHz, frames }: FineFrames, content: Content): LineSpectrum[] {
-  const length = frames.length / PARTS;
-  const count = content === 'speech' && length >= LEAST_PART_FRAMES ? PARTS : 0;
-  const parts = Array.from({ length: count }, (_, at) => frames.slice(at * length, (at + 1) * length));
-  return [frames, ...parts].map((part) => steadyPart({ binHz, frames: part }, ABSENT_SHARE[content]));
+export function spectraOf(log: LineLog, content: Content): LineSpectrum[] {
+  const frames = log.finish();
+  const count = content === 'speech' && frames >= PARTS * LEAST_PART_FRAMES ? PARTS : 0;
+  const edge = (at: number): number => Math.round((at * frames) / PARTS);
+  const parts = Array.from({ length: count }, (_, at) => [edge(at), edge(at + 1)]);
+  return [[0, frames], ...parts].map(([first, end]) => log.steadyPart(first, end, ABSENT_SHARE[content]));
 }
 
 /** The higher a series starts, the more lines it takes to tell it from a whistle or a chord. */

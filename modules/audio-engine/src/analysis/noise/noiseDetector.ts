@@ -33,19 +33,21 @@ function withoutHum(powers: Float32Array, hum: Hum | null): Float32Array {
 
 export const noiseDetector: Detector<NoiseTraits, never, Heard> = ({ source: { channels }, slicer, before }) => {
   const lullLog = new LullLog();
-  const lineLog = new LineLog(slicer.lowRate, channels);
+  const sourceHum = before?.detail.traits.hum ?? null;
+  // Mastering makes no hum.
+  const lineLog = before && !sourceHum ? null : new LineLog(slicer.lowRate, channels);
   return {
     addFrame: (powers) => lullLog.add(powers),
-    pushLows: (lows) => lineLog.push(lows),
+    pushLows: (lows) => lineLog?.push(lows),
     finish: ({ source, content, integratedLufs, tone, total }) => {
       if (integratedLufs === null)
         return { traits: { background: null, hum: null }, readings: {}, detections: [], remeasure: () => null };
       const underDb = (power: number): number => Math.min(DEEPEST_DB, integratedLufs - powerToDb(power));
 
-      const spectra = spectraOf(lineLog.finish(), content);
+      const spectra = lineLog ? spectraOf(lineLog, content) : [];
       const found = spectra.map((spectrum) => findHum(spectrum, content));
       const part = Math.max(0, found.findIndex(Boolean));
-      const series = found[part];
+      const series = found.at(part);
       const wholePower = (total.leftEnergy + total.rightEnergy) / total.frames;
       const hum = series && (content === 'speech' || humPower(series) < DRONE_SHARE * wholePower) ? series : null;
 
@@ -69,7 +71,6 @@ export const noiseDetector: Detector<NoiseTraits, never, Heard> = ({ source: { c
           detections.push({ kind: 'background', excess: NOISE_UNDER_DB - background.underDb, baseline: noisiest });
       }
 
-      const sourceHum = before?.detail.traits.hum ?? null;
       const [sourcePart = 0] = before?.issues.find(({ kind }) => kind === 'hum')?.baseline ?? [];
       const humLeft = sourceHum && humAt(spectra[sourcePart] ?? spectra[0], sourceHum.hz, sourceHum.lines);
       return {
