@@ -1,6 +1,7 @@
 // Noise is what every pause has in common. The tail of a word, or music under a voice, differs from one to the next.
 import type { Lull } from './lullLog';
 import { dbToPower, powerToDb } from '../../dsp/level';
+import { gatedLufs } from '../../dsp/loudnessScale';
 import { mean, median } from '../../dsp/statistics';
 import { grouped, lengthOf, spanOf, timed, type Span } from '../../model/span';
 import { TONE_GRID } from '../bandGrid';
@@ -9,12 +10,16 @@ import { TONE_GRID } from '../bandGrid';
 const SECTION_MS = 10_000;
 /** With fewer lulls than this, only one may be a real pause. */
 const FEW_LULLS = 6;
-const ALIKE = dbToPower(3);
+const ALIKE = dbToPower(5);
 /** Wide enough for a steady reading, and narrow enough to tell one note from the next. */
 const PITCH_BANDS = TONE_GRID.within([390, 3200]);
 const NOISE_ROUGHNESS_DB = 2.9;
 /** Where nothing stands this far over the lulls, they are the sound itself, as a held chord is. */
 const VOICE_OVER = dbToPower(8);
+/** With a voice in this share of its seconds, a section is someone talking, and not a rustle. */
+const TALKING_SHARE = 0.7;
+/** One speaker's sections lie within this of the whole. */
+const USUAL_SWING_LU = 3;
 const COVER = { over: dbToPower(8), leastMs: 5000, mostSwing: dbToPower(16) };
 const ONLY_NOISE = { roughnessDb: 2.3, usualSwingDb: 5, bumpDb: 9, bumps: 3, mostSwingDb: 18, bands: 9, spreadDb: 25 };
 export const NO_POWER = 1e-20;
@@ -26,53 +31,73 @@ function roughnessDb({ powers }: Lull, other?: Lull): number {
   return mean(PITCH_BANDS.map((band) => Math.abs(level(band) - (level(band - 1) + level(band + 1)) / 2)));
 }
 
-/** The pauses of about ten seconds. */
+/** About ten seconds of a track. */
 export interface Section {
-  pauses: Lull[];
-  heard: number;
+  index: number;
+  /** The mean band powers of its pauses. */
+  powers: Float32Array;
   roughnessDb: number;
+  /** Its pauses are alike. */
+  isNoise: boolean;
   hasVoice: boolean;
+  /** The track's loudness, or that of a much quieter speaker here. Levelling raises such a voice with its noise. */
+  voiceLufs: number;
 }
 
-const noisiestFirst = (a: Section, b: Section): number => b.heard - a.heard;
+/** What a pass has gathered of a track's levels. */
+export interface Levels {
+  lulls: Lull[];
+  stepPowers: number[];
+  lufs: number;
+}
 
-function sectionOf(lulls: Lull[]): Section {
-  const [first, second, third] = [...lulls].sort((a, b) => a.heard - b.heard);
+/** The quietest lull and those near its level, rising. One alone under three alike is an edit, or the recorder starting. */
+function pausesAmong(lulls: Lull[]): Lull[] {
+  const rising = [...lulls].sort((a, b) => a.heard - b.heard);
+  const [lowest, next] = [0, 1].map((at) => rising.slice(at).filter(({ heard }) => heard <= ALIKE * rising[at].heard));
+  return lowest.length === 1 && next.length >= 3 ? next : lowest;
+}
+
+function sectionOf({ lulls, stepPowers, lufs }: Levels, index: number): Section {
+  const pauses = pausesAmong(lulls);
+  const [first] = pauses;
   const isBrief = lulls.length < FEW_LULLS;
-  // The very quietest may be an edit, or the silence before the recorder started.
-  const { heard } = isBrief ? first : second;
-  const pauses = lulls.filter((lull) => lull.heard >= heard / ALIKE && lull.heard <= heard * ALIKE);
+  const enough = isBrief ? 1 : 2;
+  const spoken = lulls.filter(({ heard, loudest }) => heard >= first.heard && loudest > VOICE_OVER * first.heard);
+  const changesDb = pauses.slice(1, 4).map((pause, at) => roughnessDb(pause, pauses[at]));
+  const roughness = pauses.length > 1 ? mean(changesDb) : Math.SQRT2 * roughnessDb(first);
+  const speakerLufs = spoken.length > TALKING_SHARE * lulls.length ? gatedLufs(stepPowers) : null;
   return {
-    pauses,
-    heard: mean(pauses.map((pause) => pause.heard)),
-    hasVoice: lulls.some(({ loudest }) => loudest > VOICE_OVER * heard),
-    roughnessDb: isBrief
-      ? Math.SQRT2 * roughnessDb(first)
-      : mean([roughnessDb(first, second), roughnessDb(second, third), roughnessDb(first, third)]),
+    index,
+    powers: first.powers.map((_, band) => mean(pauses.map(({ powers }) => powers[band]))),
+    roughnessDb: roughness,
+    isNoise: roughness <= NOISE_ROUGHNESS_DB && pauses.length >= enough,
+    hasVoice: spoken.length >= enough,
+    voiceLufs: Math.min(lufs, (speakerLufs ?? lufs) + USUAL_SWING_LU),
   };
 }
 
 /** They follow from the length alone, so a result has the same sections as its source. */
-export function sectionsOf(lulls: Lull[], durationMs: number): Section[] {
+export function sectionsOf({ lulls, stepPowers, lufs }: Levels, durationMs: number): Section[] {
   const count = Math.min(lulls.length, Math.max(1, Math.round(durationMs / SECTION_MS)));
-  const edge = (at: number): number => Math.round((at * lulls.length) / count);
-  return Array.from({ length: count }, (_, at) => sectionOf(lulls.slice(edge(at), edge(at + 1))));
+  const part = <Item>(items: Item[], at: number): Item[] =>
+    items.slice(Math.round((at * items.length) / count), Math.round(((at + 1) * items.length) / count));
+  return Array.from({ length: count }, (_, at) =>
+    sectionOf({ lulls: part(lulls, at), stepPowers: part(stepPowers, at), lufs }, at),
+  );
 }
 
-/** The places of the noisier half of the sections with a voice in them; none where under a quarter hold noise. */
-export function noisiestAmong(sections: Section[]): number[] {
-  const spoken = sections.map((section, at) => ({ ...section, at })).filter(({ hasVoice }) => hasVoice);
-  const noisy = spoken.filter(({ roughnessDb }) => roughnessDb <= NOISE_ROUGHNESS_DB).sort(noisiestFirst);
-  const quarter = Math.floor(spoken.length / 4);
-  return noisy.length > quarter ? noisy.slice(0, 2 * quarter + 1).map(({ at }) => at) : [];
-}
-
-/** The band powers of the noise in the middle one of the sections at `places`. */
-export function noisePowers(sections: Section[], places: readonly number[]): Float32Array | null {
-  const chosen = sections.filter((_, at) => places.includes(at)).sort(noisiestFirst);
-  if (chosen.length === 0) return null;
-  const { pauses } = chosen[chosen.length >> 1];
-  return Float32Array.from(TONE_GRID.centresHz, (_, band) => mean(pauses.map(({ powers }) => powers[band])));
+/**
+ * The sections of noise, worst first, down to half of the track. So the middle one stands for its worst quarter.
+ * There are none where less than that quarter holds noise.
+ */
+export function worseHalf(sections: Section[], badness: (section: Section) => number): Section[] {
+  const quarter = Math.floor(sections.filter(({ hasVoice }) => hasVoice).length / 4);
+  const ranked = sections
+    .filter(({ isNoise, hasVoice }) => isNoise && hasVoice)
+    .map((section) => ({ section, rank: badness(section) }))
+    .sort((a, b) => b.rank - a.rank);
+  return ranked.length > quarter ? ranked.slice(0, 2 * quarter + 1).map(({ section }) => section) : [];
 }
 
 /** Speech keeps falling back to the noise, or at least far under its own peaks. Music and applause do neither. */

@@ -6,17 +6,21 @@ import { percentile, sum } from '../../dsp/statistics';
 import type { Content } from '../../model/analysis';
 
 const MAINS_HZ = [50, 60];
-/** The nearest notes are a G at 49.0 Hz, and a B flat at 58.3. */
-const OFF_HZ: Record<Content, number> = { speech: 0.85, music: 0.45 };
-/** A line must be there in all but this share of the frames. A bass note can be held for much of a song. */
-const ABSENT_SHARE: Record<Content, number> = { speech: 0.5, music: 0.1 };
+/**
+ * Music gets the stricter test. `offHz`: the nearest notes are a G at 49.0 Hz and a B flat at 58.3. `absent`: the share
+ * of frames that may lack a line, since a bass note can be held for much of a song. `around`: the share of the nearby
+ * bins that a line must stand over, since a loop makes a whole comb of them.
+ */
+const STRICTNESS: Record<Content, { offHz: number; absent: number; around: number }> = {
+  speech: { offHz: 0.85, absent: 0.5, around: 0.6 },
+  music: { offHz: 0.45, absent: 0.1, around: 0.9 },
+};
 /** Only one speaker's microphone may hum, so speech is also searched in parts. */
 const PARTS = 3;
 const LEAST_PART_FRAMES = 5;
 const LOWEST_HZ = 45;
 /** A line is the highest point within `own` of it, and is weighed against what lies within `around`. */
 const REACH_HZ = { own: 3, around: 22 };
-const AROUND_SHARE = 0.6;
 const LINE_DB = 7;
 /** The sum of what a series' lines have over LINE_DB: one clear line, or a few faint ones. */
 const SERIES_DB = 6;
@@ -37,13 +41,13 @@ function around({ binHz, powers }: LineSpectrum, bin: number, reachHz: number): 
   return powers.subarray(bin - reach, bin + reach + 1);
 }
 
-function peaksOf(spectrum: LineSpectrum): Peak[] {
+function peaksOf(spectrum: LineSpectrum, content: Content): Peak[] {
   const { binHz, powers, swings } = spectrum;
   const peaks: Peak[] = [];
   for (let bin = Math.floor(LOWEST_HZ / binHz); bin < powers.length - REACH_HZ.around / binHz; bin++) {
     if (swings[bin] > STEADY || powers[bin] <= powers[bin - 1] || powers[bin] <= powers[bin + 1]) continue;
     if (around(spectrum, bin, REACH_HZ.own).some((power) => power > powers[bin])) continue;
-    const floor = percentile(around(spectrum, bin, REACH_HZ.around), AROUND_SHARE);
+    const floor = percentile(around(spectrum, bin, REACH_HZ.around), STRICTNESS[content].around);
     const standsDb = powerToDb(powers[bin] / floor) - LINE_DB;
     if (standsDb <= 0 || floor === 0) continue;
     const [below, top, above] = [-1, 0, 1].map((step) => Math.log(powers[bin + step]));
@@ -85,7 +89,7 @@ export function spectraOf(log: LineLog, content: Content): LineSpectrum[] {
   const count = content === 'speech' && frames >= PARTS * LEAST_PART_FRAMES ? PARTS : 0;
   const edge = (at: number): number => Math.round((at * frames) / PARTS);
   const parts = Array.from({ length: count }, (_, at) => [edge(at), edge(at + 1)]);
-  return [[0, frames], ...parts].map(([first, end]) => log.steadyPart(first, end, ABSENT_SHARE[content]));
+  return [[0, frames], ...parts].map(([first, end]) => log.steadyPart(first, end, STRICTNESS[content].absent));
 }
 
 /** The higher a series starts, the more lines it takes to tell it from a whistle or a chord. */
@@ -94,10 +98,10 @@ function startsLow(series: Series): boolean {
 }
 
 export function findHum(spectrum: LineSpectrum, content: Content): Hum | null {
-  const peaks = peaksOf(spectrum);
+  const peaks = peaksOf(spectrum, content);
   const strength = (series: Series): number => sum(series.map(({ standsDb }) => standsDb));
   const best = peaks
-    .flatMap((peak) => fundamentalsOf(peak, OFF_HZ[content]))
+    .flatMap((peak) => fundamentalsOf(peak, STRICTNESS[content].offHz))
     .map((hz) => seriesOn(hz, peaks))
     .filter((series) => startsLow(series) && strength(series) >= SERIES_DB)
     .sort((a, b) => strength(b) - strength(a))

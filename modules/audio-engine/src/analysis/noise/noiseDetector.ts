@@ -1,10 +1,10 @@
-import { coveredSpans, isOnlyNoise, NO_POWER, noisePowers, noisiestAmong, sectionsOf } from './background';
+import { coveredSpans, isOnlyNoise, NO_POWER, sectionsOf, worseHalf, type Section } from './background';
 import { findHum, humAt, spectraOf } from './hum';
-import { LineLog } from './lineSpectrum';
+import { LineLog, type LineSpectrum } from './lineSpectrum';
 import { heardPower, LullLog, STRETCH_FRAMES } from './lullLog';
 import type { Hum, NoiseTraits } from './schema';
 import { dbToPower, powerToDb } from '../../dsp/level';
-import { sum } from '../../dsp/statistics';
+import { median, sum } from '../../dsp/statistics';
 import type { Detection } from '../../faults/table';
 import { TONE_GRID } from '../bandGrid';
 import type { Detector, Heard } from '../detector';
@@ -31,6 +31,24 @@ function withoutHum(powers: Float32Array, hum: Hum | null): Float32Array {
   });
 }
 
+function underDb(lufs: number, power: number): number {
+  return Math.min(DEEPEST_DB, lufs - powerToDb(power));
+}
+
+function noiseUnderDb({ voiceLufs, powers }: Section, hum: Hum | null): number {
+  return underDb(voiceLufs, heardPower(withoutHum(powers, hum)));
+}
+
+/** The hum of the whole track or else of a part, and which of the spectra that is. */
+function humIn(spectra: LineSpectrum[], { content, total }: Heard): { hum: Hum | null; part: number } {
+  const wholePower = (total.leftEnergy + total.rightEnergy) / total.frames;
+  for (const [part, spectrum] of spectra.entries()) {
+    const hum = findHum(spectrum, content);
+    if (hum && (content === 'speech' || humPower(hum) < DRONE_SHARE * wholePower)) return { hum, part };
+  }
+  return { hum: null, part: 0 };
+}
+
 export const noiseDetector: Detector<NoiseTraits, never, Heard> = ({ source: { channels }, slicer, before }) => {
   const lullLog = new LullLog();
   const sourceHum = before?.detail.traits.hum ?? null;
@@ -39,36 +57,34 @@ export const noiseDetector: Detector<NoiseTraits, never, Heard> = ({ source: { c
   return {
     addFrame: (powers) => lullLog.add(powers),
     pushLows: (lows) => lineLog?.push(lows),
-    finish: ({ source, content, integratedLufs, tone, total }) => {
-      if (integratedLufs === null)
+    finish: (heard) => {
+      const { source, content, integratedLufs: lufs, loudness, tone } = heard;
+      if (lufs === null)
         return { traits: { background: null, hum: null }, readings: {}, detections: [], remeasure: () => null };
-      const underDb = (power: number): number => Math.min(DEEPEST_DB, integratedLufs - powerToDb(power));
 
       const spectra = lineLog ? spectraOf(lineLog, content) : [];
-      const found = spectra.map((spectrum) => findHum(spectrum, content));
-      const part = Math.max(0, found.findIndex(Boolean));
-      const series = found.at(part);
-      const wholePower = (total.leftEnergy + total.rightEnergy) / total.frames;
-      const hum = series && (content === 'speech' || humPower(series) < DRONE_SHARE * wholePower) ? series : null;
+      const { hum, part } = humIn(spectra, heard);
+      const humExcess = (found: Hum): number => HUM_UNDER_DB - underDb(lufs, humPower(found));
 
       const lulls = lullLog.finish();
-      const sections = sectionsOf(lulls, source.durationMs);
-      const noisiest = noisiestAmong(sections);
-      const powers = content === 'speech' ? noisePowers(sections, noisiest) : null;
+      const sections = sectionsOf({ lulls, stepPowers: loudness.stepPowers, lufs }, source.durationMs);
+      const spoken = content === 'speech' ? sections : [];
+      const nearest = worseHalf(spoken, (section) => -noiseUnderDb(section, hum));
+      const loudest = worseHalf(spoken, ({ powers }) => heardPower(powers));
+      const powers = loudest.at(loudest.length >> 1)?.powers ?? null;
       const background = powers && {
         levelsDb: Array.from(powers, (power) => Math.round(10 * powerToDb(power + NO_POWER)) / 10),
-        underDb: underDb(heardPower(withoutHum(powers, hum))),
+        underDb: median(nearest.map((section) => noiseUnderDb(section, hum))),
         covered: coveredSpans(lulls, STRETCH_FRAMES * tone.hopMs, heardPower(powers)),
       };
 
       const detections: Detection[] = [];
       if (isOnlyNoise(lulls, sections)) {
-        const kind = integratedLufs < FAINT_NOISE_LUFS ? 'only-noise' : 'steady-noise';
-        detections.push({ kind, excess: 0, lufs: integratedLufs });
+        detections.push({ kind: lufs < FAINT_NOISE_LUFS ? 'only-noise' : 'steady-noise', excess: 0, lufs });
       } else {
-        if (hum) detections.push({ kind: 'hum', excess: HUM_UNDER_DB - underDb(humPower(hum)), hum, baseline: [part] });
-        if (background)
-          detections.push({ kind: 'background', excess: NOISE_UNDER_DB - background.underDb, baseline: noisiest });
+        if (hum) detections.push({ kind: 'hum', excess: humExcess(hum), hum, baseline: [part] });
+        const baseline = nearest.map(({ index }) => index);
+        if (background) detections.push({ kind: 'background', excess: NOISE_UNDER_DB - background.underDb, baseline });
       }
 
       const [sourcePart = 0] = before?.issues.find(({ kind }) => kind === 'hum')?.baseline ?? [];
@@ -78,10 +94,11 @@ export const noiseDetector: Detector<NoiseTraits, never, Heard> = ({ source: { c
         readings: {},
         detections,
         remeasure: ({ kind, baseline }) => {
-          if (kind === 'hum') return humLeft && HUM_UNDER_DB - underDb(humPower(humLeft));
+          if (kind === 'hum') return humLeft && humExcess(humLeft);
           if (kind === 'only-noise' || kind === 'steady-noise') return 0;
-          const left = kind === 'background' ? noisePowers(sections, baseline) : null;
-          return left && NOISE_UNDER_DB - underDb(heardPower(withoutHum(left, humLeft)));
+          if (kind !== 'background') return null;
+          const same = sections.filter(({ index }) => baseline.includes(index));
+          return NOISE_UNDER_DB - median(same.map((section) => noiseUnderDb(section, humLeft)));
         },
       };
     },

@@ -8,7 +8,7 @@ export type NoiseKind = z.infer<typeof noiseKinds>;
 const backgroundSchema = z.object({
   /** Each band of the TONE_GRID, in dBFS with the channels' powers added. Any hum is part of it. */
   levelsDb: z.array(z.number()),
-  /** From the track's loudness down to the A-weighted noise, less its hum. */
+  /** From the voice's loudness down to the A-weighted noise, less its hum. */
   underDb: z.number(),
   /** Where something other than speech, such as an intro's music, covers the noise without a break. */
   covered: z.array(spanSchema),
