@@ -46,8 +46,9 @@ async function* denoised(
     filter.restart(mask.noise);
     for (let at = -SETTLING_HOPS * hop; at < frames; at += hop) {
       const frame = (grid.before + at) / hop;
+      const centreMs = (1000 * Math.max(0, start + at + filter.size / 2)) / sampleRate;
       filter.analyze(samples, grid.before + at);
-      const finished = filter.suppress(mask.gains.subarray(frame * BANDS), kept((1000 * (start + at)) / sampleRate));
+      const finished = filter.suppress(mask.gains.subarray(frame * BANDS), kept(centreMs));
       if (at >= 0) output.forEach((channel, side) => channel.set(finished[side], at));
     }
     yield* blocksBetween(output, fromFrame - start, frames);
