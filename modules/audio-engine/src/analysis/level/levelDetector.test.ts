@@ -35,3 +35,10 @@ test('the headroom card says under, at or over full scale', () => {
     ],
   );
 });
+
+test('a faint track has a loudness, and its silence is judged against its own level', () => {
+  const report = reportOn(concat([silence(3), tone(-77, 4), tone(-90, 3)]));
+  assert.equal(Math.round(report.analysis.integratedLufs), -80);
+  assert.deepEqual(briefly(issuesOf(report, 'silence')), [['lead', 'low', 0, 3000]]);
+  assert.deepEqual(briefly(reportOn(silence(1)).issues), [['silent', 'high', 0, 1000]]);
+});
