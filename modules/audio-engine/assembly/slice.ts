@@ -91,8 +91,9 @@ export function decimate(frames: i32, count: i32): i32 {
 /** Wide enough for 16-bit dither on a flat top. */
 const FLAT_TOLERANCE: f32 = 7e-5;
 const FLAT_SHARE: f32 = 0.001;
-/** The longest flat top that the last `flatSamples` found. */
+/** Of the flat tops that the last `flatSamples` found: the longest, and the lowest of their middle samples. */
 export let longestFlat = 0;
+export let lowestFlat: f32 = 0;
 
 /** Whether the wave meets a flat top at a corner, on the side that `step` leads to from its `end`. */
 function isCorner(end: usize, step: isize, sign: f32, top: f32, leastDrop: f32): bool {
@@ -116,6 +117,7 @@ export function flatSamples(first: usize, frames: i32, extreme: f32): i32 {
   const floors = f32x4.splat(floor);
   let total = 0;
   longestFlat = 0;
+  lowestFlat = top;
   for (let at = first + 8; at < end;) {
     const first8 = f32x4.pmax(f32x4.mul(v128.load(at, 0), signs), f32x4.mul(v128.load(at, 16), signs));
     const next8 = f32x4.pmax(f32x4.mul(v128.load(at, 32), signs), f32x4.mul(v128.load(at, 48), signs));
@@ -138,6 +140,7 @@ export function flatSamples(first: usize, frames: i32, extreme: f32): i32 {
     if (isCorner(start, -4, sign, top, leastDrop) && isCorner(at - 4, 4, sign, top, leastDrop)) {
       total += length;
       longestFlat = max(longestFlat, length);
+      lowestFlat = min(lowestFlat, sign * load<f32>(start + 4 * (length >> 1)));
     }
   }
   return total;

@@ -84,12 +84,12 @@ test('DC is reported, and is taken for neither rumble nor correlation', () => {
   sane([silence(2).fill(0.3), silence(2).fill(0.3)]);
 });
 
-test('a single full-scale sample is a peak, not clipping', () => {
+test('a single full-scale sample is a click and a peak, not clipping', () => {
   const signal = tone(-14, 3);
   signal[2 * RATE + 100] = 1;
   const report = sane([signal]);
-  assert.deepEqual(kindsOf(report), ['true-peak', 'sample-peak']);
-  assert.deepEqual([report.issues[0].startMs, report.issues[0].endMs], [2000, 2100]);
+  assert.deepEqual(kindsOf(report), ['click', 'true-peak', 'sample-peak']);
+  assert.deepEqual([report.issues[0].startMs, report.issues[0].endMs], [1990, 2020]);
 });
 
 test('the waveform and the passage loudness follow the level', () => {

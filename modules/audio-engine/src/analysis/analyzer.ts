@@ -82,7 +82,7 @@ export class Analyzer {
 
     const signal = this.signal.detect(heard);
     const noise = this.noise.finish(heard);
-    const withNoise: HeardWithNoise = { ...heard, noise: noise.traits };
+    const withNoise: HeardWithNoise = { ...heard, noise: noise.traits, channelMixes: signal.traits.channelMixes };
     const voice = this.voice.finish(withNoise);
     const tone = this.tone.finish(withNoise);
     const families = [signal, noise, voice, tone];

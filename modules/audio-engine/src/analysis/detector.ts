@@ -3,6 +3,7 @@ import type { BassLog } from './bassLog';
 import type { LevelLog, Step } from './level/levelLog';
 import type { NoiseTraits } from './noise/schema';
 import type { Slicer } from './slicer';
+import type { ChannelMix } from './stereo/schema';
 import type { StereoImage } from './stereo/stereoImage';
 import type { ToneLog } from './tone/toneLog';
 import type { LoudnessMeter } from '../dsp/loudness';
@@ -43,6 +44,8 @@ export interface Heard extends Gathered {
 /** Noise is read first, so that it does not pass for a quiet voice or a fault of tone. */
 export interface HeardWithNoise extends Heard {
   noise: NoiseTraits;
+  /** What the channel repair will do, which can change how loud each voice is. */
+  channelMixes: readonly ChannelMix[];
 }
 
 export interface Detected<Traits, Reading extends keyof Analysis> {

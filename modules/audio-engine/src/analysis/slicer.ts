@@ -1,6 +1,7 @@
 import * as binary from '../../generated/kernels/slice';
 import { kernelFactory } from '../dsp/kernel';
 import { clamp } from '../dsp/level';
+import { Reblocker } from '../dsp/reblocker';
 import { MAX_BLOCK_FRAMES, type Block } from '../ports';
 
 interface SliceKernel {
@@ -10,6 +11,7 @@ interface SliceKernel {
   lowRight: WebAssembly.Global;
   figures: WebAssembly.Global;
   longestFlat: WebAssembly.Global;
+  lowestFlat: WebAssembly.Global;
   configure(decimation: number): void;
   measure(frames: number): void;
   decimate(frames: number, lowFrames: number): number;
@@ -24,9 +26,11 @@ const MAX_DECIMATION = 256;
 
 export interface FlatTops {
   samples: number;
+  /** In samples. */
   longest: number;
-  /** Their height, as a fraction of full scale. */
+  /** Their height, as a fraction of full scale. Dither spreads them from `low` up to it. */
   level: number;
+  low: number;
 }
 
 /**
@@ -41,6 +45,7 @@ export class Slicer {
   frames = 0;
   samples: Block;
   private readonly kernel = createKernel();
+  private readonly reblocker: Reblocker;
   private readonly addresses: number[];
   private readonly lows: Float32Array[];
   private readonly figures: Float32Array;
@@ -59,6 +64,7 @@ export class Slicer {
     this.sliceFrames = clamp(Math.round(sampleRate / SLICES_PER_SECOND), 1, MAX_BLOCK_FRAMES);
     this.addresses = [left.value, right.value].slice(0, channels);
     this.samples = this.addresses.map((at) => new Float32Array(memory.buffer, at, this.sliceFrames));
+    this.reblocker = new Reblocker(this.samples);
     this.lows = [lowLeft, lowRight]
       .slice(0, channels)
       .map((at) => new Float32Array(memory.buffer, at.value, MAX_BLOCK_FRAMES));
@@ -66,21 +72,14 @@ export class Slicer {
   }
 
   push(block: Block): void {
-    for (let at = 0; at < block[0].length;) {
-      const frames = Math.min(block[0].length - at, this.sliceFrames - this.frames);
-      for (let channel = 0; channel < block.length; channel++) {
-        this.samples[channel].set(block[channel].subarray(at, at + frames), this.frames);
-      }
-      this.frames += frames;
-      at += frames;
-      if (this.frames === this.sliceFrames) this.emit();
-    }
+    for (const [samples] of this.reblocker.push(block)) this.emit(samples.length);
   }
 
   /** Hands on the last, shorter slice. Afterwards `startFrame` is the track's length. */
   finish(): void {
-    this.samples = this.samples.map((samples) => samples.subarray(0, this.frames));
-    if (this.frames > 0) this.emit();
+    const { filled } = this.reblocker;
+    this.samples = this.samples.map((samples) => samples.subarray(0, filled));
+    if (filled > 0) this.emit(filled);
     this.emitLows();
   }
 
@@ -105,18 +104,15 @@ export class Slicer {
     return this.figures[4 * channel + 3];
   }
 
-  /** `null` without any at or above `leastLevel`. */
-  flatTops(leastLevel: number): FlatTops | null {
-    let found: FlatTops | null = null;
+  /** Those at or above `leastLevel`, for each side of each channel that has any. */
+  flatTops(leastLevel: number): FlatTops[] {
+    const { kernel } = this;
+    const found: FlatTops[] = [];
     for (let side = 0; side < 2 * this.addresses.length; side++) {
       const extreme = this.figures[4 * (side >> 1) + (side & 1)];
-      if (Math.abs(extreme) < leastLevel) continue;
-      const samples = this.kernel.flatSamples(this.addresses[side >> 1], this.frames, extreme);
-      if (samples === 0) continue;
-      found ??= { samples: 0, longest: 0, level: 0 };
-      found.samples += samples;
-      found.longest = Math.max(found.longest, this.kernel.longestFlat.value);
-      found.level = Math.max(found.level, Math.abs(extreme));
+      const level = Math.abs(extreme);
+      const samples = level < leastLevel ? 0 : kernel.flatSamples(this.addresses[side >> 1], this.frames, extreme);
+      if (samples > 0) found.push({ samples, longest: kernel.longestFlat.value, level, low: kernel.lowestFlat.value });
     }
     return found;
   }
@@ -126,12 +122,12 @@ export class Slicer {
     this.lowFrames = 0;
   }
 
-  private emit(): void {
-    this.kernel.measure(this.frames);
+  private emit(frames: number): void {
+    this.frames = frames;
+    this.kernel.measure(frames);
     this.onSlice();
-    this.lowFrames = this.kernel.decimate(this.frames, this.lowFrames);
+    this.lowFrames = this.kernel.decimate(frames, this.lowFrames);
     if (this.lowFrames >= LOW_BLOCK_FRAMES) this.emitLows();
-    this.startFrame += this.frames;
-    this.frames = 0;
+    this.startFrame += frames;
   }
 }

@@ -1,71 +1,106 @@
 import { PowerDetector } from './filter';
-import { powerToDb } from './level';
+import { clamp, powerToDb } from './level';
 import { lufsToPower } from './loudnessScale';
-import { CHUNK_CELLS, settled, type Lane, type Rack, type Stage } from './rack';
+import { CELL_FRAMES, CHUNK_CELLS, settled, type Lane, type Rack, type Stage } from './rack';
+import type { Content } from '../model/analysis';
 
 export interface CompressorSettings {
+  /** From 0 to 1. */
+  amount: number;
+  content: Content;
   /** The track's own loudness, which passes at unity gain. */
   trackLufs: number;
-  thresholdLufs: number;
-  /** dB of reduction for each dB over the threshold: 1 - 1/ratio. */
-  slope: number;
-  /** Under this level the gain is held, so that a pause does not swell with noise. */
-  pauseLufs: number;
-  attackMs: number;
+  /** The loudness of the pauses in speech; `null` where they are silent. */
+  pauseLufs: number | null;
 }
 
+/** A drum needs its attack let through; the start of a word would only be left for the limiter. */
+const TIMES_MS = {
+  music: { lookAhead: 0, attack: 8, hold: 0, release: 350, enterPause: 500, leavePause: 30 },
+  speech: { lookAhead: 3, attack: 1, hold: 8, release: 100, enterPause: 20, leavePause: 3 },
+} satisfies Record<Content, object>;
 const KNEE_DB = 8;
-const RELEASE_MS = 350;
+/** Levels in LU are against the track's loudness. A pause starts under one, and is whole `span` further down. */
+const PAUSE_LU = { music: -30, overNoise: 14, lowest: -24, highest: -9, span: 7 };
+const LOUD_WORD_LU = 9;
+/** About what the limiter takes from loud words afterwards. */
+const LIMITING_DB = 3;
 /** `Math.exp` takes a fifth of the time of `dbToGain`, which counts once a cell. */
 const NEPERS_PER_DB = Math.LN10 / 20;
 
-function reductionDb(overDb: number, slope: number): number {
+/** At full amount the threshold is 18 LU under the loudness, and the ratio 5 to 1. */
+function reductionDb(levelLu: number, amount: number): number {
+  const overDb = levelLu + 2 + 16 * amount;
   const intoKnee = Math.max(0, overDb + KNEE_DB / 2);
-  return slope * (intoKnee < KNEE_DB ? intoKnee ** 2 / (2 * KNEE_DB) : overDb);
+  return 0.8 * amount * (intoKnee < KNEE_DB ? intoKnee ** 2 / (2 * KNEE_DB) : overDb);
+}
+
+/** A pause is not raised with the soft sounds. In speech it gets the gain of loud words, so its noise comes no nearer. */
+function pauseOf({ amount, content, trackLufs, pauseLufs }: CompressorSettings): { underLu: number; takenDb: number } {
+  if (content === 'music') return { underLu: PAUSE_LU.music, takenDb: reductionDb(0, amount) };
+  return {
+    underLu: clamp((pauseLufs ?? -Infinity) - trackLufs + PAUSE_LU.overNoise, PAUSE_LU.lowest, PAUSE_LU.highest),
+    takenDb: reductionDb(LOUD_WORD_LU, amount) + LIMITING_DB,
+  };
 }
 
 /** Feed-forward, stereo-linked and soft-kneed. It listens K-weighted, so that bass does not make it pump. */
 export class Compressor implements Stage {
+  readonly delayChunks = 1;
   private readonly detector: PowerDetector;
+  private readonly delayed: Lane[];
+  /** For the delayed chunk, and then for the latest. */
   private readonly gains: Lane;
-  private readonly makeupDb: number;
   private power = 0;
+  private heldPower = 0;
   private takenDb: number;
+  /** From 0 in sound to 1 in a pause. */
+  private paused = 1;
 
   constructor(
     private readonly rack: Rack,
     private readonly settings: CompressorSettings,
   ) {
     this.detector = PowerDetector.loudness(rack);
-    this.gains = rack.allocate(CHUNK_CELLS + 1).fill(1);
-    this.makeupDb = reductionDb(settings.trackLufs - settings.thresholdLufs, settings.slope);
-    this.takenDb = this.makeupDb;
+    this.delayed = rack.allocateLanes();
+    this.gains = rack.allocate(2 * CHUNK_CELLS + 1).fill(1);
+    this.takenDb = reductionDb(0, settings.amount);
   }
 
   process(channels: readonly Lane[]): void {
-    this.follow(this.detector.read(channels));
-    for (const lane of channels) this.rack.mixRamped(lane, this.gains, lane, 'replace');
+    const { rack, gains, delayed } = this;
+    const cellsAhead = Math.round((TIMES_MS[this.settings.content].lookAhead * rack.sampleRate) / (1000 * CELL_FRAMES));
+    gains.copyWithin(0, CHUNK_CELLS);
+    this.follow(this.detector.read(channels), gains.subarray(CHUNK_CELLS + 1));
+    channels.forEach((lane, channel) => {
+      rack.mixRamped(delayed[channel], gains.subarray(cellsAhead), rack.scratch, 'replace');
+      delayed[channel].set(lane);
+      lane.set(rack.scratch);
+    });
   }
 
-  private follow(powers: Lane): void {
-    const { gains, makeupDb } = this;
-    const { thresholdLufs, slope, pauseLufs, attackMs } = this.settings;
-    const [window, attack, release] = [2 * attackMs, attackMs, RELEASE_MS].map((ms) =>
-      this.rack.smoothingCoefficient(ms),
-    );
-    const threshold = lufsToPower(thresholdLufs);
-    const pause = lufsToPower(pauseLufs);
-    let { power, takenDb } = this;
-    gains[0] = gains[CHUNK_CELLS];
+  private follow(powers: Lane, gains: Lane): void {
+    const { amount, content, trackLufs } = this.settings;
+    const ms = TIMES_MS[content];
+    const times = [2 * ms.attack, ms.attack, ms.hold, ms.release, ms.enterPause, ms.leavePause];
+    const [window, attack, decay, release, enter, leave] = times.map((time) => this.rack.smoothingCoefficient(time));
+    const trackPower = lufsToPower(trackLufs);
+    const makeupDb = reductionDb(0, amount);
+    const pause = pauseOf(this.settings);
+    let { power, heldPower, takenDb, paused } = this;
     for (let cell = 0; cell < CHUNK_CELLS; cell++) {
       power += window * (powers[cell] - power);
-      if (power > pause) {
-        const wantedDb = reductionDb(powerToDb(power / threshold), slope);
-        takenDb += (wantedDb > takenDb ? attack : release) * (wantedDb - takenDb);
-      }
-      gains[cell + 1] = Math.exp((makeupDb - takenDb) * NEPERS_PER_DB);
+      heldPower = Math.max(power, (1 - decay) * heldPower);
+      const levelLu = powerToDb(heldPower / trackPower);
+      const wantedDb = reductionDb(levelLu, amount);
+      takenDb += (wantedDb > takenDb ? attack : release) * (wantedDb - takenDb);
+      const depth = clamp((pause.underLu - levelLu) / PAUSE_LU.span, 0, 1);
+      paused += (depth > paused ? enter : leave) * (depth - paused);
+      gains[cell] = Math.exp((makeupDb - takenDb - paused * Math.max(0, pause.takenDb - takenDb)) * NEPERS_PER_DB);
     }
     this.power = settled(power);
+    this.heldPower = settled(heldPower);
     this.takenDb = settled(takenDb);
+    this.paused = settled(paused);
   }
 }

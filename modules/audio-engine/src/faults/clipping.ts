@@ -1,19 +1,26 @@
-import { beyondRepair, byLimit, type Facts, type FaultRule, type FaultRules } from './rule';
+import { byLimit, HEARD_DB, onceRepaired, type Facts, type FaultRule, type FaultRules, type Treatment } from './rule';
 import type { ClippingKind } from '../analysis/clipping/schema';
+import { sum } from '../dsp/statistics';
 import type { Severity } from '../model/analysis';
 import { formatChange, formatLevel } from '../model/wording';
 
 /** The excess is the number of clipped samples, in dB. How dense they are decides the severity. */
 type Clipped = Facts & { severity: Severity; places: number; levelDb: number };
 
-function sampleCount(excess: number): string {
-  const samples = excess > 0 ? Math.round(10 ** (excess / 10)) : 0;
+function sampleCount(...excesses: number[]): string {
+  const samples = sum(excesses.map((excess) => (excess > 0 ? Math.round(10 ** (excess / 10)) : 0)));
   return `${String(samples).replace(/\B(?=(\d{3})+$)/g, ',')} samples`;
 }
 
+const REBUILD: Treatment = {
+  repair: 'clipping',
+  did: (measured) =>
+    `Rebuilt the cut-off tops by estimate: ${sampleCount(...measured.map(({ issue }) => issue.excess))} were flat.`,
+};
+
 const where = (places: number): string => (places > 1 ? `, in ${places} places` : '');
 
-/** Turning down or filtering a cut-off wave hides its flat tops from the meter but not from the ear. */
+/** A rebuilt top is an estimate, so it is never called fixed. */
 function cutOff(title: string, level: (levelDb: number) => string): FaultRule<Clipped> {
   return {
     type: 'clipping',
@@ -25,12 +32,14 @@ function cutOff(title: string, level: (levelDb: number) => string): FaultRule<Cl
           ? 'A few peaks were cut off flat. They are short enough that you may not hear them.'
           : 'The tops of the wave were cut off flat, which is heard as crackle or gritty distortion.',
       evidence: `${sampleCount(excess)} are cut off at ${level(levelDb)}${where(places)}.`,
-      fix: 'This is in the recording. If you can, record or export it again at a lower level.',
+      fix: 'Auto Wash rebuilds the tops by estimate. If you can, record or export it again at a lower level.',
     }),
     figure: sampleCount,
     severity: ({ severity }) => severity,
-    treatment: null,
-    judge: beyondRepair,
+    treatment: REBUILD,
+    judge: onceRepaired(({ issue, after }) => (issue.excess - after < HEARD_DB ? 'unchanged' : 'improved')),
+    leftOver:
+      'The rebuilt tops are an estimate. If you still hear crackle, record or export it again at a lower level.',
   };
 }
 

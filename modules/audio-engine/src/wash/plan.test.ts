@@ -67,7 +67,7 @@ for (const [control, value, fault, reason] of FAULTS) {
 }
 
 test('uneven level is evened out in speech, and kept in music', () => {
-  const traits = { levelSpreadLu: 10 };
+  const traits = { phraseSpreadLu: 10 };
   assert.ok(planFor({ content: 'speech', traits }).controls.compAmount >= 0.75);
   assert.equal(planFor({ content: 'music', traits }).controls.compAmount, 0);
 });
@@ -92,7 +92,8 @@ test('any readings give values that the controls can hold, and whole sentences',
     traits: fc.record({
       rumbleDb: fc.option(between(-40, 0)),
       lowestContentHz: between(20, 2000),
-      levelSpreadLu: between(0, 40),
+      phraseSpreadLu: between(0, 40),
+      wordPeakDb: between(0, 40),
       sideToMidDb: fc.option(between(-60, 60)),
       bassOutOfPhaseHz: between(0, 400),
     }),

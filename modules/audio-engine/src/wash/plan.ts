@@ -1,10 +1,11 @@
 // Auto Wash's first half: each control from its own metric, with the reason in plain words.
 import { hasOffset, STANDARD_LUFS } from './findings';
+import { speechCompression } from './speechCompression';
 import { clamp } from '../dsp/level';
 import type { Tuning } from '../faults/rule';
 import { nothingToClean, treatmentOf } from '../faults/table';
 import type { Content, TrackProfile } from '../model/analysis';
-import { CONTROL_IDS, formatControl, snapControl, type ControlId } from '../model/controls';
+import { CONTROL_IDS, snapControl, type ControlId } from '../model/controls';
 import { presetControls, PRESETS, type PresetId } from '../model/presets';
 import type { Recipe } from '../model/recipe';
 import type { WashPlan } from '../model/render';
@@ -16,7 +17,6 @@ type Decision = Tuning | { leave: string };
 
 /** Rumble lies under these, so a higher cut would only thin the sound. */
 const LOW_CUT_HZ: Record<Content, [number, number]> = { music: [25, 60], speech: [50, 90] };
-const EVEN_SPEECH_LU = 6.5;
 const DENSE_PEAK_TO_LOUDNESS_DB = 11;
 const HOT_LUFS = -9;
 
@@ -40,16 +40,13 @@ const UNASKED: Record<ControlId, (profile: TrackProfile) => Decision> = {
   harshCutDb: () => ({ leave: 'Nothing piercing or brittle in the highs' }),
   deEssDb: () => ({ leave: 'No sharp S or T sounds' }),
 
-  compAmount: ({ content, detail }) => {
-    const spreadLu = detail.traits.levelSpreadLu;
-    if (content === 'music') return { leave: 'The loud and quiet parts belong to the music, so they were kept' };
-    if (spreadLu <= EVEN_SPEECH_LU) return { leave: 'The voice is already even' };
-    return {
-      wanted: Math.min(0.95, 0.3 + 0.26 * (spreadLu - EVEN_SPEECH_LU)),
-      because: (amount) =>
-        `Evened out by ${formatControl('compAmount', amount)}: ` +
-        `loud and quiet parts were ${formatLevel(spreadLu, 'dB', 0)} apart`,
-    };
+  compAmount: (profile) => {
+    if (profile.content === 'music')
+      return { leave: 'The loud and quiet parts belong to the music, so they were kept' };
+    const isLevelled = repairsFor(profile).includes('levelling');
+    return (
+      speechCompression(profile) ?? { leave: isLevelled ? 'Each voice is even in itself' : 'The voice is already even' }
+    );
   },
 
   stereoWidth: ({ source }) => ({

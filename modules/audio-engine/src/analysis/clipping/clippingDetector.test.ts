@@ -69,3 +69,10 @@ test('many clipped places make a short list that leaves none out', () => {
   assert.equal(issues.length, 10);
   for (let ms = 50; ms < 60_000; ms += 1500) assert.ok(issues.some(({ startMs, endMs }) => startMs < ms && ms < endMs));
 });
+
+test('a steady tone at full scale is not clipping', () => {
+  for (const hz of [50, 100, 440]) {
+    const sixteenBits = tone(0, 2, hz).map((sample) => Math.round(sample * 32767) / 32768);
+    assert.deepEqual(issuesOf(reportOn(sixteenBits), 'clipping'), []);
+  }
+});

@@ -1,14 +1,17 @@
-import { ClipLog } from './clipLog';
+import { ClipLog, SAME_LEVEL } from './clipLog';
 import { MERGE_GAP_MS, placesOf, type Place } from './clipPlaces';
-import type { ClippingTraits } from './schema';
+import type { ClipLevel, ClippingTraits } from './schema';
 import { gainToDb, powerToDb } from '../../dsp/level';
 import { sum } from '../../dsp/statistics';
 import type { Detection } from '../../faults/table';
 import { SEVERITIES, type Severity } from '../../model/analysis';
 import { grouped, highestOf, overlaps, spanOf } from '../../model/span';
-import type { Detector } from '../detector';
+import type { Detector, Gathered } from '../detector';
 
 const MOST_PLACES: Record<Severity, number> = { high: 10, medium: 4, low: 1 };
+const MOST_LEVELS = 32;
+/** Some encoders overshoot a flat top by 6 dB. */
+const MOST_RIPPLE = 2.2;
 
 function excessOf(places: Place[]): number {
   return powerToDb(Math.max(1, sum(places.map(({ samples }) => samples))));
@@ -30,14 +33,36 @@ function detectionsOf(places: Place[]): Detection[] {
   );
 }
 
+/** What the repair looks for: places that were cut at one level, taken as one. */
+function clipLevelsOf(places: Place[], { source, total }: Gathered): ClipLevel[] {
+  const groups: Place[][] = [];
+  for (const place of places.filter(({ kind }) => kind !== 'overs')) {
+    const isAlike = ([{ level, isRippled }]: Place[]): boolean =>
+      isRippled === place.isRippled && Math.max(level / place.level, place.level / level) < SAME_LEVEL;
+    const group = groups.find(isAlike);
+    if (group) group.push(place);
+    else groups.push([place]);
+  }
+  return groups
+    .sort((a, b) => excessOf(b) - excessOf(a))
+    .slice(0, MOST_LEVELS)
+    .map((group) => {
+      const [{ isRippled }] = group;
+      const level = highestOf(group, (place) => place.level);
+      // Nothing got past this clipper, so it also cut the tops that are too short to be seen as flat.
+      const span = !isRippled && level >= total.peak / SAME_LEVEL ? { startMs: 0, endMs: source.durationMs + 1 } : spanOf(group);
+      return { ...span, low: -highestOf(group, ({ low }) => -low), high: isRippled ? MOST_RIPPLE * level : level, isRippled };
+    });
+}
+
 export const clippingDetector: Detector<ClippingTraits, 'clippedSamples'> = ({ source }) => {
   const log = new ClipLog(source.sampleRate, source.channels);
   return {
     addSlice: (slice) => log.add(slice),
-    finish: ({ total }) => {
-      const places = placesOf(log, source, total.peak);
+    finish: (gathered) => {
+      const places = placesOf(log, gathered);
       return {
-        traits: {},
+        traits: { clipLevels: clipLevelsOf(places, gathered) },
         readings: { clippedSamples: log.meter.clippedSamples },
         detections: detectionsOf(places),
         remeasure: (issue) =>

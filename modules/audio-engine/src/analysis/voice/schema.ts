@@ -1,7 +1,32 @@
 import { z } from 'zod';
 
-export const voiceKinds = z.enum([]);
+import { spanSchema } from '../../model/shapes';
+
+export const voiceKinds = z.enum(['quiet-voice', 'pops', 'click']);
 export type VoiceKind = z.infer<typeof voiceKinds>;
 
-export const voiceTraits = z.object({});
-export type VoiceTraits = object;
+/** Speech between two pauses. */
+const phrase = spanSchema.extend({
+  lufs: z.number(),
+  /** The loudness of the whole turn that it is part of. */
+  voiceLufs: z.number(),
+});
+export type Phrase = z.infer<typeof phrase>;
+
+/** The sound around it stays under `ceiling`, a fraction of full scale. */
+const click = spanSchema.extend({ ceiling: z.number() });
+export type Click = z.infer<typeof click>;
+
+export const voiceTraits = z.object({
+  /** In time order. Music has none. */
+  phrases: z.array(phrase),
+  /** From the soft phrases to the loud, once any quiet voice is levelled. */
+  phraseSpreadLu: z.number(),
+  /** How far the peaks of the loudest words then stand over the loudness. */
+  wordPeakDb: z.number(),
+  /** The loudness of the pauses in speech; `null` for music, and where they are silent. */
+  pauseLufs: z.number().nullable(),
+  pops: z.array(spanSchema),
+  clicks: z.array(click),
+});
+export type VoiceTraits = z.infer<typeof voiceTraits>;
