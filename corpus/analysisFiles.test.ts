@@ -58,7 +58,7 @@ test('a square wave, +20 dBFS, DC and one full-scale sample are each named for w
   assert.equal(kindsOf(await reportOn(tone(0).map((sample) => (sample < 0 ? -1 : 1))))[0], 'flat-tops');
   assertNear((await reportOn(tone(20))).analysis.truePeakDbtp, 20, 0.2);
   assertNear((await reportOn(tone(-14).map((sample) => sample + 0.2))).detail.dcOffset, 0.2, 0.001);
-  assert.deepEqual(kindsOf(await reportOn(tone(-14).fill(1, 96100, 96101))), ['true-peak', 'sample-peak']);
+  assert.deepEqual(kindsOf(await reportOn(tone(-14).fill(1, 96100, 96101))), ['click', 'true-peak', 'sample-peak']);
 });
 
 test('NaN and infinite samples in a float file leave the readings as they were', async () => {

@@ -1,10 +1,9 @@
 // Turns the seven controls ahead of the gain into stages, aimed by what analysis found.
 import { deEsser, harshnessCut, mudCut } from './cuts';
 import { hasOffset } from './findings';
-import { PAUSE_LU, type StageMaker } from './stageMaker';
+import type { StageMaker } from './stageMaker';
 import { Compressor } from '../dsp/compressor';
 import { highPass, steepHighPass } from '../dsp/filterShape';
-import { clamp } from '../dsp/level';
 import { LowCut } from '../dsp/lowCut';
 import type { Rack, Stage } from '../dsp/rack';
 import { StereoImage } from '../dsp/stereoImage';
@@ -19,17 +18,8 @@ const lowCut: StageMaker = (rack, profile, { lowCutHz }) => {
   return isOffset ? new LowCut(rack, [highPass(OFFSET_FILTER_HZ, rack.sampleRate)], true) : null;
 };
 
-const compressor: StageMaker = (rack, { content, detail: { noiseFloorDbfs } }, { compAmount }, lufs) =>
-  compAmount > 0
-    ? new Compressor(rack, {
-        trackLufs: lufs,
-        thresholdLufs: lufs - 2 - 16 * compAmount,
-        slope: 0.8 * compAmount,
-        pauseLufs: clamp((noiseFloorDbfs ?? -Infinity) + 8, lufs - PAUSE_LU, lufs - 14),
-        // A drum needs its attack let through; the start of a word would only be left for the limiter.
-        attackMs: content === 'music' ? 8 : 1.5,
-      })
-    : null;
+const compressor: StageMaker = (rack, { content, detail }, { compAmount: amount }, trackLufs) =>
+  amount > 0 ? new Compressor(rack, { amount, content, trackLufs, pauseLufs: detail.traits.pauseLufs }) : null;
 
 const stereoImage: StageMaker = (rack, _profile, { stereoWidth, monoBassHz }) =>
   rack.channels === 2 && (stereoWidth !== 1 || monoBassHz > 0) ? new StereoImage(rack, stereoWidth, monoBassHz) : null;
