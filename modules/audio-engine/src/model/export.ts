@@ -78,6 +78,8 @@ export interface VerifyRequest extends MeasureOptions {
   ceilingDbtp: number;
   /** `null` where no target is known; loudness is then shown and not judged. */
   targetLufs: number | null;
+  /** The source has nothing to master, so it was left at its own level. */
+  isLeftQuiet?: boolean;
   /** `null` where the intended tags are not known; any title then counts. */
   metadata: ExportMetadata | null;
 }

@@ -8,7 +8,8 @@ const LISTED_STRETCHES = 3;
 /** Adds a stretch to a list in time order, joined to the last one where they touch. */
 export function extendStretches(stretches: Span[], startMs: number, endMs: number): void {
   const last = stretches.at(-1);
-  if (last && startMs - last.endMs < 1) last.endMs = endMs;
+  if (last && startMs - last.endMs < 1)
+    Object.assign(last, { startMs: Math.min(last.startMs, startMs), endMs: Math.max(last.endMs, endMs) });
   else stretches.push({ startMs, endMs });
 }
 

@@ -15,7 +15,7 @@ const EDGE_MS = 25;
 /** A sound no longer than this, with silence in the file on both sides, was a click. */
 const CLICK_BINS = 2;
 /** A level is the background's if, elsewhere too, this share of the bins at that level is turned down this far. */
-const BACKGROUND = { share: 0.25, leastBins: 10, loweredDb: 15 };
+const BACKGROUND = { share: 0.03, leastBins: 10, loweredDb: 15 };
 /** Levels are counted in classes of 3 dB, from -180 dBFS. */
 const CLASS_DB = 3;
 const CLASSES = 64;

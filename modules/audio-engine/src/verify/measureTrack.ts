@@ -5,21 +5,40 @@ import { drain } from '../drain';
 import { issuesFrom } from '../faults/table';
 import type { Track } from '../formats/track';
 import type { Job } from '../job';
-import type { Content, Issue, IssueType, TrackReport } from '../model/analysis';
+import type { Content, Issue, IssueType, TrackProfile, TrackReport } from '../model/analysis';
 import type { Measurement, MeasureOptions } from '../model/export';
+import type { SourceInfo } from '../model/source';
 import type { Block } from '../ports';
 import { reported } from '../wash/reported';
 
 /** What Release Prep asks about. */
 const REPORTED_TYPES: IssueType[] = ['clipping', 'stereo', 'silence'];
 
-function signalReport(
-  pass: SignalPass,
-  content: Content,
-): { analysis: ReturnType<SignalPass['detect']>['readings']; issues: Issue[] } {
-  const gathered = pass.finish();
-  const { readings, detections } = pass.detect({ ...gathered, content });
-  return { analysis: readings, issues: issuesFrom(detections, content, gathered.source.durationMs) };
+interface Meters {
+  push(block: Block): void;
+  finish(): { readings: ReturnType<SignalPass['detect']>['readings']; issues: Issue[]; after?: TrackReport };
+}
+
+function signalMeters(file: SourceInfo, content: Content): Meters {
+  const pass = new SignalPass(file);
+  return {
+    push: (block) => pass.push(block),
+    finish() {
+      const { readings, detections } = pass.detect({ ...pass.finish(), content });
+      return { readings, issues: issuesFrom(detections, content, file.durationMs) };
+    },
+  };
+}
+
+function wholeAnalysis(file: SourceInfo, before: TrackProfile): Meters {
+  const analyzer = new Analyzer(file, before);
+  return {
+    push: (block) => analyzer.push(block),
+    finish() {
+      const after = analyzer.finish(before.content);
+      return { readings: after.analysis, issues: after.issues, after };
+    },
+  };
 }
 
 /** Meters a file with the detectors of analysis, and in the same pass compares it with `source` where one is given. */
@@ -30,21 +49,25 @@ export async function measureTrack(
   { content = 'music', before }: MeasureOptions = {},
 ): Promise<Measurement> {
   const { channels, frames } = track.info;
-  const pass = before ? new Analyzer(track.info, before) : new SignalPass(track.info);
+  const meters = before ? wholeAnalysis(track.info, before) : signalMeters(track.info, content);
 
   async function* blocks(): AsyncGenerator<Block> {
     for await (const block of reported(track.blocks(), frames, job, { stage: 'verifying' })) {
-      pass.push(block);
+      meters.push(block);
       yield block;
     }
   }
 
   const match = source && (await matchSource({ ...track, blocks }, source));
   if (!match) await drain(blocks());
-  const report = pass instanceof Analyzer ? pass.finish(content) : signalReport(pass, content);
-  const { integratedLufs, truePeakDbtp, clippedSamples, correlation, silenceLeadMs, silenceTailMs } = report.analysis;
-  const issues = report.issues.filter(({ type }) => REPORTED_TYPES.includes(type));
-  const sound = { channels, correlation, silenceLeadMs, silenceTailMs, issues };
-  const after = pass instanceof Analyzer ? (report as TrackReport) : undefined;
+  const { readings, issues, after } = meters.finish();
+  const { integratedLufs, truePeakDbtp, clippedSamples, correlation, silenceLeadMs, silenceTailMs } = readings;
+  const sound = {
+    channels,
+    correlation,
+    silenceLeadMs,
+    silenceTailMs,
+    issues: issues.filter(({ type }) => REPORTED_TYPES.includes(type)),
+  };
   return { source: { ...track.info }, integratedLufs, truePeakDbtp, clippedSamples, sound, match, after };
 }

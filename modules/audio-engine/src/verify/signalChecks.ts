@@ -64,7 +64,10 @@ export function checkContent({ match }: Measurement): CheckResult {
   return passed(values('In step, no gaps'), 'It follows your recording from start to end, and nothing drops out.');
 }
 
-export function checkLoudness({ integratedLufs }: Measurement, { targetLufs }: VerifyRequest): CheckResult {
+export function checkLoudness(
+  { integratedLufs }: Measurement,
+  { targetLufs, isLeftQuiet }: VerifyRequest,
+): CheckResult {
   const values = {
     measured: integratedLufs === null ? 'Silent' : formatLevel(integratedLufs, 'LUFS'),
     expected: targetLufs === null ? 'No target given' : `${formatLevel(targetLufs, 'LUFS')} ±${LOUDNESS_TOLERANCE_LU}`,
@@ -75,6 +78,13 @@ export function checkLoudness({ integratedLufs }: Measurement, { targetLufs }: V
       problem: 'it has no sound',
       meaning: 'Listeners would hear nothing.',
       fix: 'Play your recording. If it is silent too, import the right file.',
+    });
+  }
+  if (isLeftQuiet) {
+    return flagged('warn', values, {
+      problem: 'it holds only noise',
+      meaning: 'No voice or music was found in your recording, so it was not made louder.',
+      fix: 'Play your recording. If it is not the one that you meant, import the right file.',
     });
   }
   if (targetLufs === null) return passed(values, 'This is how loud the file plays overall.');

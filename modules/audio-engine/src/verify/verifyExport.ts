@@ -1,4 +1,5 @@
 import { judge, judgeUnreadable } from './judge';
+import { nothingToClean } from '../faults/table';
 import type { TrackReport } from '../model/analysis';
 import type { AudioEngine, JobOptions } from '../model/engine';
 import { isRefusal } from '../model/errors';
@@ -20,9 +21,8 @@ async function readBack(
   options?: JobOptions,
 ): Promise<Pick<VerifiedExport, 'verification' | 'after'>> {
   const { sourceFile: against, content, before } = request;
-  const asked = { against, content, before };
   try {
-    const measurement = await engine.measure(file, asked, options);
+    const measurement = await engine.measure(file, { against, content, before }, options);
     return { verification: judge(measurement, request), after: measurement.after };
   } catch (error) {
     // Any other failure says nothing about the file, and gives no verdict.
@@ -52,7 +52,12 @@ export async function exportAndVerify(
   const { profile, controls, metadata, output } = request;
   const { source, content } = profile;
   const { ceilingDbtp, targetLufs } = controls;
-  const before = analyzes ? profile : undefined;
-  const expected = { sourceFile, source, content, before, plan: encoded.plan, ceilingDbtp, targetLufs, metadata };
+  const known = {
+    source,
+    content,
+    before: analyzes ? profile : undefined,
+    isLeftQuiet: nothingToClean(profile) !== null,
+  };
+  const expected = { sourceFile, ...known, plan: encoded.plan, ceilingDbtp, targetLufs, metadata };
   return { encoded, expected, ...(await readBack(engine, output, expected, options)) };
 }
