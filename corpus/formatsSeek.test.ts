@@ -55,6 +55,12 @@ test('so is one across gaps, edits, joins and mixed tracks', async () => {
   await assertSeeks(await generate('drift.m4a -aac_pns 0', 10, '-bsf:a', 'setts=ts=TS*1.1'));
 });
 
+test('so is one far into an MP3 of constant bit rate, with or without its info frame', async () => {
+  for (const packing of ['cbr.mp3', 'cbr48.mp3 -ar 48000 -write_xing 0']) {
+    await assertSeeks(await generate(`${packing} -ac 1 -compression_level 9`, 40));
+  }
+});
+
 test('so is one past damage', async () => {
   for (const packing of ['hurt.flac', 'hurt.mp3', 'hurt.m4a -aac_pns 0']) {
     const bytes = readFileSync(await generate(packing, 10));
@@ -65,7 +71,7 @@ test('so is one past damage', async () => {
 for (const extension of ['wav', 'flac', 'mp3', 'm4a', 'opus']) {
   test(`a seek in a long ${extension} reads little of it`, async () => {
     const file = saved(`long.${extension}`);
-    const part = await generate(`part.${extension === 'm4a' ? 'aac' : extension} -b:a 256k`, 5);
+    const part = await generate(`part.${extension === 'm4a' ? 'aac' : extension} -b:a 256k -ar 48000`, 5);
     const copied = ['wav', 'flac'].includes(extension) ? ['-compression_level', '0'] : ['-c', 'copy'];
     const evenly = extension === 'm4a' ? ['-bsf:a', 'setts=ts=N*1024/SR/TB'] : [];
     await ffmpeg('-stream_loop', '49', '-i', part, ...copied, ...evenly, file);
@@ -76,8 +82,8 @@ for (const extension of ['wav', 'flac', 'mp3', 'm4a', 'opus']) {
       return { size: source.size, read, close: () => source.close() };
     };
     await new TrackStore({ ...nodeFiles, open }, nodeAac).useFresh(file, async (track) => {
-      // Without an index in the file, the first seek walks the frames' headers.
-      if (['mp3', 'opus'].includes(extension)) await drain(track.blocks(track.info.frames));
+      // Ogg has no index, so the first seek walks its pages.
+      if (extension === 'opus') await drain(track.blocks(track.info.frames));
       for (const share of [0.3, 0.9, 0.1]) {
         readBytes = 0;
         await excerpt(track, Math.floor(share * track.info.frames));

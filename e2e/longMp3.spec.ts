@@ -1,4 +1,4 @@
-// A song-length MP3 is decoded on workers that the engine's worker starts, from code that has been through the minifier.
+// A long MP3 or FLAC is decoded on workers that the engine's worker starts, from code that has been minified.
 import { expect, test } from '@playwright/test';
 
 import { generate } from '@/corpus/formats/generated';
@@ -8,16 +8,23 @@ import { chromiumView } from './support/chromiumView';
 import { startPhone } from './support/phoneHarness';
 import { webkitView } from './support/webkitView';
 
-test('a long MP3 measures as in Node, in Chromium and in WebKit', async ({ browser }) => {
-  const song = await generate('long.mp3 -compression_level 9', 95);
-  const expected = await createNodeEngine().measure(song, {});
+test('a long MP3, a long FLAC and Opus measure as in Node, in Chromium and in WebKit', async ({ browser }) => {
+  const songs = [
+    await generate('long.mp3 -compression_level 9', 95),
+    await generate('long.flac', 40),
+    await generate('note.opus'),
+  ];
+  const node = createNodeEngine();
+  const expected = await Promise.all(songs.map((song) => node.measure(song, {})));
   for (const phone of [startPhone(chromiumView(browser), { os: 'android' }), startPhone(webkitView, { os: 'ios' })]) {
     try {
-      phone.put(song, 'data/song');
-      const { source, integratedLufs, truePeakDbtp } = await phone.appEngine.measure('data/song', {});
-      expect(source).toEqual(expected.source);
-      expect(integratedLufs).toBeCloseTo(expected.integratedLufs!, 6);
-      expect(truePeakDbtp).toBeCloseTo(expected.truePeakDbtp!, 6);
+      for (const [index, song] of songs.entries()) {
+        phone.put(song, `data/song${index}`);
+        const { source, integratedLufs, truePeakDbtp } = await phone.appEngine.measure(`data/song${index}`, {});
+        expect(source).toEqual(expected[index].source);
+        expect(integratedLufs).toBeCloseTo(expected[index].integratedLufs!, 6);
+        expect(truePeakDbtp).toBeCloseTo(expected[index].truePeakDbtp!, 6);
+      }
     } finally {
       await phone.close();
     }

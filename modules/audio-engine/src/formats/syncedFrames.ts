@@ -14,10 +14,17 @@ export interface FrameHeader {
   bytes: number;
   /** Equal for all the frames of one stream. */
   kind: number;
+  /** The mean size of frames at this one's bit rate, where it states one. */
+  meanBytes?: number;
 }
 
 /** Reads the header at `at`, if there is one. */
 export type Framing<Header extends FrameHeader> = (bytes: Uint8Array, at: number) => Header | null;
+
+interface SeekPoint {
+  position: number;
+  offset: number;
+}
 
 /** This many headers in a row are not chance. */
 const RUN_FRAMES = 4;
@@ -25,6 +32,10 @@ const RUN_BYTES = RUN_FRAMES * 8192;
 const WINDOW_BYTES = 128 * 1024;
 export const MOST_LEADING_JUNK = 2 ** 20;
 const SAMPLE_BYTES = 16 * 1024;
+/** About ten seconds. */
+const FAR_FRAMES = 2 ** 19;
+/** Encoders differ in which frames get the padding byte. */
+const PADDING_SLACK_BYTES = 2;
 /** What lies between files that were joined end to end. */
 const TAG_START = /^(ID3|TAG|APETAGEX|LYRICSBE)/;
 
@@ -68,7 +79,8 @@ export async function findFirstFrame<Header extends FrameHeader>(
 export class SyncedFrames<Header extends FrameHeader> {
   /** Where the last whole frame ends, once a run has got there. */
   framesEnd = 0;
-  private readonly points: SeekPoints<{ position: number; offset: number }>;
+  private readonly points: SeekPoints<SeekPoint>;
+  private sampledSizes?: Set<number | undefined>;
 
   constructor(
     private readonly reader: ByteReader,
@@ -122,10 +134,24 @@ export class SyncedFrames<Header extends FrameHeader> {
     return (frame) => this.runsFrom(frame, packetFrames, losses);
   }
 
+  /** At a constant bit rate, a frame's place follows from its number. Otherwise it is walked to from a known one. */
+  private async seek(frame: number, packetFrames: number): Promise<SeekPoint> {
+    const { framing, range, points } = this;
+    const known = points.atOrBefore(frame);
+    if (frame - known.position < FAR_FRAMES) return known;
+    this.sampledSizes ??= new Set((await this.spreadSample()).map((bytes) => framing(bytes, 0)?.meanBytes));
+    const [meanBytes] = this.sampledSizes;
+    if (!meanBytes || this.sampledSizes.size > 1) return known;
+    const count = Math.floor(frame / packetFrames);
+    const start = Math.round(range.start + count * meanBytes) - PADDING_SLACK_BYTES;
+    const at = findRun(framing, await this.reader.read(start, SAMPLE_BYTES), 0, 2 * PADDING_SLACK_BYTES + 1);
+    return at < 0 ? known : { position: count * packetFrames, offset: start + at };
+  }
+
   /** Tags between frames are passed over. Other junk stands for as many frames as would have filled it. */
   private async *runsFrom(frame: number, packetFrames: number, losses: Losses): AsyncIterable<PacketRun> {
     const { reader, framing, range, first, points } = this;
-    let { position, offset } = points.atOrBefore(frame);
+    let { position, offset } = await this.seek(frame, packetFrames);
     let junk: { start: number; isTag: boolean } | null = null;
     while (offset < range.end) {
       const window = await reader.stream(offset, new Uint8Array(Math.min(WINDOW_BYTES, range.end - offset)));

@@ -5,7 +5,8 @@ import fc from 'fast-check';
 
 import { EngineError } from '../model/errors';
 import { MemoryFiles } from '../testing/memoryFiles';
-import { blocksOf, concat, sine } from '../testing/signals';
+import { sine } from '../testing/signals';
+import { collect, streamOf } from '../testing/streams';
 import { nodeAac } from './aac/nodeAac';
 import { TrackStore } from './trackStore';
 import { writeAudio } from './write/writeAudio';
@@ -43,11 +44,7 @@ async function countFrames(track) {
   return frames;
 }
 
-async function samplesOf(track) {
-  const blocks = [];
-  for await (const block of track.blocks()) blocks.push(block.map((samples) => samples.slice()));
-  return blocks[0].map((_, channel) => concat(blocks.map((block) => block[channel])));
-}
+const samplesOf = (track) => collect(track.blocks());
 
 test('a song is read once, in large ranges, however many calls use it', async () => {
   const { store, reads } = silentWav(40e6);
@@ -140,15 +137,29 @@ test('floats over full scale are kept, and those that are not numbers become sil
   assert.deepEqual(await store.use('file', samplesOf), [Float32Array.of(10, 0, 0, 0, -0.5)]);
 });
 
+for (const format of ['wav16', 'm4a']) {
+  test(`text that ends a ${format} is not taken for an ID3v1 tag`, async () => {
+    for (const shift of ['', '.', '..']) {
+      const files = new MemoryFiles();
+      const metadata = { title: '', artist: '', explicit: false, aiNote: 'TAG'.repeat(60) + shift };
+      await writeAudio(
+        files,
+        'out',
+        { format, sampleRate: 44100, channels: 1, metadata },
+        streamOf([new Float32Array(99)]),
+      );
+      const { tags } = await new TrackStore(files, nodeAac).probe('out');
+      assert.deepEqual([tags.title, tags.comment], ['', metadata.aiNote]);
+    }
+  });
+}
+
 for (const format of ['wav16', 'wav24', 'm4a']) {
   test(`our own ${format} reads back with its length, timing and tags`, async () => {
     const files = new MemoryFiles();
     const tone = sine({ hz: 440, db: -6, seconds: 0.7, sampleRate: 44100 });
     const metadata = { title: '夜の歌 🎵', artist: 'Zoë', explicit: true, aiNote: 'AI "drums"' };
-    const blocks = (async function* () {
-      yield* blocksOf([tone, tone]);
-    })();
-    await writeAudio(files, 'out', { format, sampleRate: 44100, channels: 2, metadata }, blocks);
+    await writeAudio(files, 'out', { format, sampleRate: 44100, channels: 2, metadata }, streamOf([tone, tone]));
     const store = new TrackStore(files, nodeAac);
     const [left] = await store.use('out', samplesOf);
     const { tags, notices } = await store.probe('out');

@@ -25,7 +25,7 @@ const NEAR_BYTES = 128 * 1024;
 interface SeekPoint {
   position: number;
   offset: number;
-  /** What to add to a frame's own number to get its position. A file that was cut out of another has one. */
+  /** What to add to a frame's own number to get its position. */
   shift: number;
 }
 
@@ -45,9 +45,10 @@ async function readMetadata(
 }
 
 function parseStreamInfo(bytes: Uint8Array): FlacFormat & { statedFrames: number } {
+  const [least, most] = [0, 2].map((at) => viewOf(bytes).getUint16(at));
   const bits = new BitReader(bytes, 80);
   return {
-    blockFrames: viewOf(bytes).getUint16(2),
+    blockFrames: least === most ? most : 0,
     sampleRate: bits.read(20),
     channels: bits.read(3) + 1,
     sampleBits: bits.read(5) + 1,
@@ -89,7 +90,8 @@ export async function openFlac(reader: ByteReader, body: IndexRange): Promise<Au
     let { position, offset, shift } = point;
     for await (const { start, end, number, block } of framesIn(reader, format, { start: offset, end: body.end })) {
       const missing = number + shift - position;
-      if (missing < 0 || start === audioStart) shift -= missing;
+      // Numbers that jump with no bytes lost are those of a file that was cut out of another, or joined to one.
+      if (missing < 0 || start === offset) shift -= missing;
       else if (missing > 0) yield { frames: missing, isDamage: true };
       yield block;
       position = number + shift + framesOf(block);

@@ -4,7 +4,7 @@ import type { IndexRange } from '../audioStream';
 import { BitReader } from '../bytes';
 
 export interface FlacFormat {
-  /** Of every frame but the last, unless the frames count samples. */
+  /** Of every frame but the last; 0 where the stream does not say. */
   blockFrames: number;
   sampleRate: number;
   channels: number;
@@ -69,7 +69,7 @@ function readHeader(bits: BitReader, format: FlacFormat): { number: number; fram
   if (sizeCode === 6 || sizeCode === 7) frames = bits.read(8 * (sizeCode - 5)) + 1;
   const rateBits = rateCode < 12 ? 0 : rateCode === 12 ? 8 : 16;
   bits.position += rateBits + 8;
-  return { number: countsSamples ? number : number * format.blockFrames, frames, layout };
+  return { number: countsSamples ? number : number * (format.blockFrames || frames), frames, layout };
 }
 
 /** Every whole frame for which there is room, whatever lies between them. */

@@ -31,8 +31,10 @@ export const MP3_FRAMING: Framing<Mp3Header> = (bytes, at) => {
   const channels = bytes[at + 3] >> 6 === 3 ? 1 : 2;
   const frames = isMpeg1 || layer === 2 ? 1152 : 576;
   const sideBytes = (isMpeg1 ? [17, 32] : [9, 17])[channels - 1];
+  const meanBytes = (frames * kbps * 125) / sampleRate;
   return {
-    bytes: Math.floor((frames * kbps * 125) / sampleRate) + ((bytes[at + 2] >> 1) & 1),
+    bytes: Math.floor(meanBytes) + ((bytes[at + 2] >> 1) & 1),
+    meanBytes,
     // The parts of a joined file may differ in channels.
     kind: (sampleRate << 2) | layer,
     layer,

@@ -50,6 +50,13 @@ async function* fileBoxes(reader: ByteReader, { start, end }: IndexRange): Async
   }
 }
 
+/** Whether a file without fragments is boxes up to its very end. */
+export async function boxesFill(reader: ByteReader, range: IndexRange): Promise<boolean> {
+  for await (const { type, end } of fileBoxes(reader, range))
+    if (end === range.end || type === 'moof') return type !== 'moof';
+  return false;
+}
+
 export interface Layout {
   /** The contents of the moov box, without its tags. */
   moov: Uint8Array;

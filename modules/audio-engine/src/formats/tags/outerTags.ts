@@ -22,7 +22,10 @@ async function readApeItems(reader: ByteReader, { start, end }: IndexRange): Pro
     const bytes = size <= Math.min(LARGEST_TAG_BYTES, end - at) ? await reader.read(at, size) : null;
     const isText = (header[4] & 6) === 0;
     // Several texts are parted by NULs, and a picture follows its file name.
-    tags.push([name, bytes && (isText ? new TextDecoder().decode(bytes).replaceAll('\0', ', ') : bytes.subarray(bytes.indexOf(0) + 1))]);
+    tags.push([
+      name,
+      bytes && (isText ? new TextDecoder().decode(bytes).replaceAll('\0', ', ') : bytes.subarray(bytes.indexOf(0) + 1)),
+    ]);
     at += size;
   }
   return tags;
@@ -45,17 +48,23 @@ async function readLastTag(reader: ByteReader, body: IndexRange): Promise<{ size
   return isId3v1 ? { size: ID3V1_BYTES, tags: await parseId3v1(tail) } : null;
 }
 
-/** The tags at a file's two ends, and the file proper between them. */
-export async function readOuterTags(reader: ByteReader): Promise<{ body: IndexRange; tags: RawTag[] }> {
-  const body = { start: 0, end: reader.size };
-  const leading: RawTag[][] = [];
-  for (let size; leading.length < MOST_TAGS && (size = id3TagBytes(await reader.read(body.start, ID3_HEADER_BYTES), 0));) {
-    leading.push(await readId3v2(reader, { start: body.start, end: (body.start += size) }));
+/** The ID3v2 tags that a file starts with, and where the file proper starts. */
+export async function readLeadingTags(reader: ByteReader): Promise<{ start: number; tags: RawTag[] }> {
+  const found: RawTag[][] = [];
+  let start = 0;
+  for (let size; found.length < MOST_TAGS && (size = id3TagBytes(await reader.read(start, ID3_HEADER_BYTES), 0));) {
+    found.push(await readId3v2(reader, { start, end: start + size }));
+    start += size;
   }
-  // ID3v1 lies last and counts last, since it cuts its texts short.
-  const trailing: RawTag[][] = [];
-  for (let last; trailing.length < MOST_TAGS && (last = await readLastTag(reader, body)); body.end -= last.size) {
-    trailing.unshift(last.tags);
+  return { start, tags: found.flat() };
+}
+
+/** The tags that a file ends with, and where the file proper ends. ID3v1 counts last, since it cuts texts short. */
+export async function readTrailingTags(reader: ByteReader, start: number): Promise<{ end: number; tags: RawTag[] }> {
+  const found: RawTag[][] = [];
+  let end = reader.size;
+  for (let last; found.length < MOST_TAGS && (last = await readLastTag(reader, { start, end })); end -= last.size) {
+    found.unshift(last.tags);
   }
-  return { body, tags: [...leading, ...trailing].flat() };
+  return { end, tags: found.flat() };
 }
