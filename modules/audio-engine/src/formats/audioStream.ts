@@ -1,6 +1,6 @@
 import type { SourceInfo } from '../model/source';
+import type { Span } from '../model/span';
 import type { Block } from '../ports';
-import type { Losses } from './notices';
 import type { RawTag } from './tags/sourceTags';
 
 /** From `start` up to but not including `end`, in bytes or in frames. */
@@ -17,6 +17,17 @@ export interface Gap {
 
 /** What a decoder gives. Its blocks may have any length. */
 export type Piece = Block | Gap;
+
+/** What a file holds, or should hold, that is not in the audio read from it. */
+export interface Losses {
+  /** The file ends before its own headers say that it should. */
+  isCutShort: boolean;
+  /** Where silence stands in for sound that could not be decoded. */
+  damage: Span[];
+  /** Bytes that are neither sound that was read, nor tags, nor padding. */
+  unreadBytes: number;
+  unreadTracks: number;
+}
 
 /** Decodable sound, from a whole file or from one of its tracks. */
 export interface SoundStream extends Pick<SourceInfo, 'codec' | 'sampleRate' | 'frames' | 'audioBytes'> {

@@ -3,8 +3,7 @@ import { resampledLength } from '../dsp/resampledLength';
 import { resampled } from '../dsp/resampler';
 import { sum } from '../dsp/statistics';
 import { MAX_BLOCK_FRAMES, type Block } from '../ports';
-import type { SoundStream } from './audioStream';
-import type { Losses } from './notices';
+import type { Losses, SoundStream } from './audioStream';
 import { blocksOf, framesOf, keepRanges, partOf } from './pieces';
 
 export interface MixedPart extends SoundStream {
@@ -28,7 +27,12 @@ function delayed(part: SoundStream, seconds: number): SoundStream {
 async function* fullBlocks(part: SoundStream, rate: number, from: number, losses: Losses): AsyncGenerator<Block, void> {
   // Two rates meet at each whole second, and the resampler needs a lead-in.
   const start = part.sampleRate === rate ? from : rate * Math.max(0, Math.floor(from / rate - 0.1));
-  const blocks = resampled(blocksOf(part, (start * part.sampleRate) / rate, losses), part.channels, part.sampleRate, rate);
+  const blocks = resampled(
+    blocksOf(part, (start * part.sampleRate) / rate, losses),
+    part.channels,
+    part.sampleRate,
+    rate,
+  );
   const buffers = Array.from({ length: part.channels }, () => new Float32Array(MAX_BLOCK_FRAMES));
   const reblocker = new Reblocker(buffers);
   for await (const block of keepRanges(blocks, [{ start: from, end: Infinity }], start)) yield* reblocker.push(block);

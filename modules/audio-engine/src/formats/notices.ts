@@ -1,20 +1,9 @@
-// What a file holds, or should hold, that is not in the audio read from it; and every sentence that says so.
+// Counts what a file loses on the way in, and has every sentence that says so.
 import type { SourceNotice } from '../model/source';
-import type { Span } from '../model/span';
 import { formatBytes, formatTime } from '../model/wording';
 import { describeStretches, MAX_STRETCHES } from '../model/stretches';
-import type { IndexRange } from './audioStream';
+import type { IndexRange, Losses } from './audioStream';
 import type { ByteReader } from './byteReader';
-
-export interface Losses {
-  /** The file ends before its own headers say that it should. */
-  isCutShort: boolean;
-  /** Where silence stands in for sound that could not be decoded. */
-  damage: Span[];
-  /** Bytes that are neither sound that was read, nor tags, nor padding. */
-  unreadBytes: number;
-  unreadTracks: number;
-}
 
 /** Fewer stray bytes than this are a writer's slip, and too few to hold a moment of sound. */
 const STRAY_BYTES = 256;
@@ -42,7 +31,10 @@ export function cutShortNotice(durationMs: number): SourceNotice {
   return { kind: 'cut-short', message, places: [] };
 }
 
-export function noticesOf({ isCutShort, damage, unreadBytes, unreadTracks }: Losses, durationMs: number): SourceNotice[] {
+export function noticesOf(
+  { isCutShort, damage, unreadBytes, unreadTracks }: Losses,
+  durationMs: number,
+): SourceNotice[] {
   const notices = isCutShort ? [cutShortNotice(durationMs)] : [];
   if (damage.length > 0) {
     const message = `This file is damaged ${describeStretches(damage)}. Silence stands in for what could not be read.`;
@@ -56,7 +48,8 @@ export function noticesOf({ isCutShort, damage, unreadBytes, unreadTracks }: Los
     notices.push({ kind: 'unread-data', message, places: [] });
   }
   if (unreadTracks > 0) {
-    const tracks = unreadTracks === 1 ? 'another sound track, which is' : `${unreadTracks} more sound tracks, which are`;
+    const tracks =
+      unreadTracks === 1 ? 'another sound track, which is' : `${unreadTracks} more sound tracks, which are`;
     const message = `This file has ${tracks} switched off or cannot be read. That sound is left out.`;
     notices.push({ kind: 'unread-track', message, places: [] });
   }

@@ -1,7 +1,6 @@
 import { MAX_BLOCK_FRAMES, type Block } from '../ports';
 import { extendStretches } from '../model/stretches';
-import type { Gap, IndexRange, Piece, SoundStream } from './audioStream';
-import type { Losses } from './notices';
+import type { Gap, IndexRange, Losses, Piece, SoundStream } from './audioStream';
 
 export function isGap(item: object): item is Gap {
   return 'isDamage' in item;

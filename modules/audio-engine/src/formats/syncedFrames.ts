@@ -1,10 +1,10 @@
 // MP3 and ADTS are rows of frames that each start with 0xFF, with nothing but their headers to find them by.
 import { mean } from '../dsp/statistics';
 import { MAX_BLOCK_FRAMES } from '../ports';
-import type { IndexRange } from './audioStream';
+import type { IndexRange, Losses } from './audioStream';
 import type { ByteReader } from './byteReader';
 import { codeAt } from './bytes';
-import { unreadBytesIn, type Losses } from './notices';
+import { unreadBytesIn } from './notices';
 import { SeekPoints, type PacketRun, type RunsFrom } from './packets';
 import { changesFormat } from './refusals';
 import { id3TagBytes } from './tags/id3';

@@ -52,4 +52,3 @@ export const EXPORT_FORMATS: Record<ExportFormat, ExportFormatSpec> = {
 export const MAX_WAV_BYTES = 2 ** 32 - 2 ** 20;
 
 export const RATE_CHOICES = ['keep', 44100, 48000] as const;
-export type RateChoice = (typeof RATE_CHOICES)[number];

@@ -5,8 +5,8 @@ import { EngineError } from '../../model/errors';
 import type { Piece } from '../audioStream';
 import type { PacketCodec } from '../packets';
 import { framesOf, keepRanges, partOf } from '../pieces';
-import { decodeAac, type AacConfig } from './aacConfig';
-import type { AacDecoding } from './aacDecoding';
+import type { AacConfig } from './aacConfig';
+import { decodeAac, type AacDecoding } from './aacDecoding';
 
 /** A packet overlaps the one before it. HE-AAC also waits for a header, which comes about twice a second. */
 const LEAD_IN_PACKETS = { plain: 2, sbr: 32 };

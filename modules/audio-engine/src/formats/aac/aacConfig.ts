@@ -1,7 +1,5 @@
-import type { Block } from '../../ports';
 import { BitReader } from '../bytes';
 import { unsupported } from '../refusals';
-import type { AacDecoding } from './aacDecoding';
 
 export interface AacConfig {
   /** The AudioSpecificConfig as the file has it. */
@@ -93,11 +91,4 @@ export function parseAacConfig(description: Uint8Array, packets: Uint8Array[], s
   };
 }
 
-/** Decoders differ on whether mono comes out as one channel or as two of the same. */
-export async function* decodeAac(
-  aac: AacDecoding,
-  config: AacConfig,
-  batches: AsyncIterable<Uint8Array[]>,
-): AsyncIterable<Block> {
-  for await (const [left, right = left] of aac(config, batches)) yield config.channels === 1 ? [left] : [left, right];
-}
+export { decodeAac } from './aacDecoding';

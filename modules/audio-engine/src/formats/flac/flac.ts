@@ -1,11 +1,11 @@
 import { FLAC } from 'mediabunny';
 
 import { clamp } from '../../dsp/level';
-import type { AudioStream, IndexRange, Piece } from '../audioStream';
+import type { AudioStream, IndexRange, Losses, Piece } from '../audioStream';
 import type { ByteReader } from '../byteReader';
 import { BitReader, viewOf } from '../bytes';
 import { libraryInput } from '../libraryInput';
-import { unreadBytesIn, type Losses } from '../notices';
+import { unreadBytesIn } from '../notices';
 import { SeekPoints } from '../packets';
 import { framesOf, keepRanges } from '../pieces';
 import { cutBeforeAudio } from '../refusals';

@@ -1,11 +1,11 @@
 import { OGG } from 'mediabunny';
 
 import { sum } from '../../dsp/statistics';
-import type { AudioStream, IndexRange } from '../audioStream';
+import type { AudioStream, IndexRange, Losses } from '../audioStream';
 import type { ByteReader } from '../byteReader';
 import { codeAt, joinBytes } from '../bytes';
 import { libraryInput } from '../libraryInput';
-import { unreadBytesIn, type Losses } from '../notices';
+import { unreadBytesIn } from '../notices';
 import { decodeRange, LEAST_PAUSE_SECONDS, SeekPoints, type PacketRun } from '../packets';
 import { cutBeforeAudio } from '../refusals';
 import { readLibraryTags } from '../tags/libraryTags';
@@ -26,7 +26,8 @@ async function readOpening(reader: ByteReader, body: IndexRange): Promise<Openin
   for await (const page of pagesIn(reader, body)) {
     headers ??= { head: page, lastHeader: page };
     if (headers.head.start !== body.start) throw new RangeError('The first Ogg page is damaged.');
-    if (page.serial !== headers.head.serial) otherTracks += Number(/^(OpusHead|\x01vorbis)/.test(codeAt(page.parts[0], 0, 8)));
+    if (page.serial !== headers.head.serial)
+      otherTracks += Number(/^(OpusHead|\x01vorbis)/.test(codeAt(page.parts[0], 0, 8)));
     else if (page.granule > 0) return { ...headers, firstSound: page, otherTracks };
     else if (page.granule === 0) headers.lastHeader = page;
   }
@@ -81,7 +82,8 @@ export async function openOggOpus(reader: ByteReader, body: IndexRange): Promise
 
   let last = firstSound;
   const tail = { start: Math.max(firstSound.end, body.end - 2 * LARGEST_PAGE_BYTES), end: body.end };
-  for await (const page of pagesIn(reader, tail)) if (page.serial === head.serial && page.granule > last.granule) last = page;
+  for await (const page of pagesIn(reader, tail))
+    if (page.serial === head.serial && page.granule > last.granule) last = page;
   return {
     format: 'opus',
     codec: 'opus',

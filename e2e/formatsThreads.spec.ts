@@ -8,7 +8,7 @@ import { chromiumView } from './support/chromiumView';
 import { startPhone } from './support/phoneHarness';
 import { webkitView } from './support/webkitView';
 
-test('a long MP3, a long FLAC and Opus measure as in Node, in Chromium and in WebKit', async ({ browser }) => {
+test('a long MP3, a long FLAC and Opus measure as in Node, in Chromium and in WebKit', async () => {
   const songs = [
     await generate('long.mp3 -compression_level 9', 95),
     await generate('long.flac', 40),
@@ -16,7 +16,7 @@ test('a long MP3, a long FLAC and Opus measure as in Node, in Chromium and in We
   ];
   const node = createNodeEngine();
   const expected = await Promise.all(songs.map((song) => node.measure(song, {})));
-  for (const phone of [startPhone(chromiumView(browser), { os: 'android' }), startPhone(webkitView, { os: 'ios' })]) {
+  for (const phone of [startPhone(chromiumView(), { os: 'android' }), startPhone(webkitView, { os: 'ios' })]) {
     try {
       for (const [index, song] of songs.entries()) {
         phone.put(song, `data/song${index}`);
