@@ -2,10 +2,13 @@ import type { Levels } from './aacAllowance';
 import { finiteOrNull, gainToDb } from '../dsp/level';
 import { LoudnessMeter } from '../dsp/loudness';
 import { TruePeakMeter } from '../dsp/truePeak';
-import { BATCH_PACKETS, decodeAac, parseAacConfig } from '../formats/aac/aacConfig';
-import type { AacDecoding } from '../formats/aac/aacDecoding';
+import { parseAacConfig } from '../formats/aac/aacConfig';
+import { decodeAac, type AacDecoding } from '../formats/aac/aacDecoding';
 import { keepRanges } from '../formats/pieces';
 import { EngineError } from '../model/errors';
+
+/** Few, since the encoders wait while this thread decodes. */
+const BATCH_PACKETS = 8;
 
 /** The levels that a player will get from these packets. They take in the padding at the end. */
 export async function meterAac(

@@ -1,6 +1,14 @@
 import type { Content, TrackReport } from './analysis';
 import type { EncodeRequest, EncodeResult, Measurement, MeasureOptions } from './export';
-import type { Excerpt, ExcerptRequest, PlayableCopy, PlayableCopyRequest, RenderRequest, RenderResult } from './render';
+import type {
+  Excerpt,
+  ExcerptRequest,
+  PlayableCopy,
+  PlayableCopyRequest,
+  RenderRequest,
+  RenderResult,
+  Round,
+} from './render';
 import type { SourceInfo } from './source';
 
 export type JobStage = 'analyzing' | 'tuning' | 'rendering' | 'encoding' | 'verifying' | 'copying';
@@ -10,7 +18,7 @@ export interface JobProgress {
   /** Of this stage, 0 to 1. */
   fraction: number;
   /** The loudness solve's finished rounds so far. */
-  rounds?: { lufs: number | null; truePeakDbtp: number | null }[];
+  rounds?: Round[];
 }
 
 export interface JobOptions {

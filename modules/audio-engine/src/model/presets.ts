@@ -116,7 +116,3 @@ export const PRESETS: Record<PresetId, Preset> = {
 export function presetControls(id: PresetId, content: Content): ChainControls {
   return { ...PRESETS[id].base, ...(content === 'speech' && PRESETS[id].forSpeech) };
 }
-
-export function isPresetId(id: string): id is PresetId {
-  return (PRESET_IDS as readonly string[]).includes(id);
-}

@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import type { TrackProfile } from './analysis';
 import type { ChainControls, ControlId } from './controls';
-import type { JobProgress } from './engine';
 import type { Recipe, StageId } from './recipe';
 import { trackReportSchema } from './report';
 import type { Series } from './shapes';
@@ -30,7 +29,7 @@ export interface MasterRequest extends Omit<Recipe, 'content'> {
 }
 
 /** What one render of the loudness solve measured. */
-export type Round = NonNullable<JobProgress['rounds']>[number];
+export type Round = Pick<MasterFigures, 'lufs' | 'truePeakDbtp'>;
 
 /** How the loudness solve ended. */
 const masterFiguresSchema = z.object({
