@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { useSize } from '@/src/hooks/useSize';
 import { SOFT_SHADOW, TOUCH_SIZE } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 import { clamp } from 'audio-engine';
@@ -19,7 +20,8 @@ interface SliderProps extends ViewProps {
 
 export function Slider({ position, disabled, onDrag, onRelease, ...view }: SliderProps): ReactElement {
   const palette = usePalette();
-  const [travel, setTravel] = useState(1);
+  const [{ width }, onLayout] = useSize();
+  const travel = Math.max(1, width - THUMB_SIZE);
   const positionAt = (x: number): number => clamp((x - THUMB_SIZE / 2) / travel, 0, 1);
 
   // Only a sideways move takes hold, so that scrolling the list never changes a value.
@@ -44,7 +46,7 @@ export function Slider({ position, disabled, onDrag, onRelease, ...view }: Slide
         collapsable={false}
         aria-disabled={disabled}
         style={[styles.target, disabled && styles.disabled]}
-        onLayout={({ nativeEvent }) => setTravel(nativeEvent.layout.width - THUMB_SIZE)}
+        onLayout={onLayout}
       >
         <View style={[styles.track, { backgroundColor: palette.hairline }]}>
           <View style={[styles.track, { width: THUMB_SIZE / 2 + position * travel, backgroundColor: palette.blue }]} />

@@ -23,13 +23,14 @@ import {
 
 import { Disclosure, Fact, FactRow } from './Disclosure';
 
-const BADGES: Record<Severity | IssueOutcome | 'created', { tone: Tone; text: string }> = {
+const BADGES: Record<Severity | IssueOutcome | 'worse' | 'created', { tone: Tone; text: string }> = {
   high: { tone: 'fail', text: 'High' },
   medium: { tone: 'warn', text: 'Medium' },
   low: { tone: 'quiet', text: 'Low' },
   fixed: { tone: 'pass', text: 'Fixed' },
   improved: { tone: 'info', text: 'Improved' },
   unchanged: { tone: 'quiet', text: 'Unchanged' },
+  worse: { tone: 'warn', text: 'Worse' },
   created: { tone: 'warn', text: 'New' },
 };
 
@@ -108,7 +109,7 @@ function Details({ card, shown, onShow }: IssueCardProps & { shown: Issue }): Re
 }
 
 export function IssueCard({ card, shown, onShow }: IssueCardProps): ReactElement {
-  const { issue, outcome, isCreated } = card;
+  const { issue, outcome, isCreated, isWorse } = card;
   const { name, color, symbol } = ISSUE_STYLES[issue.type];
   const count = markedIssues(card).length;
   const where = count > 1 ? `${count} places` : timeRange(issue);
@@ -121,7 +122,7 @@ export function IssueCard({ card, shown, onShow }: IssueCardProps): ReactElement
       color={color}
       title={issue.title}
       detail={what ? `${what} · ${where}` : where}
-      badge={<Badge {...BADGES[isCreated ? 'created' : (outcome ?? issue.severity)]} />}
+      badge={<Badge {...BADGES[isCreated ? 'created' : isWorse ? 'worse' : (outcome ?? issue.severity)]} />}
       open={shown !== null}
       onToggle={() => onShow(shown ? null : issue)}
     >

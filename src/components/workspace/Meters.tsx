@@ -141,6 +141,7 @@ interface MetersProps {
 /** The four meters in one row, words over figures. Each opens to its scale and what it means. */
 export function Meters({ report, after, withScales }: MetersProps): ReactElement {
   const [open, setOpen] = useState<Meter | null>(null);
+  const isLargeText = useIsLargeText();
   const readingsOf = (meter: Meter): Readings => ({
     meter,
     before: report.analysis[meter.id],
@@ -149,7 +150,7 @@ export function Meters({ report, after, withScales }: MetersProps): ReactElement
   });
   return (
     <View>
-      <View style={styles.row}>
+      <View style={[styles.row, isLargeText && styles.wrapped]}>
         {METERS.map((meter) => (
           <Cell
             key={meter.id}
@@ -168,9 +169,10 @@ export function Meters({ report, after, withScales }: MetersProps): ReactElement
 const CELL_PADDING = 5;
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -CELL_PADDING },
-  cell: { width: '25%', borderRadius: GROUP_RADIUS, paddingLeft: CELL_PADDING, paddingVertical: 4 },
+  row: { flexDirection: 'row', marginHorizontal: -CELL_PADDING },
+  wrapped: { flexWrap: 'wrap' },
+  cell: { flexBasis: 0, flexGrow: 1, borderRadius: GROUP_RADIUS, paddingLeft: CELL_PADDING, paddingVertical: 4 },
   scale: { marginTop: 'auto', paddingTop: 2, paddingRight: 14 },
-  half: { width: '50%' },
+  half: { flexBasis: '40%' },
   explanation: { borderRadius: GROUP_RADIUS, padding: 12, gap: 10, marginTop: 6 },
 });

@@ -26,7 +26,7 @@ export function Verdict({ projectId, report: { content, guesses }, diagnosis }: 
   const correction = `It’s ${OTHER[content]}`;
   return (
     <View style={useIsLargeText() ? styles.stacked : styles.beside}>
-      <Label look="strong" role="heading" testID="verdict" style={styles.verdict}>
+      <Label look="strong" role="heading" aria-live="polite" testID="verdict" style={styles.verdict}>
         {diagnosis.verdict}
       </Label>
       {diagnosis.canMaster && (

@@ -109,11 +109,14 @@ test('where Auto Wash finds little to do, the preset that it names is one tap aw
   expect(screen.queryByText(/found little/)).toBeNull();
 });
 
-test('a fault that the settings made has a card', async () => {
-  amend('render', ({ after }) => ({ after: { ...after, issues: found({ kind: 'presence', excess: 8, band: BAND }) } }));
+test('a fault that the settings made has a card, and one that they worsened says so', async () => {
+  amend('render', ({ after }) => ({
+    after: { ...after, issues: found({ kind: 'presence', excess: 8, band: BAND }), remeasured: { mud: 9 } },
+  }));
   await open();
   await press('Deep Clean', 'radio');
   expect(await screen.findByTestId('issue-harshness', {}, PATIENT)).toHaveTextContent(/From these settings.*New/);
+  expect(card('mud').getByText('Worse')).toBeOnTheScreen();
 });
 
 test('a notice and a guess are shown, and small findings share a card that goes to each', async () => {
