@@ -1,10 +1,11 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { undoPreset } from '@/src/actions/wash';
 import { Button } from '@/src/components/common/Button';
 import { Callout } from '@/src/components/common/Callout';
 import { Label } from '@/src/components/common/Label';
+import { PinnedNotes } from '@/src/components/common/PinnedNotes';
 import { useProjectJobKind } from '@/src/hooks/useProject';
 import { GUTTER } from '@/src/theme/measures';
 import { PRESETS } from 'audio-engine';
@@ -12,15 +13,6 @@ import { PRESETS } from 'audio-engine';
 import { JobProgressLine } from './JobProgressLine';
 import { useOpenProject, useShortfall } from './OpenProject';
 import { ProjectError } from './ProjectError';
-
-/** Scrolls where it would crowd out the rest of the window. */
-function Message({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <ScrollView style={[styles.message, { maxHeight: Math.max(150, useWindowDimensions().height * 0.28) }]}>
-      {children}
-    </ScrollView>
-  );
-}
 
 interface StatusStripProps {
   /** The controls are showing, and not the diagnosis, which has a missed target under its verdict. */
@@ -35,9 +27,9 @@ export function StatusStrip({ forControls }: StatusStripProps): ReactElement {
   const [dismissed, setDismissed] = useState<string>();
   if (project.errorMessage !== null)
     return (
-      <Message>
+      <PinnedNotes style={styles.message}>
         <ProjectError />
-      </Message>
+      </PinnedNotes>
     );
   if (isBusy)
     return (
@@ -49,9 +41,9 @@ export function StatusStrip({ forControls }: StatusStripProps): ReactElement {
   return (
     <>
       {forControls && shortfall && shortfall !== dismissed && (
-        <Message>
+        <PinnedNotes style={styles.message}>
           <Callout tone="warn" message={shortfall} onDismiss={() => setDismissed(shortfall)} />
-        </Message>
+        </PinnedNotes>
       )}
       {handSet && (
         <View style={styles.line}>
@@ -66,7 +58,7 @@ export function StatusStrip({ forControls }: StatusStripProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  message: { flexGrow: 0, marginHorizontal: GUTTER, marginVertical: 4 },
+  message: { marginHorizontal: GUTTER, marginVertical: 4 },
   line: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: GUTTER / 2 },
   words: { flex: 1 },
 });
