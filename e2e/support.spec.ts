@@ -31,6 +31,11 @@ async function send(page, message) {
   await button(page, 'Send report').click();
 }
 
+async function sharedText(page, buttonName) {
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, buttonName).click()]);
+  return readFileSync(await download.path(), 'utf8');
+}
+
 test('acceptance 11: with default settings, a support report has no audio attachment', async ({ page, endpoint }) => {
   await addProject(page, await shortTrack('Secret song.wav'));
   await openSupport(page);
@@ -154,13 +159,13 @@ test('"Check audio engine" verifies each format, leaves no file, and goes with a
   });
 });
 
-test('with no endpoint, nothing is sent and the screen says so', async ({ page }) => {
+test('with no endpoint, nothing is sent and the report can be shared as text', async ({ page }) => {
   const posts = [];
   page.on('request', (request) => request.method() === 'POST' && posts.push(request.url()));
   await page.goto('/support');
-  await expect(page.getByText('nothing can be sent')).toBeVisible();
+  await expect(page.getByText('sends nothing itself')).toBeVisible();
   await page.evaluate(() => window.reportError(new Error('Unreported')));
-  await messageBox(page).fill('Hello');
-  await expect(button(page, 'Send report')).toBeDisabled();
+  await messageBox(page).fill('Hello 🎧');
+  expect(await sharedText(page, 'Share report')).toMatch(/^Hello 🎧\n\nAudio Cleanup Mastering \d/);
   expect(posts).toEqual([]);
 });

@@ -1,10 +1,9 @@
-import { newReport, reportQueue } from '@/src/reports/appReports';
-import { MAX_ATTACHMENT_BYTES } from '@/src/reports/report';
+import { deviceInfo, newReport, reportQueue } from '@/src/reports/appReports';
+import { MAX_ATTACHMENT_BYTES, reportText, type SupportDetails } from '@/src/reports/report';
+import { shareText } from '@/src/reports/shareText';
 import { deviceFiles } from '@/src/storage/files/deviceFiles';
 import type { Project } from '@/src/storage/records';
 import { formatBytes } from 'audio-engine';
-
-import { latestEngineCheck } from './checkEngine';
 
 /** The size of a project's audio, for the user to confirm. Rejects where it is too large to attach. */
 export async function attachmentSize({ sourceUri }: Project): Promise<number> {
@@ -15,16 +14,13 @@ export async function attachmentSize({ sourceUri }: Project): Promise<number> {
   );
 }
 
-interface SupportRequest {
-  message: string;
-  withEngineCheck: boolean;
-  confirmedAudio: Project | null;
-}
-
 /** Stores the report, so that no failure to send can lose it, and resolves with its id. */
-export async function saveSupportReport({ message, withEngineCheck, confirmedAudio }: SupportRequest): Promise<string> {
-  const engineCheck = withEngineCheck ? latestEngineCheck() : null;
-  const report = newReport('support', { message, engineCheck }, confirmedAudio?.sourceUri);
+export async function saveSupportReport(details: SupportDetails, confirmedAudio: Project | null): Promise<string> {
+  const report = newReport('support', details, confirmedAudio?.sourceUri);
   await reportQueue.add(report);
   return report.id;
+}
+
+export function shareReport(title: string, details: SupportDetails): Promise<void> {
+  return shareText(title, reportText(deviceInfo, details));
 }

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import * as Device from 'expo-device';
 import { getNetworkStateAsync } from 'expo-network';
 
+import { store } from '@/src/state/store';
 import { deviceFiles } from '@/src/storage/files/deviceFiles';
 import { newId } from '@/src/storage/paths';
 import type { QueuedReport } from '@/src/storage/records';
@@ -36,6 +37,7 @@ export const reportQueue = new ReportQueue({
   // Only a definite "no" holds a report back: a send that fails is kept anyway.
   isOnline: async () => canSendReports && (await getNetworkStateAsync().catch(() => null))?.isConnected !== false,
   consent: readSettings,
+  hasAudio: (audioUri) => store.getState().library.projects?.some(({ sourceUri }) => sourceUri === audioUri) ?? true,
 });
 
 export function newReport(

@@ -26,6 +26,16 @@ export interface SupportDetails {
   engineCheck: CheckLine[] | null;
 }
 
+/** A report for a person to read, where it goes by the share sheet and not to the endpoint. */
+export function reportText(
+  { appVersion, system, model }: DeviceInfo,
+  { message, engineCheck }: SupportDetails,
+): string {
+  const device = `Audio Cleanup Mastering ${appVersion}\n${model}, ${system}`;
+  const lines = engineCheck?.map(({ label, value, detail }) => `${label}: ${value}${detail ? `. ${detail}` : ''}`);
+  return [message, device, lines?.join('\n')].filter(Boolean).join('\n\n');
+}
+
 export interface CrashDetails {
   errorType: string;
   errorCode: string | null;

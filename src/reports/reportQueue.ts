@@ -20,16 +20,22 @@ export interface QueueParts {
   courier: Courier;
   isOnline(): Promise<boolean>;
   consent(): Promise<Pick<Settings, 'crashReports' | 'includeAudioInSupport'>>;
+  /** Whether a project still holds this audio. */
+  hasAudio(audioUri: string): boolean;
 }
 
 export interface QueueState {
   waiting: QueuedReport[];
   sendingId: string | null;
+  /** What the endpoint has taken since the app was opened. */
+  sentIds: string[];
+  /** As of the last try to send. */
+  isOnline: boolean;
 }
 
 /** Keeps each report until the endpoint has taken it, and sends only what the user still allows. */
 export class ReportQueue {
-  state: QueueState = { waiting: [], sendingId: null };
+  state: QueueState = { waiting: [], sendingId: null, sentIds: [], isOnline: true };
 
   private readonly listeners = new Set<() => void>();
   /** Edits have a lock of their own, so that a slow upload never holds up saving or withdrawing a report. */
@@ -64,16 +70,22 @@ export class ReportQueue {
     return this.edit(() => this.withdraw(id));
   }
 
-  /** Drops the crash reports and the audio that the settings no longer allow, even in mid-upload. */
+  dropAudio(id: string): Promise<void> {
+    return this.edit(async (waiting) => {
+      const report = waiting.find((other) => other.id === id);
+      if (report) await this.withdrawAudio(report);
+    });
+  }
+
+  /** Drops the crash reports and the audio that the user no longer allows, or has deleted, even in mid-upload. */
   applyConsent(): Promise<void> {
     return this.edit(async (waiting) => {
       const { crashReports, includeAudioInSupport } = await this.parts.consent();
       for (const report of waiting) {
-        if (report.kind === 'crash' && !crashReports) await this.withdraw(report.id);
-        if (report.audioUri !== null && !includeAudioInSupport) {
-          this.abort(report.id);
-          await this.parts.store.save({ ...report, audioUri: null });
-        }
+        const { id, kind, audioUri } = report;
+        if (kind === 'crash' && !crashReports) await this.withdraw(id);
+        if (audioUri !== null && !(includeAudioInSupport && this.parts.hasAudio(audioUri)))
+          await this.withdrawAudio(report);
       }
     });
   }
@@ -84,15 +96,14 @@ export class ReportQueue {
     for (const { id } of this.state.waiting.filter(isRetriedUnasked)) await this.send(id);
   }
 
-  /** Tries one report now, and says whether it has left the queue. */
-  send(id: string): Promise<boolean> {
+  /** Tries one report, as soon as no other is being sent. */
+  send(id: string): Promise<void> {
     return this.sending.runExclusive(async () => {
-      const isOnline = await this.parts.isOnline();
+      this.publish({ isOnline: await this.parts.isOnline() });
       await this.applyConsent();
       const report = this.state.waiting.find((waiting) => waiting.id === id);
-      if (report && isOnline) await this.deliver(report);
+      if (report && this.state.isOnline) await this.deliver(report);
       this.scheduleRetry();
-      return !this.state.waiting.some((waiting) => waiting.id === id);
     });
   }
 
@@ -101,6 +112,7 @@ export class ReportQueue {
     this.publish({ sendingId: report.id });
     try {
       const delivery = await this.parts.courier(report, this.upload.signal);
+      if (delivery === 'sent') this.publish({ sentIds: [...this.state.sentIds, report.id] });
       await this.edit(async (waiting) => {
         // Read again, since the report may have been withdrawn or stripped of its audio meanwhile.
         const current = waiting.find(({ id }) => id === report.id);
@@ -127,6 +139,11 @@ export class ReportQueue {
   private withdraw(id: string): Promise<void> {
     this.abort(id);
     return this.parts.store.remove(id);
+  }
+
+  private withdrawAudio(report: QueuedReport): Promise<void> {
+    this.abort(report.id);
+    return this.parts.store.save({ ...report, audioUri: null });
   }
 
   private abort(id: string): void {

@@ -32,11 +32,12 @@ export function startReports(): void {
   if (isStarted) return;
   isStarted = true;
 
-  let { settings } = store.getState().library;
+  let { library } = store.getState();
   store.subscribe(() => {
-    const before = settings;
-    ({ settings } = store.getState().library);
-    if (settings !== before) reportQueue.applyConsent().catch(ignore);
+    const before = library;
+    ({ library } = store.getState());
+    if (library.settings !== before.settings || library.projects?.length !== before.projects?.length)
+      reportQueue.applyConsent().catch(ignore);
   });
   addNetworkStateListener(({ isConnected }) => {
     if (isConnected) reportQueue.flush().catch(ignore);

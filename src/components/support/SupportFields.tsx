@@ -8,11 +8,13 @@ import { InsetGroup } from '@/src/components/common/InsetGroup';
 import { InsetRow } from '@/src/components/common/InsetRow';
 import { SwitchRow } from '@/src/components/common/SwitchRow';
 import { TextField } from '@/src/components/common/TextField';
-import { deviceInfo } from '@/src/reports/appReports';
+import { canSendReports, deviceInfo } from '@/src/reports/appReports';
 import type { Project } from '@/src/storage/records';
 import { dayAndTime } from '@/src/utils/dayAndTime';
 
 import type { SupportFormValues } from './supportForm';
+
+const NO_AUDIO = `No audio is sent.${canSendReports ? ' To attach some, first allow it in Settings.' : ''}`;
 
 interface SupportFieldsProps {
   control: Control<SupportFormValues>;
@@ -38,10 +40,7 @@ export function SupportFields({ control, offered }: SupportFieldsProps): ReactEl
           onChangeText={message.field.onChange}
         />
       </InsetGroup>
-      <InsetGroup
-        title="Sent with it"
-        footnote={offered ? null : 'No audio is sent. To attach some, first allow it in Settings.'}
-      >
+      <InsetGroup title="Sent with it" footnote={offered ? null : NO_AUDIO}>
         <InsetRow title="App version" value={deviceInfo.appVersion} />
         <InsetRow title="System" value={deviceInfo.system} />
         <InsetRow title="Device" value={deviceInfo.model} />

@@ -3,7 +3,8 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { attachmentSize, saveSupportReport } from '@/src/actions/support';
+import { latestEngineCheck } from '@/src/actions/checkEngine';
+import { attachmentSize, saveSupportReport, shareReport } from '@/src/actions/support';
 import { Button } from '@/src/components/common/Button';
 import { Callout } from '@/src/components/common/Callout';
 import { ConfirmDialog } from '@/src/components/common/ConfirmDialog';
@@ -13,6 +14,7 @@ import { ScrollColumn } from '@/src/components/common/ScrollColumn';
 import { useAttempt } from '@/src/hooks/useAttempt';
 import { useProjects, useSettings } from '@/src/hooks/useLibrary';
 import { canSendReports } from '@/src/reports/appReports';
+import type { SupportDetails } from '@/src/reports/report';
 import type { Project } from '@/src/storage/records';
 import { formatBytes } from 'audio-engine';
 
@@ -29,7 +31,7 @@ let draft = '';
 
 export function SupportScreen(): ReactElement {
   const projects = useProjects() ?? [];
-  const offered = useSettings().includeAudioInSupport ? projects.slice(0, OFFERED_PROJECTS) : null;
+  const offered = useSettings().includeAudioInSupport && canSendReports ? projects.slice(0, OFFERED_PROJECTS) : null;
   const blank: SupportFormValues = { message: '', withEngineCheck: true, projectId: null };
   const { control, handleSubmit, getValues, reset } = useForm<SupportFormValues>({
     resolver: zodResolver(supportFormSchema),
@@ -41,15 +43,21 @@ export function SupportScreen(): ReactElement {
 
   useEffect(() => () => void (draft = getValues('message')), [getValues]);
 
-  async function submit(confirmedAudio: Project | null): Promise<void> {
+  function details(): SupportDetails {
     const { message, withEngineCheck } = getValues();
-    const id = await saveSupportReport({ message: message.trim(), withEngineCheck, confirmedAudio });
+    return { message: message.trim(), engineCheck: withEngineCheck ? latestEngineCheck() : null };
+  }
+
+  async function submit(confirmedAudio: Project | null): Promise<void> {
+    const id = await saveSupportReport(details(), confirmedAudio);
     reset(blank);
     sending.send(id);
   }
 
   const ask = handleSubmit(({ projectId }) => {
     Keyboard.dismiss();
+    // The form keeps its text, since the share sheet does not say whether it went.
+    if (!canSendReports) return saving.run(() => shareReport('Support report', details()));
     const project = offered?.find(({ id }) => id === projectId);
     saving.run(async () => (project ? setQuestion({ project, bytes: await attachmentSize(project) }) : submit(null)));
   });
@@ -58,7 +66,10 @@ export function SupportScreen(): ReactElement {
     <Screen title="Support report" grouped>
       <ScrollColumn>
         {!canSendReports && (
-          <Callout tone="info" message="This copy of the app has no address for reports, so nothing can be sent." />
+          <Callout
+            tone="info"
+            message="This copy of the app has no address for reports, so it sends nothing itself. You can share yours as text, such as by email."
+          />
         )}
         <WaitingReports sending={sending} />
         <SupportFields control={control} offered={offered} />
@@ -66,9 +77,8 @@ export function SupportScreen(): ReactElement {
       <FooterBar>
         {saving.error ? <Callout tone="fail" message={saving.error} /> : sending.note && <Callout {...sending.note} />}
         <Button
-          title="Send report"
+          title={canSendReports ? 'Send report' : 'Share report'}
           kind="filled"
-          disabled={!canSendReports}
           busy={saving.busy}
           onPress={() => void ask()}
         />

@@ -7,17 +7,18 @@ import { ConfirmDialog } from '@/src/components/common/ConfirmDialog';
 import { InsetGroup } from '@/src/components/common/InsetGroup';
 import { Label } from '@/src/components/common/Label';
 import type { SupportDetails } from '@/src/reports/report';
+import type { QueuedReport } from '@/src/storage/records';
 import { GUTTER } from '@/src/theme/measures';
 import { dayAndTime } from '@/src/utils/dayAndTime';
 
 import type { Sending } from './useSending';
 
-const REASONS = {
-  sending: 'Sending…',
-  offline: 'It will be sent when you are online.',
-  unreachable: 'The server could not be reached. The app will try again.',
-  refused: 'The server refused it.',
-};
+function whyWaiting({ id, failure }: QueuedReport, { sendingId, isOnline }: Sending): string {
+  if (id === sendingId) return 'Sending…';
+  if (failure === 'refused') return 'The server refused it.';
+  if (!isOnline) return 'It will be sent when you are online.';
+  return failure === 'unreachable' ? 'The server could not be reached. The app will try again.' : 'Waiting its turn.';
+}
 
 /** The support reports that have not gone yet. */
 export function WaitingReports({ sending }: { sending: Sending }): ReactElement | null {
@@ -28,18 +29,22 @@ export function WaitingReports({ sending }: { sending: Sending }): ReactElement 
   return (
     <>
       <InsetGroup title="Not sent yet">
-        {reports.map(({ id, body, createdAt, audioUri, failure }) => {
+        {reports.map((report) => {
+          const { id, body, createdAt, audioUri, failure } = report;
           const isSending = id === sending.sendingId;
           return (
             <View key={id} testID="waiting-report" style={styles.report}>
               <Label numberOfLines={2}>{(JSON.parse(body) as SupportDetails).message}</Label>
               <Label look="secondary" color="mutedInk" style={styles.facts}>
                 {`${dayAndTime(createdAt)}${audioUri === null ? '' : ' · with audio'}\n`}
-                {REASONS[isSending ? 'sending' : (failure ?? 'offline')]}
+                {whyWaiting(report, sending)}
               </Label>
               <ButtonRow>
                 <Button title="Delete" onPress={() => setDoomedId(id)} />
                 <Button title="Retry" busy={isSending} onPress={() => sending.send(id)} />
+                {failure !== null && audioUri !== null && (
+                  <Button title="Send without audio" onPress={() => sending.sendWithoutAudio(id)} />
+                )}
               </ButtonRow>
             </View>
           );

@@ -14,6 +14,7 @@ export interface Sending extends QueueState {
   /** What became of the report that the user last sent or retried. */
   note: Note | null;
   send(id: string): void;
+  sendWithoutAudio(id: string): void;
   discard(id: string): void;
 }
 
@@ -31,12 +32,15 @@ export function useSending(): Sending {
     work.catch((error: unknown) => setFailure({ tone: 'fail', message: messageOf(error) }));
   }
 
-  // Read from the queue, so that the note follows a report that goes later by itself.
-  const outcome = queue.waiting.some(({ id }) => id === tried) ? KEPT : SENT;
+  const send = (id: string): Promise<void> => reportQueue.send(id).then(() => setTried(id));
+
+  // Read from the queue, so that the note follows a report that goes later by itself, or is deleted.
+  const kept = queue.waiting.some(({ id }) => id === tried) ? KEPT : null;
   return {
     ...queue,
-    note: failure ?? (tried === null ? null : outcome),
-    send: (id) => begin(reportQueue.send(id).then(() => setTried(id))),
+    note: failure ?? (tried !== null && queue.sentIds.includes(tried) ? SENT : kept),
+    send: (id) => begin(send(id)),
+    sendWithoutAudio: (id) => begin(reportQueue.dropAudio(id).then(() => send(id))),
     discard: (id) => begin(reportQueue.discard(id)),
   };
 }

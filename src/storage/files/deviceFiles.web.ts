@@ -84,8 +84,7 @@ async function adopt(incoming: IncomingFile, path: AppPath): Promise<void> {
   void navigator.storage.persist();
 }
 
-async function download(path: AppPath, mimeType: string): Promise<void> {
-  const file = await fileAt(path);
+export function download(file: File, mimeType: string): void {
   const href = URL.createObjectURL(new Blob([file], { type: mimeType }));
   Object.assign(document.createElement('a'), { href, download: file.name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_MS);
@@ -114,5 +113,5 @@ export const deviceFiles: AppFiles = {
     const uri = URL.createObjectURL(await fileAt(path));
     return { uri, release: () => URL.revokeObjectURL(uri) };
   },
-  share: download,
+  share: async (path, mimeType) => download(await fileAt(path), mimeType),
 };
