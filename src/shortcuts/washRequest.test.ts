@@ -16,6 +16,10 @@ test('a link gives its file, preset and format, and nothing else', () => {
   assert.deepEqual(read('file=a.wav'), { file: 'a.wav' });
 });
 
+test('an empty preset or format means the default', () => {
+  assert.deepEqual(read('file=a.wav&preset=&format='), { file: 'a.wav' });
+});
+
 test('odd names stay as they are, decoded once', () => {
   for (const file of ['R&B 100% #1?.wav', 'a..b.wav', '%2E%2E%2Fx.wav', `"it's" <b>歌🎧.m4a`]) {
     assert.equal(read(`file=${encodeURIComponent(file)}`).file, file);

@@ -23,7 +23,9 @@ export function queryOf(link: string): URLSearchParams {
 }
 
 export function readWashRequest(query: URLSearchParams): WashRequest {
-  const request = requestSchema.safeParse(Object.fromEntries(query));
+  // A variable that was left unset in Shortcuts arrives as an empty value.
+  const given = [...query].filter(([, value]) => value !== '');
+  const request = requestSchema.safeParse(Object.fromEntries(given));
   if (!request.success) throw new ShortcutError('bad-link', request.error.issues[0].message);
   return request.data;
 }
