@@ -11,7 +11,7 @@ import { pathToFileURL } from 'node:url';
 import { scratchFolder } from '@/corpus/support/recordings';
 
 import { chromiumLaunch } from './chromium';
-import { peakBytesBelow, type OpenView, type PageView } from './phoneHarness';
+import { processesBelow, type OpenView, type PageView } from './phoneHarness';
 
 function launch(flags: string[], onEvent: (method: string, params: any) => void) {
   const { executablePath, args } = chromiumLaunch;
@@ -87,7 +87,7 @@ export function chromiumView(prelude = ''): (...args: Parameters<OpenView>) => P
     return {
       evaluate,
       injectJavaScript: (script) => void evaluate(script),
-      peakBytes: () => peakBytesBelow(browser.pid, '--type=renderer'),
+      processes: () => processesBelow(browser.pid, '--type=renderer'),
       close: browser.close,
     };
   };

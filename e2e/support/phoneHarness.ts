@@ -1,6 +1,6 @@
 // The phone path on Linux: the app's real bridge code in Node, and the real engine page in a browser.
 import { execFileSync } from 'node:child_process';
-import { copyFileSync, mkdirSync, readFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -12,24 +12,23 @@ import { loadPhoneApp } from '@/src/testing/phone/loadPhoneApp';
 /** A stand-in for react-native-webview: scripts in, strings out. */
 export interface PageView {
   injectJavaScript(script: string): void;
-  /** The most memory that the page's process has held. */
-  peakBytes(): number;
+  /** The ids of the processes that run pages. The largest holds this one and its workers. */
+  processes(): string[];
   close(): Promise<void>;
 }
 
 export type OpenView = (settings: PageSettings, onMessage: (text: string) => void) => Promise<PageView>;
 
-/** The highest resident size among the processes below `root` whose command holds `mark`. */
-export function peakBytesBelow(root: number, mark: string): number {
+/** The ids of the processes below `root` whose command holds `mark`. */
+export function processesBelow(root: number, mark: string): string[] {
   const rows = execFileSync('ps', ['-eww', '-o', 'pid=,ppid=,args='], { encoding: 'utf8' })
     .split('\n')
     .map((line) => line.trim().split(/\s+/));
   const below = (parent: string): string[][] =>
     rows.filter((row) => row[1] === parent).flatMap((row) => [row, ...below(row[0])]);
-  const peaksKib = below(String(root))
+  return below(String(root))
     .filter((row) => row.join(' ').includes(mark))
-    .map(([id]) => Number(/VmHWM:\s*(\d+)/.exec(readFileSync(`/proc/${id}/status`, 'utf8'))![1]));
-  return 1024 * Math.max(...peaksKib);
+    .map(([id]) => id);
 }
 
 export interface PhoneOptions {
@@ -73,7 +72,7 @@ export function startPhone(openView: OpenView, { os = 'ios', mbPerSecond }: Phon
     ...app,
     diskPath,
     pagesOpened: (): number => views.length,
-    pagePeakBytes: async (): Promise<number> => (await views.at(-1)!).peakBytes(),
+    pageProcesses: async (): Promise<string[]> => (await views.at(-1)!).processes(),
     put(file: string, path: string): void {
       mkdirSync(dirname(diskPath(path)), { recursive: true });
       copyFileSync(file, diskPath(path));

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { scratchFolder } from '@/corpus/support/recordings';
-import { profileOf, recipeFor, verifyExport, type AudioEngine, type ExportFormat } from 'audio-engine';
+import { exportAndVerify, profileOf, recipeFor, type AudioEngine, type ExportFormat } from 'audio-engine';
 import { createNodeEngine } from 'audio-engine/node/nodeEngine';
 
 const metadata = { title: '夜の歌 </script> 🎧', artist: 'A "quoted"\u2028name', explicit: false, aiNote: '' };
@@ -22,10 +22,8 @@ export async function washJob(
 ) {
   const master = await tune(engine, source);
   if (after) await engine.render(source, { ...master, output: after });
-  const { plan } = await engine.encode(source, { ...master, format, rate: 'keep', stereo: false, metadata, output });
-  const { ceilingDbtp, targetLufs } = master.controls;
-  const request = { sourceFile: source, source: master.profile.source, plan, ceilingDbtp, targetLufs, metadata };
-  return verifyExport(engine, output, request);
+  const request = { ...master, format, rate: 'keep', stereo: false, metadata, output } as const;
+  return (await exportAndVerify(engine, source, request)).verification;
 }
 
 /** The bytes that the same job writes in Node. */

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
-import { peakBytesBelow, type OpenView } from './phoneHarness';
+import { processesBelow, type OpenView } from './phoneHarness';
 
 /** The engine page in WebKitGTK, which shares its JavaScript engine with iOS. Needs xvfb, gjs and WebKit2 4.1. */
 export const webkitView: OpenView = async ({ source }, onMessage) => {
@@ -21,7 +21,7 @@ export const webkitView: OpenView = async ({ source }, onMessage) => {
   post(source.html);
   return {
     injectJavaScript: post,
-    peakBytes: () => peakBytesBelow(host.pid!, 'WebKitWebProcess'),
+    processes: () => processesBelow(host.pid!, 'WebKitWebProcess'),
     close: async () => {
       host.stdin.end();
       await exited;

@@ -12,6 +12,7 @@ import { discard } from '@/src/storage/strayFiles';
 import { recipeFor, type JobOptions, type Verification } from 'audio-engine';
 import { EngineError, EXPORT_FORMATS, formatBytes, planExport, suggestedTags } from 'audio-engine';
 
+import { aheadOfPreviews } from './jobs/idleWork';
 import { explainFailure } from './rules/failure';
 import { exportFileName, projectNameOf } from './rules/names';
 import { currentSettings } from './settings';
@@ -93,7 +94,7 @@ export async function runShortcut(link: string, options: JobOptions): Promise<Sh
   try {
     callbacks = readCallbacks(query, String(Constants.expoConfig?.scheme));
     const request = readWashRequest(query);
-    outcome = await oneAtATime.runExclusive(() => keepingAwake(() => wash(request, options)));
+    outcome = await oneAtATime.runExclusive(() => aheadOfPreviews(() => keepingAwake(() => wash(request, options))));
   } catch (error) {
     outcome = forCaller(error);
   }

@@ -13,3 +13,8 @@ export const appEngine: HostedEngine = createEngineClient<Uint8Array>({
     stopped: 'The audio engine keeps stopping, perhaps because memory is short. Close other tabs and try again.',
   },
 });
+
+/** A browser has no bridge, and ends the whole tab when memory is short. */
+export function hostTrouble(): string | null {
+  return null;
+}

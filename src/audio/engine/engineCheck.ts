@@ -1,95 +1,143 @@
-// The engine's half of "Check audio engine": the whole job on a generated song, on this device.
-import { randomUUID } from 'expo-crypto';
-import { Platform } from 'react-native';
-
+// The engine's part of "Check audio engine": real jobs on generated signals, on this device.
+import type { CheckLine } from '@/src/reports/report';
 import type { AppPath } from '@/src/storage/files/appFiles';
-import { deviceFiles } from '@/src/storage/files/deviceFiles';
+import type { ExportFormat, JobOptions, Recipe, RepairId, TrackProfile, Verdict } from 'audio-engine';
 import {
+  diagnosisOf,
   EXPORT_FORMAT_IDS,
   EXPORT_FORMATS,
-  recipeFor,
+  exportAndVerify,
+  formatBytes,
   profileOf,
-  verifyExport,
-  type ExportFormat,
-  type JobOptions,
-  type MasterRequest,
-  type Verdict,
+  recipeFor,
+  REPAIR_IDS,
+  REPAIRS,
 } from 'audio-engine';
+import { TEST_TONE, TONE_CLIPS, type TestSignal, type ToneClip } from 'audio-engine/worker/protocol';
 
-import { appEngine } from './appEngine';
+import { appEngine, hostTrouble } from './appEngine';
 
-const FOLDER = 'cache/engine-check';
 const METADATA = { title: 'Engine check', artist: 'Audio Cleanup Mastering', explicit: false, aiNote: '' };
+const VERDICT_WORDS: Record<Verdict, string> = { pass: 'Passed', warn: 'Warning', fail: 'Failed' };
+const LOUDNESS_TOLERANCE_LU = 0.5;
+/** One packet of a lossy codec. */
+const LENGTH_TOLERANCE_MS = 30;
 
-interface FormatCheck {
-  format: ExportFormat;
-  verdict: Verdict;
-  summary: string;
+type Finding = Omit<CheckLine, 'label'>;
+
+interface Wash {
+  file: AppPath;
+  profile: TrackProfile;
+  recipe: Recipe;
+  /** The repairs whose fault measures no better afterwards. */
+  ineffective: RepairId[];
+  seconds: number;
 }
 
-export interface EngineCheck<Players> {
-  formats: FormatCheck[];
-  /** Analysis and Auto Wash together, as a multiple of real time. */
-  engineSpeed: number;
-  /** File bytes in and out of the page. The web has no bridge. */
-  bridgeMbPerSecond: number | null;
-  players: Players;
-}
+const found = (verdict: Verdict, detail?: string): Finding => ({ value: VERDICT_WORDS[verdict], verdict, detail });
 
-function secondsSince(start: number): number {
-  return (performance.now() - start) / 1000;
-}
-
-async function bridgeSpeed(song: AppPath): Promise<number> {
+async function timed<Result>(work: () => Promise<Result>): Promise<[result: Result, seconds: number]> {
   const start = performance.now();
-  await appEngine.transfer(song, `${song}.copy`);
-  const seconds = secondsSince(start);
-  return (2 * (await deviceFiles.sizeOf(song))) / 1e6 / seconds;
+  return [await work(), (performance.now() - start) / 1000];
 }
 
-async function checkFormat(
-  song: AppPath,
-  master: MasterRequest,
-  format: ExportFormat,
-  options?: JobOptions,
-): Promise<FormatCheck> {
-  const output = `${song}.${format}.${EXPORT_FORMATS[format].extension}`;
-  const request = { ...master, format, rate: 'keep', stereo: false, metadata: METADATA, output } as const;
-  try {
-    const { plan } = await appEngine.encode(song, request, options);
-    const { ceilingDbtp, targetLufs } = master.controls;
-    const expected = { sourceFile: song, source: master.profile.source, plan, ceilingDbtp, targetLufs };
-    const { overall, summary } = await verifyExport(appEngine, output, { ...expected, metadata: METADATA }, options);
-    return { format, verdict: overall, summary };
-  } catch (error) {
-    // One codec that fails here should not hide that the others work.
-    if (options?.signal?.aborted || !(error instanceof Error)) throw error;
-    return { format, verdict: 'fail', summary: error.message };
+class EngineCheck {
+  constructor(
+    private readonly folder: AppPath,
+    private readonly options: JobOptions,
+  ) {}
+
+  /** One part that fails should not hide that the others work. */
+  async line(label: string, check: () => Promise<Finding>): Promise<CheckLine> {
+    try {
+      return { label, ...(await check()) };
+    } catch (error) {
+      if (this.options.signal?.aborted || !(error instanceof Error)) throw error;
+      return { label, ...found('fail', error.message) };
+    }
+  }
+
+  async wash(signal: TestSignal): Promise<Wash> {
+    const file = await this.write(signal);
+    const [wash, seconds] = await timed(async () => {
+      const profile = profileOf(await appEngine.analyze(file, {}, this.options));
+      const recipe = recipeFor(profile);
+      const result = await appEngine.render(file, { profile, ...recipe, output: null }, this.options);
+      const { cards } = diagnosisOf(profile, { ...result, recipe });
+      const ineffective = cards.flatMap(({ repair, outcome }) => (repair && outcome === 'unchanged' ? [repair] : []));
+      return { file, profile, recipe, ineffective };
+    });
+    return { ...wash, seconds };
+  }
+
+  async export({ file, profile, recipe }: Wash, format: ExportFormat): Promise<Finding> {
+    const output = `${this.folder}/${format}.${EXPORT_FORMATS[format].extension}`;
+    const request = { profile, ...recipe, format, rate: 'keep', stereo: false, metadata: METADATA, output } as const;
+    const { overall, summary } = (await exportAndVerify(appEngine, file, request, this.options)).verification;
+    return found(overall, overall === 'pass' ? undefined : summary);
+  }
+
+  async decoder(clip: ToneClip): Promise<Finding> {
+    await this.readTone(await this.write(clip), TEST_TONE.clipMs);
+    return found('pass');
+  }
+
+  async repairs(song: Wash): Promise<Finding> {
+    const washes = [song, await this.wash('voice')];
+    const named = (ids: RepairId[]): string =>
+      REPAIR_IDS.filter((id) => ids.includes(id))
+        .map((id) => REPAIRS[id].label)
+        .join(', ');
+    const ineffective = named(washes.flatMap((wash) => wash.ineffective));
+    if (ineffective) return found('fail', `No effect was measured from: ${ineffective}.`);
+    return found('pass', `${named(washes.flatMap(({ recipe }) => recipe.repairs))}.`);
+  }
+
+  /** It is larger than the engine's cache, so it is streamed as an hour's recording is. */
+  async longFile(): Promise<Finding> {
+    const [file, writeSeconds] = await timed(() => this.write('long-tone'));
+    const [{ source }, readSeconds] = await timed(() => this.readTone(file, TEST_TONE.longMs));
+    const speed = (seconds: number): string => `${formatBytes(source.sizeBytes / seconds)}/s`;
+    const speeds = `${formatBytes(source.sizeBytes)}, written at ${speed(writeSeconds)} and analyzed at ${speed(readSeconds)}.`;
+    const trouble = hostTrouble();
+    return trouble ? found('warn', `${speeds} ${trouble}`) : found('pass', speeds);
+  }
+
+  private async write(signal: TestSignal): Promise<AppPath> {
+    // The engine goes by a file's bytes. Only the song is given to the system's player, which goes by its extension.
+    const file = `${this.folder}/${signal}.wav`;
+    await appEngine.synthesize(file, signal, this.options);
+    return file;
+  }
+
+  private async readTone(file: AppPath, durationMs: number): Promise<TrackProfile> {
+    const report = await appEngine.analyze(file, {}, this.options);
+    const lufs = report.analysis.integratedLufs ?? -Infinity;
+    if (Math.abs(report.source.durationMs - durationMs) > LENGTH_TOLERANCE_MS)
+      throw new Error(`A tone of ${durationMs} ms was read as ${report.source.durationMs} ms.`);
+    if (Math.abs(lufs - TEST_TONE.lufs) > LOUDNESS_TOLERANCE_LU)
+      throw new Error(`A tone at ${TEST_TONE.lufs} LUFS was read at ${lufs.toFixed(1)} LUFS.`);
+    return report;
   }
 }
 
-/** `withPlayers` is given the song and its wash as playable files. No file is left afterwards. */
-export async function checkEngine<Players>(
-  withPlayers: (before: AppPath, after: AppPath) => Promise<Players>,
-  options?: JobOptions,
-): Promise<EngineCheck<Players>> {
-  // The engine takes a path's content as fixed, so each check has new names.
-  const song = `${FOLDER}/${randomUUID()}.wav`;
-  const washed = `${song}.washed.wav`;
-  try {
-    await appEngine.synthesize(song);
-    const bridgeMbPerSecond = Platform.OS === 'web' ? null : await bridgeSpeed(song);
-
-    const start = performance.now();
-    const profile = profileOf(await appEngine.analyze(song, {}, options));
-    const master = { profile, ...recipeFor(profile) };
-    await appEngine.render(song, { ...master, output: washed }, options);
-    const engineSpeed = profile.source.durationMs / 1000 / secondsSince(start);
-
-    const formats: FormatCheck[] = [];
-    for (const format of EXPORT_FORMAT_IDS) formats.push(await checkFormat(song, master, format, options));
-    return { formats, engineSpeed, bridgeMbPerSecond, players: await withPlayers(song, washed) };
-  } finally {
-    await deviceFiles.remove(FOLDER);
-  }
+/** Works in `folder`, which the caller removes. `checkPlayer` is given a song that the system can play. */
+export async function checkEngine(
+  folder: AppPath,
+  checkPlayer: (song: AppPath, durationMs: number) => Promise<CheckLine[]>,
+  options: JobOptions = {},
+): Promise<CheckLine[]> {
+  const check = new EngineCheck(folder, options);
+  const song = await check.wash('song');
+  const { durationMs } = song.profile.source;
+  const speed = Number((durationMs / 1000 / song.seconds).toPrecision(2));
+  const lines: CheckLine[] = [{ label: 'Engine speed', value: `${speed}× real time`, verdict: null }];
+  for (const format of EXPORT_FORMAT_IDS)
+    lines.push(await check.line(EXPORT_FORMATS[format].label, () => check.export(song, format)));
+  for (const [clip, name] of Object.entries(TONE_CLIPS))
+    lines.push(await check.line(`${name} decoder`, () => check.decoder(clip as ToneClip)));
+  lines.push(await check.line('Repairs', () => check.repairs(song)));
+  lines.push(...(await checkPlayer(song.file, durationMs)));
+  lines.push(await check.line('Long file', () => check.longFile()));
+  return lines;
 }

@@ -24,8 +24,8 @@ export interface BridgeTraffic {
 /** The app's side of the phone bridge. It says which page should be alive, and a view makes it so. */
 export class PageBridge {
   readonly traffic: BridgeTraffic = { toPage: 0, fromPage: 0 };
+  losses = 0;
   private life: PageLife | null = null;
-  private lives = 0;
   private readonly watchers = new Set<() => void>();
 
   constructor(
@@ -45,7 +45,7 @@ export class PageBridge {
     let runScript: ((script: string) => void) | undefined;
     let hasSpoken = false;
     this.show({
-      id: ++this.lives,
+      id: this.losses,
       // React would call anything that this returned, as a ref's clean-up.
       attach: (way) => void (runScript = way),
       mayLoad: (url) => url === this.pageUrl && !hasSpoken,
@@ -66,6 +66,7 @@ export class PageBridge {
         runScript?.(script);
       },
       stop: () => {
+        this.losses++;
         this.show(null);
         return abandon();
       },

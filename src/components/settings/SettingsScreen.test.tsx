@@ -1,6 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
 
 import { currentSettings } from '@/src/actions/settings';
+import { sweepStrayFiles } from '@/src/storage/strayFiles';
 import { device } from '@/src/testing/device';
 import { readyProject, renderApp } from '@/src/testing/renderApp';
 
@@ -27,4 +29,21 @@ test('a setting that cannot be saved says so, and keeps its value', async () => 
   fireEvent(screen.getByLabelText('Send crash reports'), 'valueChange', false);
   expect(await screen.findByText('The setting was not saved')).toBeOnTheScreen();
   expect(await currentSettings()).toMatchObject({ crashReports: true });
+});
+
+test('an engine check that fails can be shared, and what it could not remove is swept', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.dismissedAction });
+  const signals = () => [...device.files.keys()].filter((path) => path.endsWith('/song.wav'));
+  await renderApp('/settings');
+  device.intercept = (operation) => {
+    if (/^(engine|remove)/.test(operation)) throw new Error('Stopped');
+  };
+  fireEvent.press(screen.getByText('Check audio engine'));
+  fireEvent.press(await screen.findByText('Share the result'));
+  await waitFor(() => expect(share.mock.lastCall[0].message).toContain('Audio engine: Failed'));
+
+  expect(signals()).toHaveLength(1);
+  device.intercept = () => {};
+  await sweepStrayFiles();
+  expect(signals()).toEqual([]);
 });

@@ -15,7 +15,6 @@ const mockFolder = {
   put: jest.fn(async (_path, name) => name),
 };
 jest.mock('@/src/storage/files/shortcutFolder', () => ({ shortcutFolder: { open: async () => mockFolder } }));
-jest.mock('expo-linking/build/ExpoLinking', () => jest.requireActual('@/src/testing/phone/fakeLinking').expoLinking);
 jest.mock('react-native/Libraries/Linking/Linking', () => ({
   __esModule: true,
   default: jest.requireActual('@/src/testing/phone/fakeLinking').reactNativeLinking,
@@ -24,6 +23,10 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   ...jest.requireActual('expo-constants'),
   default: { expoConfig: { scheme: 'audiocleanup' } },
+}));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  ...jest.requireActual('@/src/testing/phone/fakeLinking').expoLinking,
 }));
 
 const LINK =
@@ -113,4 +116,15 @@ test.each([launch, follow])('"Open with" imports the file and opens it, with the
   await screen.findByTestId('verdict', {}, SLOWLY);
   fireEvent.press(screen.getByRole('button', { name: 'Back' }));
   expect((await screen.findAllByRole('button', { name: /^R&B 100%, Ready/ }))[0]).toBeOnTheScreen();
+});
+
+test('a slow "Open with" can be cancelled, and then makes no project', async () => {
+  let resume;
+  const held = new Promise((resolve) => (resume = resolve));
+  device.intercept = (operation) => (operation === 'engine probe' ? held : undefined);
+  await follow('content://com.example.files/Slow.wav');
+  fireEvent.press(await screen.findByRole('button', { name: 'Cancel' }));
+  await screen.findByRole('button', { name: 'Settings' }, SLOWLY);
+  await act(async () => resume());
+  expect(store.getState().library.projects.map(({ name }) => name)).not.toContain('Slow');
 });

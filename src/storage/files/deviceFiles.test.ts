@@ -64,6 +64,16 @@ for (const os of ['ios', 'android'] as const) {
         await assert.rejects(files.describe(uri), { code: 'read-failed' }, uri);
     });
 
+    test('the share sheet gets the file under its name, and backing out does not hold the app', async (context) => {
+      const { files, disk, natives, place } = phone(context, os);
+      const uri = place(`Documents/.audio-cleanup/data/${AWKWARD}`);
+      const sharing = files.share(`data/${AWKWARD}`, 'audio/wav');
+      const { path, mimeType, close } = natives.ExpoSharing.sheet;
+      assert.deepEqual([path, mimeType], [disk.pathOf(uri), 'audio/wav']);
+      close('backed-out');
+      await sharing;
+    });
+
     test("the page's store reads beyond 2 GiB, and an abandoned draft leaves nothing", async (context) => {
       const { createPageStore, disk, place } = phone(context, os);
       const file = disk.pathOf(place('Documents/.audio-cleanup/data/long.wav'));
@@ -108,11 +118,11 @@ test('Android: a content URI is copied, and its original stays', async (context)
   assert.deepEqual(disk.files(), ['Documents/.audio-cleanup/data/a', 'other/a.wav']);
 });
 
-test('a share sheet that fails says so, and one that never answers does not hold the app', async (context) => {
-  const { files, natives, place } = phone(context, 'ios');
+test('Android: a second share sheet is refused, and says that the file is safe', async (context) => {
+  const { files, natives, place } = phone(context, 'android');
   place('Documents/.audio-cleanup/data/a.wav');
-  natives.ExpoSharing.shareAsync = () => Promise.reject(new Error('denied'));
+  const first = files.share('data/a.wav', 'audio/wav');
   await assert.rejects(files.share('data/a.wav', 'audio/wav'), /still in the app/);
-  natives.ExpoSharing.shareAsync = () => new Promise(() => {});
-  await files.share('data/a.wav', 'audio/wav');
+  natives.ExpoSharing.sheet.close('shared');
+  await first;
 });

@@ -6,6 +6,7 @@ import { buildSync } from 'esbuild';
 
 import { FakeDisk, type PhoneOs } from './fakeDisk';
 import { fileSystemModule, legacyFileSystemModule } from './fakeFileSystem';
+import { sharingModule } from './fakeSharing';
 
 type PhoneExports = typeof import('@/src/audio/engine/appEngine') &
   typeof import('@/src/audio/engine/engineCheck') &
@@ -41,7 +42,7 @@ export function loadPhoneApp(os: PhoneOs) {
     ExponentFileSystem: legacyFileSystemModule(disk),
     ExpoCrypto: { randomUUID },
     ExpoDocumentPicker: { getDocumentAsync: async (): Promise<object> => ({ canceled: true, assets: null }) },
-    ExpoSharing: { shareAsync: async () => {} },
+    ExpoSharing: sharingModule(disk),
   };
   const packages = {
     'react-native': { Platform: { OS: os } },

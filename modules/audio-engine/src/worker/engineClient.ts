@@ -1,5 +1,5 @@
 import { PauseGate } from '../job';
-import type { WorkerCall, WorkerFault } from './protocol';
+import type { TestSignal, WorkerCall, WorkerFault } from './protocol';
 import { WorkerLost, WorkerSession, type Launch } from './workerSession';
 import type { AudioEngine, EngineCall, JobOptions } from '../model/engine';
 import { cancellation, EngineError } from '../model/errors';
@@ -15,10 +15,8 @@ export interface EngineHost<Body> {
 }
 
 export interface HostedEngine extends AudioEngine {
-  /** Writes the "Try a sample" track as a WAV. */
-  synthesize(output: string): Promise<void>;
-  /** Copies a file through the worker untouched, to time the host's files. */
-  transfer(file: string, output: string): Promise<void>;
+  /** Writes the "Try a sample" song as a WAV, or another signal of "Check audio engine". */
+  synthesize(output: string, signal?: TestSignal, options?: JobOptions): Promise<void>;
 }
 
 /** The AudioEngine as the app sees it. Job state lives here, so a lost worker is replaced and its jobs run again. */
@@ -74,8 +72,8 @@ export function createEngineClient<Body>({ launch, explain, files }: EngineHost<
     copyPlayable: remote('copyPlayable'),
     encode: remote('encode'),
     measure: remote('measure'),
-    synthesize: async (output) => void (await run('synthesize', output, { output })),
-    transfer: async (file, output) => void (await run('transfer', file, { output })),
+    synthesize: async (output, signal = 'song', options) =>
+      void (await run('synthesize', output, { output, signal }, options)),
     setPaused(paused) {
       if (paused) pauses++;
       isPaused = paused;

@@ -28,8 +28,16 @@ export interface PhoneStore<Body> extends ChunkStore<Body> {
   md5Of(path: string): Promise<string | null>;
 }
 
-/** `synthesize` writes the sample track to `file`. `transfer` copies `file` untouched, to time the host's files. */
-export type WorkerCall = EngineCall | 'synthesize' | 'transfer';
+/** The stereo sine that "Check audio engine" reads back. As 24-bit WAV, the long one is too large to be cached. */
+export const TEST_TONE = { hz: 1000, amplitude: 0.1, lufs: -20, clipMs: 1000, longMs: 8 * 60_000 };
+export const TONE_CLIPS = { mp3: 'MP3', aac: 'AAC', opus: 'Opus', flac: 'FLAC', alac: 'Apple Lossless' };
+
+export type ToneClip = keyof typeof TONE_CLIPS;
+/** What scripts/make-check-clips.ts has encoded. */
+export type Clip = ToneClip | 'voice';
+export type TestSignal = Clip | 'song' | 'long-tone';
+
+export type WorkerCall = EngineCall | 'synthesize';
 
 export interface WorkerFunctions {
   run(job: number, call: WorkerCall, file: string, request: object): Promise<unknown>;
