@@ -22,7 +22,7 @@ jest.mock('react-native/Libraries/Linking/Linking', () => ({
 jest.mock('expo-constants', () => ({
   __esModule: true,
   ...jest.requireActual('expo-constants'),
-  default: { expoConfig: { scheme: 'audiocleanup' } },
+  default: { executionEnvironment: 'bare', expoConfig: { scheme: 'audiocleanup' } },
 }));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
