@@ -12,17 +12,23 @@ export async function tune(engine: AudioEngine, source: string) {
   return { profile, ...recipeFor(profile) };
 }
 
-/** Analyzes, washes, exports and verifies, on any host. Given `after`, it also renders the preview, as the app does. */
+export interface JobExtras {
+  /** Where to render the preview first, as the app does. */
+  after?: string;
+  stereo?: boolean;
+}
+
+/** Analyzes, washes, exports and verifies, on any host. */
 export async function washJob(
   engine: AudioEngine,
   source: string,
   output: string,
   format: ExportFormat,
-  after?: string,
+  { after, stereo = false }: JobExtras = {},
 ) {
   const master = await tune(engine, source);
   if (after) await engine.render(source, { ...master, output: after });
-  const request = { ...master, format, rate: 'keep', stereo: false, metadata, output } as const;
+  const request = { ...master, format, rate: 'keep', stereo, metadata, output } as const;
   return (await exportAndVerify(engine, source, request)).verification;
 }
 
