@@ -24,7 +24,10 @@ function project(platform, skipped = []) {
 
 module.exports = {
   // These actions and the database are the same code on both platforms, so their long tests run once.
-  projects: [project('ios'), project('android', ['/src/actions/(recovery|project)\\.test', '/src/storage/migrations'])],
+  projects: [
+    project('ios'),
+    project('android', ['/src/actions/(recovery|project|wash|previews)\\.test', '/src/storage/migrations']),
+  ],
   // The first test of a file pays for transforming the app.
   testTimeout: 120_000,
 };

@@ -12,7 +12,9 @@ export const linkSystem = {
   opened: [] as string[],
   /** A busy phone answers `getInitialURL` late. */
   launch(link: string | null, { lateMs = 0 } = {}) {
-    [launchLink, latestLink, answerMs] = [link, link ?? latestLink, lateMs];
+    [launchLink, answerMs] = [link, lateMs];
+    // Only Android starts the app again in a process that still lives.
+    if (link || Platform.OS === 'ios') latestLink = link;
   },
   deliver(url: string) {
     latestLink = url;
