@@ -1,7 +1,7 @@
 import { remixed } from './channels';
 import { declipped } from './clipping';
 import { removeHum } from './hum/removeHum';
-import { levelled, ridden } from './levelling';
+import { levelled } from './levelling';
 import { reduceNoise } from './noise/reduceNoise';
 import { easePassages } from './passages';
 import { depopped } from './pops';
@@ -12,17 +12,17 @@ import { repairsFor, type RepairId } from '../model/repairs';
 
 const STAGES: Record<RepairId, Repair> = {
   clipping: declipped,
-  channels: remixed, hum: removeHum, pops: depopped,
- noise: reduceNoise, levelling: levelled,
- passages: easePassages };
+  channels: remixed,
+  hum: removeHum,
+  pops: depopped,
+  noise: reduceNoise,
+  levelling: levelled,
+  passages: easePassages,
+};
 
-/**
- * The source through each repair that is switched on and has something to treat, in signal order. Compression's ride
- * comes last, since it needs to know its place in the track, as no stage of the chain does.
- */
+/** The source through each repair that is switched on and has something to treat, in signal order. */
 export function repairedTrack(source: Track, request: MasterRequest): Track {
-  const repaired = repairsFor(request.profile)
+  return repairsFor(request.profile)
     .filter((id) => request.repairs.includes(id))
     .reduce((track, id) => STAGES[id](track, request), source);
-  return ridden(repaired, request);
 }

@@ -26,6 +26,7 @@ import type { StageId } from '../model/recipe';
 import type { Excerpt, ExcerptRequest, KnownRender, MasterRequest } from '../model/render';
 import { REPAIR_IDS } from '../model/repairs';
 import type { Block, FilePorts } from '../ports';
+import { ridden } from '../repairs/levelling';
 import { repairedTrack } from '../repairs/repairedTrack';
 
 /** The filters, the dynamic cuts and the limiter have forgotten what lies further back. */
@@ -83,7 +84,7 @@ class Taps {
   }
 
   mastered(repaired: Track, request: MasterRequest, gainDb = 0, limitDb = Infinity): AsyncIterable<Block> {
-    const premaster = new Premaster(repaired, request, this.sampleRate);
+    const premaster = new Premaster(ridden(repaired, request), request, this.sampleRate);
     const startMs = (1000 * this.range.start) / this.sampleRate;
     const preRollMs = request.controls.compAmount > 0 ? compressorPreRollMs(request.profile, startMs) : PRE_ROLL_MS;
     return this.from(preRollMs, (fromFrame) => premaster.limited(gainDb, limitDb, { fromFrame }));

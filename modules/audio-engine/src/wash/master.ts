@@ -9,6 +9,7 @@ import type { Track } from '../formats/track';
 import type { Job } from '../job';
 import type { MasterFigures, MasterRequest, Round } from '../model/render';
 import type { Block } from '../ports';
+import { ridden } from '../repairs/levelling';
 import { repairedTrack } from '../repairs/repairedTrack';
 
 export interface MasterShape {
@@ -44,11 +45,8 @@ export async function solveMaster(
   job: Job,
 ): Promise<Master> {
   const { sampleRate, channels, extraHeadroomDb } = shape;
-  const premaster = new Premaster(
-    leavingMontage(source, repairedTrack(source, request), request.profile),
-    request,
-    sampleRate,
-  );
+  const repaired = leavingMontage(source, repairedTrack(source, request), request.profile);
+  const premaster = new Premaster(ridden(repaired, request), request, sampleRate);
   const envelope = await envelopeOf(premaster, job);
   const goal = goalOf(request, channels, extraHeadroomDb);
   const { limitDb } = goal;

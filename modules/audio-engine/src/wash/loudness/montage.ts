@@ -16,6 +16,7 @@ import type { ChainControls } from '../../model/controls';
 import { PRESETS } from '../../model/presets';
 import type { KnownRender, MasterRequest } from '../../model/render';
 import type { Block } from '../../ports';
+import { ridden } from '../../repairs/levelling';
 import { playableOf } from '../playable';
 import { Premaster } from '../premaster';
 
@@ -47,9 +48,9 @@ function cutsOf(profile: TrackProfile): IndexRange[] {
 }
 
 interface Montage {
-  sourceKey: Track['key'];
+  sourceKey: string;
   /** Of the source, or of a repair of it. */
-  key: Track['key'];
+  key: string;
   audio: DecodedAudio;
   /** Those of the latest prediction, by their premaster's key. The next mostly needs one of them again. */
   envelopes: Map<string, LevelEnvelope>;
@@ -87,6 +88,18 @@ async function montageOf(source: Track, profile: TrackProfile, breathe: () => Pr
   return latest;
 }
 
+/** Compression's ride goes by the place in the track, so each cut is put back in its place for it. */
+async function* riddenCuts(audio: DecodedAudio, request: MasterRequest): AsyncGenerator<Block> {
+  const info = request.profile.source;
+  for (const [at, cut] of cutsOf(request.profile).entries()) {
+    async function* blocks(from = 0): AsyncGenerator<Block> {
+      if (from < cut.start) yield Array.from({ length: info.channels }, () => new Float32Array(cut.start - from));
+      yield* audio.blocks(at * (cut.end - cut.start));
+    }
+    yield* keepRanges(ridden({ key: `cut ${at}`, info, blocks }, request).blocks(cut.start), [cut], cut.start);
+  }
+}
+
 /** What the solve of the whole track will find, in a time that does not grow with it. */
 export async function predictSolution(
   source: Track,
@@ -98,13 +111,13 @@ export async function predictSolution(
   const whole = request.profile.source;
   const montage = await montageOf(source, request.profile, breathe);
   const info = { ...whole, frames: Math.min(whole.frames, (CUTS * CUT_MS * whole.sampleRate) / 1000) };
-  const track: Track = { key: 'montage', info, blocks: () => montage.audio.blocks(0) };
   const profile = { ...request.profile, source: info };
 
   const kept = montage.envelopes;
   montage.envelopes = new Map();
   async function envelopeUnder(controls: ChainControls): Promise<LevelEnvelope> {
     const { sampleRate } = controls === UNTOUCHED ? whole : playableOf(whole);
+    const track: Track = { key: 'montage', info, blocks: () => riddenCuts(montage.audio, { ...request, controls }) };
     const premaster = new Premaster(track, { ...request, profile, controls }, sampleRate);
     const { key } = premaster;
     const envelope = montage.envelopes.get(key) ?? kept.get(key) ?? (await measureEnvelope(premaster, job));
