@@ -24,7 +24,6 @@ export const FILL_ELEMENT = 6;
 const SBR_PAYLOADS = [13, 14];
 /** Enough packets to tell SBR data from chance. */
 export const SAMPLE_PACKETS = 16;
-export const BATCH_PACKETS = 8;
 
 /** The start of each fill element that could end at bit `end`, and the kind of its payload. */
 function* fillsEndingAt(packet: Uint8Array, end: number): Generator<{ start: number; payload: number }> {
@@ -90,5 +89,3 @@ export function parseAacConfig(description: Uint8Array, packets: Uint8Array[], s
     packetFrames: sampleRate > coreRate ? 2048 : 1024,
   };
 }
-
-export { decodeAac } from './aacDecoding';
