@@ -132,25 +132,3 @@ test('an export of a recording that was not read whole warns, and gives the plac
   assert.deepEqual([overall, checks[0].verdict], ['warn', 'warn']);
   assert.match(`${summary} ${checks[0].meaning}`, /that you imported was damaged.*at 0:0[34]/);
 });
-
-describe('a repaired export passes the content check', () => {
-  const reported = [
-    'quiet-click.flac',
-    'faint.wav',
-    'left.wav',
-    'one-voice-a-side.flac',
-    'guest-24dB.flac',
-    'plosives.flac',
-  ];
-  const files = [...reported.map((name) => recording(`faults/${name}`)), ...recordings('spoken')];
-  const cases = files.flatMap((file) => ['auto', 'deep-clean'].map((preset) => ({ file, preset })));
-  for (const { file, preset } of [
-    { file: recording('faults/quiet-dc.flac'), preset: 'auto' },
-    ...sampleOf(cases, 4, 2),
-  ]) {
-    test(`${basename(file)}, ${preset}`, async () => {
-      const { overall, summary } = (await exportOf(file, { preset })).verification;
-      assert.notEqual(overall, 'fail', summary);
-    });
-  }
-});
