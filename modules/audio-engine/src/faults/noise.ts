@@ -17,7 +17,7 @@ const noiseFigure = distance(NOISE_UNDER_DB);
 const humFigure = distance(HUM_UNDER_DB);
 
 function fromTo([{ issue, after }]: Remeasured[], figure: (excess: number) => string, content: Content): string {
-  return `from ${figure(issue.excess)} ${WANTED[content]} to ${figure(after)}`;
+  return `from ${figure(issue.excess)} ${WANTED[content]} to ${figure(after)}.`;
 }
 
 function nothingButNoise(fix: string): Omit<FaultRule<Facts & { lufs: number }>, 'severity'> {

@@ -14,7 +14,7 @@ const SECONDS = { before: 0.7, length: 4.5, after: 0.15 };
 /** The estimator settles much sooner. */
 const SETTLING_HOPS = 3 * HOPS_PER_FRAME;
 /** How far under the voice the noise should end, and the most that is taken to get it there. */
-const DEPTHS = { usual: { aimDb: 55, mostDb: 30 }, deep: { aimDb: 62, mostDb: 34 } };
+const DEPTHS = { usual: { aimDb: 50, mostDb: 27 }, deep: { aimDb: 58, mostDb: 33 } };
 const DEEP_PRESETS: PresetId[] = ['voice-clean', 'deep-clean'];
 /** The repair fades out over this time before a covered span, and in again after it. */
 const FADE_MS = 1000;
