@@ -4,7 +4,6 @@ import type { ClippingTraits } from './clipping/schema';
 import type { Detected, DetectorSetup, Gathered, Listener } from './detector';
 import { levelDetector } from './level/levelDetector';
 import { LevelLog, pooled, SLICES_PER_STEP } from './level/levelLog';
-import type { LevelTraits } from './level/schema';
 import { Slicer } from './slicer';
 import type { StereoTraits } from './stereo/schema';
 import { stereoDetector } from './stereo/stereoDetector';
@@ -76,12 +75,12 @@ export class SignalPass {
     };
   }
 
-  detect(gathered: Gathered): Detected<LevelTraits & ClippingTraits & StereoTraits, SignalReading> {
+  detect(gathered: Gathered): Detected<ClippingTraits & StereoTraits, SignalReading> {
     const level = this.level.finish(gathered);
     const clipping = this.clipping.finish(gathered);
     const stereo = this.stereo.finish(gathered);
     return {
-      traits: { ...level.traits, ...clipping.traits, ...stereo.traits },
+      traits: { ...clipping.traits, ...stereo.traits },
       readings: { ...level.readings, ...clipping.readings, ...stereo.readings },
       detections: [...level.detections, ...clipping.detections, ...stereo.detections],
       remeasure: (issue) => level.remeasure(issue) ?? clipping.remeasure(issue) ?? stereo.remeasure(issue),

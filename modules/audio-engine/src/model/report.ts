@@ -8,7 +8,7 @@ import { bandSchema, seriesSchema, spanSchema, spectrumSchema } from './shapes';
 import { sourceInfoSchema } from './sourceInfo';
 import type { Waveform } from './waveform';
 import { clippingKinds, clippingTraits } from '../analysis/clipping/schema';
-import { levelKinds, levelTraits } from '../analysis/level/schema';
+import { levelKinds } from '../analysis/level/schema';
 import { noiseKinds, noiseTraits } from '../analysis/noise/schema';
 import { stereoKinds, stereoTraits } from '../analysis/stereo/schema';
 import { toneKinds, toneTraits } from '../analysis/tone/schema';
@@ -78,7 +78,6 @@ export type Analysis = z.infer<typeof analysisSchema>;
 /** What Auto Wash tunes from, and where the chain and the repairs aim. */
 const traitsSchema = z.object({
   ...clippingTraits.shape,
-  ...levelTraits.shape,
   ...noiseTraits.shape,
   ...stereoTraits.shape,
   ...toneTraits.shape,

@@ -51,7 +51,6 @@ export function standInReport(source: SourceInfo, content: Content, analysis: An
         rumbleDb: null,
         background: null,
         hum: null,
-        levelSpreadLu: 4,
         sideToMidDb: -10,
         bassOutOfPhaseHz: 0,
         channelMixes: [],

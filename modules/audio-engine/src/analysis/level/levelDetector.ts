@@ -1,6 +1,4 @@
 import type { Step } from './levelLog';
-import { levelSpreadLu } from './levels';
-import type { LevelTraits } from './schema';
 import { dbToGain, finiteOrNull, gainToDb, powerToDb } from '../../dsp/level';
 import { ruleOf, type Detection } from '../../faults/table';
 import type { Analysis } from '../../model/analysis';
@@ -68,12 +66,12 @@ function detectionsOf(gathered: Gathered, readings: LevelReadings): Detection[] 
   ];
 }
 
-export const levelDetector: Detector<LevelTraits, LevelReading> = () => ({
+export const levelDetector: Detector<object, LevelReading> = () => ({
   finish: (gathered) => {
     const readings = readingsOf(gathered);
     const detections = detectionsOf(gathered, readings);
     return {
-      traits: { levelSpreadLu: levelSpreadLu(gathered.loudness.stepPowers, gathered.integratedLufs) },
+      traits: {},
       readings,
       detections,
       remeasure: ({ kind, type }) => {
