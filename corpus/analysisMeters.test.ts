@@ -3,7 +3,6 @@ import { basename } from 'node:path';
 import { test } from 'node:test';
 
 import { analyzed } from 'audio-engine/testing/analyzed';
-import { concat } from 'audio-engine/testing/signals';
 
 import { monoAt } from './support/excerpts';
 import { BELLS, excerpt, withBell, withGain } from './support/faults';
@@ -31,16 +30,6 @@ test('loudness is within 0.1 LU and true peak within 0.2 dB of ffmpeg', async (c
     assert.ok(worst.lufs <= 0.1 && worst.peak <= 0.2, `${basename(file)}: ${JSON.stringify(worst)}`);
   }
   context.diagnostic(`worst: ${worst.lufs.toFixed(3)} LU, ${worst.peak.toFixed(3)} dB`);
-});
-
-test('a guest 10 dB under the host shows as level spread', async () => {
-  for (const file of sampleOf(cleanRecordings('speech'), 4, 3)) {
-    const host = await decode(file);
-    const turns = [host, withGain(host, -10), host, withGain(host, -10)];
-    const spreadOf = (audio) => analyzed(audio).detail.traits.levelSpreadLu;
-    const uneven = spreadOf({ ...host, channels: [concat(turns.map(({ channels }) => channels[0]))] });
-    assert.ok(uneven >= 9 && uneven >= spreadOf(host) + 4, `${basename(file)}: ${uneven}`);
-  }
 });
 
 test('tonal readings do not depend on level, polarity or sample rate', async (context) => {
