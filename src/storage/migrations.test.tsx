@@ -158,6 +158,8 @@ describe('of a version 1 database', () => {
 });
 
 describe('damaged JSON', () => {
+  const FIRST_TRAIT = `(SELECT fullkey FROM json_each(rest, '$.detail.traits'))`;
+
   async function damaged(sql) {
     const app = freshApp();
     app.engine.repairs = ['hum'];
@@ -172,7 +174,7 @@ describe('damaged JSON', () => {
   }
 
   test.each([
-    [`UPDATE analyses SET rest = json_remove(rest, '$.detail.traits.mud')`, ['analyze', 'render']],
+    [`UPDATE analyses SET rest = json_remove(rest, ${FIRST_TRAIT})`, ['analyze', 'render']],
     [`UPDATE analyses SET rest = json_set(rest, '$.detail.dcOffset', NULL)`, ['analyze', 'render']],
     [`UPDATE analyses SET rest = json_set(rest, '$.version', 1)`, ['analyze', 'render']],
     [`UPDATE analyses SET rest = substr(rest, 1, 99)`, ['analyze', 'render']],

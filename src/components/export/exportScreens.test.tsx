@@ -111,8 +111,8 @@ test('an export that is out of date says so on its report, in the list and in Re
   await act(() => exportProject(id, { ...WAV_ORDER, choices: { ...WAV_ORDER.choices, rate: 48000 } }));
   act(() => router.push(`/project/${id}/export`));
   const [newer, older] = await screen.findAllByTestId('earlier-export', {}, PATIENT);
-  expect(newer).toHaveTextContent(/48 kHz.Stereo · −20\.0 LUFS.*Pass$/s);
-  expect(older).toHaveTextContent(/44\.1 kHz.Stereo · −14\.0 LUFS.*Out of date$/s);
+  expect(newer).toHaveTextContent(/48 kHz · Stereo · −20\.0 LUFS.*Pass$/);
+  expect(older).toHaveTextContent(/44\.1 kHz · Stereo · −14\.0 LUFS.*Out of date$/);
 
   await act(() => correctContent(id, 'speech'));
   act(() => router.push(`/project/${id}/release`));
