@@ -42,6 +42,8 @@ const CUTS: Partial<Record<ControlId, 'min' | 'max'>> = {
   stereoWidth: 'min',
   monoBassHz: 'max',
 };
+/** These take nothing out. Their input less their output is the words themselves, which would only alarm. */
+const ONLY_MOVE: RepairId[] = ['channels', 'levelling'];
 /** More cards of one kind than this would bury the others. */
 const MOST_OF_A_KIND = 2;
 
@@ -58,7 +60,7 @@ function sharing(issues: readonly Issue[]): Issue[][] {
 }
 
 function removedBy({ repair, control }: Issue, { controls, repairs }: Recipe): StageId | null {
-  if (repair && repairs.includes(repair)) return repair;
+  if (repair && repairs.includes(repair)) return ONLY_MOVE.includes(repair) ? null : repair;
   const end = control && CUTS[control];
   if (!end) return null;
   const moved = controls[control] - PRESETS.auto.base[control];
