@@ -69,18 +69,23 @@ function Details({ card, shown, onShow }: IssueCardProps & { shown: Issue }): Re
   return (
     <>
       <Label look="secondary">{shown.note}</Label>
-      {places.length > 1 && (
-        <View role="radiogroup" aria-label="Places" style={styles.places}>
-          {places.map((place) => (
-            <Chip key={issueKey(place)} title={timeRange(place)} chosen={place === shown} onPress={() => goTo(place)} />
-          ))}
-        </View>
-      )}
       {before && after && (
         <FactRow>
           <Fact name="Before" text={before} />
           <Fact name="After" text={after} />
         </FactRow>
+      )}
+      {places.length > 1 && (
+        <View role="radiogroup" aria-label="Places" style={styles.places}>
+          {places.map((place) => (
+            <Chip
+              key={issueKey(place)}
+              title={place.wholeTrack ? 'Whole track' : formatTime(place.startMs)}
+              chosen={place === shown}
+              onPress={() => goTo(place)}
+            />
+          ))}
+        </View>
       )}
       <Fact name={card.outcome ? `Measured before: ${shown.severity} severity` : 'Measured'} text={shown.evidence} />
       {advice && <Fact name={adviceHeading(card)} text={advice} />}

@@ -130,8 +130,8 @@ test('a notice and a guess are shown, and small findings share a card that goes 
   expect(screen.getByTestId('meter-integratedLufs')).toHaveTextContent(/A guess/);
 
   await press(/2 places/);
-  await press('0:05–0:07', 'radio');
-  expect(card('harshness').getByRole('radio', { checked: true })).toHaveTextContent('0:05–0:07');
+  await press('0:05', 'radio');
+  expect(card('harshness').getByRole('radio', { checked: true })).toHaveTextContent('0:05');
 });
 
 test('each button on the waveform has the background that keeps Android from also seeking', async () => {
