@@ -3,7 +3,6 @@ import { startThread } from '#thread';
 import type { Mask, MaskSetup } from './maskMaker';
 import type { MaskAnswer, MaskRequest } from './threadMain';
 import { noiseThreadSource } from '../../../generated/noiseThreadSource';
-import { sideBySide } from '../../formats/sideBySide';
 import { withTimeout } from '../../formats/withTimeout';
 import { EngineError } from '../../model/errors';
 import type { Thread } from '../../thread';
@@ -13,38 +12,54 @@ import type { Segment } from '../segments';
 const THREADS = 4;
 /** A segment takes about a tenth of a second. */
 const SILENT_SECONDS = 60;
+/** An excerpt needs no more than these, so nothing further is read until they have been used. */
+const OPENING_SEGMENTS = 3;
 
-/** Each segment with its mask. Those that `kept` lacks are made side by side, and added to it. */
+type Masked = Segment & MaskAnswer;
+
+const stopped = (): Error => new EngineError('read-failed', 'Noise reduction stopped. Try again, or switch it off.');
+
+/** Each segment with its mask. Those that `kept` lacks are made ahead, side by side, and added to it. */
 export async function* withMasks(
   segments: AsyncIterable<Segment>,
   setup: MaskSetup,
   kept: Mask[],
-): AsyncGenerator<Segment & { mask: Mask }> {
+): AsyncGenerator<Masked> {
   const threads: Thread<MaskRequest, MaskAnswer>[] = [];
   const spare: MaskRequest['samples'][] = [];
+  const running: Promise<Masked>[] = [];
 
-  async function masked(segment: Segment, lane: number): Promise<Segment & MaskAnswer> {
+  async function masked(segment: Segment): Promise<Masked> {
+    const { index } = segment;
     const samples = spare.pop() ?? segment.samples.map(({ length }) => new Float32Array(length));
     samples.forEach((channel, side) => channel.set(segment.samples[side]));
-    if (kept[segment.index]) return { ...segment, samples, mask: kept[segment.index] };
-    threads[lane] ??= startThread(noiseThreadSource);
-    const answer = await withTimeout(
-      threads[lane].ask(
-        { setup, samples },
-        samples.map(({ buffer }) => buffer),
-      ),
-      SILENT_SECONDS,
-      () => new EngineError('read-failed', 'Noise reduction stopped. Try again, or switch it off.'),
-    );
-    kept[segment.index] = answer.mask;
+    if (kept[index]) return { ...segment, samples, mask: kept[index] };
+    const thread = (threads[index % THREADS] ??= startThread(noiseThreadSource));
+    const lent = samples.map(({ buffer }) => buffer);
+    const answer = await thread.ask({ setup, samples }, lent);
+    kept[index] = answer.mask;
     return { ...segment, ...answer };
   }
 
-  try {
-    for await (const segment of sideBySide(segments, THREADS, masked)) {
+  async function* allBut(count: number): AsyncGenerator<Masked> {
+    for (const result of running.splice(0, running.length - count)) {
+      const segment = await withTimeout(result, SILENT_SECONDS, stopped);
       yield segment;
       spare.push(segment.samples);
     }
+  }
+
+  try {
+    let started = 0;
+    for await (const segment of segments) {
+      const readsAhead = ++started !== OPENING_SEGMENTS && !kept[segment.index];
+      const result = masked(segment);
+      // A failure surfaces when its turn comes.
+      result.catch(() => {});
+      running.push(result);
+      yield* allBut(readsAhead ? THREADS - 1 : 0);
+    }
+    yield* allBut(0);
   } finally {
     threads.forEach((thread) => thread.close());
   }
