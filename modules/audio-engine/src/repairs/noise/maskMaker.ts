@@ -25,9 +25,9 @@ const BELIEVED_OVER_NOISE = dbToPower(22);
 /** Between these levels of speech against the noise, a frame goes from a pause to a word. */
 const SPEAKING_DB = { from: -6, to: 3 };
 const SPEECH_BANDS = CENTRES_HZ.indexOf(8000);
-const PAUSE_DB = -18;
+const PAUSE_DB = -14;
 /** The share of the network's cut, in dB, that is made. Its whole cut would thin a word. */
-const NETWORK_SAY = { word: 0.4, pause: 1 };
+const NETWORK_SAY = { word: 0.5, pause: 1 };
 /** A word is held, and then faded, for this many hops on either side. */
 const HOLD_HOPS = 3;
 

@@ -27,7 +27,7 @@ export const FULL_GAIN = 255;
 /** So high that a chance peak of the noise does not open a bin, which would sound watery. */
 const INERTIA = 0.96;
 /** The estimator cannot tell a faint sound of the voice from noise, so the deep cuts are left to the network. */
-const LEAST_GAIN = 0.4;
+const LEAST_GAIN = 0.25;
 
 /** Overlapping frames of one or two channels: their spectra, and the same frames with their noise lowered. */
 export class SpectralFilter {
