@@ -56,12 +56,16 @@ const sources = [
   }),
 ];
 const cases = sources.flatMap((source) => ['auto', 'voice-clean'].map((preset) => ({ ...source, preset })));
-const onDc = { name: 'quiet-dc.flac', inputs: ['-i', recording('faults/quiet-dc.flac')], preset: 'auto' };
+const alwaysRun = (['faults/quiet-dc.flac', 'spoken/home_twochannel_hum.wav'] as const).map((name) => ({
+  name,
+  inputs: ['-i', recording(name)],
+  preset: 'auto',
+}));
 
-for (const [index, { name, inputs, preset }] of [onDc, ...sampleOf(cases, 4, 2)].entries()) {
+for (const [index, { name, inputs, preset }] of [...alwaysRun, ...sampleOf(cases, 3, 2)].entries()) {
   test(`${name}, ${preset}: the export passes, and fails once it is spoiled`, async () => {
     const source = saved(`source-${index}.wav`);
-    await ffmpeg(...inputs, '-vn', '-t', '20', '-c:a', 'pcm_f32le', source);
+    await ffmpeg(...inputs, '-vn', '-t', '30', '-c:a', 'pcm_f32le', source);
     const { output, request, verification } = await exportOf(source, { preset, format: 'wav16' });
     assert.notEqual(verification.overall, 'fail', verification.summary);
 

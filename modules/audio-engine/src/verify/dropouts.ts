@@ -1,13 +1,13 @@
-import type { DecimatedChannel, ChannelPair } from './decimated';
 import { clamp, powerToDb } from '../dsp/level';
-import { sum } from '../dsp/statistics';
-import { highestOf, type Span } from '../model/span';
+import { percentile, sum } from '../dsp/statistics';
+import type { Span } from '../model/span';
+import type { ChannelPair, DecimatedChannel } from './decimated';
 
 // A bin has dropped out where the file is under -60 dBFS, the source at the file's gain is over -55 dBFS, and they
-// are 35 dB apart. No control takes that much away, but a repair can, from a pause.
+// are 35 dB apart. No control takes that much away. Noise reduction can, so after it they must be 50 dB apart.
 const SILENT_POWER = 10 ** -6;
 const AUDIBLE_POWER = 10 ** -5.5;
-const DROP = 10 ** -3.5;
+const DROP = { plain: 10 ** -3.5, cleaned: 10 ** -5 };
 /** Widening can cancel a side that is 14 dB weaker than the other, so only one within 10 dB has to be there. */
 const WEAK_SIDE = 0.1;
 /** A DC offset looks like a click where the source starts and ends, and the chain rightly removes it. */
@@ -16,13 +16,19 @@ const EDGE_MS = 25;
 const CLICK_BINS = 2;
 /** A level is the background's if, elsewhere too, this share of the bins at that level is turned down this far. */
 const BACKGROUND = { share: 0.03, leastBins: 10, loweredDb: 15 };
+/** The rest of a pause may be clicks. */
+const STEADY_SHARE = 0.95;
 /** Levels are counted in classes of 3 dB, from -180 dBFS. */
 const CLASS_DB = 3;
 const CLASSES = 64;
 
-interface DroppedBin {
-  index: number;
-  sourcePower: number;
+/** A row of bins that has dropped out. */
+interface Drop {
+  firstBin: number;
+  sourcePowers: number[];
+  /** The least share of the source's power that is left in any of them. */
+  depth: number;
+  isAmidSilence: boolean;
 }
 
 /** The decimator's filter rings on after a sound stops, so the lower one is right. */
@@ -42,17 +48,17 @@ export class DropoutFinder {
   private soundingBins = 0;
   /** For each class of the source's level, the bins in each class of the file's. */
   private readonly levels = Array.from({ length: CLASSES }, () => new Uint32Array(CLASSES));
-  /** For windows with a silent bin: the gain above which each bin would be a dropout, or NaN where it has sound. */
-  private readonly suspects: { firstBin: number; limits: Float32Array; sourcePowers: Float32Array }[] = [];
+  /** The windows that have a silent bin. A bin with sound has a file power of NaN. */
+  private readonly suspects: { firstBin: number; filePowers: Float32Array; sourcePowers: Float32Array }[] = [];
   private bins = 0;
 
   constructor(private readonly binMs: number) {}
 
   push(pairs: ChannelPair[]): void {
-    const limits = new Float32Array(pairs[0].file.binPowers.length).fill(NaN);
-    const sourcePowers = new Float32Array(limits.length);
-    for (let bin = 0; bin < limits.length; bin++) {
-      sourcePowers[bin] = Math.max(powerAt(pairs[0].source, bin), powerAt(pairs[pairs.length - 1].source, bin));
+    const filePowers = new Float32Array(pairs[0].file.binPowers.length).fill(NaN);
+    const sourcePowers = new Float32Array(filePowers.length);
+    for (let bin = 0; bin < filePowers.length; bin++) {
+      const sourcePower = Math.max(powerAt(pairs[0].source, bin), powerAt(pairs[pairs.length - 1].source, bin));
       let filePower = 0;
       for (const { file, source } of pairs) {
         const found = powerAt(file, bin);
@@ -62,56 +68,74 @@ export class DropoutFinder {
           this.fileEnergy += found;
           this.sourceEnergy += original;
           this.soundingBins++;
-        } else if (original >= WEAK_SIDE * sourcePowers[bin]) {
-          limits[bin] = Math.min(limits[bin] || Infinity, Math.max(AUDIBLE_POWER, found / DROP) / original);
+        } else if (original >= Math.max(WEAK_SIDE * sourcePower, sourcePowers[bin])) {
+          filePowers[bin] = found;
+          sourcePowers[bin] = original;
         }
       }
-      this.levels[classOf(sourcePowers[bin])][classOf(filePower)]++;
+      this.levels[classOf(sourcePower)][classOf(filePower)]++;
     }
-    if (!limits.every(Number.isNaN)) this.suspects.push({ firstBin: this.bins, limits, sourcePowers });
-    this.bins += limits.length;
+    if (!filePowers.every(Number.isNaN)) this.suspects.push({ firstBin: this.bins, filePowers, sourcePowers });
+    this.bins += filePowers.length;
   }
 
   finish(): Span[] {
     const { binMs } = this;
     const gain = this.sourceEnergy > 0 ? this.fileEnergy / this.sourceEnergy : 1;
-    const dropouts: Span[] = [];
-    for (const { bins, isAmidSilence } of this.drops(gain)) {
-      if ((isAmidSilence && bins.length <= CLICK_BINS) || this.isBackground(bins, gain)) continue;
-      dropouts.push({ startMs: bins[0].index * binMs, endMs: (bins[0].index + bins.length) * binMs });
-    }
-    return dropouts.filter(({ startMs, endMs }) => endMs > EDGE_MS && startMs < this.bins * binMs - EDGE_MS);
+    return this.drops(gain)
+      .filter((drop) => !this.isRepair(drop, gain))
+      .map(({ firstBin, sourcePowers }) => ({
+        startMs: firstBin * binMs,
+        endMs: (firstBin + sourcePowers.length) * binMs,
+      }))
+      .filter(({ startMs, endMs }) => endMs > EDGE_MS && startMs < this.bins * binMs - EDGE_MS);
   }
 
-  /** Each row of bins that has dropped out at this gain. */
-  private *drops(gain: number): Generator<{ bins: DroppedBin[]; isAmidSilence: boolean }> {
-    const bins: DroppedBin[] = [];
-    let followsSilence = false;
+  private drops(gain: number): Drop[] {
+    const drops: Drop[] = [];
+    let open: Drop | null = null;
     let lastSilent = NaN;
-    for (const { firstBin, limits, sourcePowers } of this.suspects) {
-      for (const [bin, limit] of limits.entries()) {
-        if (Number.isNaN(limit)) continue;
+    let followsSilence = false;
+    for (const { firstBin, filePowers, sourcePowers } of this.suspects) {
+      for (const [bin, found] of filePowers.entries()) {
+        if (Number.isNaN(found)) continue;
         const isNext = firstBin + bin === lastSilent + 1;
         lastSilent = firstBin + bin;
-        if (bins.length > 0 && !(isNext && gain > limit)) {
-          yield { bins: bins.splice(0), isAmidSilence: followsSilence && isNext };
+        const expected = gain * sourcePowers[bin];
+        const isDropped = expected > AUDIBLE_POWER && found < DROP.plain * expected;
+        if (open && !(isNext && isDropped)) {
+          open.isAmidSilence = followsSilence && isNext;
+          open = null;
         }
-        if (bins.length === 0) followsSilence = isNext;
-        if (gain > limit) bins.push({ index: lastSilent, sourcePower: sourcePowers[bin] });
+        if (!isDropped) continue;
+        if (!open) {
+          followsSilence = isNext;
+          open = { firstBin: lastSilent, sourcePowers: [], depth: 1, isAmidSilence: false };
+          drops.push(open);
+        }
+        open.sourcePowers.push(sourcePowers[bin]);
+        open.depth = Math.min(open.depth, found / expected);
       }
     }
-    if (bins.length > 0) yield { bins, isAmidSilence: false };
+    return drops;
   }
 
-  /** Whether all that is gone from these bins is noise or hum, which was taken out of other pauses too. */
-  private isBackground(bins: DroppedBin[], gain: number): boolean {
-    const loudest = classOf(highestOf(bins, ({ sourcePower }) => sourcePower));
-    if (loudest >= classOf(this.sourceEnergy / Math.max(1, this.soundingBins))) return false;
-    // The class below counts too, since a pause's loudest moment may be the only one in its own.
-    const counts = this.levels.slice(Math.max(0, loudest - 1), loudest + 1);
-    const own = bins.filter(({ sourcePower }) => classOf(sourcePower) >= loudest - 1).length;
-    const loweredClass = Math.max(0, loudest + Math.round((powerToDb(gain) - BACKGROUND.loweredDb) / CLASS_DB));
-    const lowered = sum(counts.map((row) => sum(row.subarray(0, loweredClass)))) - own;
-    return lowered >= Math.max(BACKGROUND.leastBins, BACKGROUND.share * (sum(counts.map(sum)) - own));
+  /** Whether all that is gone is a click, or noise or hum that was taken out of other pauses too. */
+  private isRepair({ sourcePowers, depth, isAmidSilence }: Drop, gain: number): boolean {
+    if (isAmidSilence && sourcePowers.length <= CLICK_BINS) return true;
+    const own = sourcePowers.map(classOf);
+    const top = Math.ceil(percentile(own, STEADY_SHARE));
+    if (top >= classOf(this.sourceEnergy / Math.max(1, this.soundingBins))) return false;
+    if (depth < DROP.cleaned) return this.isLowered(top, own, gain);
+    return this.levels.some((_, level) => level <= top && this.isLowered(level, own, gain));
+  }
+
+  /** The class below counts too, since a pause's loudest moment may be the only one in its own. */
+  private isLowered(level: number, own: number[], gain: number): boolean {
+    const counts = this.levels.slice(Math.max(0, level - 1), level + 1);
+    const ownBins = own.filter((each) => each === level || each === level - 1).length;
+    const loweredClass = Math.max(0, level + Math.round((powerToDb(gain) - BACKGROUND.loweredDb) / CLASS_DB));
+    const lowered = sum(counts.map((row) => sum(row.subarray(0, loweredClass)))) - ownBins;
+    return lowered >= Math.max(BACKGROUND.leastBins, BACKGROUND.share * (sum(counts.map(sum)) - ownBins));
   }
 }
