@@ -1,4 +1,4 @@
-import { byFall, graded, type Facts, type FaultRule, type FaultRules, type Remeasured } from './rule';
+import { byFall, graded, HEARD_DB, type Facts, type FaultRule, type FaultRules, type Remeasured } from './rule';
 import type { ToneKind } from '../analysis/tone/schema';
 import type { Band, Content, Issue, IssueType, TrackProfile } from '../model/analysis';
 import { CONTROLS, snapControl, type ControlId } from '../model/controls';
@@ -124,7 +124,7 @@ function tonal(kind: ToneKind): FaultRule<Facts & { band: Band }> {
     }),
     figure: (excess) =>
       `${Math.abs(excess) < LEAST_EXCESS_DB ? 'just' : decibels(Math.abs(excess))} ${excess > 0 ? 'past' : 'inside'} normal`,
-    severity: graded({ over: LEAST_EXCESS_DB, medium: 1, high: 4 }),
+    severity: graded({ over: LEAST_EXCESS_DB, medium: HEARD_DB / CUT_PER_DB, high: 4 }),
     treatment: {
       control,
       tune: ({ excess }, profile) => ({ wanted: cutFor(kind, excess), because: () => describeCuts(control, profile) }),

@@ -55,7 +55,7 @@ export function bellFitter(
   const bands = bells[0].map((_, band) => {
     const shares = spectraDb.map((spectrum, at) => spectrum[band] - levels[at]);
     const usual = median(shares);
-    const swings = shares.map((share) => share - usual);
+    const swings = new Float64Array(shares.map((share) => share - usual));
     return { swings, limit: SWING_LIMIT * median(swings.map(Math.abs)) };
   });
   const moments = spectraDb.map((_, at) => bands.map(({ swings }) => swings[at]));
@@ -63,7 +63,9 @@ export function bellFitter(
 
   return (isUsual) => {
     const usual = [...moments.keys()].filter(isUsual);
-    const habits = bands.map(({ swings, limit }) => usual.map((at) => clamp(swings[at], -limit, limit)));
+    const habits = bands.map(
+      ({ swings, limit }) => new Float64Array(usual.map((at) => clamp(swings[at], -limit, limit))),
+    );
     const factor = choleskyOf(
       habits.map((a, row) =>
         habits.slice(0, row + 1).map((b) => dot(a, b) / (usual.length || 1) + LEVEL_VARIANCE + (a === b ? loading : 0)),

@@ -64,13 +64,17 @@ export class ToneLog {
     });
     const share = 1 / ++cell.frames;
     const earlier = this.earlier[frame % 2];
+    const { powerSums, attackSums } = this;
+    const { amplitudes, energies } = cell;
     for (let band = 0; band < BANDS; band++) {
       const power = Math.max(0, powers[band]);
       const amplitude = Math.sqrt(power);
-      this.powerSums[band] += power;
-      this.attackSums[band] += Math.max(0, amplitude - earlier[band]);
-      cell.amplitudes[band] += share * (amplitude - cell.amplitudes[band]);
-      cell.energies[band >> 1] += power;
+      powerSums[band] += power;
+      // A rise counts and a fall does not. A branch here would be mispredicted half of the time.
+      const change = amplitude - earlier[band];
+      attackSums[band] += (change + Math.abs(change)) / 2;
+      amplitudes[band] += share * (amplitude - amplitudes[band]);
+      energies[band >> 1] += power;
       earlier[band] = amplitude;
     }
     this.sample.add(powers);
