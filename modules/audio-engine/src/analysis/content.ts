@@ -43,6 +43,16 @@ function levelsOf(powers: number[], floor = 1e-4): number[] {
   return powers.map((power) => powerToDb(power / average + floor));
 }
 
+function gapOf(powers: number[]): number {
+  return -percentile(levelsOf(powers), 0.1);
+}
+
+/** Silence, or only the steady noise of the room. */
+function isPause(powers: number[], trackPower: number): boolean {
+  const share = mean(powers) / trackPower;
+  return share < AUDIBLE_SHARE || (share < 0.5 && gapOf(powers) < GAP_DB.least);
+}
+
 /** The correlation of two bands' levels at the rate of syllables. */
 function inStepOf(lows: number[], highs: number[], hopMs: number): number {
   const [a, b] = [lows, highs].map((powers) => {
@@ -74,7 +84,7 @@ function speechScoreDb({ voicePowers, essPowers, content, hopMs }: ToneLog, from
     content.sustains,
     content.bassPowers,
   ].map((series) => series.slice(from, from + frames));
-  const gapDb = Math.min(GAP_DB.most, -percentile(levelsOf(formants), 0.1));
+  const gapDb = Math.min(GAP_DB.most, gapOf(formants));
   if (gapDb < GAP_DB.least) return -Infinity;
   const voicePower = mean(voice);
   // Half way up from the gaps, so that hum in them is no held note.
@@ -108,14 +118,15 @@ export function detectContent({ tone, stereo }: Pick<Heard, 'tone' | 'stereo'>):
   isGuess: boolean;
 } {
   const { voicePowers, hopMs } = tone;
-  const audible = mean(voicePowers) * AUDIBLE_SHARE;
+  const meanPower = mean(voicePowers);
+  const audible = meanPower * AUDIBLE_SHARE;
   const start = voicePowers.findIndex((power) => power > audible);
   if (start < 0) return { content: 'music', isGuess: true };
   const frames = voicePowers.findLastIndex((power) => power > audible) + 1 - start;
   const windows = Math.max(1, Math.round((frames * hopMs) / WINDOW_MS));
   const length = frames / windows;
   const sounding = Array.from({ length: windows }, (_, at) => start + at * length).filter(
-    (from) => mean(voicePowers.slice(from, from + length)) > audible,
+    (from) => !isPause(voicePowers.slice(from, from + length), meanPower),
   );
   const stride = Math.ceil(sounding.length / MOST_VOTES);
   const scores = sounding.filter((_, at) => at % stride === 0).map((from) => speechScoreDb(tone, from, length));

@@ -139,7 +139,7 @@ function tonal(kind: ToneKind): FaultRule<Facts & { band: Band }> {
           .join(' '),
     },
     judge: byFall,
-    undo: `Other cuts have left this range standing out. Ease them, or raise ${label}.`,
+    undo: `This range stands out more than it did in the source. Raise ${label} if you hear it.`,
   };
 }
 

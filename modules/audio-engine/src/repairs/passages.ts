@@ -7,14 +7,13 @@ import { removedBy, type FilterShape } from '../dsp/filterShape';
 import { clamp, dbToPower } from '../dsp/level';
 import { CELL_FRAMES, CHUNK_CELLS, CHUNK_FRAMES, Rack, type Lane } from '../dsp/rack';
 import { Reblocker } from '../dsp/reblocker';
-import { NORMAL_MONO_LOSS_DB } from '../faults/stereo';
+import { NARROWED_SIDE_DB, NORMAL_MONO_LOSS_DB } from '../faults/stereo';
 import { passageCutFor } from '../faults/tonal';
 import type { Track } from '../formats/track';
 import type { Issue } from '../model/analysis';
 import type { Block } from '../ports';
 
 const FADE_MS = 250;
-const NARROWED_SIDE_DB = -2;
 /** A side passes through silence as it turns over, so that has to be quick. */
 const FLIP_MS = 20;
 /** With this much more power in the side than in the middle, one channel is upside down. */

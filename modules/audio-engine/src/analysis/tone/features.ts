@@ -26,13 +26,13 @@ export const FAULT_BANDS: Record<ToneKind, Range> = {
 export const FEATURES: Record<Content, Record<ToneKind, Feature[]>> = {
   music: {
     mud: [
-      { spectrum: 'attack', against: [44, 1250], tiltDbPerOctave: 3 },
       { spectrum: 'attack', against: [88, 1000], tiltDbPerOctave: 0 },
-      { spectrum: 'average', against: [110, 800], tiltDbPerOctave: 0 },
+      { spectrum: 'attack', against: [110, 800], tiltDbPerOctave: 3 },
     ],
     presence: [
-      { spectrum: 'attack', against: [1000, 12500], tiltDbPerOctave: 3 },
-      { spectrum: 'loud', against: [1400, 9000], tiltDbPerOctave: 0 },
+      { spectrum: 'attack', against: [1400, 9000], tiltDbPerOctave: 3 },
+      { spectrum: 'attack', against: [700, 16000], tiltDbPerOctave: 0 },
+      { spectrum: 'loud', against: [2000, 12500], tiltDbPerOctave: 0 },
     ],
     brittle: [
       { spectrum: 'constant', against: [2000, 7200], tiltDbPerOctave: 0 },
@@ -41,10 +41,13 @@ export const FEATURES: Record<Content, Record<ToneKind, Feature[]>> = {
     sibilance: [{ spectrum: 'ess', against: [100, 4000], tiltDbPerOctave: 0 }],
   },
   speech: {
-    mud: [{ spectrum: 'average', against: [88, 4000], tiltDbPerOctave: 3 }],
+    mud: [
+      { spectrum: 'average', against: [140, 4000], tiltDbPerOctave: 0 },
+      { spectrum: 'loud', against: [140, 1250], tiltDbPerOctave: 0 },
+      { spectrum: 'quiet', against: [88, 4000], tiltDbPerOctave: 0 },
+    ],
     presence: [
-      { spectrum: 'average', against: [1400, 9000], tiltDbPerOctave: 3 },
-      { spectrum: 'loud', against: [88, 16000], tiltDbPerOctave: 3 },
+      { spectrum: 'loud', against: [88, 16000], tiltDbPerOctave: 0 },
       { spectrum: 'quiet', against: [1400, 7200], tiltDbPerOctave: 3 },
       { spectrum: 'quiet', against: [1400, 9000], tiltDbPerOctave: 3 },
     ],
@@ -52,7 +55,8 @@ export const FEATURES: Record<Content, Record<ToneKind, Feature[]>> = {
     sibilance: [
       { spectrum: 'average', against: [88, 16000], tiltDbPerOctave: 3 },
       { spectrum: 'average', against: [4000, 12500], tiltDbPerOctave: 3 },
-      { spectrum: 'average', against: [4000, 12500], tiltDbPerOctave: 6 },
+      { spectrum: 'quiet', against: [2000, 16000], tiltDbPerOctave: 3 },
+      { spectrum: 'quiet', against: [4000, 12500], tiltDbPerOctave: 3 },
     ],
   },
 };

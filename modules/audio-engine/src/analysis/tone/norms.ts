@@ -5,16 +5,16 @@ import type { Content } from '../../model/analysis';
 
 export const NORMS: Record<Content, Record<ToneKind, Norm>> = {
   music: {
-    mud: { typicalBalanceDb: 0.1, normalRiseDb: 4.4 },
-    presence: { typicalBalanceDb: -0.4, normalRiseDb: 4.4 },
-    brittle: { typicalBalanceDb: -10.4, normalRiseDb: 12.1 },
+    mud: { typicalBalanceDb: -0.6, normalRiseDb: 4.4 },
+    presence: { typicalBalanceDb: 0.1, normalRiseDb: 4.2 },
+    brittle: { typicalBalanceDb: -10.5, normalRiseDb: 12.3 },
     sibilance: { typicalBalanceDb: -4.7, normalRiseDb: 9.7 },
   },
   speech: {
-    mud: { typicalBalanceDb: 3.2, normalRiseDb: 3.4 },
-    presence: { typicalBalanceDb: -0.2, normalRiseDb: 4.4 },
+    mud: { typicalBalanceDb: 3.4, normalRiseDb: 3.6 },
+    presence: { typicalBalanceDb: -2.9, normalRiseDb: 4.4 },
     brittle: { typicalBalanceDb: -11.4, normalRiseDb: 14 },
-    sibilance: { typicalBalanceDb: -0.7, normalRiseDb: 5 },
+    sibilance: { typicalBalanceDb: -0.4, normalRiseDb: 3 },
   },
 };
 

@@ -40,8 +40,8 @@ const BRIDGED_MS = 2000;
 const ACTIVE = { ofMean: 0.15, ofNoise: 2 };
 /** A passage of S sounds is no fault while they stay this far under the track's level. */
 const SOFT_ESS_DB = -4;
-/** In music an open cymbal can pass for an S, so it takes this much more. */
-const CYMBAL_DB = 2.5;
+/** S sounds come and go with the words, and an open cymbal can pass for one, so they take this much more. */
+const ESS_ALLOWANCE_DB = 2.5;
 
 function windowsOf(values: number[], summary: (values: number[]) => number): number[] {
   return values.slice(WINDOW_CELLS - 1).map((_, at) => summary(values.slice(at, at + WINDOW_CELLS)));
@@ -108,7 +108,7 @@ function boostRises(kind: ToneKind, cells: Cell[], fits: BellFit[]): Rises {
 }
 
 /** The second strongest S of each window, against the strong ones elsewhere and against the voice around it. */
-function essRises(cells: Cell[], allowedDb: number): Rises {
+function essRises(cells: Cell[]): Rises {
   const voice = windowsOf(
     cells.map(({ amplitudes }) => PROGRAMME_BANDS.reduce((power, band) => power + amplitudes[band] ** 2, 0)),
     mean,
@@ -122,7 +122,7 @@ function essRises(cells: Cell[], allowedDb: number): Rises {
   return {
     windows: shares.map(
       (share, at) =>
-        Math.min(share - usualShare, powerToDb(ess[at] / usualLevel), 2 * (share - SOFT_ESS_DB)) - allowedDb,
+        Math.min(share - usualShare, powerToDb(ess[at] / usualLevel), 2 * (share - SOFT_ESS_DB)) - ESS_ALLOWANCE_DB,
     ),
   };
 }
@@ -156,7 +156,7 @@ export class ToneTimeline {
     if (cells.length < LEAST_CELLS) return;
     const fits = fitBells(cells);
     for (const kind of BOOSTS) this.rises[kind] = boostRises(kind, cells, fits.splice(0, TRIED_RATIOS.length));
-    this.rises.sibilance = essRises(cells, content === 'music' ? CYMBAL_DB : 0);
+    this.rises.sibilance = essRises(cells);
   }
 
   /** The highest rise that is centred in `span`; `-Infinity` where there is too little sound to tell. */

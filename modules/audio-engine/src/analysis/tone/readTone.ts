@@ -4,7 +4,7 @@ import { byKind, MODEL_RATE, REGIONS, responseDb, strongestBumpHz, TONE_KINDS, t
 import type { ToneKind, ToneReadings } from './schema';
 import type { Spectra, Timbre } from './spectra';
 import { PROGRAMME_BANDS } from './toneLog';
-import { gainToDb, powerToDb } from '../../dsp/level';
+import { clamp, gainToDb, powerToDb } from '../../dsp/level';
 import { mean, sum } from '../../dsp/statistics';
 import { cutFor } from '../../faults/tonal';
 import type { Content } from '../../model/analysis';
@@ -21,11 +21,13 @@ export interface Norm {
 /** A band this far under the whole sound offends nobody, whatever its shape and whatever colours the pauses. */
 const AUDIBLE_DB: Record<Content, Record<ToneKind, number>> = {
   music: { mud: -18, presence: -32, brittle: -27, sibilance: -36 },
-  speech: { mud: -18, presence: -17, brittle: -27, sibilance: -24 },
+  speech: { mud: -18, presence: -20, brittle: -27, sibilance: -34 },
 };
 const LEAST_ESS_CONTRAST_DB = 9;
 /** The spectrum of a lone singer or instrument is that of its notes, so normal widens with sparseness. */
 const SOLO = { fromDb: 8, allowance: 2.5 };
+/** Noise gives the pauses a colour of its own, so normal also widens as the noise comes this near to the voice. */
+const NOISY = { fromDb: 30, toDb: 20, allowance: 0.4 };
 const FAR_INSIDE_DB = -10;
 
 /** The most that a fault can be past normal and still be heard as that fault. */
@@ -51,13 +53,20 @@ function centreOf(kind: ToneKind, content: Content, spectra: Spectra): number {
   );
 }
 
-export function readTone(timbre: Timbre | null, content: Content, norms: Record<ToneKind, Norm>): ToneReadings {
+/** `noiseUnderDb` is how far the background lay under a voice as it was recorded. */
+export function readTone(
+  timbre: Timbre | null,
+  content: Content,
+  norms: Record<ToneKind, Norm>,
+  noiseUnderDb = Infinity,
+): ToneReadings {
   if (!timbre) return byKind((kind) => ({ excessDb: FAR_INSIDE_DB, centreHz: REGIONS[kind].usualHz }));
   const { spectra, sparsenessDb } = timbre;
   const soloDb = content === 'music' ? SOLO.allowance * Math.max(0, sparsenessDb - SOLO.fromDb) : 0;
+  const noisyDb = NOISY.allowance * clamp(NOISY.fromDb - noiseUnderDb, 0, NOISY.fromDb - NOISY.toDb);
   const excessOf = (kind: ToneKind, behind?: number[]): number => {
     const { typicalBalanceDb, normalRiseDb } = norms[kind];
-    const normalDb = normalRiseDb + (kind === 'mud' || kind === 'presence' ? soloDb : 0);
+    const normalDb = normalRiseDb + noisyDb + (kind === 'mud' || kind === 'presence' ? soloDb : 0);
     const riseDb = riseOf(kind, balanceOf(kind, content, timbre), typicalBalanceDb, behind);
     return Math.max(FAR_INSIDE_DB, Math.min(riseDb - normalDb, ceilingOf(kind, content, timbre)));
   };

@@ -64,11 +64,15 @@ function louderThan(share: number, frames: Float32Array[]): Float32Array[] {
   return frames.filter((powers) => totalOf(powers) > least);
 }
 
-/** The band powers behind a voice, from its quietest frames. */
-export function noiseFloorOf(log: ToneLog): Float64Array {
+function pausesOf(log: ToneLog): Float32Array[] {
   const frames = louderThan(PRESENT, log.sample.frames());
   const limit = percentile(frames.map(totalOf), PAUSE_SHARE);
-  return meansOf(frames.filter((powers) => totalOf(powers) <= limit)).powers;
+  return frames.filter((powers) => totalOf(powers) <= limit);
+}
+
+/** The band powers behind a voice. */
+export function noiseFloorOf(log: ToneLog): Float64Array {
+  return meansOf(pausesOf(log)).powers;
 }
 
 function withoutNoise(frames: Float32Array[], noise: Float64Array): Float32Array[] {
@@ -82,12 +86,13 @@ function withoutNoise(frames: Float32Array[], noise: Float64Array): Float32Array
   });
 }
 
-function constantOf(frames: Float32Array[]): number[] {
+/** Each band's share of its frame, at one rank among the frames. */
+function rankedShares(frames: Float32Array[], rank: number): number[] {
   const totals = frames.map(totalOf);
   const shares = new Float64Array(frames.length);
   return TONE_GRID.centresHz.map((_, band) => {
     for (let at = 0; at < shares.length; at++) shares[at] = Math.max(0, frames[at][band]) / totals[at];
-    return Math.sqrt(percentile(shares, 0.1));
+    return Math.sqrt(percentile(shares, rank));
   });
 }
 
@@ -108,8 +113,8 @@ function heldEssPowers({ voicePowers, essPowers }: ToneLog): number[] {
 
 /** Without the noise behind a voice, which is no fault of tone. `null` for a track with no sound in the bands. */
 export function timbreOf(log: ToneLog, content: Content): Timbre | null {
-  const noise = noiseFloorOf(log);
-  const frames = content === 'speech' ? withoutNoise(log.sample.frames(), noise) : log.sample.frames();
+  const pauses = content === 'speech' ? pausesOf(log) : [];
+  const frames = pauses.length > 0 ? withoutNoise(log.sample.frames(), meansOf(pauses).powers) : log.sample.frames();
   const { powers, amplitudes } = meansOf(frames);
   const floor = 1e-9 * totalOf(powers);
   if (!(floor > 0)) return null;
@@ -123,8 +128,8 @@ export function timbreOf(log: ToneLog, content: Content): Timbre | null {
       loud: powers.map(Math.sqrt),
       average: amplitudes,
       attack: log.attackSums,
-      constant: constantOf(strong),
-      quiet: noise.map(Math.sqrt),
+      constant: rankedShares(strong, 0.1),
+      quiet: rankedShares(pauses, 0.5),
       ess: powers.map((power, band) => Math.sqrt(ESS_BANDS.includes(band) ? essGain * power : power)),
     },
     topHz: HIGHEST_CORNER * log.sampleRate,

@@ -10,7 +10,7 @@ import type { Detection } from '../../faults/table';
 import { cutFor } from '../../faults/tonal';
 import type { Band } from '../../model/analysis';
 import { CONTROLS } from '../../model/controls';
-import type { Detector, Heard } from '../detector';
+import type { Detector, HeardWithNoise } from '../detector';
 
 const NORMAL_LOW_MID_RATIO = 0.25;
 const LOW_MID_RATIO_PER_DB = 0.025;
@@ -24,9 +24,12 @@ type ToneIndex = 'lowMidEnergyRatio' | 'harshnessIndex' | 'sibilanceIndex';
 /** A card names the middle of its fault, where a cut is near its full depth. */
 const bandAt = (centreHz: number): Band => ({ centreHz, widthOctaves: 0.7 });
 
-export const toneDetector: Detector<ToneTraits, ToneIndex, Heard> = () => ({
-  finish: ({ tone: log, content, source: { durationMs } }) => {
-    const whole = readTone(durationMs < SHORTEST_MS ? null : timbreOf(log, content), content, NORMS[content]);
+export const toneDetector: Detector<ToneTraits, ToneIndex, HeardWithNoise> = ({ before }) => ({
+  finish: ({ tone: log, content, noise, source: { durationMs } }) => {
+    // A result's pauses keep the colour of its source's noise, however far that was lowered.
+    const { background } = before?.detail.traits ?? noise;
+    const timbre = durationMs < SHORTEST_MS ? null : timbreOf(log, content);
+    const whole = readTone(timbre, content, NORMS[content], background?.underDb);
     const timeline = new ToneTimeline(log, content);
     const passages = byKind((kind) =>
       timeline
