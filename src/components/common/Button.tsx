@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { CARD_RADIUS, GUTTER, TOUCH_SIZE } from '@/src/theme/measures';
 import { usePalette, type PaletteColor } from '@/src/theme/palette';
@@ -62,6 +62,15 @@ export function Button({
   );
 }
 
+/** Buttons side by side, which stack when their titles do not fit. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (button) => button && <View style={styles.slot}>{button}</View>)}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   button: {
     minHeight: TOUCH_SIZE,
@@ -75,4 +84,6 @@ const styles = StyleSheet.create({
   },
   inBar: { paddingHorizontal: 6, paddingVertical: 0, gap: 6 },
   title: { flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  slot: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

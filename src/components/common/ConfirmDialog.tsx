@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button } from './Button';
-import { ButtonRow } from './ButtonRow';
+import { Button, ButtonRow } from './Button';
 import { Dialog } from './Dialog';
 
 interface ConfirmDialogProps {

@@ -7,7 +7,24 @@ import type { JobProgress, JobStage } from 'audio-engine';
 
 import { Button } from './Button';
 import { Label } from './Label';
-import { ProgressBar } from './ProgressBar';
+
+export function ProgressBar({ label, fraction }: { label: string; fraction: number }): ReactElement {
+  const palette = usePalette();
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.track, { backgroundColor: palette.chip }]}
+    >
+      <View style={[styles.track, { width: `${percent}%`, backgroundColor: palette.blue }]} />
+    </View>
+  );
+}
 
 const STAGE_WORDS: Record<JobStage, string> = {
   analyzing: 'Listening to the track',
@@ -50,4 +67,5 @@ export function ProgressLine({ progress, onCancel }: ProgressLineProps): ReactEl
 const styles = StyleSheet.create({
   line: { flexGrow: 1, minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 12 },
   middle: { flex: 1, gap: 6 },
+  track: { height: 4, borderRadius: 2 },
 });

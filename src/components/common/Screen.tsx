@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSize } from '@/src/hooks/useSize';
-import { GUTTER, TOUCH_SIZE } from '@/src/theme/measures';
+import { GUTTER, READING_WIDTH, TOUCH_SIZE } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 
 import { AboveKeyboard } from './AboveKeyboard';
@@ -69,6 +69,25 @@ export function Screen({ title, onBack = goBack, actions, grouped, children }: S
   );
 }
 
+/** The scrolling body of a form or report, kept to a readable width on a tablet. */
+export function ScrollColumn({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.column, styles.body]}>
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Stays in view under a ScrollColumn. */
+export function FooterBar({ children }: { children: ReactNode }): ReactElement {
+  const palette = usePalette();
+  return (
+    <View style={[styles.bar, { borderColor: palette.hairline }]}>
+      <View style={[styles.column, styles.footer]}>{children}</View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: {
@@ -82,4 +101,8 @@ const styles = StyleSheet.create({
   title: { flexGrow: 1 },
   yielding: { flexShrink: 1 },
   side: { flexDirection: 'row', gap: GAP, minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE },
+  column: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center', paddingHorizontal: GUTTER },
+  body: { paddingTop: GUTTER, paddingBottom: 32, gap: 22 },
+  bar: { borderTopWidth: StyleSheet.hairlineWidth, flexShrink: 0 },
+  footer: { paddingVertical: 10, gap: 8 },
 });

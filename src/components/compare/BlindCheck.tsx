@@ -2,8 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { steadyPassage, type Side } from '@/src/audio/player/listening';
-import { Button } from '@/src/components/common/Button';
-import { ButtonRow } from '@/src/components/common/ButtonRow';
+import { Button, ButtonRow } from '@/src/components/common/Button';
 import { Dialog } from '@/src/components/common/Dialog';
 import { Label } from '@/src/components/common/Label';
 import { formatLevel, formatTime, type Span } from 'audio-engine';

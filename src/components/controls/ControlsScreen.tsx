@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Screen } from '@/src/components/common/Screen';
-import { ScrollColumn } from '@/src/components/common/ScrollColumn';
+import { Screen, ScrollColumn } from '@/src/components/common/Screen';
 import { CompareSwitch } from '@/src/components/compare/CompareSwitch';
 import { Transport } from '@/src/components/compare/Transport';
 import { useOpenProject } from '@/src/components/workspace/OpenProject';

@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/src/components/common/Button';
-import { FooterBar } from '@/src/components/common/FooterBar';
 import { RoundButton } from '@/src/components/common/RoundButton';
-import { Screen } from '@/src/components/common/Screen';
+import { FooterBar, Screen } from '@/src/components/common/Screen';
 import { useProjects } from '@/src/hooks/useLibrary';
 import { useWindowShape } from '@/src/hooks/useWindowShape';
 import { CARD_RADIUS, GUTTER, SIDE_COLUMN_WIDTH } from '@/src/theme/measures';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/src/components/common/Button';
-import { MessageScreen } from '@/src/components/common/MessageScreen';
+import { MessageScreen } from '@/src/components/common/CenteredMessage';
 
 export function NotFoundScreen(): ReactElement {
   return (

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { deleteProject, renameProject } from '@/src/actions/project';
-import { Button } from '@/src/components/common/Button';
-import { ButtonRow } from '@/src/components/common/ButtonRow';
+import { Button, ButtonRow } from '@/src/components/common/Button';
 import { Callout } from '@/src/components/common/Callout';
 import { Dialog } from '@/src/components/common/Dialog';
 import { Icon } from '@/src/components/common/Icon';

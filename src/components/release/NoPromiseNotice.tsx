@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FooterBar } from '@/src/components/common/FooterBar';
 import { Icon } from '@/src/components/common/Icon';
 import { Label } from '@/src/components/common/Label';
 import { PinnedNotes } from '@/src/components/common/PinnedNotes';
+import { FooterBar } from '@/src/components/common/Screen';
 import { NO_PROMISE_NOTICE } from '@/src/release/wording';
 import { BAR_TEXT_SCALE } from '@/src/theme/typography';
 

@@ -7,8 +7,7 @@ import { Button } from '@/src/components/common/Button';
 import { InsetGroup } from '@/src/components/common/InsetGroup';
 import { InsetRow } from '@/src/components/common/InsetRow';
 import { Label } from '@/src/components/common/Label';
-import { Screen } from '@/src/components/common/Screen';
-import { ScrollColumn } from '@/src/components/common/ScrollColumn';
+import { Screen, ScrollColumn } from '@/src/components/common/Screen';
 import { OutOfDate } from '@/src/components/export/OutOfDate';
 import { useOpenProject } from '@/src/components/workspace/OpenProject';
 import { ProjectError } from '@/src/components/workspace/ProjectError';
@@ -46,7 +45,7 @@ export function ReleasePrepScreen(): ReactElement {
             key={item.key}
             item={item}
             finding={findingFor(item.key, view)}
- reminder={reminderFor(item.key, view)}
+            reminder={reminderFor(item.key, view)}
             onTick={(ticked) => void tickReleaseItem(project.id, item.key, ticked)}
             onDismiss={() => move(dismissReleaseItem, item)}
           />
@@ -62,33 +61,33 @@ export function ReleasePrepScreen(): ReactElement {
           <Button title="Export again" onPress={() => router.navigate(`/project/${project.id}/export`)} />
         </OutOfDate>
         <View style={[styles.groups, isShifting && styles.inert]}>
-        {group(
-          'Measured for you',
-          shown.filter((item) => item.auto),
-        )}
-        {group(
-          'For you to check',
-          shown.filter((item) => !item.auto),
-        )}
-        {dismissed.length > 0 && (
-          <InsetGroup title="Dismissed">
-            {dismissed.map((item) => (
-              <InsetRow
-                key={item.key}
-                title={ITEM_WORDING[item.key].title}
-                titleColor="mutedInk"
-                aria-label={`Restore ${ITEM_WORDING[item.key].title}`}
-                trailing={
-                  <Label look="chip" color="blueInk">
-                    Restore
-                  </Label>
-                }
-                onPress={() => move(restoreReleaseItem, item)}
-              />
-            ))}
-          </InsetGroup>
-        )}
-</View>
+          {group(
+            'Measured for you',
+            shown.filter((item) => item.auto),
+          )}
+          {group(
+            'For you to check',
+            shown.filter((item) => !item.auto),
+          )}
+          {dismissed.length > 0 && (
+            <InsetGroup title="Dismissed">
+              {dismissed.map((item) => (
+                <InsetRow
+                  key={item.key}
+                  title={ITEM_WORDING[item.key].title}
+                  titleColor="mutedInk"
+                  aria-label={`Restore ${ITEM_WORDING[item.key].title}`}
+                  trailing={
+                    <Label look="chip" color="blueInk">
+                      Restore
+                    </Label>
+                  }
+                  onPress={() => move(restoreReleaseItem, item)}
+                />
+              ))}
+            </InsetGroup>
+          )}
+        </View>
       </ScrollColumn>
       <NoPromiseNotice />
     </Screen>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/src/components/common/Button';
-import { MessageScreen } from '@/src/components/common/MessageScreen';
+import { MessageScreen } from '@/src/components/common/CenteredMessage';
 
 interface FailureScreenProps {
   title: string;

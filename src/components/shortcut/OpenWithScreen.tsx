@@ -5,7 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import { cancelImports } from '@/src/actions/importing';
 import { openWith } from '@/src/actions/openWith';
 import { Button } from '@/src/components/common/Button';
-import { MessageScreen } from '@/src/components/common/MessageScreen';
+import { MessageScreen } from '@/src/components/common/CenteredMessage';
 import { usePalette } from '@/src/theme/palette';
 import { messageOf } from '@/src/utils/messageOf';
 import { isCancellation } from 'audio-engine';

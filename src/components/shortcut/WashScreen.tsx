@@ -3,7 +3,7 @@ import { type ComponentProps, type ReactElement, useCallback, useState } from 'r
 import { runShortcut, type ShortcutOutcome } from '@/src/actions/runShortcut';
 import { Button } from '@/src/components/common/Button';
 import { Callout } from '@/src/components/common/Callout';
-import { MessageScreen } from '@/src/components/common/MessageScreen';
+import { MessageScreen } from '@/src/components/common/CenteredMessage';
 import { ProgressLine } from '@/src/components/common/ProgressLine';
 import { ShortcutError } from '@/src/shortcuts/shortcutError';
 import { queryOf } from '@/src/shortcuts/washRequest';

@@ -8,9 +8,7 @@ import { attachmentSize, saveSupportReport, shareReport } from '@/src/actions/su
 import { Button } from '@/src/components/common/Button';
 import { Callout } from '@/src/components/common/Callout';
 import { ConfirmDialog } from '@/src/components/common/ConfirmDialog';
-import { FooterBar } from '@/src/components/common/FooterBar';
-import { Screen } from '@/src/components/common/Screen';
-import { ScrollColumn } from '@/src/components/common/ScrollColumn';
+import { FooterBar, Screen, ScrollColumn } from '@/src/components/common/Screen';
 import { useAttempt } from '@/src/hooks/useAttempt';
 import { useProjects, useSettings } from '@/src/hooks/useLibrary';
 import { canSendReports } from '@/src/reports/appReports';

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/src/components/common/Button';
-import { ButtonRow } from '@/src/components/common/ButtonRow';
+import { Button, ButtonRow } from '@/src/components/common/Button';
 import { ConfirmDialog } from '@/src/components/common/ConfirmDialog';
 import { InsetGroup } from '@/src/components/common/InsetGroup';
 import { Label } from '@/src/components/common/Label';

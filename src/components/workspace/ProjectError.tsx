@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { cancelJob, retryProject } from '@/src/actions/project';
-import { Button } from '@/src/components/common/Button';
-import { ButtonRow } from '@/src/components/common/ButtonRow';
+import { Button, ButtonRow } from '@/src/components/common/Button';
 import { Callout } from '@/src/components/common/Callout';
 import { useReportOpener } from '@/src/components/export/useReportOpener';
 import { ProjectDialog } from '@/src/components/library/ProjectDialog';
