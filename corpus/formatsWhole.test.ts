@@ -161,3 +161,12 @@ test('audio that an M4A’s index never got is a notice', async () => {
   assert.deepEqual(kindsOf((await read(bytes)).info), []);
   assert.deepEqual(kindsOf((await read(bytes, bytes.subarray(-15_000))).info), ['unread-data']);
 });
+
+test('an M4A whose first packet has a composition offset, as FAAC writes it, is whole', async () => {
+  const bytes = await bytesOf('faac.m4a -use_editlist 0');
+  const { frames } = (await read(bytes)).info;
+  // The box takes the place of one of the same size or more.
+  bytes.write('ctts\0\0\0\0\0\0\0\x01\0\0\0\x01\0\0\x04\0', bytes.indexOf('sbgp'), 'latin1');
+  const { info } = await read(bytes);
+  assert.deepEqual([info.frames, info.notices], [frames, []]);
+});

@@ -12,18 +12,21 @@ export interface PacketTrack {
   sink: EncodedPacketSink;
   codec: PacketCodec;
   first: EncodedPacket;
+  /** When the first packet's sound starts, in seconds. */
+  start: number;
   /** Each packet lasts as long as its samples, so its time gives its place. */
   isSteady: boolean;
 }
 
-export function packetRuns({ sink, codec, first, isSteady }: PacketTrack): RunsFrom {
+export function packetRuns({ sink, codec, first, start, isSteady }: PacketTrack): RunsFrom {
   const { sampleRate } = codec;
   const toFrames = (seconds: number): number => Math.round(seconds * sampleRate);
   const points = new SeekPoints({ position: 0, packet: first });
 
   async function seek(frame: number): Promise<{ position: number; packet: EncodedPacket | null }> {
-    const packet = isSteady && (await sink.getPacket(first.timestamp + frame / sampleRate));
-    return packet ? { position: toFrames(packet.timestamp - first.timestamp), packet } : points.atOrBefore(frame);
+    const packet = isSteady && (await sink.getPacket(start + frame / sampleRate));
+    if (!packet || packet.sequenceNumber <= first.sequenceNumber) return points.atOrBefore(frame);
+    return { position: toFrames(packet.timestamp - start), packet };
   }
 
   /** The frames of silence between sound that ends at `seconds` and the `next` packet. */
@@ -45,7 +48,8 @@ export function packetRuns({ sink, codec, first, isSteady }: PacketTrack): RunsF
       next = await sink.getNextPacket(packet);
       const stated = toFrames(packet.duration);
       const coded = codec.framesIn(packet.data);
-      const isDamaged = coded === 0 || (isSteady && (next ? coded !== stated : coded < Math.min(stated, toFrames(first.duration))));
+      const isDamaged =
+        coded === 0 || (isSteady && (next ? coded !== stated : coded < Math.min(stated, toFrames(first.duration))));
       const frames = isDamaged ? stated : coded;
       const soundEnd = packet.timestamp + frames / sampleRate;
       const isLate = next && next.timestamp - soundEnd > LEAST_PAUSE_SECONDS;

@@ -41,7 +41,10 @@ export async function openSoundTrack(
   if (!last || packets.length === 0) throw index.seconds > 0 || movie.isFragmented ? cutBeforeAudio() : noAudio();
   const [first] = packets;
   const firstSound = packets.length > 1 && (await isConfiguration(first, track)) ? packets[1] : first;
-  const seconds = last.timestamp + last.duration - first.timestamp;
+  // FAAC gives its first packet the time of the second.
+  const mediaStart = Math.min(first.timestamp, (packets.at(1)?.timestamp ?? Infinity) - first.duration);
+  const soundStart = firstSound === first ? mediaStart : firstSound.timestamp;
+  const seconds = last.timestamp + last.duration - mediaStart;
 
   const firstPackets = packets.slice(packets.indexOf(firstSound)).map(({ data }) => data);
   const stsd = boxAt(trak, 'mdia/minf/stbl/stsd');
@@ -54,13 +57,13 @@ export async function openSoundTrack(
   const packetFrames = (index.packetSeconds ?? NaN) * sampleRate;
   const lastsAsStated = ({ data }: EncodedPacket): boolean => Math.abs(codec.framesIn(data) - packetFrames) < 1e-6;
   const isSteady = !movie.isFragmented && (isPcm || packets.some(lastsAsStated));
-  const skippedFrames = toFrames(firstSound.timestamp - first.timestamp);
-  const runsFrom = packetRuns({ sink, codec, first: firstSound, isSteady });
+  const skippedFrames = toFrames(soundStart - mediaStart);
+  const runsFrom = packetRuns({ sink, codec, first: firstSound, start: soundStart, isSteady });
 
   const statedFrames = Math.max(mediaFrames, toFrames(index.seconds));
   const edits = readEdits(movie, trak, codec, statedFrames).map((edit) => {
-    const [start, end] = [edit.start, edit.end].map((frame) => Math.max(0, frame - skippedFrames));
-    return edit.isPause ? edit : { start, end };
+    const shifted = (frame: number): number => Math.max(0, frame - skippedFrames);
+    return edit.isPause ? edit : { start: shifted(edit.start), end: shifted(edit.end) };
   });
   const delayFrames = edits[0].isPause ? edits.splice(0, 1)[0].end : 0;
   const soundFrames = mediaFrames - skippedFrames;
