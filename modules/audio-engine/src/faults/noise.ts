@@ -1,4 +1,13 @@
-import { beyondRepair, byFall, graded, type Facts, type FaultRule, type FaultRules, type Remeasured } from './rule';
+import {
+  beyondRepair,
+  byFall,
+  graded,
+  onceRepaired,
+  type Facts,
+  type FaultRule,
+  type FaultRules,
+  type Remeasured,
+} from './rule';
 import { HUM_UNDER_DB, NOISE_UNDER_DB } from '../analysis/limits';
 import type { Hum, NoiseKind } from '../analysis/noise/schema';
 import type { Content } from '../model/analysis';
@@ -78,8 +87,10 @@ export const NOISE_FAULTS = {
       repair: 'hum',
       did: (measured, { content }) => `Took the mains hum ${fromTo(measured, humFigure, content)}`,
     },
-    judge: byFall,
-    leftOver: 'What is left wavers too much to take out. Next time, keep the cables away from chargers and lamps.',
+    // Noise reduction clears the pauses of it, but not the words.
+    judge: onceRepaired(byFall),
+    leftOver:
+      'The rest cannot be told from the noise around it. Next time, keep the cables away from chargers and lamps.',
   },
   'only-noise': {
     ...nothingButNoise('Check that this is the right file, and that the right microphone was recording.'),

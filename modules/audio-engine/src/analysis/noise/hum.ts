@@ -2,7 +2,7 @@
 import type { LineLog, LineSpectrum } from './lineSpectrum';
 import type { Hum } from './schema';
 import { dbToPower, powerToDb } from '../../dsp/level';
-import { percentile, sum } from '../../dsp/statistics';
+import { median, percentile, sum } from '../../dsp/statistics';
 import type { Content } from '../../model/analysis';
 
 const MAINS_HZ = [50, 60];
@@ -29,6 +29,8 @@ const WIDEST_GAP = 4;
 /** Notes and vowels come and go by more than this. */
 const STEADY = dbToPower(5);
 const TOLERANCE_HZ = 0.35;
+/** A line this far under the noise beside it cannot be told from none. */
+const HIDDEN = dbToPower(-10);
 
 interface Peak {
   hz: number;
@@ -74,11 +76,13 @@ function fundamentalsOf({ hz }: Peak, offHz: number): number[] {
   });
 }
 
-/** The level at each of `harmonics`, whether or not a line stands there. */
+/** What stands over the noise at each of `harmonics`, however little. */
 export function humAt(spectrum: LineSpectrum, hz: number, harmonics: readonly { harmonic: number }[]): Hum {
   const lines = harmonics.map(({ harmonic }) => {
-    const near = around(spectrum, Math.round((harmonic * hz) / spectrum.binHz), TOLERANCE_HZ);
-    return { harmonic, levelDb: powerToDb(Math.max(...near, Number.EPSILON)) };
+    const bin = Math.round((harmonic * hz) / spectrum.binHz);
+    const floor = median(around(spectrum, bin, REACH_HZ.around));
+    const power = Math.max(...around(spectrum, bin, TOLERANCE_HZ)) - floor;
+    return { harmonic, levelDb: powerToDb(Math.max(power, HIDDEN * floor, Number.EPSILON)) };
   });
   return { hz, lines };
 }

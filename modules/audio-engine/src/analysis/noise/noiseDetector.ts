@@ -14,6 +14,8 @@ import { FAINT_NOISE_LUFS, HUM_UNDER_DB, NOISE_UNDER_DB } from '../limits';
 const DRONE_SHARE = dbToPower(-13);
 /** How far a line spreads in the ToneLog's short frames. */
 const SPREAD_HZ = 45;
+/** Dense music can be as steady as noise for a few seconds. */
+const STEADY_MS = 5000;
 /** A greater distance says only that a pause is digital silence. */
 const DEEPEST_DB = 90;
 
@@ -79,8 +81,9 @@ export const noiseDetector: Detector<NoiseTraits, never, Heard> = ({ source: { c
       };
 
       const detections: Detection[] = [];
-      if (isOnlyNoise(lulls, sections)) {
-        detections.push({ kind: lufs < FAINT_NOISE_LUFS ? 'only-noise' : 'steady-noise', excess: 0, lufs });
+      const isFaint = lufs < FAINT_NOISE_LUFS;
+      if ((isFaint || source.durationMs >= STEADY_MS) && isOnlyNoise(lulls, sections)) {
+        detections.push({ kind: isFaint ? 'only-noise' : 'steady-noise', excess: 0, lufs });
       } else {
         if (hum) detections.push({ kind: 'hum', excess: humExcess(hum), hum, baseline: [part] });
         const baseline = nearest.map(({ index }) => index);
