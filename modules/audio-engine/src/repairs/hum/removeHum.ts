@@ -27,15 +27,14 @@ interface Finding extends HumFit {
 
 const findingsOf = keptFindings<Finding>();
 
-/** Music holds notes, so there only the lines that analysis saw are taken, and only at about their level. */
+/** The limits are tighter in music, where a held note can lie on a harmonic. */
 function priorOf({ hz, lines }: Hum, content: Content, sampleRate: number): HumPrior {
   const known = lines.map(({ harmonic }) => harmonic);
-  const powers = lines.map(({ levelDb }) => LOUDER * dbToPower(levelDb));
-  const isSpeech = content === 'speech';
-  const sought = Math.max(...known) * (isSpeech ? BEYOND.times : 1);
-  const highest = Math.min(sought, Math.floor(Math.min(BEYOND.highestHz, 0.48 * sampleRate) / hz));
-  const limits = new Array<number>(highest + 1).fill(0).fill(isSpeech ? Math.max(...powers) : 0, 1);
-  known.forEach((harmonic, at) => (limits[harmonic] = isSpeech ? Infinity : powers[at]));
+  const powers = lines.map(({ levelDb }) => dbToPower(levelDb));
+  const highestHz = Math.min(BEYOND.times * hz * Math.max(...known), BEYOND.highestHz, 0.48 * sampleRate);
+  const unseen = content === 'speech' ? LOUDER * Math.max(...powers) : Math.max(...powers) / 2;
+  const limits = new Array<number>(Math.floor(highestHz / hz) + 1).fill(0).fill(unseen, 1);
+  known.forEach((harmonic, at) => (limits[harmonic] = content === 'speech' ? Infinity : LOUDER * powers[at]));
   return { known, limits };
 }
 
