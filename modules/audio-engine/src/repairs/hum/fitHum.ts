@@ -6,7 +6,7 @@ import { PARTS, powerOf, type HarmonicMeter, type Harmonics } from './harmonicMe
 const USUAL = { offHz: 0.1, hzPerSecond: 0.01 };
 const SEARCH = { offHz: 0.4, stepHz: 0.08, lines: 3 };
 /** Each round of Newton's method settles the course well enough for the harmonics of the next. */
-const ROUNDS = [2, 4, 10, 25];
+const ROUNDS = [4, 7, 12, 24];
 /** How many times its own error a harmonic's power must be: one that analysis saw, and any other. */
 const CLEAR = { known: 1, other: 16 };
 /** No hum is steadier than this share of its power. So one very quiet pause cannot outweigh all the rest. */
@@ -148,7 +148,7 @@ export function fitHum(frames: (Harmonics | null)[], meter: HarmonicMeter, { kno
     if (fit > best) [course, best] = [tried, fit];
   }
   for (const highest of ROUNDS) {
-    const settled = known.filter((harmonic) => harmonic <= Math.max(highest, known[0]));
+    const settled = known.filter((harmonic) => harmonic <= Math.max(highest, ...lowest));
     course = refined(course, linesOn(course, settled), usual);
   }
   const allowed = limits.flatMap((limit, harmonic) => (limit > 0 ? [harmonic] : []));

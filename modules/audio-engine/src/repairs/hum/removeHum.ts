@@ -32,7 +32,7 @@ function priorOf({ hz, lines }: Hum, content: Content, sampleRate: number): HumP
   const known = lines.map(({ harmonic }) => harmonic);
   const powers = lines.map(({ levelDb }) => dbToPower(levelDb));
   const highestHz = Math.min(BEYOND.times * hz * Math.max(...known), BEYOND.highestHz, 0.48 * sampleRate);
-  const unseen = content === 'speech' ? LOUDER * Math.max(...powers) : Math.max(...powers) / 2;
+  const unseen = content === 'speech' ? LOUDER * sum(powers) : Math.max(...powers) / 2;
   const limits = new Array<number>(Math.floor(highestHz / hz) + 1).fill(0).fill(unseen, 1);
   known.forEach((harmonic, at) => (limits[harmonic] = content === 'speech' ? Infinity : LOUDER * powers[at]));
   return { known, limits };
