@@ -49,6 +49,11 @@ export function steepLowPass(hz: number, sampleRate: number): FilterShape[] {
   return STEEP_DAMPINGS.map((damping) => ({ ...lowPass(hz, sampleRate), damping }));
 }
 
+/** 6 dB an octave, which shifts the phase above it least. */
+export function gentleHighPass(hz: number, sampleRate: number): FilterShape {
+  return { ...highPass(hz, sampleRate, 2), band: 1 };
+}
+
 /** Unity gain at the centre. */
 export function bandPass(band: Band, sampleRate: number): FilterShape {
   const damping = dampingOf(band);

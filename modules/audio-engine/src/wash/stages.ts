@@ -3,19 +3,20 @@ import { deEsser, harshnessCut, mudCut } from './cuts';
 import { hasOffset } from './findings';
 import type { StageMaker } from './stageMaker';
 import { Compressor } from '../dsp/compressor';
-import { highPass, steepHighPass } from '../dsp/filterShape';
+import { gentleHighPass, steepHighPass } from '../dsp/filterShape';
 import { LowCut } from '../dsp/lowCut';
 import type { Rack, Stage } from '../dsp/rack';
 import { StereoImage } from '../dsp/stereoImage';
 import { CONTROLS } from '../model/controls';
 import type { MasterRequest } from '../model/render';
 
-const OFFSET_FILTER_HZ = 4;
+/** Any higher, and it would bend the shape of bass notes. */
+const OFFSET_FILTER_HZ = 1;
 
 const lowCut: StageMaker = (rack, profile, { lowCutHz }) => {
   const isOffset = hasOffset(profile);
   if (lowCutHz > CONTROLS.lowCutHz.min) return new LowCut(rack, steepHighPass(lowCutHz, rack.sampleRate), isOffset);
-  return isOffset ? new LowCut(rack, [highPass(OFFSET_FILTER_HZ, rack.sampleRate)], true) : null;
+  return isOffset ? new LowCut(rack, [gentleHighPass(OFFSET_FILTER_HZ, rack.sampleRate)], true) : null;
 };
 
 const compressor: StageMaker = (rack, { content, detail }, { compAmount: amount }, trackLufs) =>
