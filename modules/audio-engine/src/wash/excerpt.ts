@@ -6,7 +6,6 @@ import { amplified, matchGainDb, playableOf, writePlayable } from './playable';
 import { Premaster } from './premaster';
 import { reported } from './reported';
 import { passageSeries } from '../analysis/level/levels';
-import { passageLufs } from '../analysis/passage';
 import { clamp, gainToDb, powerToDb } from '../dsp/level';
 import { LoudnessMeter } from '../dsp/loudness';
 import { CELL_FRAMES } from '../dsp/rack';
@@ -31,11 +30,8 @@ import { repairedTrack } from '../repairs/repairedTrack';
 
 /** The filters, the dynamic cuts and the limiter have forgotten what lies further back. */
 const PRE_ROLL_MS = 1000;
-/** The compressor forgets only while there is sound within `SOUND_LU` of the track's loudness, and needs this much. */
-const COMPRESSOR_PRE_ROLL_MS = 2500;
-const SOUND_LU = 10;
-const LONGEST_PRE_ROLL_MS = 10_000;
-const PRE_ROLL_STEP_MS = 250;
+/** The compressor takes longer. */
+const COMPRESSOR_PRE_ROLL_MS = 3000;
 
 /** What was removed is written at this level, unweighted so that rumble is not raised without end, under this peak. */
 const REMOVED_RMS_DB = -24;
@@ -53,17 +49,6 @@ interface Work {
   job: Job;
 }
 
-function compressorPreRollMs(profile: TrackProfile, startMs: number): number {
-  const soundLufs = (profile.analysis.integratedLufs ?? 0) - SOUND_LU;
-  let backMs = 0;
-  for (let soundMs = 0; soundMs < COMPRESSOR_PRE_ROLL_MS && backMs < LONGEST_PRE_ROLL_MS; backMs += PRE_ROLL_STEP_MS) {
-    const endMs = startMs - backMs;
-    const lufs = passageLufs(profile.detail.passageLufs, { startMs: endMs - PRE_ROLL_STEP_MS, endMs });
-    if (lufs !== null && lufs > soundLufs) soundMs += PRE_ROLL_STEP_MS;
-  }
-  return backMs;
-}
-
 /** One span of a track, at the player's rate, as it is at any point of the chain. */
 class Taps {
   constructor(
@@ -78,15 +63,14 @@ class Taps {
 
   plain(track = this.source): AsyncIterable<Block> {
     const { channels, sampleRate } = track.info;
-    return this.from(sampleRate === this.sampleRate ? 0 : PRE_ROLL_STEP_MS, (fromFrame) =>
+    return this.from(sampleRate === this.sampleRate ? 0 : PRE_ROLL_MS, (fromFrame) =>
       resampled(track.blocks(fromFrame), channels, sampleRate, this.sampleRate),
     );
   }
 
   mastered(repaired: Track, request: MasterRequest, gainDb = 0, limitDb = Infinity): AsyncIterable<Block> {
     const premaster = new Premaster(ridden(repaired, request), request, this.sampleRate);
-    const startMs = (1000 * this.range.start) / this.sampleRate;
-    const preRollMs = request.controls.compAmount > 0 ? compressorPreRollMs(request.profile, startMs) : PRE_ROLL_MS;
+    const preRollMs = request.controls.compAmount > 0 ? COMPRESSOR_PRE_ROLL_MS : PRE_ROLL_MS;
     return this.from(preRollMs, (fromFrame) => premaster.limited(gainDb, limitDb, { fromFrame }));
   }
 

@@ -17,6 +17,7 @@ import { PRESETS } from '../../model/presets';
 import type { KnownRender, MasterRequest } from '../../model/render';
 import type { Block } from '../../ports';
 import { ridden } from '../../repairs/levelling';
+import { repairedTrack } from '../../repairs/repairedTrack';
 import { playableOf } from '../playable';
 import { Premaster } from '../premaster';
 
@@ -76,15 +77,19 @@ export function leavingMontage(source: Track, track: Track, profile: TrackProfil
   return { ...track, blocks: (from) => (from || latest?.key === track.key ? track.blocks(from) : gathered()) };
 }
 
-/** Whichever repairs it was last read with. They keep the loudness, and would take too long to start for each cut. */
-async function montageOf(source: Track, profile: TrackProfile, breathe: () => Promise<void>): Promise<Montage> {
-  if (latest && latest.sourceKey === source.key) return latest;
+/**
+ * With whichever repairs it was last read with. Read afresh, it is only levelled: the other repairs change the loudness
+ * little, and would take too long to start for each cut.
+ */
+async function montageOf(source: Track, request: MasterRequest, breathe: () => Promise<void>): Promise<Montage> {
+  if (latest?.sourceKey === source.key) return latest;
   const audio = new DecodedAudio(source.info.channels);
-  for (const cut of cutsOf(profile)) {
+  const track = repairedTrack(source, { ...request, repairs: request.repairs.filter((id) => id === 'levelling') });
+  for (const cut of cutsOf(request.profile)) {
     await breathe();
-    for await (const block of keepRanges(source.blocks(cut.start), [cut], cut.start)) audio.append(block);
+    for await (const block of keepRanges(track.blocks(cut.start), [cut], cut.start)) audio.append(block);
   }
-  latest = { sourceKey: source.key, key: source.key, audio, envelopes: new Map() };
+  latest = { sourceKey: source.key, key: track.key, audio, envelopes: new Map() };
   return latest;
 }
 
@@ -109,7 +114,7 @@ export async function predictSolution(
 ): Promise<Solution> {
   const breathe = (): Promise<void> => job.checkpoint({ stage: 'tuning', fraction: 1, rounds: [] });
   const whole = request.profile.source;
-  const montage = await montageOf(source, request.profile, breathe);
+  const montage = await montageOf(source, request, breathe);
   const info = { ...whole, frames: Math.min(whole.frames, (CUTS * CUT_MS * whole.sampleRate) / 1000) };
   const profile = { ...request.profile, source: info };
 
