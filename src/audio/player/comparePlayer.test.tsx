@@ -69,12 +69,15 @@ afterEach(async () => {
   jest.clearAllTimers();
 });
 
-test('the audio mode is set at the first Play, and never again', async () => {
+test('nothing is opened before Play, and the audio mode is set only at the first', async () => {
   give();
   await pass(500);
-  expect([phone.sounds.length, phone.modesSet]).toEqual([2, 0]);
+  expect([phone.sounds.length, phone.modesSet]).toEqual([0, 0]);
   await startPlaying('newer');
   player.pause();
+  give('newest');
+  await pass(500);
+  expect(phone.sounds.map(({ uri }) => uri)).toEqual(['before']);
   await startPlaying('newest');
   expect(phone.modesSet).toBe(1);
 });

@@ -74,7 +74,11 @@ export class ComparePlayer {
 
   /** A changed side is loaded beside the one that is playing, and takes over when it is in step. */
   setSources(sources: SideSource[]): void {
-    this.lineup.setSources(sources);
+    const { lineup } = this;
+    lineup.setSources(sources);
+    // Nothing is opened before Play, since Chromium keeps what it has buffered of a file long after its player is gone.
+    if (this.state.playing) lineup.loadMissing();
+    else lineup.dropWhere(({ take }) => !lineup.takes.includes(take));
     this.review();
   }
 

@@ -22,6 +22,7 @@ export class Lineup {
   private wholeTakes: Take[] = [];
   private feeds: ExcerptFeed[] = [];
   private readonly loading = new Set<Take>();
+  private readonly tried = new WeakSet<Take>();
 
   constructor(
     private readonly open: OpenSound,
@@ -48,7 +49,6 @@ export class Lineup {
       );
     for (const feed of feeds) if (!this.feeds.includes(feed)) feed.close();
     this.dropWhere((voice) => !this.offers(voice.take.side));
-    this.loadMissing();
   }
 
   offers(side: Side): boolean {
@@ -70,7 +70,8 @@ export class Lineup {
     const unmade = this.feeds.flatMap(({ failure, maker: { side } }) =>
       failure && !this.current(side) ? { side, reason: failure instanceof EngineError ? failure.message : null } : [],
     );
-    return [...this.unloaded().map(({ side }) => ({ side, reason: null })), ...unmade];
+    const lost = this.unloaded().filter((take) => this.tried.has(take));
+    return [...lost.map(({ side }) => ({ side, reason: null })), ...unmade];
   }
 
   /** The newest voice of a side that could be heard right now. */
@@ -108,6 +109,7 @@ export class Lineup {
 
   private async load(take: Take): Promise<void> {
     this.loading.add(take);
+    this.tried.add(take);
     const sound = await this.open(take.path, this.host.onDoubt).catch(() => null);
     this.loading.delete(take);
     const voice = sound && new Voice(take, sound, this.host.onRefused);
