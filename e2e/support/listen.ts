@@ -84,7 +84,7 @@ export async function noiseFile(lufs: number, seconds = 30) {
   return file;
 }
 
-export interface Stretch {
+export interface HeardRun {
   /** `null` is silence, and `both` an overlap. */
   side: 'before' | 'after' | 'both' | null;
   track: number;
@@ -93,7 +93,7 @@ export interface Stretch {
 }
 
 function stretchesOf(tracks: { isSource: boolean; samples: Float32Array }[], frames: number) {
-  const stretches: Stretch[] = [];
+  const stretches: HeardRun[] = [];
   for (let from = 0; from + FRAMES_PER_MS <= frames; from += FRAMES_PER_MS) {
     const to = from + FRAMES_PER_MS;
     const sounding = tracks.filter(({ samples }) =>
@@ -132,7 +132,7 @@ export async function record(page: Page, source: string, act: () => Promise<unkn
     samples: new Float32Array(new Uint8Array(Buffer.from(samples, 'base64')).buffer),
   }));
   const mix = tracks[0].samples.map((_, at) => tracks.reduce((sum, { samples }) => sum + samples[at], 0));
-  const [original] = (await decode(source)).channels;
+  const [original] = (await decode(source, `aresample=${RATE}`)).channels;
   const stretches = stretchesOf(tracks, mix.length);
   const heard = stretches.filter(({ side, from, to }) => side && side !== 'both' && to - from >= 30 * FRAMES_PER_MS);
 
@@ -143,9 +143,10 @@ export async function record(page: Page, source: string, act: () => Promise<unkn
     heard,
     /** Which sides were heard, in order, whatever the gaps. */
     sides: heard.map(({ side }) => side).filter((side, at, sides) => side !== sides[at - 1]),
-    async lufs() {
+    /** Of all of it, or of its first `seconds` of sound. */
+    async lufs(seconds = Infinity) {
       // A busy machine can starve the output, and those holes are not part of the level.
-      const sounding = mix.filter((sample) => Math.abs(sample) > AUDIBLE);
+      const sounding = mix.filter((sample) => sample !== 0).subarray(0, seconds * RATE);
       writeFileSync(join(folder, 'heard.raw'), sounding);
       await ffmpeg(
         '-f',
@@ -161,7 +162,7 @@ export async function record(page: Page, source: string, act: () => Promise<unkn
       return (await meter(join(folder, 'heard.wav'))).lufs;
     },
     /** Where in the source one end of a stretch is from, found by correlation between two times. */
-    positionMs({ from, to }: Stretch, end: 'from' | 'to', [fromMs, toMs]: [number, number]) {
+    positionMs({ from, to }: HeardRun, end: 'from' | 'to', [fromMs, toMs]: [number, number]) {
       const [inset, length] = [8 * FRAMES_PER_MS, 12 * FRAMES_PER_MS];
       const start = end === 'from' ? from + inset : to - inset - length;
       const range = [Math.round(fromMs * FRAMES_PER_MS), Math.round(toMs * FRAMES_PER_MS)] as const;

@@ -12,7 +12,10 @@ export const secondsOf = async (page: Page, name: string) =>
 
 /** A washed 30 s project, with its sound tapped. Gives the source file. */
 export async function washedNoise(page: Page, lufs: number) {
-  const file = await noiseFile(lufs);
+  return washed(page, await noiseFile(lufs));
+}
+
+export async function washed(page: Page, file: string) {
   await tapSound(page);
   await importFile(page, file);
   await autoWash(page);
