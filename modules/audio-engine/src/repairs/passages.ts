@@ -1,12 +1,12 @@
 // Eases each marked passage: a tonal one with a cut at its own frequency, and an out-of-phase one in its stereo image.
 // Outside the passages and their fades, the samples are the source's.
 import type { Repair } from './repair';
+import { blocksBetween, segmentsOf } from './segments';
 import { isToneKind, toneFilter } from '../analysis/tone/regions';
 import { Filter } from '../dsp/filter';
 import { removedBy, type FilterShape } from '../dsp/filterShape';
 import { clamp, dbToPower } from '../dsp/level';
 import { CELL_FRAMES, CHUNK_CELLS, CHUNK_FRAMES, Rack, type Lane } from '../dsp/rack';
-import { Reblocker } from '../dsp/reblocker';
 import { NARROWED_SIDE_DB, NORMAL_MONO_LOSS_DB } from '../faults/stereo';
 import { passageCutFor } from '../faults/tonal';
 import type { Track } from '../formats/track';
@@ -18,8 +18,6 @@ const FADE_MS = 250;
 const FLIP_MS = 20;
 /** With this much more power in the side than in the middle, one channel is upside down. */
 const INVERTED_SIDE_TO_MID = 4;
-/** A run that starts inside a passage starts this much early, for its filter to settle. */
-const LEAD_IN_MS = 50;
 
 /** Adds `amount` times `from` to `to`, as far as the passage has faded in. */
 type Blend = (from: Lane, amount: number, to: Lane) => void;
@@ -85,30 +83,25 @@ async function* eased(input: Track, issues: Issue[], fromFrame: number): AsyncGe
   const rack = new Rack(input.info.sampleRate, input.info.channels);
   const stages = issues.map((issue) => passageStage(issue, rack));
   const lanes = rack.allocateLanes();
-  const reblocker = new Reblocker(lanes);
-  let frame = Math.max(0, fromFrame - Math.round((LEAD_IN_MS * rack.sampleRate) / 1000));
-
-  function* treated(frames: number): Generator<Block> {
-    for (const stage of stages) stage(lanes, frame);
-    const early = Math.max(0, fromFrame - frame);
-    frame += frames;
-    if (frames > early) yield lanes.map((lane) => lane.subarray(early, frames));
+  // A chunk early, so that a filter has settled where a run starts inside its passage.
+  const first = Math.max(0, Math.floor(fromFrame / CHUNK_FRAMES) - 1);
+  for await (const { index, samples, frames } of segmentsOf(
+    input,
+    { before: 0, length: CHUNK_FRAMES, after: 0 },
+    first,
+  )) {
+    lanes.forEach((lane, channel) => lane.set(samples[channel]));
+    for (const stage of stages) stage(lanes, index * CHUNK_FRAMES);
+    yield* blocksBetween(lanes, fromFrame - index * CHUNK_FRAMES, frames);
   }
-
-  for await (const block of input.blocks(frame)) {
-    for (const [lane] of reblocker.push(block)) yield* treated(lane.length);
-  }
-  yield* treated(reblocker.filled);
 }
 
 export const easePassages: Repair = (input, { profile }) => {
   const issues = profile.issues.filter(({ repair }) => repair === 'passages');
   const settings = issues.map(({ kind, startMs, endMs, band, excess }) => [kind, startMs, endMs, band, excess]);
   return {
-    key: input.key && `${input.key} passages ${JSON.stringify(settings)}`,
-    get info() {
-      return input.info;
-    },
+    ...input,
+    key: `${input.key} passages ${JSON.stringify(settings)}`,
     blocks: (fromFrame = 0) => eased(input, issues, fromFrame),
   };
 };
