@@ -11,10 +11,10 @@ export const NORMS: Record<Content, Record<ToneKind, Norm>> = {
     sibilance: { typicalBalanceDb: -4.7, normalRiseDb: 9.7 },
   },
   speech: {
-    mud: { typicalBalanceDb: 3.4, normalRiseDb: 3.6 },
+    mud: { typicalBalanceDb: 3.4, normalRiseDb: 3 },
     presence: { typicalBalanceDb: -2.9, normalRiseDb: 4.4 },
     brittle: { typicalBalanceDb: -11.4, normalRiseDb: 14 },
-    sibilance: { typicalBalanceDb: -0.4, normalRiseDb: 3 },
+    sibilance: { typicalBalanceDb: -0.4, normalRiseDb: 2.4 },
   },
 };
 
