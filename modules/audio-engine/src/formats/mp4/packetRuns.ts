@@ -46,8 +46,8 @@ export function packetRuns({ sink, codec, first, start, isSteady }: PacketTrack)
     for (let next; packet; packet = next) {
       if (!isSteady) points.add({ position, packet });
       next = await sink.getNextPacket(packet);
-      const stated = toFrames(packet.duration);
       const coded = codec.framesIn(packet.data);
+      const stated = toFrames(packet.duration) || coded;
       const isDamaged =
         coded === 0 || (isSteady && (next ? coded !== stated : coded < Math.min(stated, toFrames(first.duration))));
       const frames = isDamaged ? stated : coded;
@@ -58,7 +58,7 @@ export function packetRuns({ sink, codec, first, start, isSteady }: PacketTrack)
       if (!isDamaged) {
         run.packets.push(packet.data);
         // The index ends the last packet early, where the recording ends.
-        run.frames += next ? frames : Math.min(frames, stated || frames);
+        run.frames += next ? frames : Math.min(frames, stated);
       }
       const endsRun = isDamaged || pause > 0 || !next || run.frames >= MAX_BLOCK_FRAMES;
       if (endsRun && run.frames > 0) yield run;

@@ -41,8 +41,8 @@ export async function openSoundTrack(
   if (!last || packets.length === 0) throw index.seconds > 0 || movie.isFragmented ? cutBeforeAudio() : noAudio();
   const [first] = packets;
   const firstSound = packets.length > 1 && (await isConfiguration(first, track)) ? packets[1] : first;
-  // FAAC gives its first packet the time of the second.
-  const mediaStart = Math.min(first.timestamp, (packets.at(1)?.timestamp ?? Infinity) - first.duration);
+  // FAAC gives its first packet the time of the second, which leaves it no duration.
+  const mediaStart = first.timestamp - (first.duration === 0 ? (index.packetSeconds ?? 0) : 0);
   const soundStart = firstSound === first ? mediaStart : firstSound.timestamp;
   const seconds = last.timestamp + last.duration - mediaStart;
 
