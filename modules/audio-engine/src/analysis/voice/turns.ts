@@ -2,7 +2,7 @@
 import { gatedLufs, powerToLufs } from '../../dsp/loudnessScale';
 
 /** A syllable stands this far over the dips on both sides of it, which steady noise never does. */
-const SYLLABLE = { overDipsDb: 6, reach: 12 };
+const SYLLABLE = { overDipsDb: 5, reach: 12 };
 /** The levels that a voice can have, against the track's loudness. */
 const VOICE_LU = { lowest: -36, highest: 16 };
 /**
@@ -11,7 +11,7 @@ const VOICE_LU = { lowest: -36, highest: 16 };
  */
 const COST = { usualLu: 1, overLu: 3.5, mostOver: 12, underLu: 6, mostUnder: 3, inPause: 5, inSpeech: 10 };
 /** A turn is surely a voice with this many steps of syllables, in phrases this long, making up this share of it. */
-const VOICE = { steps: 12, phraseSteps: 5, share: 0.5 };
+const VOICE = { steps: 12, phraseSteps: 5, share: 0.4 };
 /** Against its turn's loudness: a syllable is part of a phrase from the first, and any sound from the second. */
 const IN_PHRASE_LU = { syllable: -18, sound: -8 };
 const PHRASE_STEPS = { pause: 3, shortest: 10, longest: 40 };
