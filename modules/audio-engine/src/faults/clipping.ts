@@ -1,4 +1,13 @@
-import { byLimit, HEARD_DB, onceRepaired, type Facts, type FaultRule, type FaultRules, type Treatment } from './rule';
+import {
+  beyondRepair,
+  byLimit,
+  HEARD_DB,
+  onceRepaired,
+  type Facts,
+  type FaultRule,
+  type FaultRules,
+  type Treatment,
+} from './rule';
 import type { ClippingKind } from '../analysis/clipping/schema';
 import { sum } from '../dsp/statistics';
 import type { Severity } from '../model/analysis';
@@ -46,6 +55,20 @@ function cutOff(title: string, level: (levelDb: number) => string): FaultRule<Cl
 export const CLIPPING_FAULTS = {
   'flat-tops': cutOff('Clipping', () => 'full scale'),
   'turned-down': cutOff('Clipping, turned down afterwards', (levelDb) => formatLevel(levelDb, 'dBFS')),
+  'slight-clipping': {
+    type: 'clipping',
+    phrase: 'a few clipped peaks',
+    words: ({ excess, places }: Clipped) => ({
+      title: 'A few clipped peaks',
+      note: 'They are too short to be heard. Loud masters often have some.',
+      evidence: `${sampleCount(excess)} are cut off${where(places)}.`,
+      fix: 'Nothing needs to be done.',
+    }),
+    figure: sampleCount,
+    severity: () => 'low',
+    treatment: null,
+    judge: beyondRepair,
+  },
   overs: {
     type: 'clipping',
     phrase: 'peaks that are too high',
@@ -62,5 +85,6 @@ export const CLIPPING_FAULTS = {
     severity: ({ severity }: Clipped) => severity,
     treatment: { control: 'ceilingDbtp' },
     judge: byLimit,
+    matter: 'peaks',
   },
 } satisfies FaultRules<ClippingKind>;

@@ -4,7 +4,8 @@ import { keptFindings } from './segments';
 import { windowed, type Window } from './windowed';
 import type { ClipLevel } from '../analysis/clipping/schema';
 import { Inpainter, type Gap } from '../dsp/inpainter';
-import { sum } from '../dsp/statistics';
+import { clamp, dbToPower } from '../dsp/level';
+import { dot, sum } from '../dsp/statistics';
 import type { Content } from '../model/analysis';
 import { highestOf } from '../model/span';
 import type { Block } from '../ports';
@@ -12,17 +13,26 @@ import type { Block } from '../ports';
 const FRAME_MS: Record<Content, number> = { music: 90, speech: 45 };
 /** A rippled top stays one top through a dip to this share of its level. */
 const RIPPLE_DIP = 0.92;
-/** A rebuilt sample is kept in 16 bits, as a multiple of its clip level, of which it can reach 16 times. */
+/** Where less than this share of a window's power was cut off, a curve over each top will do, and is nearly free. */
+const SLIGHT_SHARE = dbToPower(-36);
+/** A rebuilt sample is kept in 16 bits, as a multiple of what it was, of which it can reach 16 times. */
 const STEPS = 4096;
-const MOST_RISE = 0xffff / STEPS;
-/** Enough for an hour of stereo with 6% of its samples clipped. Past it, windows are rebuilt on every run. */
+const MOST_RISE = (RIPPLE_DIP * 0xffff) / STEPS;
+/** Enough for an hour of stereo with 5% of its samples clipped. Past it, windows are rebuilt on every run. */
 const KEPT_BYTES = 40 * 2 ** 20;
 
-const keptTops = keptFindings<Uint16Array>();
+/** A window's rebuilt tops. For each: its channel, its start, its length, and then its samples. */
+type Patch = Uint16Array;
 
-const clipLevelOf = ({ lowest, highest }: Gap): number => (lowest > 0 ? lowest : highest);
+const keptPatches = keptFindings<Patch>();
 
-function topsIn(samples: Float32Array, channel: number, { low, high, isRippled }: ClipLevel, from: number, to: number): Gap[] {
+function topsIn(
+  samples: Float32Array,
+  channel: number,
+  { low, high, isRippled }: ClipLevel,
+  from: number,
+  to: number,
+): Gap[] {
   const floor = isRippled ? RIPPLE_DIP * low : low;
   const tops: Gap[] = [];
   for (let at = from; at < to; at++) {
@@ -41,14 +51,57 @@ function topsIn(samples: Float32Array, channel: number, { low, high, isRippled }
   return tops;
 }
 
-function packed(rebuilt: Block, gaps: Gap[]): Uint16Array {
-  const tops = new Uint16Array(sum(gaps.map(({ start, end }) => end - start)));
-  let next = 0;
-  for (const gap of gaps) {
-    const scale = STEPS / clipLevelOf(gap);
-    for (let at = gap.start; at < gap.end; at++) tops[next++] = Math.round(scale * rebuilt[gap.channel][at]);
+/** The cubic through the two samples on each side of a top. */
+function curveOver(window: Block, { channel, start, end, lowest, highest }: Gap): Float32Array {
+  const samples = window[channel];
+  const top = samples.subarray(start, end);
+  if (start < 2 || end + 2 > samples.length) return top;
+  const width = top.length + 1;
+  const slope = (samples[end] - samples[start - 1]) / width;
+  const rise = (samples[start - 1] - samples[start - 2] - slope) / (width + 1);
+  const fall = (samples[end] - samples[end + 1] + slope) / (width + 1);
+  return top.map((_, index) => {
+    const at = index + 1;
+    const bend = rise + ((fall - rise) * (at + 1)) / (width + 2);
+    return clamp(samples[start - 1] + slope * at + bend * at * (width - at), lowest, highest);
+  });
+}
+
+function rebuilt(window: Block, tops: Gap[], inpainter: Inpainter): Float32Array[] {
+  const curves = tops.map((top) => curveOver(window, top));
+  const cutOff = tops.map(({ channel, start }, top) =>
+    curves[top].reduce((total, sample, at) => total + (sample - window[channel][start + at]) ** 2, 0),
+  );
+  if (sum(cutOff) < SLIGHT_SHARE * sum(window.map((samples) => dot(samples, samples)))) return curves;
+  const filled = inpainter.fill(
+    window,
+    tops,
+    highestOf(tops, ({ lowest, highest }) => Math.max(lowest, -highest)),
+  );
+  return tops.map(({ channel, start, end }) => filled[channel].subarray(start, end));
+}
+
+/** Of the part of each top that lies between the window's margins. */
+function patchOf(window: Block, tops: Gap[], inpainter: Inpainter): Patch {
+  const margin = inpainter.marginFrames;
+  const patch: number[] = [];
+  const values = tops.length > 0 ? rebuilt(window, tops, inpainter) : [];
+  tops.forEach(({ channel, start, end }, top) => {
+    const samples = window[channel];
+    const [from, to] = [Math.max(start, margin), Math.min(end, samples.length - margin)];
+    if (from < to) patch.push(channel, from - margin, to - from);
+    for (let at = from; at < to; at++) patch.push(Math.round((STEPS * values[top][at - start]) / samples[at]));
+  });
+  return new Uint16Array(patch);
+}
+
+function applyPatch(patch: Patch, { around, body }: Window, margin: number): void {
+  for (let next = 0; next < patch.length;) {
+    const channel = patch[next++];
+    const start = patch[next++];
+    const end = start + patch[next++];
+    for (let at = start; at < end; at++) body[channel][at] = (around[channel][margin + at] * patch[next++]) / STEPS;
   }
-  return tops;
 }
 
 export const declipped: Repair = (input, { profile: { content, detail } }) => {
@@ -58,34 +111,23 @@ export const declipped: Repair = (input, { profile: { content, detail } }) => {
   const inpainter = new Inpainter(sampleRate, FRAME_MS[content]);
   const { windowFrames, marginFrames: margin } = inpainter;
   const frames = windowFrames - 2 * margin;
-  const kept = keptTops(`${input.key} ${key}`);
-  let keptBytes = kept.reduce((bytes, tops) => bytes + tops.byteLength, 0);
+  const kept = keptPatches(`${input.key} ${key}`);
+  let keptBytes = kept.reduce((bytes, patch) => bytes + patch.byteLength, 0);
 
-  function rebuiltTops({ around, start }: Window, gaps: Gap[]): Uint16Array {
-    const level = highestOf(gaps, (gap) => Math.abs(clipLevelOf(gap)));
-    const tops = packed(inpainter.fill(around, gaps, level), gaps);
-    keptBytes += tops.byteLength;
-    if (keptBytes <= KEPT_BYTES) kept[start / frames] = tops;
-    return tops;
+  function newPatch({ around, start }: Window): Patch {
+    const placeOf = (ms: number): number =>
+      clamp(Math.round((ms * sampleRate) / 1000) - start + margin, 0, windowFrames);
+    const tops = clipLevels.flatMap((level) =>
+      around.flatMap((samples, channel) =>
+        topsIn(samples, channel, level, placeOf(level.startMs), placeOf(level.endMs)),
+      ),
+    );
+    const patch = patchOf(around, tops, inpainter);
+    keptBytes += patch.byteLength;
+    if (keptBytes <= KEPT_BYTES) kept[start / frames] = patch;
+    return patch;
   }
 
-  function mend(window: Window): void {
-    const { around, body, start } = window;
-    const placeOf = (ms: number): number => Math.round((ms * sampleRate) / 1000) - start + margin;
-    const gaps = clipLevels.flatMap((level) => {
-      const [from, to] = [Math.max(0, placeOf(level.startMs)), Math.min(windowFrames, placeOf(level.endMs))];
-      return around.flatMap((samples, channel) => topsIn(samples, channel, level, from, to));
-    });
-    if (!gaps.some((gap) => gap.end > margin && gap.start < margin + frames)) return;
-    const tops = kept[start / frames] ?? rebuiltTops(window, gaps);
-    let next = 0;
-    for (const gap of gaps) {
-      const step = clipLevelOf(gap) / STEPS;
-      for (let at = gap.start - margin; at < gap.end - margin; at++, next++) {
-        if (at >= 0 && at < frames) body[gap.channel][at] = step * tops[next];
-      }
-    }
-  }
-
+  const mend = (window: Window): void => applyPatch(kept[window.start / frames] ?? newPatch(window), window, margin);
   return windowed(input, { key, frames, margin, mend });
 };

@@ -18,7 +18,7 @@ interface PeakShape {
 
 /** A quarter of a second shows only heavy clipping. A whole track evens out chance, so a slight peak is enough. */
 export const IN_WINDOW: PeakShape = { halfWidth: 3, dip: [18, 47], leastOverDip: 3, leastSamples: 0, underTop: 43 };
-export const IN_TRACK: PeakShape = { halfWidth: 1, dip: [8, 18], leastOverDip: 1.35, leastSamples: 200, underTop: 400 };
+export const IN_TRACK: PeakShape = { halfWidth: 1, dip: [6, 14], leastOverDip: 1.35, leastSamples: 200, underTop: 400 };
 
 /** A peak ends where it has fallen to this share of its height, and its skirt reaches a few bins further. */
 const EDGE_SHARE = 0.25;
@@ -47,16 +47,18 @@ const levelAt = (bin: number): number => 2 ** (BINS.lowestOctave + bin / BINS.pe
 const EDGES = Array.from({ length: BINS.count + 1 }, (_, bin) => Math.fround(levelAt(bin)));
 
 export class AmplitudeHistogram {
+  /** How many samples lie in each bin and over it. */
+  private readonly from = new Float64Array(BINS.count + 1);
+
   constructor(private readonly counts: Int32Array) {}
 
   /** The strongest peak with next to nothing above it. */
   peak({ halfWidth, dip, leastOverDip, leastSamples, underTop }: PeakShape): HistogramPeak | null {
-    const { counts } = this;
+    const { counts, from } = this;
     let top = BINS.count - 1 - RIPPLE_BINS;
     while (top > 0 && counts[top] === 0) top--;
     const lowest = Math.max(MIDDLE[1], top - underTop);
-    /** How many samples lie in each bin and over it. */
-    const from = new Float64Array(BINS.count + 1);
+    from.fill(0, top + 1, top + RIPPLE_BINS + 1);
     for (let bin = top; bin >= lowest - MIDDLE[1]; bin--) from[bin] = from[bin + 1] + counts[bin];
     const density = (first: number, last: number): number =>
       (from[first] - from[last + 1]) / (EDGES[last + 1] - EDGES[first]);
@@ -92,7 +94,11 @@ export class AmplitudeHistogram {
   standsOutAt(level: number): boolean {
     const bin = EDGES.findLastIndex((edge) => edge <= level);
     // A level on the edge of a bin may have been counted in the one under it.
-    const [own, ...under] = this.counts.subarray(1, bin + 1).filter(Boolean).reverse().subarray(0, 4);
+    const [own, ...under] = this.counts
+      .subarray(1, bin + 1)
+      .filter(Boolean)
+      .reverse()
+      .subarray(0, 4);
     return under.length === 3 && own > CLIPPED_CODE_RATIO * median(under) + CHANCE_CODE_SAMPLES;
   }
 }

@@ -62,7 +62,12 @@ export class ClipLog {
   readonly histograms: HistogramLog;
   private wasHot = false;
 
-  constructor(sampleRate: number, channels: number) {
+  /** Looking for flat tops is most of the work. */
+  constructor(
+    sampleRate: number,
+    channels: number,
+    private readonly seeksFlatTops: boolean,
+  ) {
     this.meter = new ClippingMeter(channels);
     this.overs = new BurstList(BURST_GAP_SECONDS.overs * sampleRate, Infinity);
     this.flats = new BurstList(BURST_GAP_SECONDS.flats * sampleRate, SAME_LEVEL);
@@ -76,8 +81,9 @@ export class ClipLog {
     if (isHot || this.wasHot) this.meter.push(slice.samples);
     this.wasHot = isHot;
     const clipped = this.meter.clippedSamples - before;
-    for (const tops of slice.flatTops(Math.max(LEAST_FLAT_LEVEL, slice.peak / 2))) this.flats.add(slice, tops);
     if (clipped > 0) this.overs.add(slice, { samples: clipped, longest: 0, level: slice.peak, low: CLIP_LEVEL });
+    if (!this.seeksFlatTops) return;
+    for (const tops of slice.flatTops(Math.max(LEAST_FLAT_LEVEL, slice.peak / 2))) this.flats.add(slice, tops);
     this.histograms.add(slice);
   }
 }

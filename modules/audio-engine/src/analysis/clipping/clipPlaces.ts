@@ -36,6 +36,7 @@ const CHANCE_PEAK_MS = 260;
 /** Level tops that make up this share of a histogram peak explain it. The rest are too short to be seen as flat. */
 const EXPLAINING_SHARE = 0.15;
 
+export const isCutOff = ({ kind }: Place): boolean => kind === 'flat-tops' || kind === 'turned-down';
 const samplesIn = (places: readonly Pick<Place, 'samples'>[]): number => sum(places.map(({ samples }) => samples));
 const byDensity = (density: number): Severity => severityOf(density, FLAT_DENSITY.medium, FLAT_DENSITY.high);
 
@@ -63,7 +64,10 @@ function levelTops({ flats, histograms }: ClipLog, gathered: Gathered): Place[] 
       ...burst,
       ...inMs(burst, gathered),
       kind: burst.level >= CLIP_LEVEL ? 'flat-tops' : 'turned-down',
-      severity: worse(byDensity(burst.density), severityOf(longestMs(burst), FLAT_LENGTH_MS.medium, FLAT_LENGTH_MS.high)),
+      severity: worse(
+        byDensity(burst.density),
+        severityOf(longestMs(burst), FLAT_LENGTH_MS.medium, FLAT_LENGTH_MS.high),
+      ),
       isRippled: false,
     }));
 }
@@ -112,7 +116,8 @@ function oversOf({ overs }: ClipLog, gathered: Gathered): Place[] {
   return overs.bursts.flatMap((burst): Place | [] => {
     const { start, end, samples, level, density } = burst;
     const place = { ...burst, ...inMs(burst, gathered), isRippled: false };
-    if (level > 1) return { ...place, kind: 'overs', severity: severityOf(density, OVER_DENSITY.medium, OVER_DENSITY.high) };
+    if (level > 1)
+      return { ...place, kind: 'overs', severity: severityOf(density, OVER_DENSITY.medium, OVER_DENSITY.high) };
     if (density >= SQUARED_DENSITY) return { ...place, kind: 'flat-tops', severity: 'high' };
     const isEven = samples >= STEADY.share * density * (end - start) * gathered.source.channels;
     return isEven && lengthOf(place) >= STEADY.ms ? [] : { ...place, kind: 'overs', severity: 'low' };
@@ -124,7 +129,7 @@ export function placesOf(log: ClipLog, gathered: Gathered): Place[] {
   const tops = levelTops(log, gathered);
   const passages = rippledPassages(log, gathered);
   const isSlight = ({ severity }: Place): boolean => severity === 'low';
-  return [
+  const places = [
     rippledCeiling(log, tops, passages, gathered),
     tops.filter((top) => !isSlight(top)),
     passages,
@@ -133,4 +138,6 @@ export function placesOf(log: ClipLog, gathered: Gathered): Place[] {
   ]
     .reduce((found, more) => [...found, ...more.filter((place) => !found.some((other) => overlaps(other, place)))])
     .sort((a, b) => a.startMs - b.startMs);
+  const isHeard = !places.filter(isCutOff).every(isSlight);
+  return places.map((place) => (isHeard || !isCutOff(place) ? place : { ...place, kind: 'slight-clipping' }));
 }

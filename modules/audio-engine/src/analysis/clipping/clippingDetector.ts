@@ -1,5 +1,5 @@
 import { ClipLog, SAME_LEVEL } from './clipLog';
-import { MERGE_GAP_MS, placesOf, type Place } from './clipPlaces';
+import { isCutOff, MERGE_GAP_MS, placesOf, type Place } from './clipPlaces';
 import type { ClipLevel, ClippingTraits } from './schema';
 import { gainToDb, powerToDb } from '../../dsp/level';
 import { sum } from '../../dsp/statistics';
@@ -25,7 +25,7 @@ function detectionOf(group: Place[]): Detection {
 
 /** Places merge only with their own kind and severity, so stray peaks never blur where real clipping is. */
 function detectionsOf(places: Place[]): Detection[] {
-  return (['flat-tops', 'turned-down', 'overs'] as const).flatMap((kind) =>
+  return [...new Set(places.map(({ kind }) => kind))].flatMap((kind) =>
     SEVERITIES.flatMap((severity) => {
       const alike = places.filter((place) => place.kind === kind && place.severity === severity);
       return grouped(alike, MERGE_GAP_MS, MOST_PLACES[severity]).map(detectionOf);
@@ -36,7 +36,7 @@ function detectionsOf(places: Place[]): Detection[] {
 /** What the repair looks for: places that were cut at one level, taken as one. */
 function clipLevelsOf(places: Place[], { source, total }: Gathered): ClipLevel[] {
   const groups: Place[][] = [];
-  for (const place of places.filter(({ kind }) => kind !== 'overs')) {
+  for (const place of places.filter(isCutOff)) {
     const isAlike = ([{ level, isRippled }]: Place[]): boolean =>
       isRippled === place.isRippled && Math.max(level / place.level, place.level / level) < SAME_LEVEL;
     const group = groups.find(isAlike);
@@ -50,13 +50,20 @@ function clipLevelsOf(places: Place[], { source, total }: Gathered): ClipLevel[]
       const [{ isRippled }] = group;
       const level = highestOf(group, (place) => place.level);
       // Nothing got past this clipper, so it also cut the tops that are too short to be seen as flat.
-      const span = !isRippled && level >= total.peak / SAME_LEVEL ? { startMs: 0, endMs: source.durationMs + 1 } : spanOf(group);
-      return { ...span, low: -highestOf(group, ({ low }) => -low), high: isRippled ? MOST_RIPPLE * level : level, isRippled };
+      const span =
+        !isRippled && level >= total.peak / SAME_LEVEL ? { startMs: 0, endMs: source.durationMs + 1 } : spanOf(group);
+      return {
+        ...span,
+        low: -highestOf(group, ({ low }) => -low),
+        high: isRippled ? MOST_RIPPLE * level : level,
+        isRippled,
+      };
     });
 }
 
-export const clippingDetector: Detector<ClippingTraits, 'clippedSamples'> = ({ source }) => {
-  const log = new ClipLog(source.sampleRate, source.channels);
+export const clippingDetector: Detector<ClippingTraits, 'clippedSamples'> = ({ source, before }) => {
+  // The chain makes no flat tops, so a result can only have those of its source.
+  const log = new ClipLog(source.sampleRate, source.channels, !before || before.detail.traits.clipLevels.length > 0);
   return {
     addSlice: (slice) => log.add(slice),
     finish: (gathered) => {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { spanSchema } from '../../model/shapes';
 
-export const clippingKinds = z.enum(['flat-tops', 'turned-down', 'overs']);
+export const clippingKinds = z.enum(['flat-tops', 'turned-down', 'slight-clipping', 'overs']);
 export type ClippingKind = z.infer<typeof clippingKinds>;
 
 /** Within its span, a top is clipped if it ends between `low` and `high`, which are fractions of full scale. */
