@@ -7,7 +7,7 @@ import { PRESETS } from '../model/presets';
 import { formatLevel } from '../model/wording';
 
 /** Phrases this far apart are a speaker's own emphasis. */
-const EVEN_PHRASES_LU = 4.5;
+const EVEN_PHRASES_LU = 6;
 /** The limiter takes this much from words unheard. Over audible noise, any limiting brings the noise nearer. */
 const HARMLESS_LIMITING_DB = { silentPauses: 4, audiblePauses: 0 };
 const SILENT_PAUSE_LU = 45;

@@ -1,5 +1,4 @@
 // A click is a peak that is over within a millisecond, and far above the sound before and after it.
-import type { Click } from './schema';
 import { gainToDb } from '../../dsp/level';
 import { percentile } from '../../dsp/statistics';
 import { HEARD_CLICK_DB } from '../../faults/voice';
@@ -46,12 +45,11 @@ export class ClickLog {
     return gainToDb(this.highest(slice - 1, slice + 1) / this.around(slice));
   }
 
-  clicks(content: Content): Click[] {
+  clicks(content: Content): Span[] {
     const { peaks, sliceMs } = this;
-    const clickAt = (slice: number): Click => ({
+    const clickAt = (slice: number): Span => ({
       startMs: (slice - 1) * sliceMs,
       endMs: (slice + 2) * sliceMs,
-      ceiling: this.around(slice),
     });
     const isTop = (slice: number): boolean =>
       peaks[slice] > (peaks[slice - 1] ?? 0) && peaks[slice] >= (peaks[slice + 1] ?? 0);

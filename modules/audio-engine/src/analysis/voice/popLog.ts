@@ -22,7 +22,7 @@ const TAIL_DB = -18;
 const LEAD_MS = 20;
 const LONGEST_MS = 400;
 /** Speech pauses within this time, and falls this far. The music of an intro, whose drums thump too, does not. */
-const PAUSE = { withinMs: 1500, underDb: 15, overFloorDb: 5 };
+const PAUSE = { withinMs: 2500, underDb: 14, overFloorDb: 5 };
 
 /** The power under the voice, about a hundred times a second. */
 export class PopLog {

@@ -13,10 +13,7 @@ const phrase = spanSchema.extend({
 });
 export type Phrase = z.infer<typeof phrase>;
 
-/** The sound around it stays under `ceiling`, a fraction of full scale. */
-const click = spanSchema.extend({ ceiling: z.number() });
-export type Click = z.infer<typeof click>;
-
+/** They are read of a source, and left empty in the report on a result. */
 export const voiceTraits = z.object({
   /** In time order. Music has none. */
   phrases: z.array(phrase),
@@ -27,6 +24,6 @@ export const voiceTraits = z.object({
   /** The loudness of the pauses in speech; `null` for music, and where they are silent. */
   pauseLufs: z.number().nullable(),
   pops: z.array(spanSchema),
-  clicks: z.array(click),
+  clicks: z.array(spanSchema),
 });
 export type VoiceTraits = z.infer<typeof voiceTraits>;

@@ -8,13 +8,24 @@ import { HEARD_CLICK_DB, HEARD_POP_DB } from '../../faults/voice';
 import { grouped, highestOf, overlaps, spanOf, type Span } from '../../model/span';
 import { sumOver, TONE_GRID } from '../bandGrid';
 import type { Detector, HeardWithNoise } from '../detector';
+import type { ToneLog } from '../tone/toneLog';
 
 const VOWEL_BANDS = TONE_GRID.within([100, 1200]);
 /** Of the power of a voice and its S sounds. */
 const LEAST_VOWEL_SHARE = 0.4;
 const MERGE_GAP_MS = 500;
 const MOST_MARKERS = 12;
-const NO_VOICE = { phrases: [], phraseSpreadLu: 0, wordPeakDb: 0, pauseLufs: null, detections: [] };
+
+type VoiceReading = VoiceTraits & { detections: Detection[] };
+const NO_VOICE: VoiceReading = {
+  phrases: [],
+  phraseSpreadLu: 0,
+  wordPeakDb: 0,
+  pauseLufs: null,
+  pops: [],
+  clicks: [],
+  detections: [],
+};
 
 function marked(kind: 'pops' | 'click', spans: readonly Span[], excessOf: (span: Span) => number): Detection[] {
   return grouped(spans, MERGE_GAP_MS, MOST_MARKERS).map((group) => ({
@@ -25,28 +36,37 @@ function marked(kind: 'pops' | 'click', spans: readonly Span[], excessOf: (span:
   }));
 }
 
+function isVowelIn({ startMs, endMs }: Span, vowelPowers: number[], tone: ToneLog): boolean {
+  const [vowel, voice, ess] = [vowelPowers, tone.voicePowers, tone.essPowers].map((powers) =>
+    sum(powers.slice(Math.max(0, startMs / tone.hopMs - 1), endMs / tone.hopMs)),
+  );
+  return vowel > LEAST_VOWEL_SHARE * (voice + ess);
+}
+
+/** The chain makes none of these faults, so a result is only measured where its source had them. */
 export const voiceDetector: Detector<VoiceTraits, never, HeardWithNoise> = ({ source, slicer, before }) => {
+  const known = before?.detail.traits;
   const popLog = new PopLog(slicer.lowRate, source.channels);
   const clickLog = new ClickLog(source.sampleRate, slicer.sliceFrames);
   const vowelPowers: number[] = [];
+
+  function read(heard: HeardWithNoise): VoiceReading {
+    const { content, integratedLufs: lufs, tone } = heard;
+    const clicks = clickLog.clicks(content);
+    if (content === 'music' || lufs === null) return { ...NO_VOICE, clicks };
+    // A click has some bass too.
+    const pops = popLog.pops(heard, lufs).filter((pop) => !clicks.some((click) => overlaps(click, pop)));
+    return { ...readVoiceLevels(heard, lufs, (span) => isVowelIn(span, vowelPowers, tone), pops), pops, clicks };
+  }
+
   return {
-    pushLows: (lows) => popLog.push(lows),
-    addSlice: (slice) => clickLog.add(slice),
-    addFrame: (powers) => void vowelPowers.push(sumOver(powers, VOWEL_BANDS)),
+    pushLows: known?.pops.length === 0 ? undefined : (lows) => popLog.push(lows),
+    addSlice: known?.clicks.length === 0 ? undefined : (slice) => clickLog.add(slice),
+    addFrame: known ? undefined : (powers) => vowelPowers.push(sumOver(powers, VOWEL_BANDS)),
     finish: (heard) => {
-      const { content, integratedLufs: lufs, tone } = heard;
-      const isVowelIn = ({ startMs, endMs }: Span): boolean => {
-        const [vowel, voice, ess] = [vowelPowers, tone.voicePowers, tone.essPowers].map((powers) =>
-          sum(powers.slice(Math.max(0, startMs / tone.hopMs - 1), endMs / tone.hopMs)),
-        );
-        return vowel > LEAST_VOWEL_SHARE * (voice + ess);
-      };
       popLog.finish();
-      const isSpeech = content === 'speech' && lufs !== null;
-      const found = { pops: isSpeech ? popLog.pops(heard, lufs) : [], clicks: clickLog.clicks(content) };
-      const { detections, ...levels } = isSpeech ? readVoiceLevels(heard, lufs, isVowelIn, found.pops) : NO_VOICE;
-      const traits = { ...levels, ...found };
-      const popExcess = (pop: Span): number => popLog.strengthDb(pop, lufs ?? 0) - HEARD_POP_DB;
+      const { detections, ...traits } = known ? NO_VOICE : read(heard);
+      const popExcess = (pop: Span): number => popLog.strengthDb(pop, heard.integratedLufs ?? 0) - HEARD_POP_DB;
       const clickExcess = (click: Span): number => clickLog.riseDb(click) - HEARD_CLICK_DB;
       return {
         traits,
@@ -57,7 +77,7 @@ export const voiceDetector: Detector<VoiceTraits, never, HeardWithNoise> = ({ so
           ...marked('click', traits.clicks, clickExcess),
         ],
         remeasure: (issue) => {
-          const { phrases, pops, clicks } = before?.detail.traits ?? traits;
+          const { phrases, pops, clicks } = known ?? traits;
           const within = (spans: Span[]): Span[] => spans.filter((span) => overlaps(span, issue));
           if (issue.kind === 'pops') return highestOf(within(pops), popExcess);
           if (issue.kind === 'click') return highestOf(within(clicks), clickExcess);
