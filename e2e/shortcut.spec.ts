@@ -89,3 +89,11 @@ test('a link that cannot be served gets the reason, and reaches no project', asy
   await button(page, 'Done').click();
   await expect(rows(page)).toHaveCount(1);
 });
+
+test('half a recording is answered with a warning, on the screen and in the callback', async ({ page }) => {
+  const whole = readFileSync(await shortTrack('whole.wav'));
+  await page.goto('/');
+  await inFolder(page, 'half.wav', whole.subarray(0, whole.length / 2));
+  expect(await follow(page, { file: 'half.wav', preset: '' })).toMatchObject([{ to: '/done', verification: 'warn' }]);
+  await expect(page.getByText(/cut short/i)).toBeVisible();
+});
