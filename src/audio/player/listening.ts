@@ -57,18 +57,18 @@ export function removalPassage(issue: Issue, profile: TrackProfile, positionMs: 
   return { startMs, endMs: Math.min(startMs + REMOVAL_MS, whole.endMs) };
 }
 
-/** A passage from the playhead that one gain can match throughout, for a blind check. */
+/** Whole seconds from the playhead that one gain can match throughout, for a blind check. */
 export function steadyPassage(before: TrackProfile, after: TrackProfile, positionMs: number): Span {
   const { least, most, step } = BLIND_MS;
   const leadLu = (span: Span): number | null => {
     const [was, is] = [before, after].map(({ detail }) => passageLufs(detail.passageLufs, span));
     return was === null || is === null || is < (after.analysis.integratedLufs ?? 0) - PAUSE_LU ? null : is - was;
   };
-  const startMs = Math.floor(startInSound(before, positionMs, least));
+  const startMs = step * Math.floor(startInSound(before, positionMs, least) / step);
   const lastMs = Math.min(startMs + most, before.source.durationMs);
   let endMs = startMs + least;
   let usualLu = leadLu({ startMs, endMs });
-  for (; endMs < lastMs; endMs += step) {
+  for (; endMs + step <= lastMs; endMs += step) {
     const nextLu = leadLu({ startMs: endMs, endMs: endMs + step });
     usualLu ??= nextLu;
     if (nextLu !== null && usualLu !== null && Math.abs(nextLu - usualLu) > STEADY_LU) break;
