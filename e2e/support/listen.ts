@@ -143,11 +143,12 @@ export async function record(page: Page, source: string, act: () => Promise<unkn
     heard,
     /** Which sides were heard, in order, whatever the gaps. */
     sides: heard.map(({ side }) => side).filter((side, at, sides) => side !== sides[at - 1]),
-    /** Of all of it, or of its first `seconds` of sound. */
+    /** Of all of it, or of one turn of a loop that is `seconds` long. */
     async lufs(seconds = Infinity) {
       // A busy machine can starve the output, and those holes are not part of the level.
       const sounding = mix.filter((sample) => sample !== 0).subarray(0, seconds * RATE);
-      writeFileSync(join(folder, 'heard.raw'), sounding);
+      // The meter underweighs a file's two ends, so once round would depend on where in the loop the recording began.
+      writeFileSync(join(folder, 'heard.raw'), Buffer.concat(new Array(10).fill(Buffer.copyBytesFrom(sounding))));
       await ffmpeg(
         '-f',
         'f32le',
