@@ -28,9 +28,15 @@ const CAUSES = [
     message: 'The change could not be saved, most likely for lack of space. Free some space, then try again.',
   },
   {
-    sign: /access handle|Invalid VFS state/i,
+    sign: /access handle/i,
     code: 'read-failed',
     message: 'The app is open in another tab. Close that tab, then reload this one.',
+  },
+  {
+    // Once expo-sqlite has failed to start in a browser, this is all that it says until the page is loaded again.
+    sign: /Invalid VFS state/,
+    code: 'read-failed',
+    message: 'Free some space, or close the app’s other tab if it has one. Then reload this page.',
   },
 ] as const;
 

@@ -18,7 +18,8 @@ export async function makingRoom<T>(write: () => Promise<T>): Promise<T> {
   } catch (error) {
     if (!(error instanceof EngineError && error.code === 'no-space')) throw error;
     await discard(PREVIEWS);
-    return write();
+    // The first failure is the one that names the cause.
+    return write().catch(() => Promise.reject(error));
   }
 }
 
