@@ -53,7 +53,7 @@ export function Button({
         look={kind === 'filled' && !inBar ? 'headline' : 'strong'}
         color={ink}
         centered
-        maxFontSizeMultiplier={inBar ? 1.15 : 1.6}
+        maxFontSizeMultiplier={inBar ? 1.1 : 1.6}
         style={styles.title}
       >
         {title}

@@ -4,6 +4,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { GROUP_RADIUS } from '@/src/theme/measures';
 import { usePalette } from '@/src/theme/palette';
 import { TONES, type Tone } from '@/src/theme/tones';
+import { BAR_TEXT_SCALE } from '@/src/theme/typography';
 
 import { Icon } from './Icon';
 import { Label } from './Label';
@@ -32,7 +33,8 @@ export function Callout({ tone, message, onDismiss, children }: CalloutProps): R
     <View role={isAlert ? 'alert' : undefined} style={[styles.callout, { backgroundColor }]}>
       <View style={styles.line}>
         <Icon name={symbol} size={19} color={color} />
-        <Label look="secondary" style={styles.message}>
+        {/* An alert is pinned in little room, which it shares with its buttons. */}
+        <Label look="secondary" maxFontSizeMultiplier={isAlert ? BAR_TEXT_SCALE : undefined} style={styles.message}>
           {message}
         </Label>
         {onDismiss && (
