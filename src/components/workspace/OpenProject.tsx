@@ -1,5 +1,5 @@
-import { Redirect } from 'expo-router';
-import { createContext, use, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { createContext, use, useCallback, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 
 import { openProject } from '@/src/actions/project';
 import { Screen } from '@/src/components/common/Screen';
@@ -38,8 +38,15 @@ export function OpenProject({ id, children }: { id: string; children: ReactNode 
     void openProject(id);
   }, [id]);
 
-  if (view === null) return <Redirect href="/" />;
-  if (view === undefined) return <Screen>{null}</Screen>;
+  // A redirect would stack a second Library on the first.
+  const isGone = view === null;
+  useFocusEffect(
+    useCallback(() => {
+      if (isGone) router.dismissTo('/');
+    }, [isGone]),
+  );
+
+  if (!view) return <Screen>{null}</Screen>;
   return (
     <ViewContext value={view}>
       <DiagnosisContext value={diagnosis}>

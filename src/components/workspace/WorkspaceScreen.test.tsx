@@ -1,5 +1,6 @@
 // The Workspace and Controls share a file, since each test file pays for loading every route.
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { processColor, StyleSheet, Switch } from 'react-native';
 
 import { clearAllProjects } from '@/src/actions/project';
@@ -142,6 +143,14 @@ test('each button on the waveform has the background that keeps Android from als
     ({ props }) => Number(processColor(StyleSheet.flatten(props.style).backgroundColor)) >>> 24,
   );
   expect(alphas.map(Boolean)).toEqual([true, true, true]);
+});
+
+test('a deleted project gives way to the Library that lay behind it', async () => {
+  await open();
+  await find('button', 'Auto Wash');
+  await act(clearAllProjects);
+  await find('button', 'Import');
+  expect(router.canGoBack()).toBe(false);
 });
 
 test('a screen reader moves a slider, Undo brings it back after Re-tune, and reset clears it', async () => {

@@ -33,13 +33,20 @@ interface ToolsProps {
 }
 
 function Tools({ controlsOpen, onToggleControls }: ToolsProps): ReactElement {
-  const { project, report, render } = useOpenProject();
+  const { project, report, render, exports } = useOpenProject();
   const canMaster = useDiagnosis()?.canMaster;
   const palette = usePalette();
   const open = (screen: 'controls' | 'export' | 'release') => () => router.navigate(`/project/${project.id}/${screen}`);
   return (
     <Capsule>
-      {!render && <IconButton symbol="export" label="Export" disabled={!report} onPress={open('export')} />}
+      {!render && (
+        <IconButton
+          symbol="export"
+          label="Export"
+          disabled={!report && exports.length === 0}
+          onPress={open('export')}
+        />
+      )}
       <IconButton
         symbol="controls"
         label="Controls"
