@@ -29,7 +29,7 @@ const PAUSE_DB = -14;
 /** The share of the network's cut, in dB, that is made. Its whole cut would thin a word. */
 const NETWORK_SAY = { word: 0.5, pause: 1 };
 /** A word is held, and then faded, for this many hops on either side. */
-const HOLD_HOPS = 3;
+const WORD_HOPS = { hold: 2, fade: 1 };
 
 export interface MaskSetup {
   sampleRate: number;
@@ -118,9 +118,9 @@ export class MaskMaker {
       );
       return clamp((speechDb - SPEAKING_DB.from) / (SPEAKING_DB.to - SPEAKING_DB.from), 0, 1);
     });
-    const held = around(speaking, HOLD_HOPS, (near) => Math.max(...near));
+    const held = around(speaking, WORD_HOPS.hold, (near) => Math.max(...near));
     const gains = new Uint8Array(starts.length * BANDS);
-    around(held, HOLD_HOPS, mean).forEach((degree, frame) => {
+    around(held, WORD_HOPS.fade, mean).forEach((degree, frame) => {
       const gain = FULL_GAIN * dbToGain(PAUSE_DB * (1 - degree));
       const exponent = (NETWORK_SAY.word * degree + NETWORK_SAY.pause * (1 - degree)) / 2;
       for (let band = 0; band < BANDS; band++)

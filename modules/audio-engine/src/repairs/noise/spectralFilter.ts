@@ -15,7 +15,7 @@ const createKernel = kernelFactory<
 
 /** Long enough to see the noise between a low voice's harmonics. */
 const FRAME_SECONDS = 0.043;
-export const HOPS_PER_FRAME = 4;
+export const HOPS_PER_FRAME = 2;
 /** RNNoise's own bands. */
 export const CENTRES_HZ = [
   0, 200, 400, 600, 800, 1000, 1200, 1400, 1600, 2000, 2400, 2800, 3200, 4000, 4800, 5600, 6800, 8000, 9600, 12_000,
@@ -25,7 +25,7 @@ export const BANDS = CENTRES_HZ.length;
 /** A band's gain is kept as a byte. */
 export const FULL_GAIN = 255;
 /** So high that a chance peak of the noise does not open a bin, which would sound watery. */
-const INERTIA = 0.96;
+const INERTIA = 0.94;
 /** The estimator cannot tell a faint sound of the voice from noise, so the deep cuts are left to the network. */
 const LEAST_GAIN = 0.25;
 
