@@ -1,10 +1,11 @@
-import { writeFileSync } from 'node:fs';
+import { statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { formatBytes } from 'audio-engine';
 
 import { autoWash, button, expect, exportAs, importFile, pickFile, test } from './support/app';
-import { addProject, rows, shortTrack, storedFiles } from './support/library';
+import { addProject, noiseTrack, rows, shortTrack, storedFiles } from './support/library';
+import { ffmpeg } from '../corpus/support/ffmpeg';
 import { scratchFolder } from '../corpus/support/recordings';
 
 const EMPTY = 'Import an audio file to start';
@@ -54,6 +55,20 @@ test('"Try a sample" opens a project, which the Library then lists', async ({ pa
   await expect(rows(page)).toHaveText([/^Sample track.*\d{4}.* · 0:\d\dReady$/]);
   await rows(page).click();
   await expect(page.getByTestId('verdict')).toBeVisible();
+});
+
+test('an imported M4A takes at most twice its size until it is washed', async ({ page }) => {
+  const seconds = process.env.CORPUS_FULL ? 3590 : 240;
+  const file = join(scratchFolder(), 'Long.m4a');
+  await ffmpeg('-stream_loop', '-1', '-i', await noiseTrack('Loop.m4a', 10), '-t', `${seconds}`, '-c', 'copy', file);
+  await page.goto('/');
+  await pickFile(page, file);
+  await expect(page.getByTestId('verdict')).toBeVisible({ timeout: 150_000 });
+  await button(page, 'Play').click();
+  await button(page, 'Pause').click();
+  const ratio = (await page.evaluate(() => navigator.storage.estimate())).usage / statSync(file).size;
+  console.log(`${seconds} s of M4A take ${ratio.toFixed(2)} times their size`);
+  expect(ratio).toBeLessThan(2);
 });
 
 test('a refused file is told why and leaves nothing, and a cancelled pick changes nothing', async ({ page }) => {
