@@ -70,9 +70,11 @@ test('after a long pause, the compressor stands where it does in the whole rende
   );
   const audio = { ...loud, channels };
   const controls = { ...PRESETS.auto.base, compAmount: 1, targetLufs: -23 };
-  const excerpt = await excerptOf(trackOf(audio), reportOf(audio), { startMs: 7900, endMs: 8500 }, controls);
-  const whole = await mastered(audio, controls);
-  assert.ok(differenceDb(excerpt.channels, within(whole, excerpt.span, excerpt.gainDb - whole.figures.gainDb)) < -50);
+  for (const report of [reportOf(audio, 'music'), reportOf(audio, 'speech')]) {
+    const excerpt = await excerptOf(trackOf(audio), report, { startMs: 7900, endMs: 8500 }, controls);
+    const whole = await mastered(audio, controls, { report });
+    assert.ok(differenceDb(excerpt.channels, within(whole, excerpt.span, excerpt.gainDb - whole.figures.gainDb)) < -50);
+  }
 });
 
 test('with no recipe it is the source, turned down only where that would clip', async () => {

@@ -30,7 +30,7 @@ import { repairedTrack } from '../repairs/repairedTrack';
 
 /** The filters, the dynamic cuts and the limiter have forgotten what lies further back. */
 const PRE_ROLL_MS = 1000;
-/** The compressor takes longer. */
+/** On music, the compressor takes longer. */
 const COMPRESSOR_PRE_ROLL_MS = 3000;
 
 /** What was removed is written at this level, unweighted so that rumble is not raised without end, under this peak. */
@@ -70,7 +70,8 @@ class Taps {
 
   mastered(repaired: Track, request: MasterRequest, gainDb = 0, limitDb = Infinity): AsyncIterable<Block> {
     const premaster = new Premaster(ridden(repaired, request), request, this.sampleRate);
-    const preRollMs = request.controls.compAmount > 0 ? COMPRESSOR_PRE_ROLL_MS : PRE_ROLL_MS;
+    const isSlow = request.controls.compAmount > 0 && request.profile.content === 'music';
+    const preRollMs = isSlow ? COMPRESSOR_PRE_ROLL_MS : PRE_ROLL_MS;
     return this.from(preRollMs, (fromFrame) => premaster.limited(gainDb, limitDb, { fromFrame }));
   }
 
