@@ -21,8 +21,8 @@ const TAIL_DB = -18;
 /** The filters' delay, and the rise of a pop before it is seen. */
 const LEAD_MS = 20;
 const LONGEST_MS = 400;
-/** Speech pauses within this time, and falls this far. The music of an intro, whose drums thump too, does not. */
-const PAUSE = { withinMs: 2500, underDb: 14, overFloorDb: 5 };
+/** Speech falls this far within this time on each side. The music of an intro, whose drums thump too, does not. */
+const PAUSE = { withinMs: 4000, underDb: 14, overFloorDb: 5 };
 
 /** The power under the voice, about a hundred times a second. */
 export class PopLog {
@@ -67,8 +67,13 @@ export class PopLog {
       percentile(stepPowers, 0.1) * dbToPower(PAUSE.overFloorDb),
     );
     const stepAt = (ms: number): number => Math.max(0, (ms * source.sampleRate) / (1000 * stepFrames));
-    const isInSpeech = ({ startMs, endMs }: Span): boolean =>
-      stepPowers.slice(stepAt(startMs - PAUSE.withinMs), stepAt(endMs + PAUSE.withinMs)).some((power) => power < pause);
+    const hasPause = (fromMs: number, toMs: number): boolean =>
+      stepPowers.slice(stepAt(fromMs), stepAt(toMs)).some((power) => power < pause);
+    const isInSpeech = ({ startMs, endMs }: Span): boolean => {
+      const [fromMs, toMs] = [startMs - PAUSE.withinMs, endMs + PAUSE.withinMs];
+      const [before, after] = [hasPause(fromMs, startMs), hasPause(endMs, toMs)];
+      return (before && (after || toMs > source.durationMs)) || (after && fromMs < 0);
+    };
     const pops = grouped(
       timed(powers, this.cellMs, (power) => power > tail),
       2 * LEAD_MS,
