@@ -12,6 +12,8 @@ const VOICE_LU = { lowest: -36, highest: 16 };
 const COST = { usualLu: 1, overLu: 3.5, mostOver: 12, underLu: 6, mostUnder: 3, inPause: 5, inSpeech: 10 };
 /** A turn is surely a voice with this many steps of syllables, in phrases this long, making up this share of it. */
 const VOICE = { steps: 12, phraseSteps: 5, share: 0.4 };
+/** A word or two this near to a voice's level are that voice's. */
+const SAME_VOICE_LU = 3;
 /** Against its turn's loudness: a syllable is part of a phrase from the first, and any sound from the second. */
 const IN_PHRASE_LU = { syllable: -18, sound: -8 };
 const PHRASE_STEPS = { pause: 3, shortest: 10, longest: 40 };
@@ -25,7 +27,9 @@ export interface Stretch {
 
 export interface Turn extends Stretch {
   phrases: Stretch[];
-  /** False for music, a laugh, or a word or two. */
+  /** It is made of syllables, as music and noises are not. */
+  isSpoken: boolean;
+  /** It is spoken, and more than a word or two. */
   isVoice: boolean;
 }
 
@@ -55,9 +59,10 @@ export class SpeechLevels {
     const turns = starts.flatMap((start, at) => this.turnIn(start, starts[at + 1] ?? this.levels.length) ?? []);
     const voices = turns.filter(({ isVoice }) => isVoice);
     let passed = 0;
-    return turns.filter(({ isVoice, lufs }) => {
+    return turns.filter(({ isSpoken, isVoice, lufs }) => {
       if (isVoice) passed++;
-      return isVoice || voices.slice(Math.max(0, passed - 1), passed + 1).every((voice) => voice.lufs < lufs);
+      const isKnown = isSpoken && voices.some((voice) => Math.abs(voice.lufs - lufs) <= SAME_VOICE_LU);
+      return isKnown || voices.slice(Math.max(0, passed - 1), passed + 1).every((voice) => voice.lufs < lufs);
     });
   }
 
@@ -115,7 +120,8 @@ export class SpeechLevels {
       .filter(({ length }) => length >= VOICE.phraseSteps)
       .flat()
       .filter(Boolean).length;
-    return { start, end, lufs, phrases, isVoice: spoken >= Math.max(VOICE.steps, VOICE.share * sounds.flat().length) };
+    const isSpoken = spoken >= VOICE.share * sounds.flat().length;
+    return { start, end, lufs, phrases, isSpoken, isVoice: isSpoken && spoken >= VOICE.steps };
   }
 
   /** Speech that runs on is cut at its deepest dips. */
