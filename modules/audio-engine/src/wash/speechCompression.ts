@@ -2,16 +2,15 @@ import { STANDARD_LUFS } from './findings';
 import { clamp } from '../dsp/level';
 import type { Tuning } from '../faults/rule';
 import type { TrackProfile } from '../model/analysis';
-import { formatControl } from '../model/controls';
 import { PRESETS } from '../model/presets';
 import { formatLevel } from '../model/wording';
 
 /** Phrases this far apart are a speaker's own emphasis. */
-const EVEN_PHRASES_LU = 6;
+const EVEN_PHRASES_LU = 4.5;
 /** The limiter takes this much from words unheard. Over audible noise, any limiting brings the noise nearer. */
 const HARMLESS_LIMITING_DB = { silentPauses: 4, audiblePauses: 0 };
 const SILENT_PAUSE_LU = 45;
-const AMOUNT = { perDb: 0.12, least: 0.15, most: 0.85 };
+const AMOUNT = { perDb: 0.14, least: 0.15, most: 0.9 };
 
 /** How much Compression Auto Wash gives speech; `null` where it needs none. */
 export function speechCompression({ analysis, detail }: TrackProfile): Tuning | null {
@@ -27,6 +26,6 @@ export function speechCompression({ analysis, detail }: TrackProfile): Tuning | 
       : `loud and soft phrases were ${formatLevel(phraseSpreadLu, 'dB', 0)} apart`;
   return {
     wanted: clamp(AMOUNT.perDb * Math.max(limitingDb, 2 * unevenDb), AMOUNT.least, AMOUNT.most),
-    because: (amount) => `Evened out by ${formatControl('compAmount', amount)}: ${cause}`,
+    because: () => `Evened out the voice: ${cause}`,
   };
 }
