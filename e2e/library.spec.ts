@@ -58,7 +58,7 @@ test('"Try a sample" opens a project, which the Library then lists', async ({ pa
 });
 
 test('an imported M4A takes at most twice its size until it is washed', async ({ page }) => {
-  const seconds = process.env.CORPUS_FULL ? 3590 : 240;
+  const seconds = process.env.CORPUS_FULL ? 3590 : 600;
   const file = join(scratchFolder(), 'Long.m4a');
   await ffmpeg('-stream_loop', '-1', '-i', await noiseTrack('Loop.m4a', 10), '-t', `${seconds}`, '-c', 'copy', file);
   await page.goto('/');
