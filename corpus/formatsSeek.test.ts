@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
+import { drain } from 'audio-engine/drain';
 import { seededRandom } from 'audio-engine/dsp/random';
 import { dot, mean } from 'audio-engine/dsp/statistics';
 import { nodeAac } from 'audio-engine/formats/aac/nodeAac';
@@ -9,7 +10,6 @@ import { keepRanges } from 'audio-engine/formats/pieces';
 import { TrackStore } from 'audio-engine/formats/trackStore';
 import { nodeFiles } from 'audio-engine/node/nodeFiles';
 import { collect } from 'audio-engine/testing/streams';
-import { drain } from 'audio-engine/drain';
 
 import { generate, PACKINGS, saved } from './formats/generated';
 import { ffmpeg } from './support/ffmpeg';

@@ -1,9 +1,9 @@
 // Counts what a file loses on the way in, and has every sentence that says so.
-import type { SourceNotice } from '../model/source';
-import { formatBytes, formatTime } from '../model/wording';
-import { describeStretches, MAX_STRETCHES } from '../model/stretches';
 import type { IndexRange, Losses } from './audioStream';
 import type { ByteReader } from './byteReader';
+import type { SourceNotice } from '../model/source';
+import { describeStretches, MAX_STRETCHES } from '../model/stretches';
+import { formatBytes, formatTime } from '../model/wording';
 
 /** Fewer stray bytes than this are a writer's slip, and too few to hold a moment of sound. */
 const STRAY_BYTES = 256;

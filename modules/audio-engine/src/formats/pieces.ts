@@ -1,5 +1,5 @@
-import { MAX_BLOCK_FRAMES, type Block } from '../ports';
 import { extendStretches } from '../model/stretches';
+import { MAX_BLOCK_FRAMES, type Block } from '../ports';
 import type { Gap, IndexRange, Losses, Piece, SoundStream } from './audioStream';
 
 export function isGap(item: object): item is Gap {

@@ -1,11 +1,11 @@
 // The size of a WAV's or AIFF's sound chunk is often wrong: a recorder was stopped before it wrote the last one, a
 // program wrote to a pipe, or the header was counted in. So the sound's end is found from what really follows it.
-import { dot } from '../dsp/statistics';
 import type { IndexRange, Losses } from './audioStream';
 import type { ByteReader } from './byteReader';
 import { codeAt } from './bytes';
 import { afterPadding, chunksIn, type IffChunk, type IffFile } from './chunks';
 import { unreadBytesIn } from './notices';
+import { dot } from '../dsp/statistics';
 import { packedStream, type PackedCodec } from './pcm/packedStream';
 
 /** A program that writes to a pipe cannot go back, and leaves a size of about 2 or 4 GiB. */

@@ -1,9 +1,9 @@
 import { BIN_SAMPLES, type DecimatedChannel, type ChannelPair } from './decimated';
 import { isInPhase } from './phaseMatch';
-import { extendStretches } from '../model/stretches';
 import { clamp } from '../dsp/level';
 import { dot, mean, sum } from '../dsp/statistics';
 import { lengthOf, overlaps, type Span } from '../model/span';
+import { extendStretches } from '../model/stretches';
 
 /** The chain's filters turn a tone's phase, which looks like a shift of up to this much. */
 const SLACK_MS = 2;

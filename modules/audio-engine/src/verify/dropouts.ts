@@ -1,7 +1,7 @@
+import type { ChannelPair, DecimatedChannel } from './decimated';
 import { clamp, powerToDb } from '../dsp/level';
 import { percentile, sum } from '../dsp/statistics';
 import type { Span } from '../model/span';
-import type { ChannelPair, DecimatedChannel } from './decimated';
 
 // A bin has dropped out where the file is under -60 dBFS, the source at the file's gain is over -55 dBFS, and they
 // are 35 dB apart. No control takes that much away. Noise reduction can, so after it they must be 50 dB apart.

@@ -1,3 +1,4 @@
+import { EXPORT_AGAIN, type CheckResult } from './checkResult';
 import {
   bitRateKbps,
   checkChannels,
@@ -7,7 +8,6 @@ import {
   checkSource,
   durationDeltaMs,
 } from './fileChecks';
-import { EXPORT_AGAIN, type CheckResult } from './checkResult';
 import { checkClipping, checkContent, checkLoudness, checkTruePeak } from './signalChecks';
 import { checkMetadata, leftOut, readBackTags } from './tagChecks';
 import {

@@ -1,10 +1,10 @@
-import { DropoutFinder } from './dropouts';
 import { Alignment } from './alignment';
 import { BIN_SAMPLES, decimatedSampleMs, decimatedWindows, pairChannels } from './decimated';
-import { MAX_STRETCHES } from '../model/stretches';
+import { DropoutFinder } from './dropouts';
 import { resampled } from '../dsp/resampler';
 import type { Track } from '../formats/track';
 import type { SourceMatch } from '../model/export';
+import { MAX_STRETCHES } from '../model/stretches';
 
 /** Reads all of `file`, with its source beside it, and compares them for as long as both last. */
 export async function matchSource(file: Track, source: Track): Promise<SourceMatch> {

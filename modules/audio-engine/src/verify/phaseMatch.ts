@@ -1,10 +1,10 @@
 // Taking out noise or hum turns some frequencies down, which can leave a waveform little like its source's. What is
 // left still has the source's phase at each frequency, and other sound does not.
+import type { ChannelPair } from './decimated';
 import * as binary from '../../generated/kernels/phaseMatch';
 import { kernelFactory } from '../dsp/kernel';
 import { clamp } from '../dsp/level';
 import { dot } from '../dsp/statistics';
-import type { ChannelPair } from './decimated';
 
 const FRAMES = 3;
 /** The match, from 0 to 1, that is asked of many frequencies and of very few. */

@@ -1,7 +1,7 @@
 // The checks on what a file sounds like.
 import { EXPORT_AGAIN, flagged, passed, type CheckResult } from './checkResult';
-import { describeStretches } from '../model/stretches';
 import type { Measurement, VerifyRequest } from '../model/export';
+import { describeStretches } from '../model/stretches';
 import { formatLevel } from '../model/wording';
 
 const PEAK_TOLERANCE_DB = 0.1;

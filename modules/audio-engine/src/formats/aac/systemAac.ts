@@ -1,8 +1,8 @@
-import { drain } from '../../drain';
 import type { AacConfig } from './aacConfig';
 import type { AacDecoding, PageDecoding } from './aacDecoding';
 import { pageAac } from './pageAac';
 import { webCodecsAac, webCodecsConfig } from './webCodecsAac';
+import { drain } from '../../drain';
 
 async function worksWithWebCodecs(config: AacConfig): Promise<boolean> {
   if (typeof AudioDecoder === 'undefined') return false;

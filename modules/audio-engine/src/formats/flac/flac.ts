@@ -9,10 +9,10 @@ import { unreadBytesIn } from '../notices';
 import { SeekPoints } from '../packets';
 import { framesOf, keepRanges } from '../pieces';
 import { cutBeforeAudio } from '../refusals';
-import { readLibraryTags } from '../tags/libraryTags';
-import type { RawTag } from '../tags/sourceTags';
 import type { FlacFormat } from './frameDecoder';
 import { framesIn } from './frames';
+import { readLibraryTags } from '../tags/libraryTags';
+import type { RawTag } from '../tags/sourceTags';
 
 const MOST_METADATA_BLOCKS = 1000;
 /** The kinds of metadata block that mediabunny passes over. */

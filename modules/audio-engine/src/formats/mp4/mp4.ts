@@ -9,10 +9,10 @@ import { codeAt, viewOf } from '../bytes';
 import { libraryInput } from '../libraryInput';
 import { mixOf, type MixedPart } from '../mix';
 import { noAudioTrack } from '../refusals';
-import { readLibraryTags } from '../tags/libraryTags';
 import { boxAt, boxesIn, readLayout } from './boxes';
 import { openSoundTrack } from './soundTrack';
 import { readPacketIndex } from './timeline';
+import { readLibraryTags } from '../tags/libraryTags';
 
 /** Writers leave a little slack between packets. More than this is audio that the index never got. */
 const MOST_UNINDEXED = { share: 0.02, bytes: 4096 };

@@ -8,9 +8,9 @@ import { libraryInput } from '../libraryInput';
 import { unreadBytesIn } from '../notices';
 import { decodeRange, LEAST_PAUSE_SECONDS, SeekPoints, type PacketRun } from '../packets';
 import { cutBeforeAudio } from '../refusals';
-import { readLibraryTags } from '../tags/libraryTags';
 import { LARGEST_PAGE_BYTES, pagesIn, type OggPage } from './oggPages';
 import { opusCodec } from './opusCodec';
+import { readLibraryTags } from '../tags/libraryTags';
 
 interface Opening {
   head: OggPage;
