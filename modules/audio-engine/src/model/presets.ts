@@ -55,9 +55,9 @@ export const PRESETS: Record<PresetId, Preset> = {
     base: {
       lowCutHz: 28,
       mudCutDb: 1.5,
-      harshCutDb: 1.5,
+      harshCutDb: 2,
       deEssDb: 2,
-      compAmount: 0.3,
+      compAmount: 0.35,
       stereoWidth: 1.05,
       monoBassHz: 100,
       targetLufs: -14,
