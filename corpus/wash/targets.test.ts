@@ -98,6 +98,10 @@ for (const name of ['quiet-click.flac', 'faint.wav']) {
   });
 }
 
+test('a file of nothing but room noise gets no gain', async () => {
+  assert.equal((await washed(recording('faults/room.wav'))).result.gainDb, 0);
+});
+
 test('the ceiling holds at every rate, on music and on the hardest signals', async (t) => {
   const song = await middleOf(sampleOf(recordings('music'), 1, 3)[0], 10);
   const songAt = async (rate) =>
