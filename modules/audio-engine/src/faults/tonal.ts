@@ -71,8 +71,8 @@ const TONAL: Record<ToneKind, Tonal> = {
 const LEAST_EXCESS_DB = 0.1;
 /** A little over 1, since a bell is at its full depth only in the middle of the band. */
 const CUT_PER_DB = 1.25;
-/** A passage stands far over the rest of its track before it is marked at all, so its cut starts where it is heard. */
-const PASSAGE_CUT_DB = { least: 2, most: 10 };
+/** A marked passage stands far over its track, so its cut starts where it is heard. It may be meant, so it is only eased. */
+const PASSAGE_CUT_DB = { least: 2, most: 5 };
 
 const decibels = (db: number): string => formatLevel(db, 'dB');
 
