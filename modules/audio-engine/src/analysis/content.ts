@@ -7,7 +7,7 @@ import { powerToDb } from '../dsp/level';
 import { dot, mean, median, percentile } from '../dsp/statistics';
 import type { Content } from '../model/analysis';
 
-const WINDOW_MS = 3000;
+export const WINDOW_MS = 3000;
 /** Smoothing over these two lengths brackets the 2 to 8 Hz of syllables. */
 const SYLLABLE_MS = { fast: 60, slow: 500 };
 /** Steady noise has shallower gaps. Deeper ones say no more, since a singer has them too. */
@@ -43,7 +43,8 @@ function levelsOf(powers: number[], floor = 1e-4): number[] {
   return powers.map((power) => powerToDb(power / average + floor));
 }
 
-function gapOf(powers: number[]): number {
+/** How far the quietest tenth lies under the mean, in dB. */
+export function gapOf(powers: number[]): number {
   return -percentile(levelsOf(powers), 0.1);
 }
 

@@ -24,11 +24,15 @@ const AUDIBLE_DB: Record<Content, Record<ToneKind, number>> = {
   speech: { mud: -18, presence: -20, brittle: -27, sibilance: -34 },
 };
 const LEAST_ESS_CONTRAST_DB = 9;
-/** The spectrum of a lone singer or instrument is that of its notes, so normal widens with sparseness. */
-const SOLO = { fromDb: 8, allowance: 2.5 };
+/** The spectrum of a lone singer or instrument is that of its notes, so normal widens past either sign of one. */
+const SOLO = { gapDb: 12, sparsenessDb: 6, perSparsenessDb: 2.5 };
 /** Noise gives the pauses a colour of its own, so normal also widens as the noise comes this near to the voice. */
 const NOISY = { fromDb: 30, toDb: 20, allowance: 0.4 };
 const FAR_INSIDE_DB = -10;
+
+function soloAllowanceDb({ gapDb, sparsenessDb }: Timbre): number {
+  return Math.max(0, gapDb - SOLO.gapDb, SOLO.perSparsenessDb * (sparsenessDb - SOLO.sparsenessDb));
+}
 
 /** The most that a fault can be past normal and still be heard as that fault. */
 function ceilingOf(kind: ToneKind, content: Content, { spectra, essContrastDb }: Timbre): number {
@@ -61,8 +65,8 @@ export function readTone(
   noiseUnderDb = Infinity,
 ): ToneReadings {
   if (!timbre) return byKind((kind) => ({ excessDb: FAR_INSIDE_DB, centreHz: REGIONS[kind].usualHz }));
-  const { spectra, sparsenessDb } = timbre;
-  const soloDb = content === 'music' ? SOLO.allowance * Math.max(0, sparsenessDb - SOLO.fromDb) : 0;
+  const { spectra } = timbre;
+  const soloDb = content === 'music' ? soloAllowanceDb(timbre) : 0;
   const noisyDb = NOISY.allowance * clamp(NOISY.fromDb - noiseUnderDb, 0, NOISY.fromDb - NOISY.toDb);
   const excessOf = (kind: ToneKind, behind?: number[]): number => {
     const { typicalBalanceDb, normalRiseDb } = norms[kind];

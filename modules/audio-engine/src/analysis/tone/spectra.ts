@@ -3,9 +3,10 @@
 import { ESS_BANDS, heldPower, PROGRAMME_BANDS, type ToneLog } from './toneLog';
 import { HIGHEST_CORNER } from '../../dsp/filterShape';
 import { powerToDb } from '../../dsp/level';
-import { mean, percentile } from '../../dsp/statistics';
+import { mean, median, percentile } from '../../dsp/statistics';
 import type { Content } from '../../model/analysis';
 import { sumOver, TONE_GRID } from '../bandGrid';
+import { gapOf, WINDOW_MS } from '../content';
 import { HARMONIC_BANDS } from '../contentLog';
 
 /** Each is an amplitude per band of TONE_GRID. Only its shape has meaning. */
@@ -29,8 +30,10 @@ export interface Timbre {
   topHz: number;
   /** How far the strongest S sounds stand over their band's median. Cymbals, distortion and hiss hardly do. */
   essContrastDb: number;
-  /** The inverse of spectral flatness at 160 Hz to 2 kHz: 3 to 10 dB in a mix, and more for one note at a time. */
+  /** The inverse of spectral flatness at 160 Hz to 2 kHz: 2 to 6 dB in a mix, and more for one note at a time. */
   sparsenessDb: number;
+  /** The usual depth of the gaps in the sound: under 12 dB in a mix, and over 20 for an unaccompanied singer. */
+  gapDb: number;
 }
 
 /** Shares of the mean frame power. */
@@ -96,11 +99,22 @@ function rankedShares(frames: Float32Array[], rank: number): number[] {
   });
 }
 
-function sparsenessOf(powers: Float32Array, floor: number): number {
-  const average = floor + sumOver(powers, HARMONIC_BANDS) / HARMONIC_BANDS.length;
+/** Against the track's own average, so that a colouration does not enter. */
+function sparsenessOf(powers: Float32Array, average: Float64Array, floor: number): number {
+  let total = 0;
   let product = 1;
-  for (const band of HARMONIC_BANDS) product *= average / (floor + Math.max(0, powers[band]));
-  return powerToDb(product) / HARMONIC_BANDS.length;
+  for (const band of HARMONIC_BANDS) {
+    const whitened = (floor + Math.max(0, powers[band])) / (floor + average[band] ** 2);
+    total += whitened;
+    product *= whitened;
+  }
+  return powerToDb(total / HARMONIC_BANDS.length) - powerToDb(product) / HARMONIC_BANDS.length;
+}
+
+function usualGapDb({ voicePowers, hopMs }: ToneLog): number {
+  const length = Math.round(WINDOW_MS / hopMs);
+  const starts = Array.from({ length: Math.ceil(voicePowers.length / length) }, (_, at) => at * length);
+  return median(starts.map((from) => gapOf(voicePowers.slice(from, from + length))));
 }
 
 /** The power at 5 to 9 kHz that holds as an S does, in each frame that has sound. */
@@ -134,6 +148,7 @@ export function timbreOf(log: ToneLog, content: Content): Timbre | null {
     },
     topHz: HIGHEST_CORNER * log.sampleRate,
     essContrastDb: powerToDb(strongestEss / usualEss),
-    sparsenessDb: mean(strong.map((frame) => sparsenessOf(frame, floor))),
+    gapDb: usualGapDb(log),
+    sparsenessDb: mean(strong.map((frame) => sparsenessOf(frame, amplitudes, floor))),
   };
 }
