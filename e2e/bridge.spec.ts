@@ -4,7 +4,7 @@ import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
 
-import { test as base, expect } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { ffmpeg, meter } from '@/corpus/support/ffmpeg';
 import { cleanRecordings, scratchFolder } from '@/corpus/support/recordings';
@@ -18,20 +18,15 @@ const SOURCE = 'data/projects/one/source.wav';
 const OUTPUT = 'data/projects/one/Song [final] #1 100% 夜';
 const song = join(scratchFolder(), 'song.wav');
 
-type Start = (options?: PhoneOptions, openView?: OpenView) => Phone;
+let running: Phone;
 
-const test = base.extend<{ start: Start }>({
-  start: async ({}, provide) => {
-    let phone: Phone | undefined;
-    await provide((options, openView = chromiumView()) => {
-      phone = startPhone(openView, { os: 'android', ...options });
-      phone.put(song, SOURCE);
-      return phone;
-    });
-    await phone?.close();
-  },
-});
+function start(options?: PhoneOptions, openView: OpenView = chromiumView()): Phone {
+  running = startPhone(openView, { os: 'android', ...options });
+  running.put(song, SOURCE);
+  return running;
+}
 
+test.afterEach(() => running.close());
 test.beforeAll(() => ffmpeg('-stream_loop', '3', '-i', cleanRecordings('music')[0], '-t', '30', '-ac', '2', song));
 
 /** Resolves once part of an output is on disk. */
@@ -40,7 +35,7 @@ async function untilWriting(phone: Phone): Promise<void> {
   await expect.poll(() => phone.pageBridge.traffic.fromPage - sent, { intervals: [10] }).toBeGreaterThan(1e6);
 }
 
-test('the page writes the same WAV as Node, and only that file crosses the bridge', async ({ start }) => {
+test('the page writes the same WAV as Node, and only that file crosses the bridge', async () => {
   const phone = start();
   expect((await washJob(phone.appEngine, SOURCE, OUTPUT, 'wav24')).overall).toBe('pass');
   const written = readFileSync(phone.diskPath(OUTPUT));
@@ -53,13 +48,13 @@ test('the page writes the same WAV as Node, and only that file crosses the bridg
   expect(phone.disk.files()).toHaveLength(2);
 });
 
-test('a WebView that reads no files gets the source through the bridge, once', async ({ start }) => {
+test('a WebView that reads no files gets the source through the bridge, once', async () => {
   const phone = start({}, (settings, hear) => chromiumView()({ ...settings, allowFileAccess: false }, hear));
   expect((await washJob(phone.appEngine, SOURCE, OUTPUT, 'wav24')).overall).toBe('pass');
   expect((phone.pageBridge.traffic.toPage * 0.75) / statSync(song).size).toBeCloseTo(1, 1);
 });
 
-test('an export that was spoiled on its way to the disk fails verification', async ({ start }) => {
+test('an export that was spoiled on its way to the disk fails verification', async () => {
   const phone = start();
   const { ExponentFileSystem: files } = phone.natives;
   const { writeAsStringAsync } = files;
@@ -68,7 +63,7 @@ test('an export that was spoiled on its way to the disk fails verification', asy
   expect((await washJob(phone.appEngine, SOURCE, OUTPUT, 'wav24')).overall).toBe('fail');
 });
 
-test('an M4A from the page verifies, and is on target by ffmpeg', async ({ start }) => {
+test('an M4A from the page verifies, and is on target by ffmpeg', async () => {
   const phone = start();
   expect((await washJob(phone.appEngine, SOURCE, OUTPUT, 'm4a')).overall).toBe('pass');
   const { lufs, truePeakDbtp } = await meter(phone.diskPath(OUTPUT));
@@ -76,7 +71,7 @@ test('an M4A from the page verifies, and is on target by ffmpeg', async ({ start
   expect(truePeakDbtp).toBeLessThan(-0.9);
 });
 
-test('a page killed mid-render is replaced, and the render comes out as in Node', async ({ start }) => {
+test('a page killed mid-render is replaced, and the render comes out as in Node', async () => {
   const phone = start({ mbPerSecond: 5 });
   const master = await tune(phone.appEngine, SOURCE);
   const rendering = phone.appEngine.render(SOURCE, { ...master, output: OUTPUT });
@@ -91,9 +86,7 @@ test('a page killed mid-render is replaced, and the render comes out as in Node'
   expect(phone.disk.files()).toHaveLength(2);
 });
 
-test('a cancelled render, a full disk and a file that is not audio each say so, and leave nothing', async ({
-  start,
-}) => {
+test('a cancelled render, a full disk and a file that is not audio each say so, and leave nothing', async () => {
   const phone = start({ mbPerSecond: 10 });
   const request = { ...(await tune(phone.appEngine, SOURCE)), output: OUTPUT };
   const controller = new AbortController();
@@ -110,7 +103,7 @@ test('a cancelled render, a full disk and a file that is not audio each say so, 
   await expect(phone.appEngine.probe('data/notes', {})).rejects.toMatchObject({ code: 'unsupported-format' });
 });
 
-test("the page reads the app's audio, and no other file or address", async ({ start }) => {
+test("the page reads the app's audio, and no other file or address", async () => {
   let view: ChromiumView;
   const phone = start({}, async (...given) => (view = await chromiumView()(...given)));
   await phone.appEngine.probe(SOURCE, {});
@@ -139,14 +132,14 @@ for (const [os, damage, advice] of [
   ['ios', 'WebAssembly.validate = () => false', /iOS 16\.4/],
   ['android', 'delete Array.prototype.toSorted', /Android System WebView/],
 ] as const) {
-  test(`on ${os}, after "${damage}", the user is told why the engine cannot start`, async ({ start }) => {
+  test(`on ${os}, after "${damage}", the user is told why the engine cannot start`, async () => {
     const phone = start({ os }, chromiumView(damage));
     await expect(phone.appEngine.probe(SOURCE, {})).rejects.toThrow(advice);
     expect(phone.pagesOpened()).toBe(1);
   });
 }
 
-test('every part of the engine check passes', async ({ start }) => {
+test('every part of the engine check passes', async () => {
   const lines = await start().checkEngine('cache/check', async () => []);
   expect(lines.filter(({ verdict }) => verdict !== 'pass')).toMatchObject([{ label: 'Engine speed' }]);
   expect(lines).toHaveLength(11);
