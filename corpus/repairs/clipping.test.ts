@@ -17,8 +17,8 @@ const folder = scratchFolder();
 const mixes = sampleOf(cleanRecordings('music'), 5, 14);
 const voices = sampleOf(cleanRecordings('speech'), 5, 14);
 /** The corpus has no solo instruments, so SOLO_RECORDINGS can name a folder of them. */
-const { SOLO_RECORDINGS } = process.env;
-const solos = SOLO_RECORDINGS ? readdirSync(SOLO_RECORDINGS).map((name) => join(SOLO_RECORDINGS, name)) : [];
+const soloFolder = process.env.SOLO_RECORDINGS;
+const solos = soloFolder ? readdirSync(soloFolder).map((name) => join(soloFolder, name)) : [];
 const singers = recordings('vocal').filter((file) => file.includes('acappella'));
 
 async function recoded(audio, name, ...options) {
