@@ -11,6 +11,7 @@ const MOVE_MS = 150;
 /** Soft consonants lie just outside a phrase. */
 const GUARD_MS = 100;
 const MOST_RIDE_DB = 9;
+const MOST_CREST_DB = 2;
 /** A shorter phrase is raised less, since it may be an aside or a breath. */
 const WHOLE_PHRASE_MS = 1000;
 
@@ -84,7 +85,9 @@ export const levelled: Repair = (input, { profile: { analysis, detail } }) =>
 export const ridden: Repair = (input, { profile: { analysis, detail, issues }, controls: { compAmount }, repairs }) => {
   const isLevelled = repairs.includes('levelling') && issues.some(({ repair }) => repair === 'levelling');
   return withPhraseGains(input, `ride ${compAmount}`, compAmount > 0 ? detail.traits.phrases : [], (phrase) => {
-    const usualLufs = isLevelled ? phrase.voiceLufs : (analysis.integratedLufs ?? phrase.lufs);
+    // The compressor and the limiter take more from the peakier of two voices, so it goes in louder.
+    const voiceLufs = phrase.voiceLufs + clamp(phrase.voiceCrestDb, -MOST_CREST_DB, MOST_CREST_DB);
+    const usualLufs = isLevelled ? voiceLufs : (analysis.integratedLufs ?? phrase.lufs);
     const mostDb = MOST_RIDE_DB * Math.min(1, lengthOf(phrase) / WHOLE_PHRASE_MS) ** 2;
     return compAmount * clamp(usualLufs - phrase.lufs, -MOST_RIDE_DB, mostDb);
   });

@@ -10,6 +10,8 @@ const phrase = spanSchema.extend({
   lufs: z.number(),
   /** The loudness of the whole turn that it is part of. */
   voiceLufs: z.number(),
+  /** How much further that turn's peaks stand over its loudness than is usual in the track. */
+  voiceCrestDb: z.number(),
 });
 export type Phrase = z.infer<typeof phrase>;
 

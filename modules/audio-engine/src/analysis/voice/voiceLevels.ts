@@ -23,6 +23,7 @@ const MERGE_GAP_MS = 3000;
 const MOST_PASSAGES = 16;
 /** The share of the steps of speech that are not its loudest words. */
 const WORD_PEAK_RANK = 0.98;
+const CREST_RANK = 0.8;
 const PAUSE_RANK = 0.07;
 
 type LevelTraits = Pick<VoiceTraits, 'phrases' | 'phraseSpreadLu' | 'wordPeakDb' | 'pauseLufs'>;
@@ -99,16 +100,23 @@ export function readVoiceLevels(
   const powers = mixedPowers(heard, heard.channelMixes);
   const turns = new SpeechLevels(powers, (step) => isVowelIn(inMs(step, step + 1))).turns(trackLufs);
   const divide = dividingLufs(turns);
-  const stretches = turns.flatMap(({ phrases, lufs }) => phrases.map((phrase) => ({ ...phrase, voiceLufs: lufs })));
-  const phrases = stretches.map(({ start, end, ...levels }) => ({ ...inMs(start, end), ...levels }));
-
-  const usualLufs = ({ voiceLufs }: { voiceLufs: number }): number => (divide === null ? trackLufs : voiceLufs);
-  const phraseLevels = byStep(stretches, (phrase) => phrase.lufs - usualLufs(phrase));
   const isPop = new Uint8Array(powers.length);
   for (const { startMs, endMs } of pops) isPop.fill(1, startMs / stepMs, endMs / stepMs + 1);
-  const peaks = byStep(stretches, (phrase, step) =>
-    isPop[step] ? 0 : peakDbAt(step, powers[step], heard) - usualLufs(phrase),
-  );
+  const crestsOf = ({ phrases, lufs }: Turn): number[] =>
+    byStep(phrases, (_, step) => (isPop[step] ? 0 : peakDbAt(step, powers[step], heard) - lufs));
+  const crests = turns.map(crestsOf);
+  const usualCrestDb = percentile(crests.flat(), CREST_RANK);
+  const phrases = turns.flatMap((turn, at) => {
+    const voice = {
+      voiceLufs: turn.lufs,
+      voiceCrestDb: Math.floor(10 * (percentile(crests[at], CREST_RANK) - usualCrestDb)) / 10,
+    };
+    return turn.phrases.map(({ start, end, lufs }) => ({ ...inMs(start, end), lufs, ...voice }));
+  });
+  /** How far a turn will lie over the track's loudness. */
+  const offsetLu = ({ lufs }: Turn): number => (divide === null ? lufs - trackLufs : 0);
+  const phraseLevels = turns.flatMap((turn) => byStep(turn.phrases, ({ lufs }) => lufs - turn.lufs + offsetLu(turn)));
+  const peaks = turns.flatMap((turn, at) => crests[at].map((crestDb) => crestDb + offsetLu(turn)));
   return {
     phrases,
     phraseSpreadLu: percentile(phraseLevels, 0.9) - percentile(phraseLevels, 0.1),
