@@ -21,6 +21,9 @@ async function assertAll(t, content, files, read) {
 }
 
 const whole = (file) => decode(file);
+const SPOKEN_FAULTS = ['left.wav', 'one-voice-a-side.flac', 'guest-24dB.flac', 'plosives.flac', 'quiet-click.flac'].map(
+  (name) => recording(`faults/${name}`),
+);
 const songs = [...recordings('music'), ...recordings('generated')];
 
 test('songs are music', (t) => assertAll(t, 'music', sampleOf(songs, 2, 5), whole));
@@ -31,7 +34,7 @@ test('songs are music in mono too', (t) =>
 test('rap and unaccompanied singing are music', (t) => assertAll(t, 'music', recordings('vocal'), whole));
 
 test('memos, talks and meetings are speech', (t) => {
-  const files = [...recordings('spoken'), ...sampleOf(recordings('speech'), 6, 5), recording('faults/left.wav')];
+  const files = [...recordings('spoken'), ...sampleOf(recordings('speech'), 6, 5), ...SPOKEN_FAULTS];
   return assertAll(t, 'speech', files, whole);
 });
 
@@ -54,6 +57,10 @@ const HARD_VOICES = {
   'at 8 kHz': (file) => monoAt(file, 8000),
   'with real noise 6 dB under it': over('noise', -6),
   'with hum 6 dB under it': async (file) => withNoise(await monoAt(file, RATE), HUM, -6),
+  'that speaks for half of a noisy recording': async (file) => {
+    const [samples] = (await monoAt(file, RATE)).channels;
+    return withHiss({ sampleRate: RATE, channels: [concat([samples, new Float32Array(samples.length)])] }, -3);
+  },
   'over a music bed': over('music', -15),
 };
 for (const [seed, [condition, spoiled]] of Object.entries(HARD_VOICES).entries()) {

@@ -79,6 +79,12 @@ export function excerpt(audio: Decoded, { startSeconds, seconds }: Span): Decode
   return mapChannels(audio, (samples) => samples.subarray(start, start + Math.round(seconds * audio.sampleRate)));
 }
 
+/** A seeded place away from both ends. */
+export function placeIn(audio: Decoded, seconds: number, seed: number): Span {
+  const length = audio.channels[0].length / audio.sampleRate;
+  return { startSeconds: (0.1 + 0.8 * seededRandom(seed * 104729)()) * (length - seconds), seconds };
+}
+
 /** `clean`, with `span` taken from `fault` applied to it. */
 export function onlyDuring(clean: Decoded, span: Span, fault: (audio: Decoded) => Decoded): Decoded {
   const changed = fault(excerpt(clean, span));
@@ -159,9 +165,9 @@ export function withBassOutOfPhase(audio: Decoded, belowHz = 120): Decoded {
 /** Saves 32-bit float WAV, which keeps samples above full scale. */
 export function saveFloatWav(file: string, { sampleRate, channels }: Decoded): void {
   const samples = new Float32Array(channels[0].length * channels.length);
-  channels.forEach((channel, index) =>
-    channel.forEach((sample, at) => (samples[at * channels.length + index] = sample)),
-  );
+  channels.forEach((channel, index) => {
+    for (let at = 0; at < channel.length; at++) samples[at * channels.length + index] = channel[at];
+  });
   const header = Buffer.from('RIFF____WAVEfmt \x10\0\0\0\x03\0____________\x20\0data____', 'latin1');
   header.writeUInt32LE(36 + samples.byteLength, 4);
   header.writeUInt16LE(channels.length, 22);
