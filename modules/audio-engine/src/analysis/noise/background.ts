@@ -14,6 +14,8 @@ const ALIKE = dbToPower(5);
 /** Wide enough for a steady reading, and narrow enough to tell one note from the next. */
 const PITCH_BANDS = TONE_GRID.within([390, 3200]);
 const NOISE_ROUGHNESS_DB = 2.9;
+/** Three pauses this near in level are a machine, even where a word's tail shows between the lines of its buzz. */
+const SAME_LEVEL = dbToPower(0.6);
 /** Where nothing stands this far over the lulls, they are the sound itself, as a held chord is. */
 const VOICE_OVER = dbToPower(8);
 /** With a voice in this share of its seconds, a section is someone talking, and not a rustle. */
@@ -66,12 +68,13 @@ function sectionOf({ lulls, stepPowers, lufs }: Levels, index: number): Section 
   const spoken = lulls.filter(({ heard, loudest }) => heard >= first.heard && loudest > VOICE_OVER * first.heard);
   const changesDb = pauses.slice(1, 4).map((pause, at) => roughnessDb(pause, pauses[at]));
   const roughness = pauses.length > 1 ? mean(changesDb) : Math.SQRT2 * roughnessDb(first);
+  const isMachine = pauses.length > 2 && pauses[2].heard < SAME_LEVEL * first.heard;
   const speakerLufs = spoken.length > TALKING_SHARE * lulls.length ? gatedLufs(stepPowers) : null;
   return {
     index,
     powers: first.powers.map((_, band) => mean(pauses.map(({ powers }) => powers[band]))),
     roughnessDb: roughness,
-    isNoise: roughness <= NOISE_ROUGHNESS_DB && pauses.length >= enough,
+    isNoise: isMachine || (roughness <= NOISE_ROUGHNESS_DB && pauses.length >= enough),
     hasVoice: spoken.length >= enough,
     voiceLufs: Math.min(lufs, (speakerLufs ?? lufs) + USUAL_SWING_LU),
   };
