@@ -12,8 +12,7 @@ export function callsFor(id: RepairId, audio: Decoded): boolean {
 }
 
 /** Unchanged where analysis does not call for the repair. */
-export async function repairedBy(id: RepairId, audio: Decoded): Promise<Decoded> {
-  const profile = analyzed(audio);
+export async function repairedBy(id: RepairId, audio: Decoded, profile = analyzed(audio)): Promise<Decoded> {
   const track = repairedTrack(trackOf(audio), { profile, ...recipeFor(profile), repairs: [id] });
   return { ...audio, channels: await collect(track.blocks()) };
 }
