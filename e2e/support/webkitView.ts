@@ -5,10 +5,18 @@ import { createInterface } from 'node:readline';
 
 import { processesBelow, type OpenView } from './phoneHarness';
 
+/** JavaScriptCore lets its heap grow by the machine's memory, and far faster on a computer with 16 GB or more. */
+const PHONE_RAM_BYTES = 4e9;
+
 /** The engine page in WebKitGTK, which shares its JavaScript engine with iOS. Needs xvfb, gjs and WebKit2 4.1. */
 export const webkitView: OpenView = async ({ source }, onMessage) => {
   const host = spawn('xvfb-run', ['-a', 'gjs', '-m', join(import.meta.dirname, 'webkitHost.js')], {
-    env: { ...process.env, NO_AT_BRIDGE: '1', WEBKIT_DISABLE_COMPOSITING_MODE: '1' },
+    env: {
+      ...process.env,
+      NO_AT_BRIDGE: '1',
+      WEBKIT_DISABLE_COMPOSITING_MODE: '1',
+      JSC_forceRAMSize: `${PHONE_RAM_BYTES}`,
+    },
     stdio: ['pipe', 'pipe', 'inherit'],
   });
   const exited = once(host, 'exit');
