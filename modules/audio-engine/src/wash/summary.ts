@@ -20,7 +20,7 @@ export interface MasteringSummary {
   repairs: RepairSummary[];
   level: string;
   limiter: string;
-  /** `null` where the level did not go up, or the track has no pause to measure noise in. */
+  /** `null` where it did not go up, there is no pause to measure it in, or Noise reduction gives its own figures. */
   noise: string | null;
   /** `null` where the target was reached. */
   shortfall: string | null;
@@ -87,7 +87,9 @@ export function describeMastering(before: TrackProfile, recipe: Recipe, result: 
     repairs: describeRepairs(before, { recipe, after: result.after }),
     level: describeLevel(before.analysis.integratedLufs, result.lufs),
     limiter: describeLimiter(result),
-    noise: describeNoise(before.detail.noiseFloorDbfs, result.after.detail.noiseFloorDbfs),
+    noise: recipe.repairs.includes('noise')
+      ? null
+      : describeNoise(before.detail.noiseFloorDbfs, result.after.detail.noiseFloorDbfs),
     shortfall: result.stoppedShort ? describeShortfall(recipe.controls, result) : null,
   };
 }
