@@ -65,8 +65,10 @@ test('Auto Wash does no harm to clean voices', async (t) => {
     firsts.push(first);
     seconds.push(second);
   }
-  await t.test('80% stay within 1 dB in every band', { todo: 'repairs and limiting move them too' }, (t) =>
-    assertShareWithin(t, firsts, firsts.length, 1, 0.8),
+  await t.test(
+    '80% stay within 1 dB in every band',
+    { todo: 'compression turns vowels down more than S sounds' },
+    (t) => assertShareWithin(t, firsts, firsts.length, 1, 0.8),
   );
   await t.test('a second wash moves none by 1 dB', { todo: 'a very harsh voice is still past normal' }, (t) =>
     assertShareWithin(t, seconds, seconds.length, 1, 1),

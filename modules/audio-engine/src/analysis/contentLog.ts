@@ -1,5 +1,4 @@
 import { sumOver, TONE_GRID } from './bandGrid';
-import { dot } from '../dsp/statistics';
 
 const BASS_BANDS = TONE_GRID.within([44, 88]);
 /** Above most hum and rumble. */

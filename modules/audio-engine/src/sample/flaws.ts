@@ -1,8 +1,8 @@
 // What a hurried mix does to a song, so that there is something to find and to wash.
 import type { Stereo } from './band';
-import { filtered } from '../dsp/filtered';
 import { framesIn, SAMPLE_RATE } from './instruments';
 import { BEAT_SECONDS, CLIMAX_BEAT } from './score';
+import { filtered } from '../dsp/filtered';
 import { bell } from '../dsp/filterShape';
 import { clamp, dbToGain } from '../dsp/level';
 

@@ -1,10 +1,11 @@
-import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import fc from 'fast-check';
+
 import { REGIONS, toneFilter } from './regions';
-import { bell } from '../../dsp/filterShape';
 import { filtered } from '../../dsp/filtered';
+import { bell } from '../../dsp/filterShape';
 import { analyzed } from '../../testing/analyzed';
 import { assertNear } from '../../testing/assertNear';
 import { concat, mix } from '../../testing/signals';
