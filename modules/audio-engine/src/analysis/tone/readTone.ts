@@ -25,13 +25,13 @@ const AUDIBLE_DB: Record<Content, Record<ToneKind, number>> = {
 };
 const LEAST_ESS_CONTRAST_DB = 9;
 /** The spectrum of a lone singer or instrument is that of its notes, so normal widens past either sign of one. */
-const SOLO = { gapDb: 12, sparsenessDb: 6, perSparsenessDb: 2.5 };
+const SOLO = { gapDb: 12, sparsenessDb: 6, allowance: 2.5 };
 /** Noise gives the pauses a colour of its own, so normal also widens as the noise comes this near to the voice. */
 const NOISY = { fromDb: 30, toDb: 20, allowance: 0.4 };
 const FAR_INSIDE_DB = -10;
 
 function soloAllowanceDb({ gapDb, sparsenessDb }: Timbre): number {
-  return Math.max(0, gapDb - SOLO.gapDb, SOLO.perSparsenessDb * (sparsenessDb - SOLO.sparsenessDb));
+  return SOLO.allowance * Math.max(0, gapDb - SOLO.gapDb, sparsenessDb - SOLO.sparsenessDb);
 }
 
 /** The most that a fault can be past normal and still be heard as that fault. */
