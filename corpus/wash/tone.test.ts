@@ -85,7 +85,7 @@ const [SONGS, VOICES] = [cleanRecordings('music'), cleanRecordings('speech')];
 const PLANTED = [
   ['mud in music', SONGS, 3, bellFault(BELLS.mud)],
   ['mud in speech', VOICES, 5, bellFault(BELLS.mud)],
-  ['harshness in music', SONGS, 3, bellFault(BELLS.harshness)],
+  ['harshness in music', SONGS, 5, bellFault(BELLS.harshness)],
   ['harshness in speech', VOICES, 5, bellFault(BELLS.harshness)],
   ['mud in generated songs', recordings('generated'), 3, bellFault(BELLS.mud)],
   ['harshness in generated songs', recordings('generated'), 3, bellFault(BELLS.harshness)],
