@@ -7,7 +7,7 @@ import fc from 'fast-check';
 import { diagnosisOf } from './diagnosis';
 import { outcomeOf } from './outcomes';
 import { releaseFinding } from './release';
-import { FAULTS, issuesFrom, nothingToClean, ruleOf } from './table';
+import { FAULTS, issuesFrom, nothingToClean } from './table';
 import { issueKey, SEVERITIES } from '../model/analysis';
 import { PRESET_IDS, PRESETS } from '../model/presets';
 import { REPAIR_IDS, REPAIRS } from '../model/repairs';
@@ -125,7 +125,7 @@ test('on a result, the cards, the verdict, the repairs and Release Prep agree', 
     assert.doesNotMatch(JSON.stringify([verdict, cards, described]), /NaN|undefined|Infinity/);
 
     for (const type of ['clipping', 'stereo']) {
-      const own = cards.filter(({ issue }) => issue.type === type);
+      const own = cards.filter(({ issues }) => issues.some((issue) => issue.type === type));
       const audible = (issues) => issues.some((issue) => issue.type === type && issue.severity !== 'low');
       assert.equal(releaseFinding(type, report, null).state, audible(report.issues) ? 'warn' : 'ok');
       const { state } = releaseFinding(type, report, { ...result.after, channels: 2, repairs });
