@@ -2,6 +2,7 @@
 // Its argument is a folder with a checkout of each repository in that list, under the repository's name.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
+
 import { format, resolveConfig } from 'prettier';
 
 import { ToneLog } from 'audio-engine/analysis/tone/toneLog';

@@ -1,10 +1,10 @@
-import type { SavedListening } from '@/src/storage/records';
 import type { Store } from '@reduxjs/toolkit';
 
 import type { ComparePlayer } from '@/src/audio/player/comparePlayer';
-import { contains, loopAround, type CompareMode, type Side } from '@/src/audio/player/listening';
+import { contains, loopAround, type CompareMode } from '@/src/audio/player/listening';
 import { comparisonChanged, selectComparison, type Comparison } from '@/src/state/compareSlice';
 import { playbackChanged, selectPlayback, type Playback } from '@/src/state/playbackSlice';
+import type { SavedListening } from '@/src/storage/records';
 import { clamp, type Span } from 'audio-engine';
 
 export type PlayerStore = Store<Parameters<typeof selectComparison>[0] & Parameters<typeof selectPlayback>[0]>;

@@ -1,5 +1,5 @@
-import * as binary from '../../generated/kernels/fft';
 import { kernelFactory } from './kernel';
+import * as binary from '../../generated/kernels/fft';
 
 const createKernel = kernelFactory<{
   real: WebAssembly.Global;

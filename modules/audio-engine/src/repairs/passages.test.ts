@@ -1,6 +1,7 @@
-import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
+import fc from 'fast-check';
 
 import { easePassages } from './passages';
 import { passageCutFor } from '../faults/tonal';

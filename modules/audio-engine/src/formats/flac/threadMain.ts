@@ -1,6 +1,6 @@
 // The entry of the FLAC decoder's thread, which scripts/build-engine-page.ts bundles.
-import type { ThreadPort } from '../../thread';
 import { decodeWindow, type DecodedWindow, type FlacWindow } from './frameDecoder';
+import type { ThreadPort } from '../../thread';
 
 declare const port: ThreadPort<FlacWindow, DecodedWindow>;
 
