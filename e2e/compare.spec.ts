@@ -219,7 +219,7 @@ test('the timeline seeks, zooms and loops by mouse and keyboard, and draws only 
   await choose(page, 'After');
   await button(page, 'Zoom in').click();
   await page.mouse.move(...(await pointAt(page, 0.5)));
-  await page.mouse.wheel(0, -480);
+  await page.mouse.wheel(0, -600);
   await expect(page.getByTestId('timeline')).toContainText('0:09.5');
   const bars = (await page.getByTestId('after-bars').getAttribute('d'))!.split('v').length;
   expect(Math.abs(bars - page.viewportSize()!.width / 3)).toBeLessThan(4);
