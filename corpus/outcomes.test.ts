@@ -8,7 +8,7 @@ import { median } from 'audio-engine';
 
 import { recordings, sampleOf, scratchFolder } from './support/recordings';
 import { wash } from './support/washCommand';
-import { soundOf, thirdOctave } from './wash/washing';
+import { analyzed, soundOf, thirdOctave } from './wash/washing';
 
 const THIRDS_HZ = Array.from({ length: 21 }, (_, band) => Math.round(125 * 2 ** (band / 3)));
 const TONAL = ['mud', 'harshness', 'sibilance'];
@@ -30,6 +30,7 @@ test('tonal cards marked Fixed or Improved fell by that much, in their band and 
   const counts = { upheld: 0, claimed: 0, unchanged: 0 };
   for (const file of sampleOf(files, files.length, 12)) {
     if (counts.claimed >= SAMPLED_CARDS) break;
+    if (!(await analyzed(file)).issues.some(({ type }) => TONAL.includes(type))) continue;
     const { issues, source, verification } = JSON.parse((await wash([file, '--out', output, '--json'])).stdout);
     assert.notEqual(verification.overall, 'fail', `${file}: ${verification.summary}`);
     for (const issue of issues.filter(({ type }) => TONAL.includes(type))) {
