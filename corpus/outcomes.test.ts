@@ -6,14 +6,12 @@ import { test } from 'node:test';
 
 import { median } from 'audio-engine';
 
-import { recordings, sampleOf, scratchFolder } from './support/recordings';
+import { recordings, scratchFolder } from './support/recordings';
 import { wash } from './support/washCommand';
 import { analyzed, soundOf, thirdOctave } from './wash/washing';
 
 const THIRDS_HZ = Array.from({ length: 21 }, (_, band) => Math.round(125 * 2 ** (band / 3)));
 const TONAL = ['mud', 'harshness', 'sibilance'];
-/** CI goes through a seeded order until it has this many cards. */
-const SAMPLED_CARDS = process.env.CORPUS_FULL ? Infinity : 5;
 
 /** How far the card's band fell in its range, against the median third of an octave. */
 async function fallDb(files, { band, startMs, endMs }, sampleRate) {
@@ -28,8 +26,7 @@ test('tonal cards marked Fixed or Improved fell by that much, in their band and 
   const files = [...recordings('generated'), ...recordings('spoken')];
   const output = join(scratchFolder(), 'washed.wav');
   const counts = { upheld: 0, claimed: 0, unchanged: 0 };
-  for (const file of sampleOf(files, files.length, 12)) {
-    if (counts.claimed >= SAMPLED_CARDS) break;
+  for (const file of files) {
     if (!(await analyzed(file)).issues.some(({ type }) => TONAL.includes(type))) continue;
     const { issues, source, verification } = JSON.parse((await wash([file, '--out', output, '--json'])).stdout);
     assert.notEqual(verification.overall, 'fail', `${file}: ${verification.summary}`);
