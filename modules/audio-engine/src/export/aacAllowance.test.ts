@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { correctedAllowance, FIRST_AAC_ALLOWANCE } from './aacAllowance';
+import { correctedAllowance, FIRST_AAC_ALLOWANCE, firstAllowance } from './aacAllowance';
 
 const master = { lufs: -14, truePeakDbtp: -1.68 };
 const after = (decoded, changes = {}) =>
@@ -28,4 +28,11 @@ test('loudness that the codec took is made up, once', () => {
 
 test('the sixth encode stands', () => {
   assert.equal(after({ lufs: -14, truePeakDbtp: 0 }, { number: 6 }), null);
+});
+
+test('a first encode leaves more room only where the limiter is nearly idle', () => {
+  assert.deepEqual(
+    [0.001, 0.2].map((limiterShare) => firstAllowance({ limiterShare }).extraHeadroomDb),
+    [1, 0.5],
+  );
 });

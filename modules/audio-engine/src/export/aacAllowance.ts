@@ -12,8 +12,11 @@ export interface CodecAllowance {
 }
 
 export const NO_ALLOWANCE: CodecAllowance = { extraHeadroomDb: 0, extraLu: 0 };
-/** This covers nearly every track, and more would mean more limiting. */
+/** This covers most tracks, and more would mean more limiting. */
 export const FIRST_AAC_ALLOWANCE: CodecAllowance = { extraHeadroomDb: 0.5, extraLu: 0 };
+const ROOMY_AAC_ALLOWANCE: CodecAllowance = { extraHeadroomDb: 1, extraLu: 0 };
+/** A limiter that works for less of the track than this only catches a few peaks. */
+const IDLE_LIMITER_SHARE = 0.01;
 
 /** The last encode stands whatever it measures, and its verification says so. */
 const MAX_ENCODES = 6;
@@ -34,6 +37,11 @@ export interface Attempt {
   master: Levels;
   decoded: Levels;
   durationMs: number;
+}
+
+/** Where the limiter is nearly idle, more room is not heard, and often spares a second encode. */
+export function firstAllowance({ limiterShare }: Pick<MasterFigures, 'limiterShare'>): CodecAllowance {
+  return limiterShare < IDLE_LIMITER_SHARE ? ROOMY_AAC_ALLOWANCE : FIRST_AAC_ALLOWANCE;
 }
 
 /** Where to aim the next encode, or `null` when this one stands. */

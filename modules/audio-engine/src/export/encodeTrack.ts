@@ -1,4 +1,10 @@
-import { correctedAllowance, FIRST_AAC_ALLOWANCE, NO_ALLOWANCE, type CodecAllowance } from './aacAllowance';
+import {
+  correctedAllowance,
+  FIRST_AAC_ALLOWANCE,
+  firstAllowance,
+  NO_ALLOWANCE,
+  type CodecAllowance,
+} from './aacAllowance';
 import { planExport } from './plan';
 import type { AacDecoding } from '../formats/aac/aacDecoding';
 import type { Track } from '../formats/track';
@@ -9,7 +15,7 @@ import { EngineError } from '../model/errors';
 import { EXPORT_FORMATS, type EncodeRequest, type EncodeResult } from '../model/export';
 import type { FilePorts } from '../ports';
 import { meterAac } from './meterAac';
-import { solveMaster } from '../wash/master';
+import { solveMaster, type Master } from '../wash/master';
 import { reported } from '../wash/reported';
 
 export interface EnginePorts {
@@ -36,15 +42,14 @@ export async function encodeTrack(
   const { format, sampleRate, channels } = plan;
 
   const { profile, controls } = request;
-  let allowance = EXPORT_FORMATS[format].sampleBytes === null ? FIRST_AAC_ALLOWANCE : NO_ALLOWANCE;
+  const solveWith = ({ extraLu, extraHeadroomDb }: CodecAllowance): Promise<Master> => {
+    const aimed = { ...request, controls: { ...controls, targetLufs: controls.targetLufs + extraLu } };
+    return solveMaster(track, aimed, { sampleRate, channels, extraHeadroomDb }, job);
+  };
+  const isLossy = EXPORT_FORMATS[format].sampleBytes === null;
+  let allowance = isLossy ? firstAllowance((await solveWith(FIRST_AAC_ALLOWANCE)).figures) : NO_ALLOWANCE;
   for (let encodes = 1; ; encodes++) {
-    const aimed = { ...request, controls: { ...controls, targetLufs: controls.targetLufs + allowance.extraLu } };
-    const master = await solveMaster(
-      track,
-      aimed,
-      { sampleRate, channels, extraHeadroomDb: allowance.extraHeadroomDb },
-      job,
-    );
+    const master = await solveWith(allowance);
     let { lufs, truePeakDbtp } = master.figures;
     const readBack: AudioSpec['readBack'] = async (description, packets) => {
       const decoded = await meterAac(aac, description, packets);
