@@ -30,7 +30,9 @@ function unlessCancelled(arriving: Promise<Intake>, keep: (intake: Intake) => Pr
     const cancel = (): void => reject(cancellation());
     cancellers.add(cancel);
     arriving
-      .then((intake) => (cancellers.delete(cancel) ? listing.runExclusive(() => keep(intake)) : discard(intake.sourceUri)))
+      .then((intake) =>
+        cancellers.delete(cancel) ? listing.runExclusive(() => keep(intake)) : discard(intake.sourceUri),
+      )
       .finally(() => cancellers.delete(cancel))
       .then(resolve, reject);
   });

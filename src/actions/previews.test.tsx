@@ -120,7 +120,10 @@ test('mode, divider and loop are kept with the project, and are no edit', async 
   const id = await app.washed();
   const { updatedAt } = app.projects()[0];
   const loop = { startMs: 1000, endMs: 4000 };
-  await Promise.all([app.saveListening(id, { mode: 'split', dividerShare: 0.3 }), app.saveListening(id, { loop, looping: true })]);
+  await Promise.all([
+    app.saveListening(id, { mode: 'split', dividerShare: 0.3 }),
+    app.saveListening(id, { loop, looping: true }),
+  ]);
   device.intercept = () => Promise.reject(new Error('database or disk is full'));
   await app.saveListening(id, { mode: 'before' });
   expect(app.projects()[0]).toMatchObject({ status: 'processed', updatedAt });

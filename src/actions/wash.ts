@@ -1,6 +1,13 @@
 // Each resolves when the project has finished rendering, has failed, or has been cancelled.
 import type { ProjectState, ProjectView } from '@/src/storage/records';
-import { sameControls, type ChainControls, type Content, type ControlId, type PresetId, type RepairId } from 'audio-engine';
+import {
+  sameControls,
+  type ChainControls,
+  type Content,
+  type ControlId,
+  type PresetId,
+  type RepairId,
+} from 'audio-engine';
 
 import { askProject } from './jobs/runJobs';
 import { chainWith, presetChain } from './rules/recipe';

@@ -19,6 +19,8 @@ export function withUnderlying(item: ReleaseItem, underlying: ReleaseState): Rel
 export function releaseItemsFor(project: Measured & { releaseItems: ReleaseItem[] }): ReleaseItem[] {
   const { report, releaseItems } = project;
   if (!report) return releaseItems;
-  const items = releaseItems.map((item) => withUnderlying(item, findingFor(item.key, project)?.state ?? item.underlying));
+  const items = releaseItems.map((item) =>
+    withUnderlying(item, findingFor(item.key, project)?.state ?? item.underlying),
+  );
   return items.every((item, at) => item === releaseItems[at]) ? releaseItems : items;
 }

@@ -5,7 +5,14 @@ import { ANALYSIS_VERSION, trackReportSchema, verificationSchema, type TrackRepo
 import { read, type Database } from './database';
 import type { AppPath } from './files/appFiles';
 import { exportFolder } from './paths';
-import { RELEASE_KEYS, renderSchema, type ExportRecord, type ProjectHead, type ProjectState, type Render } from './records';
+import {
+  RELEASE_KEYS,
+  renderSchema,
+  type ExportRecord,
+  type ProjectHead,
+  type ProjectState,
+  type Render,
+} from './records';
 import {
   analyses,
   chainSettings,
@@ -25,7 +32,10 @@ const storedVerificationSchema = verificationSchema.extend({
   sound: verificationSchema.shape.sound.catch(null),
 });
 
-type OwnRow = Pick<ProjectState, keyof ProjectHead | 'correction' | 'repairSwitches' | 'handSet' | 'listening' | 'before'>;
+type OwnRow = Pick<
+  ProjectState,
+  keyof ProjectHead | 'correction' | 'repairSwitches' | 'handSet' | 'listening' | 'before'
+>;
 
 function fromRow(row: typeof projects.$inferSelect): OwnRow {
   const { pending, correction, repairSwitches, handSet, listening, beforeFile, ...project } = row;

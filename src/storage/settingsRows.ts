@@ -31,7 +31,9 @@ export async function refreshPresets(): Promise<void> {
   const stored = await read((db) => db.select().from(presets));
   const stale = PRESET_IDS.filter(
     (id) =>
-      !stored.some((row) => row.id === id && row.name === PRESETS[id].name && row.base && sameControls(row.base, PRESETS[id].base)),
+      !stored.some(
+        (row) => row.id === id && row.name === PRESETS[id].name && row.base && sameControls(row.base, PRESETS[id].base),
+      ),
   );
   if (stale.length === 0) return;
   await write(async (db) => {

@@ -13,9 +13,11 @@ export const exportFormSchema = exportChoicesSchema
     explicit: z.boolean(),
     aiNote: text(1000),
   })
-  .transform(
-    ({ format, rate, stereo, fileName, ...metadata }): ExportOrder => ({ choices: { format, rate, stereo }, fileName, metadata }),
-  );
+  .transform(({ format, rate, stereo, fileName, ...metadata }): ExportOrder => ({
+    choices: { format, rate, stereo },
+    fileName,
+    metadata,
+  }));
 
 export type ExportFormValues = z.input<typeof exportFormSchema>;
 

@@ -12,7 +12,8 @@ export function planExport(source: SourceInfo, { format, rate, stereo }: ExportC
   const sampleRate = rateFor(chosenRate);
   const channels = stereo ? 2 : source.channels;
   const frames = resampledLength(source.frames, source.sampleRate, sampleRate);
-  const estimatedBytes = Math.ceil(frames * frameBytes(sampleRate, channels)) + HEADER_AND_TAG_BYTES + (source.tags.artwork?.sizeBytes ?? 0);
+  const estimatedBytes =
+    Math.ceil(frames * frameBytes(sampleRate, channels)) + HEADER_AND_TAG_BYTES + (source.tags.artwork?.sizeBytes ?? 0);
   const rateNotice =
     `M4A at 256 kbps works at 44.1 or 48 kHz, so this ${formatRate(chosenRate)} track will be ` +
     `${sampleRate > chosenRate ? 'raised' : 'lowered'} to ${formatRate(sampleRate)}. Choose WAV to keep its rate.`;

@@ -105,7 +105,8 @@ export class HistogramLog {
       const found = window.takePeak(this.leastLevel);
       if (!found) continue;
       const reaching = slices.filter(({ peak }) => peak >= found.low);
-      if (reaching.length > 0) this.peaks.push({ ...found, start: reaching[0].start, end: reaching[reaching.length - 1].end });
+      if (reaching.length > 0)
+        this.peaks.push({ ...found, start: reaching[0].start, end: reaching[reaching.length - 1].end });
     }
   }
 }

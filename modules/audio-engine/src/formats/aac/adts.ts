@@ -36,10 +36,7 @@ function packetOf(frame: Uint8Array): Uint8Array {
   return frame.subarray(HEADER_BYTES + (frame[1] & 1 ? 0 : CHECKSUM_BYTES));
 }
 
-export async function openAdts(
-  synced: SyncedFrames<AdtsHeader>,
-  aac: AacDecoding,
-): Promise<AudioStream> {
+export async function openAdts(synced: SyncedFrames<AdtsHeader>, aac: AacDecoding): Promise<AudioStream> {
   const { first, range } = synced;
   const firstPackets = (await synced.sample(range.start, 32 * 1024)).slice(0, SAMPLE_PACKETS).map(packetOf);
   const config = parseAacConfig(Uint8Array.of(first.kind >> 8, first.kind), firstPackets, 0);

@@ -54,7 +54,8 @@ class AlacDecoder {
       frames = this.readElement(bits, this.integers.slice(channel, (channel += count)));
     }
     // There is no checksum, but damage seldom leaves the end where it should be.
-    const endsRight = bits.read(3) === ELEMENT.end && packet.subarray(Math.ceil(bits.position / 8)).every((byte) => byte === 0);
+    const endsRight =
+      bits.read(3) === ELEMENT.end && packet.subarray(Math.ceil(bits.position / 8)).every((byte) => byte === 0);
     if (!endsRight) throw new RangeError('An ALAC packet does not end with its audio.');
 
     const scale = 2 ** (1 - this.config.bits);

@@ -30,7 +30,8 @@ function readEditList(trak: Uint8Array): { mediaStart: number; duration: number 
     const edit = { duration: Math.max(0, numberAt(at)), mediaStart: numberAt(at + width) };
     // Some writers leave the speed at 0, or write a plain 1.
     const speed = view.getInt32(at + 2 * width);
-    if (edit.mediaStart >= 0 && ![0, 1, NORMAL_SPEED].includes(speed)) throw unsupported('an MP4 file whose edits change its speed');
+    if (edit.mediaStart >= 0 && ![0, 1, NORMAL_SPEED].includes(speed))
+      throw unsupported('an MP4 file whose edits change its speed');
     if (edits.push(edit) > MOST_EDITS) throw unsupported(`an MP4 file with over ${MOST_EDITS} edits`);
   }
   return edits;

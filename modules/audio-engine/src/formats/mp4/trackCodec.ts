@@ -34,7 +34,10 @@ export interface CodecClues {
 }
 
 /** The decoder for one sound track, or the refusal that names its codec. */
-export async function trackCodec({ track, stsd, firstPackets, seconds }: CodecClues, aac: AacDecoding): Promise<PacketCodec> {
+export async function trackCodec(
+  { track, stsd, firstPackets, seconds }: CodecClues,
+  aac: AacDecoding,
+): Promise<PacketCodec> {
   const entry = codeAt(stsd, 12);
   if (PROTECTED_ENTRIES.includes(entry)) throw copyProtected();
   if (entry === 'alac') return alacCodec(stsd);
@@ -53,6 +56,11 @@ export async function trackCodec({ track, stsd, firstPackets, seconds }: CodecCl
   }
   const [, kind, bits, bigEndian] = /^pcm-([suf])(\d+)(be)?$/.exec(codec) ?? [];
   if (!kind) throw unsupported(`an MP4 file with ${CODEC_NAMES[codec] ?? 'an unusual kind of'} audio`);
-  const layout = { kind: kind as LinearLayout['kind'], sampleBytes: Number(bits) / 8, channels, bigEndian: Boolean(bigEndian) };
+  const layout = {
+    kind: kind as LinearLayout['kind'],
+    sampleBytes: Number(bits) / 8,
+    channels,
+    bigEndian: Boolean(bigEndian),
+  };
   return pcmPacketCodec(linearCodec(layout), sampleRate, channels);
 }

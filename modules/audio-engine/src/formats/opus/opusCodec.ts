@@ -17,7 +17,8 @@ const MOST_PACKET_BYTES = 3840;
 /** From the table-of-contents byte (RFC 6716, section 3.1). */
 function framesIn([toc = 3, count = 0]: Uint8Array): number {
   const config = toc >> 3;
-  const each = config < 12 ? [480, 960, 1920, 2880][config & 3] : config < 16 ? 480 << (config & 1) : 120 << (config & 3);
+  const each =
+    config < 12 ? [480, 960, 1920, 2880][config & 3] : config < 16 ? 480 << (config & 1) : 120 << (config & 3);
   const frames = each * [1, 2, 2, count & 63][toc & 3];
   return frames <= MOST_PACKET_FRAMES ? frames : 0;
 }
@@ -62,5 +63,13 @@ export function opusCodec(head: Uint8Array): PacketCodec {
   }
 
   const delayFrames = viewOf(head).getUint16(10, true);
-  return { codec: 'opus', sampleRate: OPUS_RATE, channels, leadInFrames: LEAD_IN_FRAMES, delayFrames, framesIn, decode };
+  return {
+    codec: 'opus',
+    sampleRate: OPUS_RATE,
+    channels,
+    leadInFrames: LEAD_IN_FRAMES,
+    delayFrames,
+    framesIn,
+    decode,
+  };
 }

@@ -55,7 +55,9 @@ function meaningOf(name: string): string {
 }
 
 function picturesIn(rawTags: readonly RawTag[]): Uint8Array[] {
-  return rawTags.flatMap(([name, value]) => (value instanceof Uint8Array && meaningOf(name) === 'artwork' ? [value] : []));
+  return rawTags.flatMap(([name, value]) =>
+    value instanceof Uint8Array && meaningOf(name) === 'artwork' ? [value] : [],
+  );
 }
 
 /** The first picture that exports can carry. Its type goes by its bytes, since tags often state the wrong one. */
