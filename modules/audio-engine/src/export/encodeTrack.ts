@@ -47,9 +47,11 @@ export async function encodeTrack(
     return solveMaster(track, aimed, { sampleRate, channels, extraHeadroomDb }, job);
   };
   const isLossy = EXPORT_FORMATS[format].sampleBytes === null;
-  let allowance = isLossy ? firstAllowance((await solveWith(FIRST_AAC_ALLOWANCE)).figures) : NO_ALLOWANCE;
+  const usual = isLossy ? FIRST_AAC_ALLOWANCE : NO_ALLOWANCE;
+  const usualMaster = await solveWith(usual);
+  let allowance = isLossy ? firstAllowance(usualMaster.figures) : usual;
   for (let encodes = 1; ; encodes++) {
-    const master = await solveWith(allowance);
+    const master = allowance === usual ? usualMaster : await solveWith(allowance);
     let { lufs, truePeakDbtp } = master.figures;
     const readBack: AudioSpec['readBack'] = async (description, packets) => {
       const decoded = await meterAac(aac, description, packets);
