@@ -60,6 +60,14 @@ function pausesAmong(lulls: Lull[]): Lull[] {
   return lowest.length === 1 && next.length >= 3 ? next : lowest;
 }
 
+function meanPowers(lulls: Lull[]): Float32Array {
+  const means = new Float32Array(TONE_GRID.count);
+  for (const { powers } of lulls) {
+    for (let band = 0; band < means.length; band++) means[band] += powers[band] / lulls.length;
+  }
+  return means;
+}
+
 function sectionOf({ lulls, stepPowers, lufs }: Levels, index: number): Section {
   const pauses = pausesAmong(lulls);
   const [first] = pauses;
@@ -72,7 +80,7 @@ function sectionOf({ lulls, stepPowers, lufs }: Levels, index: number): Section 
   const speakerLufs = spoken.length > TALKING_SHARE * lulls.length ? gatedLufs(stepPowers) : null;
   return {
     index,
-    powers: first.powers.map((_, band) => mean(pauses.map(({ powers }) => powers[band]))),
+    powers: meanPowers(pauses),
     roughnessDb: roughness,
     isNoise: isMachine || (roughness <= NOISE_ROUGHNESS_DB && pauses.length >= enough),
     hasVoice: spoken.length >= enough,
@@ -115,7 +123,7 @@ export function coveredSpans(lulls: Lull[], stretchMs: number, noiseHeard: numbe
 }
 
 /** Whether the whole track is as its pauses are, but for a bump or two, and they are broad noise rather than a tone. */
-export function isOnlyNoise(lulls: Lull[], sections: Section[]): boolean {
+export function isOnlyNoise(lulls: Lull[], sections: () => Section[]): boolean {
   if (lulls.length < 2) return false;
   const floor = median(lulls.map(({ heard }) => heard));
   const swingsDb = lulls.map(({ loudest }) => powerToDb(loudest / floor));
@@ -131,6 +139,6 @@ export function isOnlyNoise(lulls: Lull[], sections: Section[]): boolean {
   };
   return (
     2 * lulls.filter((lull) => isBroad(lull) && roughnessDb(lull) < ONLY_NOISE.roughnessDb).length > lulls.length &&
-    median(sections.map((section) => section.roughnessDb)) < ONLY_NOISE.roughnessDb
+    median(sections().map((section) => section.roughnessDb)) < ONLY_NOISE.roughnessDb
   );
 }

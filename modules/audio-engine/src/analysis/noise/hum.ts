@@ -43,13 +43,22 @@ function around({ binHz, powers }: LineSpectrum, bin: number, reachHz: number): 
   return powers.subarray(bin - reach, bin + reach + 1);
 }
 
+function shareOver(powers: Float32Array, level: number): number {
+  let count = 0;
+  for (let at = 0; at < powers.length; at++) if (powers[at] > level) count++;
+  return count / powers.length;
+}
+
 function peaksOf(spectrum: LineSpectrum, content: Content): Peak[] {
   const { binHz, powers, swings } = spectrum;
   const peaks: Peak[] = [];
   for (let bin = Math.floor(LOWEST_HZ / binHz); bin < powers.length - REACH_HZ.around / binHz; bin++) {
     if (swings[bin] > STEADY || powers[bin] <= powers[bin - 1] || powers[bin] <= powers[bin + 1]) continue;
-    if (around(spectrum, bin, REACH_HZ.own).some((power) => power > powers[bin])) continue;
-    const floor = percentile(around(spectrum, bin, REACH_HZ.around), STRICTNESS[content].around);
+    if (shareOver(around(spectrum, bin, REACH_HZ.own), powers[bin]) > 0) continue;
+    const nearby = around(spectrum, bin, REACH_HZ.around);
+    // Counting rules out most peaks, and is much cheaper than sorting.
+    if (shareOver(nearby, powers[bin] / dbToPower(LINE_DB)) > 0.5) continue;
+    const floor = percentile(nearby, STRICTNESS[content].around);
     const standsDb = powerToDb(powers[bin] / floor) - LINE_DB;
     if (standsDb <= 0 || floor === 0) continue;
     const [below, top, above] = [-1, 0, 1].map((step) => Math.log(powers[bin + step]));

@@ -26,6 +26,8 @@ function keptShare(cyclesPerFrame: number): number {
   return (Math.sin(Math.PI * cycles) / (Math.PI * cycles * (1 - cycles ** 2))) ** 2;
 }
 
+let keptShares: Float64Array | undefined;
+
 /** Keeps a few frames of nearly 3 s from all over the track, and so costs next to nothing while the audio streams. */
 export class LineLog {
   private readonly kernel = createKernel();
@@ -68,10 +70,12 @@ export class LineLog {
       const start = BINS.value * Math.round(part * (end - first - 1));
       return new Float32Array(memory.buffer, sorted.value).subarray(start, start + BINS.value);
     });
-    return {
-      binHz: this.lowRate / this.size,
-      powers: levels.map((power, bin) => power / keptShare((bin + 0.5) / this.size)),
-      swings: upper.map((power, bin) => power / lower[bin]),
-    };
+    keptShares ??= new Float64Array(levels.length).map((_, bin) => keptShare((bin + 0.5) / this.size));
+    const [powers, swings] = [levels.slice(), upper.slice()];
+    for (let bin = 0; bin < powers.length; bin++) {
+      powers[bin] /= keptShares[bin];
+      swings[bin] /= lower[bin];
+    }
+    return { binHz: this.lowRate / this.size, powers, swings };
   }
 }

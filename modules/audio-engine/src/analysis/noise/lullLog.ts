@@ -15,8 +15,9 @@ const A_WEIGHTS = Float32Array.from(TONE_GRID.centresHz, aWeight);
 
 /** The A-weighted power of a spectrum on the TONE_GRID. */
 export function heardPower(powers: Float32Array): number {
+  const weights = A_WEIGHTS;
   let heard = 0;
-  for (let band = 0; band < BANDS; band++) heard += powers[band] * A_WEIGHTS[band];
+  for (let band = 0; band < weights.length; band++) heard += powers[band] * weights[band];
   return heard;
 }
 
@@ -46,22 +47,21 @@ export class LullLog {
   }
 
   private endStretch(): void {
-    const lull = { powers: new Float32Array(BANDS), heard: Infinity, loudest: 0 };
-    let first = 0;
-    for (let start = 0; start <= this.frames - LULL_FRAMES; start++) {
-      let heard = 0;
-      for (let frame = start; frame < start + LULL_FRAMES; frame++) heard += this.heard[frame] / LULL_FRAMES;
-      lull.loudest = Math.max(lull.loudest, heard);
-      if (heard >= lull.heard) continue;
-      lull.heard = Math.max(0, heard);
+    const { spectra, heard, frames } = this;
+    let [least, most, first] = [Infinity, 0, 0];
+    for (let start = 0; start <= frames - LULL_FRAMES; start++) {
+      let total = 0;
+      for (let frame = start; frame < start + LULL_FRAMES; frame++) total += heard[frame];
+      if (total > most) most = total;
+      if (total >= least) continue;
+      least = total;
       first = start;
     }
-    for (let frame = first; frame < first + LULL_FRAMES; frame++) {
-      for (let band = 0; band < BANDS; band++) {
-        lull.powers[band] += Math.max(0, this.spectra[frame * BANDS + band]) / LULL_FRAMES;
-      }
+    const powers = new Float32Array(BANDS);
+    for (let at = first * BANDS; at < (first + LULL_FRAMES) * BANDS;) {
+      for (let band = 0; band < BANDS; band++, at++) if (spectra[at] > 0) powers[band] += spectra[at] / LULL_FRAMES;
     }
-    this.lulls.push(lull);
+    this.lulls.push({ powers, heard: Math.max(0, least) / LULL_FRAMES, loudest: most / LULL_FRAMES });
     this.frames = 0;
   }
 }

@@ -69,8 +69,8 @@ export const noiseDetector: Detector<NoiseTraits, never, Heard> = ({ source: { c
       const humExcess = (found: Hum): number => HUM_UNDER_DB - underDb(lufs, humPower(found));
 
       const lulls = lullLog.finish();
-      const sections = sectionsOf({ lulls, stepPowers: loudness.stepPowers, lufs }, source.durationMs);
-      const spoken = content === 'speech' ? sections : [];
+      const sections = (): Section[] => sectionsOf({ lulls, stepPowers: loudness.stepPowers, lufs }, source.durationMs);
+      const spoken = content === 'speech' ? sections() : [];
       const nearest = worseHalf(spoken, (section) => -noiseUnderDb(section, hum));
       const loudest = worseHalf(spoken, ({ powers }) => heardPower(powers));
       const powers = loudest.at(loudest.length >> 1)?.powers ?? null;
@@ -100,7 +100,7 @@ export const noiseDetector: Detector<NoiseTraits, never, Heard> = ({ source: { c
           if (kind === 'hum') return humLeft && humExcess(humLeft);
           if (kind === 'only-noise' || kind === 'steady-noise') return 0;
           if (kind !== 'background') return null;
-          const same = sections.filter(({ index }) => baseline.includes(index));
+          const same = sections().filter(({ index }) => baseline.includes(index));
           return NOISE_UNDER_DB - median(same.map((section) => noiseUnderDb(section, humLeft)));
         },
       };

@@ -65,7 +65,10 @@ export class ClickLog {
 
   /** Never quite 0, so that ratios stay finite. */
   private highest(first: number, last: number): number {
-    return Math.max(1e-5, ...this.peaks.slice(Math.max(0, first), Math.max(0, last + 1)));
+    const { peaks } = this;
+    let highest = 1e-5;
+    for (let at = Math.max(0, first); at <= last && at < peaks.length; at++) highest = Math.max(highest, peaks[at]);
+    return highest;
   }
 
   private around(slice: number): number {

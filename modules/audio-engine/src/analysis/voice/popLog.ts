@@ -3,11 +3,11 @@ import { PowerDetector } from '../../dsp/filter';
 import { highPass, steepLowPass } from '../../dsp/filterShape';
 import { dbToPower, powerToDb } from '../../dsp/level';
 import { lufsToPower } from '../../dsp/loudnessScale';
-import { CELL_FRAMES, Rack, type Lane } from '../../dsp/rack';
+import { CELL_FRAMES, CHUNK_CELLS, Rack, type Lane } from '../../dsp/rack';
 import { Reblocker } from '../../dsp/reblocker';
 import { percentile } from '../../dsp/statistics';
 import { HEARD_POP_DB } from '../../faults/voice';
-import { grouped, lengthOf, spanOf, timed, type Span } from '../../model/span';
+import { grouped, lengthOf, spanOf, type Span } from '../../model/span';
 import type { Block } from '../../ports';
 import type { Gathered } from '../detector';
 
@@ -30,7 +30,8 @@ export class PopLog {
   private readonly lanes: Lane[];
   private readonly reblocker: Reblocker;
   private readonly detector: PowerDetector;
-  private readonly cells: number[] = [];
+  private readonly chunks: Float32Array[] = [];
+  private cells = new Float32Array(0);
 
   constructor(lowRate: number, channels: number) {
     const rack = new Rack(lowRate, channels);
@@ -41,11 +42,13 @@ export class PopLog {
   }
 
   push(lows: Block): void {
-    for (const chunk of this.reblocker.push(lows)) this.cells.push(...this.detector.read(chunk));
+    for (const chunk of this.reblocker.push(lows)) this.chunks.push(this.detector.read(chunk).slice());
   }
 
   finish(): void {
-    this.cells.push(...this.detector.read(this.lanes).subarray(0, this.reblocker.filled / CELL_FRAMES));
+    const last = this.detector.read(this.lanes).subarray(0, this.reblocker.filled / CELL_FRAMES);
+    this.cells = new Float32Array(this.chunks.length * CHUNK_CELLS + last.length);
+    [...this.chunks, last].forEach((cells, at) => this.cells.set(cells, at * CHUNK_CELLS));
   }
 
   /** The strongest moment in a span, against the loudness of the voice. */
@@ -74,10 +77,11 @@ export class PopLog {
       const [before, after] = [hasPause(fromMs, startMs), hasPause(endMs, toMs)];
       return (before && (after || toMs > source.durationMs)) || (after && fromMs < 0);
     };
-    const pops = grouped(
-      timed(powers, this.cellMs, (power) => power > tail),
-      2 * LEAD_MS,
-    )
+    const bursts: Span[] = [];
+    powers.forEach((power, at) => {
+      if (power > tail) bursts.push({ startMs: at * this.cellMs, endMs: (at + 1) * this.cellMs });
+    });
+    const pops = grouped(bursts, 2 * LEAD_MS)
       .map(spanOf)
       .filter((span) => lengthOf(span) <= LONGEST_MS && this.strengthDb(span, lufs) > leastDb && isInSpeech(span))
       .map(({ startMs, endMs }) => ({ startMs: Math.max(0, Math.round(startMs - LEAD_MS)), endMs: Math.round(endMs) }));

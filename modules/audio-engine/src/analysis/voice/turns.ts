@@ -77,7 +77,8 @@ export class SpeechLevels {
     const paths = new Array<Path>(costs.length).fill({ start: 0 });
     let best = 0;
     levels.forEach((level, at) => {
-      const spokenNear = isSyllable.slice(Math.max(0, at - 2), at + 2).filter(Boolean).length / 4;
+      let spokenNear = 0;
+      for (let near = Math.max(0, at - 2); near < at + 2; near++) if (isSyllable[near]) spokenNear += 1 / 4;
       const changed = costs[best] + COST.inPause + (COST.inSpeech - COST.inPause) * spokenNear;
       const path = { start: at, before: paths[best] };
       for (let voice = 0; voice < costs.length; voice++) {

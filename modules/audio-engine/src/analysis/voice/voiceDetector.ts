@@ -2,7 +2,6 @@ import { ClickLog } from './clickLog';
 import { PopLog } from './popLog';
 import type { VoiceTraits } from './schema';
 import { readVoiceLevels, remeasureQuietVoice } from './voiceLevels';
-import { sum } from '../../dsp/statistics';
 import type { Detection } from '../../faults/table';
 import { HEARD_CLICK_DB, HEARD_POP_DB } from '../../faults/voice';
 import { grouped, highestOf, overlaps, spanOf, type Span } from '../../model/span';
@@ -37,10 +36,12 @@ function marked(kind: 'pops' | 'click', spans: readonly Span[], excessOf: (span:
 }
 
 function isVowelIn({ startMs, endMs }: Span, vowelPowers: number[], tone: ToneLog): boolean {
-  const [vowel, voice, ess] = [vowelPowers, tone.voicePowers, tone.essPowers].map((powers) =>
-    sum(powers.slice(Math.max(0, startMs / tone.hopMs - 1), endMs / tone.hopMs)),
-  );
-  return vowel > LEAST_VOWEL_SHARE * (voice + ess);
+  let lead = 0;
+  const end = Math.min(vowelPowers.length, Math.floor(endMs / tone.hopMs));
+  for (let at = Math.floor(Math.max(0, startMs / tone.hopMs - 1)); at < end; at++) {
+    lead += vowelPowers[at] - LEAST_VOWEL_SHARE * (tone.voicePowers[at] + tone.essPowers[at]);
+  }
+  return lead > 0;
 }
 
 /** The chain makes none of these faults, so a result is only measured where its source had them. */
