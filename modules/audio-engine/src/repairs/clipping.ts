@@ -1,6 +1,6 @@
 // Rebuilds the tops that a clipper cut off. No other sample changes.
 import type { Repair } from './repair';
-import { keptFindings } from './segments';
+import { keptResults } from './segments';
 import { windowed, type Window } from './windowed';
 import type { ClipLevel } from '../analysis/clipping/schema';
 import { Inpainter, type Gap } from '../dsp/inpainter';
@@ -24,7 +24,7 @@ const KEPT_BYTES = 40 * 2 ** 20;
 /** A window's rebuilt tops. For each: its channel, its start, its length, and then its samples. */
 type Patch = Uint16Array;
 
-const keptPatches = keptFindings<Patch>();
+const keptPatches = keptResults<Patch>();
 
 function topsIn(
   samples: Float32Array,

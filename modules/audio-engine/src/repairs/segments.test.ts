@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { keptFindings, segmentsOf } from './segments';
+import { keptResults, segmentsOf } from './segments';
 import { trackOf } from '../wash/testing/bench';
 
 test('segments hold the track at their places, with silence around it, whatever the blocks and the start', async () => {
@@ -23,8 +23,8 @@ test('segments hold the track at their places, with silence around it, whatever 
   await fc.assert(property, { seed: 1 });
 });
 
-test('findings are kept for the two latest tracks', () => {
-  const findingsOf = keptFindings();
-  for (const key of ['a', 'b', 'a', 'c']) findingsOf(key).push(key);
-  assert.deepEqual(['a', 'c', 'b'].map(findingsOf), [['a', 'a'], ['c'], []]);
+test('results are kept for the two latest tracks', () => {
+  const resultsOf = keptResults();
+  for (const key of ['a', 'b', 'a', 'c']) resultsOf(key).push(key);
+  assert.deepEqual(['a', 'c', 'b'].map(resultsOf), [['a', 'a'], ['c'], []]);
 });

@@ -1,5 +1,5 @@
 // A repair that has to listen around each moment works on segments at fixed places. What it makes of one depends on
-// that segment alone, so a run can start anywhere, segments can be studied side by side, and the findings can be kept.
+// that segment alone, so a run can start anywhere, segments can be studied side by side, and the results can be kept.
 import { Reblocker } from '../dsp/reblocker';
 import { partOf } from '../formats/pieces';
 import type { Track } from '../formats/track';
@@ -48,12 +48,12 @@ export function* blocksBetween(samples: Block, from: number, to: number): Genera
 /** Two, so that switching an earlier repair off and on again costs nothing. */
 const KEPT_TRACKS = 2;
 
-/** Gives what has been found in each segment of the audio that `key` names. It remembers the latest tracks. */
-export function keptFindings<Finding>(): (key: string) => Finding[] {
-  let kept: { key: string; findings: Finding[] }[] = [];
+/** Gives what has been worked out for each segment of the audio that `key` names. It remembers the latest tracks. */
+export function keptResults<Result>(): (key: string) => Result[] {
+  let kept: { key: string; results: Result[] }[] = [];
   return (key) => {
-    const wanted = kept.find((track) => track.key === key) ?? { key, findings: [] };
+    const wanted = kept.find((track) => track.key === key) ?? { key, results: [] };
     kept = [wanted, ...kept.filter((track) => track !== wanted)].slice(0, KEPT_TRACKS);
-    return wanted.findings;
+    return wanted.results;
   };
 }

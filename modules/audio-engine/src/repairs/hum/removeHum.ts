@@ -9,7 +9,7 @@ import type { Track } from '../../formats/track';
 import type { Content } from '../../model/analysis';
 import type { Block } from '../../ports';
 import type { Repair } from '../repair';
-import { blocksBetween, keptFindings, segmentsOf, type Grid, type Segment } from '../segments';
+import { blocksBetween, keptResults, segmentsOf, type Grid, type Segment } from '../segments';
 
 /** The hum is fitted once a second, to the three seconds on either side. */
 const SEGMENT_HOPS = 25;
@@ -21,11 +21,11 @@ const ABSENT = dbToPower(-14);
 const LOUDER = dbToPower(6);
 
 /** The fit at a segment's end, and whether there is hum at each hop from its start to its end. */
-interface Finding extends HumFit {
+interface SegmentFit extends HumFit {
   presence: Uint8Array;
 }
 
-const findingsOf = keptFindings<Finding>();
+const fitsOf = keptResults<SegmentFit>();
 
 /** The limits are tighter in music, where a held note can lie on a harmonic. */
 function priorOf({ hz, lines }: Hum, content: Content, sampleRate: number): HumPrior {
@@ -58,7 +58,7 @@ class HumFinder {
     };
   }
 
-  find({ index, samples }: Segment): Finding {
+  find({ index, samples }: Segment): SegmentFit {
     const first = (index + 1) * SEGMENT_HOPS - REACH_HOPS;
     const frames = Array.from({ length: 2 * REACH_HOPS + 1 }, (_, at) => {
       const kept = this.frames.get(first + at);
@@ -109,12 +109,7 @@ function subtract(samples: Float32Array, cycle: Float32Array, phases: number[], 
   }
 }
 
-async function* humless(
-  input: Track,
-  finder: HumFinder,
-  findings: Finding[],
-  fromFrame: number,
-): AsyncGenerator<Block> {
+async function* humless(input: Track, finder: HumFinder, fits: SegmentFit[], fromFrame: number): AsyncGenerator<Block> {
   const { grid, meter } = finder;
   const { before, length } = grid;
   const fft = new Fft(MAX_FFT_SIZE);
@@ -122,12 +117,12 @@ async function* humless(
   const first = Math.floor(fromFrame / length);
   for await (const segment of segmentsOf(input, grid, first - 1)) {
     const { index, samples, frames } = segment;
-    const { presence } = (findings[index + 1] ??= finder.find(segment));
+    const { presence } = (fits[index + 1] ??= finder.find(segment));
     if (index < first) continue;
     output.forEach((channel, side) => channel.set(samples[side].subarray(before, before + length)));
     // The fit at the segment's start fades into the one at its end.
     for (const end of [0, 1]) {
-      const { turn, bend, harmonics } = findings[index + end];
+      const { turn, bend, harmonics } = fits[index + end];
       const phases = Array.from(presence, (_, hop) => {
         const time = hop - end * SEGMENT_HOPS;
         return meter.cyclesAt(index * SEGMENT_HOPS + hop) + ((turn + bend * time) * time) / (2 * Math.PI);
@@ -148,6 +143,6 @@ export const removeHum: Repair = (input, { profile: { content, detail } }) => {
     ...input,
     key,
     blocks: (fromFrame = 0) =>
-      humless(input, new HumFinder(hum, content, input.info.sampleRate), findingsOf(key), fromFrame),
+      humless(input, new HumFinder(hum, content, input.info.sampleRate), fitsOf(key), fromFrame),
   };
 };

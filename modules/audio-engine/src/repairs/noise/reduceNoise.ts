@@ -7,7 +7,7 @@ import type { PresetId } from '../../model/presets';
 import type { Span } from '../../model/span';
 import type { Block } from '../../ports';
 import type { Repair } from '../repair';
-import { blocksBetween, keptFindings, segmentsOf } from '../segments';
+import { blocksBetween, keptResults, segmentsOf } from '../segments';
 
 /** The network needs the time before a segment to settle, and a word's start is seen coming from the time after. */
 const SECONDS = { before: 0.35, length: 4.5, after: 0.09 };
@@ -19,7 +19,7 @@ const DEEP_PRESETS: PresetId[] = ['voice-clean', 'deep-clean'];
 /** The repair fades out over this time before a covered span, and in again after it. */
 const FADE_MS = 1000;
 
-const masksOf = keptFindings<Mask>();
+const masksOf = keptResults<Mask>();
 
 /** The share of the source that passes untouched at a time. It is what keeps the room's own tone in the pauses. */
 function keptAt(ms: number, depthDb: number, covered: readonly Span[]): number {
