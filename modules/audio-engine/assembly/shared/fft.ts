@@ -17,15 +17,24 @@ function storeTurn(at: usize, turn: f64): void {
 /** `size` is a power of two from 64 to MAX_SIZE. */
 export function configureFft(size: i32): void {
   bytes = size * 4;
-  for (let at = 0; at < size; at++) {
-    storeTurn(turns + at * 4, (at as f64) / (size / 4));
-    storeTurn(laneTurns + at * 4, (((at >> 2) * (at & 3)) as f64) / size);
+  for (let at = 0; at < (3 * size) / 16; at++) storeTurn(turns + at * 4, (at as f64) / (size / 4));
+  for (let bin = 0; bin < size / 4; bin++) {
+    const group = laneTurns + 64 * (bin >> 2) + 4 * (bin & 3);
+    for (let lane = 1; lane < 4; lane++) storeTurn(group + 16 * lane, ((bin * lane) as f64) / size);
   }
 }
 
+function turnedRe(re: v128, im: v128, cos: v128, sin: v128): v128 {
+  return f32x4.sub(f32x4.mul(re, cos), f32x4.mul(im, sin));
+}
+
+function turnedIm(re: v128, im: v128, cos: v128, sin: v128): v128 {
+  return f32x4.add(f32x4.mul(re, sin), f32x4.mul(im, cos));
+}
+
 function storeTurned(at: usize, re: v128, im: v128, cos: v128, sin: v128): void {
-  v128.store(at, f32x4.sub(f32x4.mul(re, cos), f32x4.mul(im, sin)));
-  v128.store(at, f32x4.add(f32x4.mul(re, sin), f32x4.mul(im, cos)), HALF);
+  v128.store(at, turnedRe(re, im, cos, sin));
+  v128.store(at, turnedIm(re, im, cos, sin), HALF);
 }
 
 /** One Stockham radix-4 pass over whole vectors: each lane is a transform of every fourth sample. */
@@ -72,41 +81,89 @@ function radix2Pass(buffer: usize): void {
   }
 }
 
-/** Adds the four vectors at `from` across their lanes: lane 0 with lane 2, and lane 1 with lane 3. */
-function pairLanes(from: usize): void {
-  const low01 = v128.shuffle<f32>(v128.load(from), v128.load(from, 16), 0, 4, 1, 5);
-  const high01 = v128.shuffle<f32>(v128.load(from), v128.load(from, 16), 2, 6, 3, 7);
-  const low23 = v128.shuffle<f32>(v128.load(from, 32), v128.load(from, 48), 0, 4, 1, 5);
-  const high23 = v128.shuffle<f32>(v128.load(from, 32), v128.load(from, 48), 2, 6, 3, 7);
-  const sums01 = f32x4.add(low01, high01);
-  const sums23 = f32x4.add(low23, high23);
-  const gaps01 = f32x4.sub(low01, high01);
-  const gaps23 = f32x4.sub(low23, high23);
-  v128.store(from, v128.shuffle<f64>(sums01, sums23, 0, 2), 0);
-  v128.store(from, v128.shuffle<f64>(sums01, sums23, 1, 3), 16);
-  v128.store(from, v128.shuffle<f64>(gaps01, gaps23, 0, 2), 32);
-  v128.store(from, v128.shuffle<f64>(gaps01, gaps23, 1, 3), 48);
+/** A transform of four points, which are stored a quarter of the buffer apart. */
+function storeButterfly(
+  out: usize,
+  quarter: usize,
+  aRe: v128,
+  aIm: v128,
+  bRe: v128,
+  bIm: v128,
+  cRe: v128,
+  cIm: v128,
+  dRe: v128,
+  dIm: v128,
+): void {
+  v128.store(out, f32x4.add(f32x4.add(aRe, cRe), f32x4.add(bRe, dRe)));
+  v128.store(out + 2 * quarter, f32x4.sub(f32x4.add(aRe, cRe), f32x4.add(bRe, dRe)));
+  v128.store(out, f32x4.add(f32x4.add(aIm, cIm), f32x4.add(bIm, dIm)), HALF);
+  v128.store(out + 2 * quarter, f32x4.sub(f32x4.add(aIm, cIm), f32x4.add(bIm, dIm)), HALF);
+  v128.store(out + quarter, f32x4.add(f32x4.sub(aRe, cRe), f32x4.sub(bIm, dIm)));
+  v128.store(out + 3 * quarter, f32x4.sub(f32x4.sub(aRe, cRe), f32x4.sub(bIm, dIm)));
+  v128.store(out + quarter, f32x4.sub(f32x4.sub(aIm, cIm), f32x4.sub(bRe, dRe)), HALF);
+  v128.store(out + 3 * quarter, f32x4.add(f32x4.sub(aIm, cIm), f32x4.sub(bRe, dRe)), HALF);
+}
+
+/** The last pass where the size is an even power of two. It needs no turns either. */
+function lastRadix4Pass(buffer: usize): void {
+  const quarter = bytes >> 2;
+  for (let a = buffer, end = buffer + quarter; a < end; a += 16) {
+    const b = a + quarter;
+    const c = b + quarter;
+    const d = c + quarter;
+    inline.always(
+      storeButterfly(
+        a,
+        quarter,
+        v128.load(a),
+        v128.load(a, HALF),
+        v128.load(b),
+        v128.load(b, HALF),
+        v128.load(c),
+        v128.load(c, HALF),
+        v128.load(d),
+        v128.load(d, HALF),
+      ),
+    );
+  }
+}
+
+/** Lanes 0 and 1 of the two vectors at `at`, interleaved. */
+function lowLanes(at: usize): v128 {
+  return v128.shuffle<f32>(v128.load(at), v128.load(at, 16), 0, 4, 1, 5);
+}
+
+function highLanes(at: usize): v128 {
+  return v128.shuffle<f32>(v128.load(at), v128.load(at, 16), 2, 6, 3, 7);
 }
 
 /** Joins the lanes' four transforms into one, in natural order. */
 function joinLanes(from: usize, to: usize): void {
   const quarter = bytes >> 2;
-  for (let at: usize = 0; at < bytes; at += 16) {
-    const cos = v128.load(laneTurns + at);
-    storeTurned(from + at, v128.load(from + at), v128.load(from + at, HALF), cos, v128.load(laneTurns + at, HALF));
-  }
-  for (let re = from, out = to; re < from + bytes; re += 64, out += 16) {
-    const im = re + HALF;
-    pairLanes(re);
-    pairLanes(im);
-    v128.store(out, f32x4.add(v128.load(re), v128.load(re, 16)));
-    v128.store(out, f32x4.add(v128.load(im), v128.load(im, 16)), HALF);
-    v128.store(out + quarter, f32x4.add(v128.load(re, 32), v128.load(im, 48)));
-    v128.store(out + quarter, f32x4.sub(v128.load(im, 32), v128.load(re, 48)), HALF);
-    v128.store(out + 2 * quarter, f32x4.sub(v128.load(re), v128.load(re, 16)));
-    v128.store(out + 2 * quarter, f32x4.sub(v128.load(im), v128.load(im, 16)), HALF);
-    v128.store(out + 3 * quarter, f32x4.sub(v128.load(re, 32), v128.load(im, 48)));
-    v128.store(out + 3 * quarter, f32x4.add(v128.load(im, 32), v128.load(re, 48)), HALF);
+  for (let at = from, turn = laneTurns, out = to, end = to + quarter; out < end; at += 64, turn += 64, out += 16) {
+    const aRe = v128.shuffle<f64>(lowLanes(at), lowLanes(at + 32), 0, 2);
+    const bRe = v128.shuffle<f64>(lowLanes(at), lowLanes(at + 32), 1, 3);
+    const cRe = v128.shuffle<f64>(highLanes(at), highLanes(at + 32), 0, 2);
+    const dRe = v128.shuffle<f64>(highLanes(at), highLanes(at + 32), 1, 3);
+    const im = at + HALF;
+    const aIm = v128.shuffle<f64>(lowLanes(im), lowLanes(im + 32), 0, 2);
+    const bIm = v128.shuffle<f64>(lowLanes(im), lowLanes(im + 32), 1, 3);
+    const cIm = v128.shuffle<f64>(highLanes(im), highLanes(im + 32), 0, 2);
+    const dIm = v128.shuffle<f64>(highLanes(im), highLanes(im + 32), 1, 3);
+    inline.always(
+      storeButterfly(
+        out,
+        quarter,
+        aRe,
+        aIm,
+        turnedRe(bRe, bIm, v128.load(turn, 16), v128.load(turn + 16, HALF)),
+        turnedIm(bRe, bIm, v128.load(turn, 16), v128.load(turn + 16, HALF)),
+        turnedRe(cRe, cIm, v128.load(turn, 32), v128.load(turn + 32, HALF)),
+        turnedIm(cRe, cIm, v128.load(turn, 32), v128.load(turn + 32, HALF)),
+        turnedRe(dRe, dIm, v128.load(turn, 48), v128.load(turn + 48, HALF)),
+        turnedIm(dRe, dIm, v128.load(turn, 48), v128.load(turn + 48, HALF)),
+      ),
+    );
   }
 }
 
@@ -118,12 +175,13 @@ export function fft(input: usize, scratch: usize): usize {
   let from = input;
   let to = scratch;
   let stride: usize = 16;
-  for (; stride * 4 <= bytes; stride *= 4) {
+  for (; stride * 4 < bytes; stride *= 4) {
     radix4Pass(from, to, stride);
     to = from;
     from = input + scratch - to;
   }
-  if (stride < bytes) {
+  if (stride * 4 === bytes) lastRadix4Pass(from);
+  else {
     radix2Pass(from);
     radix2Pass(from + HALF);
   }
