@@ -1,6 +1,7 @@
 // Estimates lost samples from those around them, each within its own bounds, by social sparsity (Siedenburg, Kowalski
 // and Dörfler 2014): each round drops what is weak in the short-time spectrum, under a threshold that keeps falling.
-import { BUFFER_BYTES, configureFft, fft, HALF } from './shared/fft';
+import { HALF } from './shared/fft';
+import { addFrame, configureFrames, swappedBins, transformFrame } from './shared/realFrames';
 
 export const CAPACITY = 65_536;
 export const MAX_HOP = 4096;
@@ -25,38 +26,16 @@ const powers: usize = memory.data(2 * CHANNEL_BYTES, 16);
 
 /** For each hop, whether any of its samples is unknown. */
 const unknown: usize = memory.data(MAX_HOPS);
-/** The two halves of a sine window. */
-const window: usize = memory.data(BUFFER_BYTES, 16);
-const twist: usize = memory.data(BUFFER_BYTES, 16);
-const buffer: usize = memory.data(BUFFER_BYTES, 16);
-const scratch: usize = memory.data(BUFFER_BYTES, 16);
 let hopBytes: usize = 0;
 
 /** `hop` is a power of two from 64 to MAX_HOP. A frame is two hops long. */
 export function configure(hop: i32): void {
-  configureFft(hop);
+  configureFrames(hop);
   hopBytes = 4 * hop;
-  for (let at = 0; at < hop; at++) {
-    const angle = (Math.PI * (at as f64)) / (2 * hop);
-    const centre = angle + Math.PI / (4 * hop);
-    store<f32>(window + 4 * at, Math.sin(centre) as f32);
-    store<f32>(window + 4 * at, Math.cos(centre) as f32, HALF);
-    store<f32>(twist + 4 * at, Math.cos(angle) as f32);
-    store<f32>(twist + 4 * at, Math.sin(angle) as f32, HALF);
-  }
 }
 
-/** A real frame's halves, as real and imaginary parts with a quarter turn, give its odd-frequency DFT at half the cost. */
 function transform(frame: usize): void {
-  for (let at: usize = 0; at < hopBytes; at += 16) {
-    const re = f32x4.mul(v128.load(ahead + frame + at), v128.load(window + at));
-    const im = f32x4.mul(v128.load(ahead + frame + hopBytes + at), v128.load(window + at, HALF));
-    const cos = v128.load(twist + at);
-    const sin = v128.load(twist + at, HALF);
-    v128.store(buffer + at, f32x4.sub(f32x4.mul(re, cos), f32x4.mul(im, sin)));
-    v128.store(buffer + at, f32x4.add(f32x4.mul(re, sin), f32x4.mul(im, cos)), HALF);
-  }
-  const bins = fft(buffer, scratch);
+  const bins = transformFrame(ahead + frame);
   for (let at: usize = 0; at < hopBytes; at += 16) {
     const re = v128.load(bins + at);
     const im = v128.load(bins + at, HALF);
@@ -73,21 +52,10 @@ function shrink(frame: usize, before: usize, after: usize, threshold: f32): void
   for (let at: usize = 0; at < hopBytes; at += 16) {
     const beside = f32x4.add(v128.load(powers + before + at), v128.load(powers + after + at));
     const share = f32x4.div(scaled, f32x4.pmax(limit, f32x4.add(beside, v128.load(powers + frame + at))));
-    v128.store(buffer + at, f32x4.mul(share, v128.load(imaginaries + frame + at)));
-    v128.store(buffer + at, f32x4.mul(share, v128.load(reals + frame + at)), HALF);
+    v128.store(swappedBins + at, f32x4.mul(share, v128.load(imaginaries + frame + at)));
+    v128.store(swappedBins + at, f32x4.mul(share, v128.load(reals + frame + at)), HALF);
   }
-  const wave = fft(buffer, scratch);
-  for (let at: usize = 0; at < hopBytes; at += 16) {
-    const im = v128.load(wave + at);
-    const re = v128.load(wave + at, HALF);
-    const cos = v128.load(twist + at);
-    const sin = v128.load(twist + at, HALF);
-    const first = f32x4.mul(f32x4.add(f32x4.mul(re, cos), f32x4.mul(im, sin)), v128.load(window + at));
-    const second = f32x4.mul(f32x4.sub(f32x4.mul(im, cos), f32x4.mul(re, sin)), v128.load(window + at, HALF));
-    const to = dropped + frame + at;
-    v128.store(to, f32x4.add(v128.load(to), first));
-    v128.store(to + hopBytes, f32x4.add(v128.load(to + hopBytes), second));
-  }
+  addFrame(dropped + frame);
 }
 
 /** Stores `wanted`, held within the bounds, as the estimate, and gives it with momentum. */

@@ -1,5 +1,6 @@
 // The costly half of noise reduction. RNNoise's own output changes even a clean voice, so it is used only to learn
 // where the speech is. That is small enough to keep, and is later applied to the source itself.
+import { hasten } from './hasten';
 import { RNNOISE_RATE, type Rnnoise } from './rnnoise';
 import { BANDS, CENTRES_HZ, FULL_GAIN, HOPS_PER_FRAME, SpectralFilter } from './spectralFilter';
 import { TONE_GRID } from '../../analysis/bandGrid';
@@ -12,6 +13,8 @@ import type { Block } from '../../ports';
 
 /** The network hears every track at one loudness. */
 const NETWORK_LUFS = -26;
+/** It tells speech from noise as well at this speed, in half the time. */
+const NETWORK_SPEED = 2;
 const FULL_SCALE = 32_768;
 /** A band's quietest frames show its noise. */
 const QUIET_SHARE = 0.15;
@@ -45,21 +48,25 @@ export interface Mask {
   gains: Uint8Array;
 }
 
-/** Each value together with those up to `reach` away. */
-function around(values: Float32Array, reach: number, pool: (near: Float32Array) => number): Float32Array {
-  return values.map((_, at) => pool(values.subarray(Math.max(0, at - reach), at + reach + 1)));
+/** Each value's mean with those up to `reach` away. */
+function smoothed(values: Float32Array, reach: number): Float32Array {
+  const means = new Float32Array(values.length);
+  for (let at = 0; at < values.length; at++) {
+    const first = Math.max(0, at - reach);
+    const end = Math.min(values.length, at + reach + 1);
+    let total = 0;
+    for (let near = first; near < end; near++) total += values[near];
+    means[at] = total / (end - first);
+  }
+  return means;
 }
 
 /** For each band, its power in the frames from each of `starts` on. */
 function bandPowers(filter: SpectralFilter, samples: Block, starts: number[]): Float32Array[] {
   const bands = CENTRES_HZ.map(() => new Float32Array(starts.length));
   starts.forEach((start, frame) => {
-    const powers = filter.analyze(samples, start);
-    for (let band = 0, bin = 0; band < BANDS; band++) {
-      let power = NO_POWER;
-      for (const end = filter.edges[band + 1]; bin < end; bin++) power += powers[bin];
-      bands[band][frame] = power;
-    }
+    filter.analyze(samples, start);
+    for (let band = 0; band < BANDS; band++) bands[band][frame] = filter.bandPower(band) + NO_POWER;
   });
   return bands;
 }
@@ -76,11 +83,12 @@ function powerBetween(levelsDb: number[], lowHz: number, highHz: number): number
 
 export class MaskMaker {
   private readonly filter: SpectralFilter;
-  private readonly networkFilter = new SpectralFilter(RNNOISE_RATE, 1);
+  private readonly networkFilter = new SpectralFilter(RNNOISE_RATE, 1, NETWORK_SPEED);
   /** By band. */
   private readonly expectedNoise: number[];
   private readonly resampler: Resampler | null;
   private readonly mono: Float32Array;
+  private readonly hastened: Float32Array;
   private readonly heard: Float32Array;
 
   /** All segments are as long, and have as many channels, as `like`. */
@@ -90,12 +98,13 @@ export class MaskMaker {
     like: Block,
   ) {
     this.filter = new SpectralFilter(setup.sampleRate, like.length);
-    const edgesHz = this.filter.edges.map((bin) => (bin - 0.5) * this.filter.binHz);
+    const edgesHz = this.filter.edges.map((bin) => bin * this.filter.binHz);
     this.expectedNoise = CENTRES_HZ.map((_, band) => powerBetween(setup.levelsDb, edgesHz[band], edgesHz[band + 1]));
     this.resampler =
       setup.sampleRate === RNNOISE_RATE ? null : new Resampler(designFilter(setup.sampleRate, RNNOISE_RATE), 1);
     this.mono = new Float32Array(like[0].length);
-    this.heard = new Float32Array(resampledLength(like[0].length, setup.sampleRate, RNNOISE_RATE));
+    this.hastened = new Float32Array(Math.floor(like[0].length / NETWORK_SPEED));
+    this.heard = new Float32Array(resampledLength(this.hastened.length, setup.sampleRate, RNNOISE_RATE));
   }
 
   maskOf(samples: Block): Mask {
@@ -118,9 +127,11 @@ export class MaskMaker {
       );
       return clamp((speechDb - SPEAKING_DB.from) / (SPEAKING_DB.to - SPEAKING_DB.from), 0, 1);
     });
-    const held = around(speaking, WORD_HOPS.hold, (near) => Math.max(...near));
+    const held = speaking.map((_, at) =>
+      Math.max(...speaking.subarray(Math.max(0, at - WORD_HOPS.hold), at + WORD_HOPS.hold + 1)),
+    );
     const gains = new Uint8Array(starts.length * BANDS);
-    around(held, WORD_HOPS.fade, mean).forEach((degree, frame) => {
+    smoothed(held, WORD_HOPS.fade).forEach((degree, frame) => {
       const gain = FULL_GAIN * dbToGain(PAUSE_DB * (1 - degree));
       const exponent = (NETWORK_SAY.word * degree + NETWORK_SAY.pause * (1 - degree)) / 2;
       for (let band = 0; band < BANDS; band++)
@@ -136,10 +147,9 @@ export class MaskMaker {
     const silence = SILENT * sum(expectedNoise);
     const isSilent = powers[0].map((_, frame) => Number(sum(powers.map((band) => band[frame])) < silence));
     const levels = powers.map((band) =>
-      around(
+      smoothed(
         band.map((power, frame) => (isSilent[frame] ? Infinity : power)),
         HOPS_PER_FRAME,
-        mean,
       ),
     );
     const quiet = levels.map((band) => percentile(band.filter(Number.isFinite), QUIET_SHARE));
@@ -166,16 +176,17 @@ export class MaskMaker {
 
   /** For each band, the share of each frame's power that the network lets through. */
   private speechShares([left, right = left]: Block, starts: number[]): Float32Array[] {
-    const { filter, networkFilter, mono, heard } = this;
+    const { filter, networkFilter, mono, hastened, heard } = this;
     const { sampleRate, lufs } = this.setup;
     // An inverted channel would cancel the voice.
-    const polarity = dot(left, right) < 0 ? -1 : 1;
+    const polarity = right !== left && dot(left, right) < 0 ? -1 : 1;
     const gain = (FULL_SCALE * dbToGain(NETWORK_LUFS - lufs)) / 2;
     for (let at = 0; at < mono.length; at++) mono[at] = gain * (left[at] + polarity * right[at]);
-    if (this.resampler) this.resampler.convert(mono, heard);
-    else heard.set(mono);
+    hasten(mono, hastened, sampleRate);
+    if (this.resampler) this.resampler.convert(hastened, heard);
+    else heard.set(hastened);
     const networkStarts = starts.map((start) => {
-      const centre = Math.round(((start + filter.size / 2) * RNNOISE_RATE) / sampleRate);
+      const centre = Math.round(((start + filter.size / 2) * RNNOISE_RATE) / (NETWORK_SPEED * sampleRate));
       return clamp(centre - networkFilter.size / 2, 0, heard.length - networkFilter.size);
     });
     const before = bandPowers(networkFilter, [heard], networkStarts);

@@ -48,7 +48,7 @@ async function* denoised(
       const frame = (grid.before + at) / hop;
       const centreMs = (1000 * Math.max(0, start + at + filter.size / 2)) / sampleRate;
       filter.analyze(samples, grid.before + at);
-      const finished = filter.suppress(mask.gains.subarray(frame * BANDS), kept(centreMs));
+      const finished = filter.suppress(mask.gains.subarray(frame * BANDS, (frame + 1) * BANDS), kept(centreMs));
       if (at >= 0) output.forEach((channel, side) => channel.set(finished[side], at));
     }
     yield* blocksBetween(output, fromFrame - start, frames);

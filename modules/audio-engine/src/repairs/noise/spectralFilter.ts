@@ -4,11 +4,14 @@ import { kernelFactory } from '../../dsp/kernel';
 import type { Block } from '../../ports';
 
 const createKernel = kernelFactory<
-  Record<'left' | 'right' | 'outLeft' | 'outRight' | 'powers' | 'noise', WebAssembly.Global> & {
-    configure(size: number, hop: number): void;
+  Record<
+    'left' | 'right' | 'outLeft' | 'outRight' | 'powers' | 'noise' | 'centres' | 'bandGains',
+    WebAssembly.Global
+  > & {
+    configure(hop: number, channels: number, bands: number): void;
     reset(): void;
     analyze(): void;
-    drawGains(fromBin: number, toBin: number, from: number, to: number): void;
+    powerBetween(fromBin: number, toBin: number): number;
     suppress(inertia: number, least: number, kept: number): void;
   }
 >(binary);
@@ -37,23 +40,25 @@ export class SpectralFilter {
   /** The first bin of each band, and the end of the last. A band above Nyquist is empty. */
   readonly edges: number[];
   private readonly kernel = createKernel();
-  private readonly centres: number[];
+  private readonly bandGains: Uint8Array;
   private readonly inputs: Float32Array[];
   private readonly outputs: Float32Array[];
   private readonly powers: Float32Array;
   private readonly noise: Float32Array;
 
-  constructor(sampleRate: number, channels: number) {
-    const { memory, left, right, outLeft, outRight, powers, noise, configure } = this.kernel;
+  /** Audio that runs at a higher `speed` gets shorter frames. */
+  constructor(sampleRate: number, channels: number, speed = 1) {
+    const { memory, left, right, outLeft, outRight, powers, noise, centres, bandGains, configure } = this.kernel;
     const view = (at: WebAssembly.Global, length: number): Float32Array =>
       new Float32Array(memory.buffer, at.value, length);
-    this.size = Math.min(MAX_FFT_SIZE, 2 ** Math.round(Math.log2(FRAME_SECONDS * sampleRate)));
+    this.size = Math.min(MAX_FFT_SIZE, 2 ** Math.round(Math.log2((FRAME_SECONDS * sampleRate) / speed)));
     this.hop = this.size / HOPS_PER_FRAME;
     this.binHz = sampleRate / this.size;
-    configure(this.size, this.hop);
-    const bins = this.size / 2 + 1;
+    configure(this.hop, channels, BANDS);
+    const bins = this.size / 2;
     const binAt = (hz: number): number => Math.min(bins, Math.round(hz / this.binHz));
-    this.centres = [...CENTRES_HZ.map(binAt), bins];
+    new Int32Array(memory.buffer, centres.value).set([...CENTRES_HZ.map(binAt), bins]);
+    this.bandGains = new Uint8Array(memory.buffer, bandGains.value, BANDS);
     this.edges = [...CENTRES_HZ.map((hz, band) => binAt((hz + (CENTRES_HZ[band - 1] ?? 0)) / 2)), bins];
     this.inputs = [left, right].slice(0, channels).map((at) => view(at, this.size));
     this.outputs = [outLeft, outRight].slice(0, channels).map((at) => view(at, this.hop));
@@ -73,6 +78,11 @@ export class SpectralFilter {
     return this.powers;
   }
 
+  /** Of the frame just analyzed. */
+  bandPower(band: number): number {
+    return this.kernel.powerBetween(this.edges[band], this.edges[band + 1]);
+  }
+
   /** Starts afresh, against noise with this spectrum. */
   restart(noise: Float32Array): void {
     this.kernel.reset();
@@ -81,12 +91,8 @@ export class SpectralFilter {
 
   /** Lowers the noise in the frame just analyzed, except for the share `kept`, and gives the hop at its start. */
   suppress(bandGains: Uint8Array, kept: number): Block {
-    const { kernel, centres } = this;
-    for (let band = 0; band < BANDS; band++) {
-      const next = bandGains[Math.min(band + 1, BANDS - 1)];
-      kernel.drawGains(centres[band], centres[band + 1], bandGains[band] / FULL_GAIN, next / FULL_GAIN);
-    }
-    kernel.suppress(INERTIA, LEAST_GAIN, kept);
+    this.bandGains.set(bandGains);
+    this.kernel.suppress(INERTIA, LEAST_GAIN, kept);
     return this.outputs;
   }
 }
