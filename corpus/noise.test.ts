@@ -106,7 +106,7 @@ test('hum 20 dB under a voice', async (t) => {
   await t.test('ends 25 dB lower in the median, and leaves the voice as it was', () =>
     assert.ok(median(fallsDb) >= 25 && median(harmsDb) >= 45),
   );
-  await t.test('ends 25 dB lower in every case', { todo: true }, () => assert.deepEqual(short, []));
+  await t.test('ends 25 dB lower in every case', () => assert.deepEqual(short, []));
 });
 
 test('each repair switches itself on for at most 1 in 10 recordings that lack its fault', async (t) => {

@@ -1,6 +1,7 @@
 // Weighted least squares for the hum's frequency, and each harmonic's amplitude and phase, over a few seconds. A frame
 // counts by how still it is around that harmonic, so the hum is learnt wherever the voice is not.
 import { PARTS, powerOf, type HarmonicMeter, type Harmonics } from './harmonicMeter';
+import { sum } from '../../dsp/statistics';
 
 /** How far the mains usually is from the frequency that analysis found, and how fast it moves. */
 const USUAL = { offHz: 0.1, hzPerSecond: 0.01 };
@@ -11,6 +12,8 @@ const ROUNDS = [4, 7, 12, 24];
 const CLEAR = { known: 1, other: 16 };
 /** No hum is steadier than this share of its power. So one very quiet pause cannot outweigh all the rest. */
 const STEADIEST = 3e-3;
+/** Two hums beat. Up to this much over its usual power a frame counts alike, or the troughs would decide the fit. */
+const BEAT = 4;
 const NO_CHANGE = 1e-18;
 
 /** Against the meter's frequency, the fundamental is ahead by `turn * t + bend * t * t` radians, t frames from the middle. */
@@ -27,6 +30,8 @@ export interface HumFit extends Course {
 export interface HumPrior {
   /** The harmonics that analysis saw, rising. */
   known: number[];
+  /** By harmonic: the power that analysis saw. */
+  powers: number[];
   /** By harmonic: the greatest power that can still be hum. */
   limits: number[];
 }
@@ -42,8 +47,9 @@ interface Line {
 }
 
 /** By harmonic and then by frame: one over the power of what disturbs it, tapered towards both ends. */
-function weightsOf(frames: (Harmonics | null)[], highest: number): Float32Array {
+function weightsOf(frames: (Harmonics | null)[], usualPowers: number[]): Float32Array {
   const { length } = frames;
+  const highest = usualPowers.length - 1;
   const changes = new Float32Array((highest + 2) * length).fill(Infinity);
   const weights = new Float32Array(changes.length);
   for (let frame = 1; frame < length; frame++) {
@@ -58,39 +64,44 @@ function weightsOf(frames: (Harmonics | null)[], highest: number): Float32Array 
     const taper = 1 - ((2 * (frame - 1)) / (length - 1) - 1) ** 2;
     for (let harmonic = 1, at = length + frame - 1; harmonic <= highest; harmonic++, at += length) {
       const beside = changes[at - length] + changes[at - length + 1] + changes[at + length] + changes[at + length + 1];
-      weights[at] = taper / ((changes[at] + changes[at + 1] + beside / 4) / 6 + STEADIEST * powerOf(earlier, harmonic));
+      const power = powerOf(earlier, harmonic);
+      const steadiest = STEADIEST * (power < BEAT * usualPowers[harmonic] ? usualPowers[harmonic] : power);
+      weights[at] = taper / ((changes[at] + changes[at + 1] + beside / 4) / 6 + steadiest);
     }
   }
   return weights;
 }
 
-/** Scratch for weighted sums: of each part times t to the power of 0 to 2, and of t to the power of 0 to 4. */
-const sums = new Float64Array(3 * PARTS);
-const times = new Float64Array(5);
-
-function lineOf(frames: (Harmonics | null)[], weights: Float32Array, harmonic: number, { turn, bend }: Course): Line {
+/** One channel's weighted sums of a harmonic along a course: real and imaginary, times t to the power of 0, 1 and 2. */
+function momentsOf(
+  frames: (Harmonics | null)[],
+  weights: Float32Array,
+  harmonic: number,
+  channel: number,
+  { turn, bend }: Course,
+): number[] {
   const middle = (frames.length - 1) / 2;
+  const part = PARTS * harmonic + 2 * channel;
   // The phase is undone by a phasor whose step itself turns, which spares a sine for every frame.
   const start = harmonic * (turn - bend * middle) * middle;
   const step = -harmonic * (turn + bend * (1 - 2 * middle));
   const bendCos = Math.cos(2 * harmonic * bend);
   const bendSin = -Math.sin(2 * harmonic * bend);
   let [cos, sin, stepCos, stepSin] = [Math.cos(start), Math.sin(start), Math.cos(step), Math.sin(step)];
-  sums.fill(0);
-  times.fill(0);
+  let [re0, im0, re1, im1, re2, im2] = [0, 0, 0, 0, 0, 0];
   for (let at = 0; at < frames.length; at++) {
     const frame = frames[at];
-    const time = at - middle;
-    const weight = weights[harmonic * frames.length + at];
-    for (let part = 0; frame && part < PARTS; part += 2) {
-      const re = frame[PARTS * harmonic + part] * cos - frame[PARTS * harmonic + part + 1] * sin;
-      const im = frame[PARTS * harmonic + part] * sin + frame[PARTS * harmonic + part + 1] * cos;
-      for (let to = part, scale = weight; to < sums.length; to += PARTS, scale *= time) {
-        sums[to] += scale * re;
-        sums[to + 1] += scale * im;
-      }
+    if (frame) {
+      const time = at - middle;
+      const re = weights[at] * (frame[part] * cos - frame[part + 1] * sin);
+      const im = weights[at] * (frame[part] * sin + frame[part + 1] * cos);
+      re0 += re;
+      im0 += im;
+      re1 += re * time;
+      im1 += im * time;
+      re2 += re * time * time;
+      im2 += im * time * time;
     }
-    for (let power = 0, scale = weight; power < times.length; power++, scale *= time) times[power] += scale;
     const nextCos = cos * stepCos - sin * stepSin;
     sin = cos * stepSin + sin * stepCos;
     cos = nextCos;
@@ -98,19 +109,41 @@ function lineOf(frames: (Harmonics | null)[], weights: Float32Array, harmonic: n
     stepSin = stepCos * bendSin + stepSin * bendCos;
     stepCos = nextStepCos;
   }
+  return [re0, im0, re1, im1, re2, im2];
+}
+
+/** The weighted sums of t to the power of 0 to 4. */
+function timeMomentsOf(weights: Float32Array): number[] {
+  let [t0, t1, t2, t3, t4] = [0, 0, 0, 0, 0];
+  for (let at = 0, time = (1 - weights.length) / 2; at < weights.length; at++, time++) {
+    const squared = weights[at] * time * time;
+    t0 += weights[at];
+    t1 += weights[at] * time;
+    t2 += squared;
+    t3 += squared * time;
+    t4 += squared * time * time;
+  }
+  return [t0, t1, t2, t3, t4];
+}
+
+function lineOf(frames: (Harmonics | null)[], weights: Float32Array, harmonic: number, course: Course): Line {
+  const own = weights.subarray(harmonic * frames.length, (harmonic + 1) * frames.length);
+  const left = momentsOf(frames, own, harmonic, 0, course);
+  const right = momentsOf(frames, own, harmonic, 1, course);
+  const times = timeMomentsOf(own);
   const total = times[0] + NO_CHANGE;
-  const amplitude = [sums[0] / total, sums[1] / total, sums[2] / total, sums[3] / total];
+  const amplitude = [left[0] / total, left[1] / total, right[0] / total, right[1] / total];
   const [a, b, c, d] = amplitude;
   const square = a * a + b * b + c * c + d * d;
   const slope = (at: number): number =>
-    harmonic * (a * sums[at + 1] - b * sums[at] + c * sums[at + 3] - d * sums[at + 2]);
+    harmonic * (a * left[at + 1] - b * left[at] + c * right[at + 1] - d * right[at]);
   const curvature = (one: number, other: number): number =>
     harmonic ** 2 * square * (times[one + other] - (times[one] * times[other]) / total);
   return {
     harmonic,
     amplitude,
     clarity: square * total,
-    terms: [slope(PARTS), slope(2 * PARTS), curvature(1, 1), curvature(1, 2), curvature(2, 2)],
+    terms: [slope(2), slope(4), curvature(1, 1), curvature(1, 2), curvature(2, 2)],
   };
 }
 
@@ -129,8 +162,12 @@ function refined({ turn, bend }: Course, lines: Line[], usual: Course): Course {
 }
 
 /** A frame that has no hum is `null`. */
-export function fitHum(frames: (Harmonics | null)[], meter: HarmonicMeter, { known, limits }: HumPrior): HumFit {
-  const weights = weightsOf(frames, meter.highest);
+export function fitHum(
+  frames: (Harmonics | null)[],
+  meter: HarmonicMeter,
+  { known, powers, limits }: HumPrior,
+): HumFit {
+  const weights = weightsOf(frames, powers);
   const hopSeconds = meter.hop / meter.sampleRate;
   const turnPerHz = 2 * Math.PI * hopSeconds;
   const usual = { turn: USUAL.offHz * turnPerHz, bend: (USUAL.hzPerSecond * hopSeconds * turnPerHz) / 2 };
@@ -140,17 +177,25 @@ export function fitHum(frames: (Harmonics | null)[], meter: HarmonicMeter, { kno
   const trustIn = ({ harmonic, clarity }: Line): number =>
     Math.max(0, 1 - (CLEAR[known.includes(harmonic) ? 'known' : 'other'] / clarity) ** 2);
 
-  const lowest = known.slice(0, SEARCH.lines);
-  let course = { turn: 0, bend: 0 };
-  for (let offHz = -SEARCH.offHz, best = 0; offHz <= SEARCH.offHz; offHz += SEARCH.stepHz / Math.max(...lowest)) {
-    const tried = { turn: offHz * turnPerHz, bend: 0 };
-    const fit = linesOn(tried, lowest).reduce((sum, { clarity }) => sum + clarity, -0.5 * (offHz / USUAL.offHz) ** 2);
-    if (fit > best) [course, best] = [tried, fit];
+  function courseOf(harmonics: number[]): Course {
+    const lowest = harmonics.slice(0, SEARCH.lines);
+    let course = { turn: 0, bend: 0 };
+    for (let offHz = -SEARCH.offHz, best = 0; offHz <= SEARCH.offHz; offHz += SEARCH.stepHz / Math.max(...lowest)) {
+      const tried = { turn: offHz * turnPerHz, bend: 0 };
+      const fit = sum(linesOn(tried, lowest).map(({ clarity }) => clarity)) - 0.5 * (offHz / USUAL.offHz) ** 2;
+      if (fit > best) [course, best] = [tried, fit];
+    }
+    for (const highest of ROUNDS) {
+      const settled = harmonics.filter((harmonic) => harmonic <= Math.max(highest, ...lowest));
+      course = refined(course, linesOn(course, settled), usual);
+    }
+    return course;
   }
-  for (const highest of ROUNDS) {
-    const settled = known.filter((harmonic) => harmonic <= Math.max(highest, ...lowest));
-    course = refined(course, linesOn(course, settled), usual);
-  }
+
+  // A second hum or a rumble can lead the lowest line astray, and the rest with it. So they also try without it.
+  const agreement = (tried: Course): number => sum(linesOn(tried, known).map(({ clarity }) => Math.log1p(clarity)));
+  const courses = (known.length > SEARCH.lines ? [known, known.slice(1)] : [known]).map(courseOf);
+  let course = courses.reduce((best, other) => (agreement(other) > agreement(best) ? other : best));
   const allowed = limits.flatMap((limit, harmonic) => (limit > 0 ? [harmonic] : []));
   const clear = linesOn(course, allowed).filter((line) => trustIn(line) > 0);
   course = refined(course, clear, usual);

@@ -16,13 +16,18 @@ export function powerOf(harmonics: Harmonics, harmonic: number): number {
   return (harmonics[at] ** 2 + harmonics[at + 1] ** 2 + harmonics[at + 2] ** 2 + harmonics[at + 3] ** 2) / 2;
 }
 
+function everyNth(samples: Float32Array, stride: number): Float32Array {
+  const kept = new Float32Array(samples.length / stride);
+  for (let at = 0; at < kept.length; at++) kept[at] = samples[at * stride];
+  return kept;
+}
+
 const sinc = (cycles: number): number => (cycles === 0 ? 1 : Math.sin(Math.PI * cycles) / (Math.PI * cycles));
 
 /** Reads every harmonic of `hz` in short frames. Hum at exactly that frequency reads the same in all of them. */
 export class HarmonicMeter {
   readonly hop: number;
   private readonly fft: Fft;
-  private readonly window: Float32Array;
   /** Above 100 kHz, samples are skipped. */
   private readonly stride: number;
   private readonly binHz: number;
@@ -38,10 +43,11 @@ export class HarmonicMeter {
     this.fft = new Fft(2 ** Math.ceil(Math.log2(2 * half)));
     this.binHz = sampleRate / this.stride / this.fft.size;
     const [flat, first, second] = BLACKMAN;
-    this.window = new Float32Array(2 * half).map((_, at) => {
-      const angle = Math.PI * (at / half - 1);
-      return (flat + first * Math.cos(angle) + second * Math.cos(2 * angle)) / (flat * half);
-    });
+    for (let at = -half; at < half; at++) {
+      const angle = (Math.PI * at) / half;
+      this.fft.window[at & (this.fft.size - 1)] =
+        (flat + first * Math.cos(angle) + second * Math.cos(2 * angle)) / (flat * half);
+    }
   }
 
   /** How many cycles of `hz` lie before a frame. */
@@ -51,14 +57,16 @@ export class HarmonicMeter {
 
   /** The frame around sample `centre`, which is `frame` hops into the track. */
   read(samples: Block, centre: number, frame: number): Harmonics {
-    const { fft, window, stride } = this;
+    const { fft, hop, stride } = this;
     const { real, imaginary, size } = fft;
     const parts = [real.fill(0), imaginary.fill(0)];
-    const half = window.length / 2;
+    const half = hop / stride;
     samples.forEach((channel, side) => {
-      const part = parts[side];
+      const whole = channel.subarray(centre - hop, centre + hop);
+      const kept = stride === 1 ? whole : everyNth(whole, stride);
       // With its centre first, a frame's phases do not depend on where a harmonic falls between two bins.
-      for (let at = -half; at < half; at++) part[at & (size - 1)] = window[at + half] * channel[centre + at * stride];
+      parts[side].set(kept.subarray(half));
+      parts[side].set(kept.subarray(0, half), size - half);
     });
     fft.transform();
 

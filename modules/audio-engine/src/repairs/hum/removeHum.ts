@@ -1,8 +1,8 @@
 // Hum is rebuilt and subtracted. Notches would take the voice at each harmonic too, and ring on into the pauses.
 import { fitHum, type HumFit, type HumPrior } from './fitHum';
-import { HarmonicMeter, PARTS, powerOf, type Harmonics } from './harmonicMeter';
+import { HarmonicMeter, powerOf, type Harmonics } from './harmonicMeter';
+import { HumPlayer } from './humPlayer';
 import type { Hum } from '../../analysis/noise/schema';
-import { Fft, MAX_FFT_SIZE } from '../../dsp/fft';
 import { dbToPower } from '../../dsp/level';
 import { sum } from '../../dsp/statistics';
 import type { Track } from '../../formats/track';
@@ -30,12 +30,12 @@ const fitsOf = keptResults<SegmentFit>();
 /** The limits are tighter in music, where a held note can lie on a harmonic. */
 function priorOf({ hz, lines }: Hum, content: Content, sampleRate: number): HumPrior {
   const known = lines.map(({ harmonic }) => harmonic);
-  const powers = lines.map(({ levelDb }) => dbToPower(levelDb));
   const highestHz = Math.min(BEYOND.times * hz * Math.max(...known), BEYOND.highestHz, 0.48 * sampleRate);
+  const powers = new Array<number>(Math.floor(highestHz / hz) + 1).fill(0);
+  for (const { harmonic, levelDb } of lines) powers[harmonic] = dbToPower(levelDb);
   const unseen = content === 'speech' ? LOUDER * sum(powers) : Math.max(...powers) / 2;
-  const limits = new Array<number>(Math.floor(highestHz / hz) + 1).fill(0).fill(unseen, 1);
-  known.forEach((harmonic, at) => (limits[harmonic] = content === 'speech' ? Infinity : LOUDER * powers[at]));
-  return { known, limits };
+  const limits = powers.map((power) => (power === 0 ? unseen : content === 'speech' ? Infinity : LOUDER * power));
+  return { known, powers, limits: limits.fill(0, 0, 1) };
 }
 
 class HumFinder {
@@ -79,47 +79,26 @@ class HumFinder {
   }
 }
 
-/** One cycle of the hum, for left and for right. It is valid until `fft` is used again. */
-function cycleOf(fft: Fft, harmonics: Harmonics): Block {
-  const [real, imaginary] = [fft.real.fill(0), fft.imaginary.fill(0)];
-  for (let harmonic = 1; harmonic < harmonics.length / PARTS; harmonic++) {
-    const [leftRe, leftIm, rightRe, rightIm] = harmonics.subarray(PARTS * harmonic);
-    real[harmonic] = (leftRe + rightIm) / 2;
-    imaginary[harmonic] = (rightRe - leftIm) / 2;
-    real[fft.size - harmonic] = (leftRe - rightIm) / 2;
-    imaginary[fft.size - harmonic] = (rightRe + leftIm) / 2;
-  }
-  fft.transform();
-  return [real, imaginary];
-}
-
-/** Plays `cycle` through phases, in cycles, and gains that both run straight from one hop to the next. */
-function subtract(samples: Float32Array, cycle: Float32Array, phases: number[], gains: number[]): void {
-  const hop = samples.length / SEGMENT_HOPS;
-  const last = cycle.length - 1;
-  for (let corner = 0, at = 0; corner < SEGMENT_HOPS; corner++) {
-    const slope = (gains[corner + 1] - gains[corner]) / hop;
-    const step = (cycle.length * (phases[corner + 1] - phases[corner])) / hop;
-    let place = cycle.length * (phases[corner] - Math.floor(phases[corner]));
-    for (let gain = gains[corner], end = at + hop; at < end; at++, gain += slope, place += step) {
-      const whole = place | 0;
-      const earlier = cycle[whole & last];
-      samples[at] -= gain * (earlier + (place - whole) * (cycle[(whole + 1) & last] - earlier));
-    }
-  }
-}
-
-async function* humless(input: Track, finder: HumFinder, fits: SegmentFit[], fromFrame: number): AsyncGenerator<Block> {
-  const { grid, meter } = finder;
-  const { before, length } = grid;
-  const fft = new Fft(MAX_FFT_SIZE);
-  const output = Array.from({ length: input.info.channels }, () => new Float32Array(length));
+async function* humless(
+  input: Track,
+  finder: HumFinder,
+  fits: SegmentFit[],
+  fromFrame: number,
+  totalFrames: number,
+): AsyncGenerator<Block> {
+  const { meter } = finder;
+  const { length } = finder.grid;
   const first = Math.floor(fromFrame / length);
-  for await (const segment of segmentsOf(input, grid, first - 1)) {
+  const isFitted = fits.slice(first).filter(Boolean).length > Math.ceil(totalFrames / length) - first;
+  // Only fitting needs the seconds around a segment.
+  const grid = isFitted ? { before: 0, length, after: 0 } : finder.grid;
+  const { before } = grid;
+  const player = new HumPlayer(input.info.channels, length);
+  for await (const segment of segmentsOf(input, grid, isFitted ? first : first - 1)) {
     const { index, samples, frames } = segment;
     const { presence } = (fits[index + 1] ??= finder.find(segment));
     if (index < first) continue;
-    output.forEach((channel, side) => channel.set(samples[side].subarray(before, before + length)));
+    player.samples.forEach((channel, side) => channel.set(samples[side].subarray(before, before + length)));
     // The fit at the segment's start fades into the one at its end.
     for (const end of [0, 1]) {
       const { turn, bend, harmonics } = fits[index + end];
@@ -128,14 +107,13 @@ async function* humless(input: Track, finder: HumFinder, fits: SegmentFit[], fro
         return meter.cyclesAt(index * SEGMENT_HOPS + hop) + ((turn + bend * time) * time) / (2 * Math.PI);
       });
       const gains = Array.from(presence, (isThere, hop) => isThere * Math.abs(1 - end - hop / SEGMENT_HOPS));
-      const cycles = cycleOf(fft, harmonics);
-      output.forEach((channel, side) => subtract(channel, cycles[side], phases, gains));
+      player.subtract(harmonics, phases, gains);
     }
-    yield* blocksBetween(output, fromFrame - index * length, frames);
+    yield* blocksBetween(player.samples, fromFrame - index * length, frames);
   }
 }
 
-export const removeHum: Repair = (input, { profile: { content, detail } }) => {
+export const removeHum: Repair = (input, { profile: { source, content, detail } }) => {
   const { hum } = detail.traits;
   if (!hum) return input;
   const key = JSON.stringify([input.key, 'hum', content, hum]);
@@ -143,6 +121,6 @@ export const removeHum: Repair = (input, { profile: { content, detail } }) => {
     ...input,
     key,
     blocks: (fromFrame = 0) =>
-      humless(input, new HumFinder(hum, content, input.info.sampleRate), fitsOf(key), fromFrame),
+      humless(input, new HumFinder(hum, content, input.info.sampleRate), fitsOf(key), fromFrame, source.frames),
   };
 };
