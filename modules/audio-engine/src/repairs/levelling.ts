@@ -3,9 +3,9 @@ import type { Repair } from './repair';
 import { windowed, type Window } from './windowed';
 import type { Phrase } from '../analysis/voice/schema';
 import { clamp, dbToGain } from '../dsp/level';
+import { CELL_FRAMES, CHUNK_CELLS, CHUNK_FRAMES, Rack, type Lane } from '../dsp/rack';
 import type { Track } from '../formats/track';
 import { lengthOf } from '../model/span';
-import { MAX_BLOCK_FRAMES } from '../ports';
 
 const MOVE_MS = 150;
 /** Soft consonants lie just outside a phrase. */
@@ -30,6 +30,29 @@ function moveBetween(from: Phrase, to: Phrase, isRising: boolean): [startMs: num
     ? Math.max(from.endMs, to.startMs - guardMs - MOVE_MS)
     : Math.min(to.startMs - MOVE_MS, from.endMs + guardMs);
   return [startMs, startMs + MOVE_MS];
+}
+
+/** A window is mended within one call, so all tracks can share it. */
+let fader: { rack: Rack; gains: Lane } | undefined;
+
+function applyGains(points: readonly Point[], { body, start }: Window): void {
+  if (!fader) {
+    const rack = new Rack(0, 1);
+    fader = { rack, gains: rack.allocate(CHUNK_CELLS + 1) };
+  }
+  const { rack, gains } = fader;
+  for (let cell = 0, next = points.findIndex(({ frame }) => frame > start); cell <= CHUNK_CELLS; cell++) {
+    const frame = start + cell * CELL_FRAMES;
+    while (points[next].frame <= frame) next++;
+    const from = points[next - 1];
+    const to = points[next];
+    gains[cell] = from.gain + ((to.gain - from.gain) * (frame - from.frame)) / (to.frame - from.frame);
+  }
+  for (const samples of body) {
+    rack.scratch.set(samples);
+    rack.mixRamped(rack.scratch, gains, rack.scratch, 'replace');
+    samples.set(rack.scratch);
+  }
 }
 
 function withPhraseGains(
@@ -58,18 +81,7 @@ function withPhraseGains(
   });
   add(Infinity, gains[gains.length - 1]);
 
-  function mend({ body, start }: Window): void {
-    const end = start + body[0].length;
-    for (let next = points.findIndex(({ frame }) => frame > start); points[next - 1].frame < end; next++) {
-      const [from, to] = [points[next - 1], points[next]];
-      const slope = (to.gain - from.gain) / (to.frame - from.frame);
-      const gain = from.gain + slope * (start - from.frame);
-      const [first, last] = [Math.max(0, from.frame - start), Math.min(end, to.frame) - start];
-      for (const samples of body) for (let at = first; at < last; at++) samples[at] *= gain + slope * at;
-    }
-  }
-
-  return windowed(input, { key, frames: MAX_BLOCK_FRAMES, margin: 0, mend });
+  return windowed(input, { key, frames: CHUNK_FRAMES, margin: 0, mend: (window) => applyGains(points, window) });
 }
 
 /** Brings each voice to the track's loudness, and leaves its phrases as they were spoken. */
