@@ -56,6 +56,7 @@ writeModule(
   await bundle('../repairs/noise/threadMain.ts', { target, loader: { '.wasm': 'binary' } }),
 );
 writeModule('flacThreadSource', await bundle('../formats/flac/threadMain.ts', { target }));
+writeModule('meterThreadSource', await bundle('../metering/threadMain.ts', { target }));
 const workerSource = await bundle('workerMain.ts', { target });
 // The page must still parse in a WebView that is too old for the worker, so that it can say so.
 const pageScript = await bundle('pageMain.ts', {

@@ -2,6 +2,7 @@ import { analyzeTrack } from './analysis/analyzeTrack';
 import { encodeTrack, type EnginePorts } from './export/encodeTrack';
 import { TrackStore } from './formats/trackStore';
 import { Job, PauseGate } from './job';
+import { startMeterThreads } from './metering/metered';
 import type { AudioEngine, JobOptions } from './model/engine';
 import { cancellation } from './model/errors';
 import { measureTrack } from './verify/measureTrack';
@@ -11,6 +12,8 @@ import { renderTrack } from './wash/render';
 
 /** The real engine, over whatever files and AAC decoder its host has. */
 export function createEngine(ports: EnginePorts): AudioEngine {
+  // Every job needs them, and they take a moment to start.
+  startMeterThreads();
   const { files, aac } = ports;
   const tracks = new TrackStore(files, aac);
   const background = new PauseGate();

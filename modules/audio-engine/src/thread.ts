@@ -7,9 +7,30 @@ export interface ThreadPort<Request, Answer> {
 }
 
 export interface Thread<Request, Answer> {
-  /** One request at a time. */
+  /** Requests are answered in turn, so several may wait. Once one has failed, all do. */
   ask(request: Request, transfer: ArrayBuffer[]): Promise<Answer>;
   close(): void;
 }
 
-export type StartThread = <Request, Answer>(script: string) => Thread<Request, Answer>;
+/** The answers that a thread owes. */
+export class OwedAnswers<Answer> {
+  private readonly waiting: { resolve(answer: Answer): void; reject(error: Error): void }[] = [];
+  private failure: Error | null = null;
+
+  get count(): number {
+    return this.waiting.length;
+  }
+
+  next(): Promise<Answer> {
+    return new Promise((resolve, reject) => (this.failure ? reject(this.failure) : this.waiting.push({ resolve, reject })));
+  }
+
+  give(answer: Answer): void {
+    this.waiting.shift()?.resolve(answer);
+  }
+
+  fail(error: Error): void {
+    this.failure = error;
+    for (const { reject } of this.waiting.splice(0)) reject(error);
+  }
+}

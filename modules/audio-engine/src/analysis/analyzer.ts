@@ -8,6 +8,7 @@ import { toneDetector } from './tone/toneDetector';
 import { ToneLog } from './tone/toneLog';
 import { voiceDetector } from './voice/voiceDetector';
 import { WaveformLog } from './waveformLog';
+import type { Loudness } from '../dsp/loudness';
 import { loudnessRangeLu } from '../dsp/loudnessScale';
 import { issuesFrom } from '../faults/table';
 import {
@@ -39,7 +40,7 @@ function detailOf({ source, content, loudness, levels, total, tone, bass }: Hear
   };
 }
 
-/** The whole analysis in one pass. Blocks may have any size; `finish` can be called once. */
+/** The whole analysis in one pass, given the track's spectrum and loudness. Blocks may have any size; `finish` can be called once. */
 export class Analyzer {
   private readonly signal: SignalPass;
   private readonly toneLog: ToneLog;
@@ -52,14 +53,8 @@ export class Analyzer {
   constructor(source: SourceInfo, before?: TrackProfile) {
     const signal = new SignalPass(source, before);
     this.signal = signal;
-    this.toneLog = new ToneLog(source.sampleRate, source.channels, (powers) => {
-      this.noise.addFrame?.(powers);
-      this.voice.addFrame?.(powers);
-    });
-    signal.feed({
-      push: (block) => this.toneLog.spectrum.push(block),
-      addSlice: ({ peak }) => this.waveform.add(peak),
-    });
+    this.toneLog = new ToneLog(source.sampleRate, source.channels);
+    signal.feed({ addSlice: ({ peak }) => this.waveform.add(peak) });
     this.noise = signal.feed(noiseDetector(signal.setup));
     this.voice = signal.feed(voiceDetector(signal.setup));
     this.tone = signal.feed(toneDetector(signal.setup));
@@ -69,12 +64,18 @@ export class Analyzer {
     this.signal.push(block);
   }
 
+  /** Takes one frame of the track's `toneSpectrum`. */
+  addFrame(powers: Float32Array): void {
+    this.toneLog.add(powers);
+    this.noise.addFrame?.(powers);
+    this.voice.addFrame?.(powers);
+  }
+
   /** `chosen` overrides the detected content. */
-  finish(chosen?: Content): TrackReport {
+  finish(loudness: Loudness, chosen?: Content): TrackReport {
     const { slicer, before } = this.signal.setup;
-    const gathered = this.signal.finish();
+    const gathered = this.signal.finish(loudness);
     const { source } = gathered;
-    this.toneLog.spectrum.finish();
     const { content, isGuess } = chosen
       ? { content: chosen, isGuess: false }
       : detectContent({ ...gathered, tone: this.toneLog });

@@ -6,7 +6,7 @@ import type { Slicer } from './slicer';
 import type { ChannelMix } from './stereo/schema';
 import type { StereoImage } from './stereo/stereoImage';
 import type { ToneLog } from './tone/toneLog';
-import type { LoudnessMeter } from '../dsp/loudness';
+import type { Loudness } from '../dsp/loudness';
 import type { Detection } from '../faults/table';
 import type { Analysis, Content, Issue, TrackProfile } from '../model/analysis';
 import type { SourceInfo } from '../model/source';
@@ -24,7 +24,7 @@ export interface Gathered {
   /** With the length that was read. */
   source: SourceInfo;
   content: Content;
-  loudness: LoudnessMeter;
+  loudness: Loudness;
   integratedLufs: number | null;
   levels: LevelLog;
   /** The length of one of `levels.steps`. */

@@ -8,7 +8,7 @@ import { Slicer } from './slicer';
 import type { StereoTraits } from './stereo/schema';
 import { stereoDetector } from './stereo/stereoDetector';
 import { stereoImageOf } from './stereo/stereoImage';
-import { LoudnessMeter } from '../dsp/loudness';
+import type { Loudness } from '../dsp/loudness';
 import type { Analysis, TrackProfile } from '../model/analysis';
 import type { SourceInfo } from '../model/source';
 import type { Block } from '../ports';
@@ -19,7 +19,6 @@ type SignalReading = Exclude<keyof Analysis, 'lowMidEnergyRatio' | 'harshnessInd
 export class SignalPass {
   readonly setup: DetectorSetup;
   private readonly listeners: Listener[] = [];
-  private readonly loudness: LoudnessMeter;
   private readonly levels: LevelLog;
   private readonly bass: BassLog;
   private readonly level: ReturnType<typeof levelDetector>;
@@ -35,7 +34,6 @@ export class SignalPass {
       (lows) => this.pushLows(lows),
     );
     this.setup = { source, slicer, before };
-    this.loudness = new LoudnessMeter(sampleRate, channels);
     this.levels = new LevelLog(sampleRate, channels);
     this.bass = new BassLog(slicer.lowRate, channels);
     this.level = this.feed(levelDetector(this.setup));
@@ -50,14 +48,13 @@ export class SignalPass {
   }
 
   push(block: Block): void {
-    this.loudness.push(block);
     for (const listener of this.listeners) listener.push?.(block);
     this.setup.slicer.push(block);
   }
 
   /** Ends the audio. It can be called once. */
-  finish(): Omit<Gathered, 'content'> {
-    const { loudness, levels, bass } = this;
+  finish(loudness: Loudness): Omit<Gathered, 'content'> {
+    const { levels, bass } = this;
     const { source, slicer } = this.setup;
     slicer.finish();
     bass.spectrum.finish();
@@ -66,7 +63,7 @@ export class SignalPass {
     return {
       source: { ...source, frames, durationMs: Math.round((1000 * frames) / source.sampleRate) },
       loudness,
-      integratedLufs: loudness.integratedLufs(),
+      integratedLufs: loudness.integratedLufs,
       levels,
       stepMs: (1000 * slicer.sliceFrames * SLICES_PER_STEP) / source.sampleRate,
       total,

@@ -37,6 +37,10 @@ export function kWeighting(sampleRate: number): number[] {
   return [...zeros, ...poles, ...bilinear(HIGH_PASS, sampleRate).poles];
 }
 
+export interface Loudness extends Pick<LoudnessMeter, 'stepPowers' | 'stepFrames'> {
+  integratedLufs: number | null;
+}
+
 /** ITU-R BS.1770 loudness of one or two channels. Mono counts as one channel. */
 export class LoudnessMeter {
   /** K-weighted power, summed over the channels, of each finished 100 ms step. */
@@ -77,5 +81,9 @@ export class LoudnessMeter {
     if (this.stepPowers.length >= MOMENTARY_STEPS) return gatedLufs(this.stepPowers);
     const frames = this.stepPowers.length * this.stepFrames + this.openFrames;
     return powerToLufs((sum(this.stepPowers) * this.stepFrames + this.openEnergy) / frames);
+  }
+
+  finish(): Loudness {
+    return { stepPowers: this.stepPowers, stepFrames: this.stepFrames, integratedLufs: this.integratedLufs() };
   }
 }

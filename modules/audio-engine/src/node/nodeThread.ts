@@ -1,21 +1,28 @@
-import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 
-import type { StartThread } from '../thread';
+import { OwedAnswers, type Thread } from '../thread';
 
-export const startThread: StartThread = (script) => {
+export function startThread<Request, Answer>(script: string): Thread<Request, Answer> {
   const worker = new Worker(`const port = require('node:worker_threads').parentPort;${script}`, {
     eval: true,
     // The script needs no loader, and makes too little garbage for the usual 48 MB of room.
     execArgv: [],
     resourceLimits: { maxYoungGenerationSizeMb: 4 },
   });
+  const owed = new OwedAnswers<Answer>();
+  worker.on('error', (error) => owed.fail(error));
+  worker.on('message', (answer) => {
+    owed.give(answer);
+    if (owed.count === 0) worker.unref();
+  });
+  // An idle thread must not keep the process alive.
+  worker.unref();
   return {
-    ask: async (request, transfer) => {
+    ask: (request, transfer) => {
+      worker.ref();
       worker.postMessage(request, transfer);
-      const [answer] = await once(worker, 'message');
-      return answer;
+      return owed.next();
     },
     close: () => void worker.terminate(),
   };
-};
+}

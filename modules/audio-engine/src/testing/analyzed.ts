@@ -1,4 +1,4 @@
-import { Analyzer } from '../analysis/analyzer';
+import { ANALYSIS_METERS } from '../analysis/analysisMeters';
 import type { Content, TrackReport } from '../model/analysis';
 import type { Block } from '../ports';
 import { blocksOf } from './signals';
@@ -17,10 +17,12 @@ export function analyzed(
   { channels, sampleRate }: { channels: Block; sampleRate: number },
   { content, codec = 'pcm-f32', blockSizes, before }: Options = {},
 ): TrackReport {
-  const analyzer = new Analyzer(
-    { ...STAND_IN_SOURCE, codec, sampleRate, channels: channels.length === 1 ? 1 : 2 },
-    before,
-  );
-  for (const block of blocksOf(channels, blockSizes)) analyzer.push(block);
-  return analyzer.finish(content);
+  const source = { ...STAND_IN_SOURCE, codec, sampleRate, channels: channels.length === 1 ? 1 : 2 } as const;
+  const second = ANALYSIS_METERS.second({ source, content, before });
+  const first = ANALYSIS_METERS.first({ source }, (powers) => second.take?.(powers));
+  for (const block of blocksOf(channels, blockSizes)) {
+    first.push(block);
+    second.push(block);
+  }
+  return second.finish(first.finish());
 }

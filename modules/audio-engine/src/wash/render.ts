@@ -1,9 +1,8 @@
-import { Analyzer } from '../analysis/analyzer';
 import type { Track } from '../formats/track';
 import type { Job } from '../job';
-import type { TrackReport } from '../model/analysis';
+import { metered } from '../metering/metered';
 import type { RenderRequest, RenderResult } from '../model/render';
-import type { Block, FilePorts } from '../ports';
+import type { FilePorts } from '../ports';
 import { solveMaster } from './master';
 import { matchGainDb, playableOf, writePlayable } from './playable';
 
@@ -18,20 +17,16 @@ export async function renderTrack(
   const playable = playableOf(profile.source);
   const { figures, rounds, blocks } = await solveMaster(track, request, playable, job);
 
-  const analyzer = new Analyzer(playable, profile);
-  let after!: TrackReport;
-  async function* analyzed(): AsyncGenerator<Block> {
-    for await (const block of blocks()) {
-      analyzer.push(block);
-      yield block;
-    }
-    after = analyzer.finish(profile.content);
-    // Before the file is committed, so that a cancel which lands here leaves none.
+  const analysis = metered('analysis', { source: playable, content: profile.content, before: profile }, blocks());
+  const progress = { stage: 'rendering', rounds } as const;
+  await writePlayable({ output, playable, blocks: analysis.blocks, progress }, files, job);
+  try {
+    const after = await analysis.result();
     const { integratedLufs: lufs, truePeakDbtp } = after.analysis;
-    await job.checkpoint({ stage: 'rendering', fraction: 1, rounds: [...rounds, { lufs, truePeakDbtp }] });
+    await job.checkpoint({ ...progress, fraction: 1, rounds: [...rounds, { lufs, truePeakDbtp }] });
+    return { ...figures, lufs, truePeakDbtp, matchGainDb: matchGainDb(profile, lufs), after };
+  } catch (error) {
+    if (output !== null) await files.remove(output);
+    throw error;
   }
-  await writePlayable({ output, playable, blocks: analyzed(), progress: { stage: 'rendering', rounds } }, files, job);
-
-  const { integratedLufs: lufs, truePeakDbtp } = after.analysis;
-  return { ...figures, lufs, truePeakDbtp, matchGainDb: matchGainDb(profile, lufs), after };
 }

@@ -1,22 +1,23 @@
-import type { StartThread } from '../thread';
+import { OwedAnswers, type Thread } from '../thread';
 
-export const startThread: StartThread = (script) => {
+export function startThread<Request, Answer>(script: string): Thread<Request, Answer> {
   const url = URL.createObjectURL(new Blob(['const port = self;', script], { type: 'text/javascript' }));
   const worker = new Worker(url);
+  const owed = new OwedAnswers<Answer>();
+  worker.onmessage = ({ data }) => owed.give(data);
+  worker.onerror = (event) => {
+    // Or it would go on up, and end the engine's own worker.
+    event.preventDefault();
+    owed.fail(new Error(event.message));
+  };
   return {
-    ask: (request, transfer) =>
-      new Promise((resolve, reject) => {
-        worker.onmessage = ({ data }) => resolve(data);
-        worker.onerror = (event) => {
-          // Or it would go on up, and end the engine's own worker.
-          event.preventDefault();
-          reject(new Error(event.message));
-        };
-        worker.postMessage(request, transfer);
-      }),
+    ask: (request, transfer) => {
+      worker.postMessage(request, transfer);
+      return owed.next();
+    },
     close: () => {
       worker.terminate();
       URL.revokeObjectURL(url);
     },
   };
-};
+}

@@ -1,4 +1,4 @@
-import { BandSpectrum } from '../../dsp/spectrum';
+import { BandSpectrum, type FrameListener } from '../../dsp/spectrum';
 import { sumOver, TONE_GRID } from '../bandGrid';
 import { ContentLog } from '../contentLog';
 import { FrameSample } from '../frameSample';
@@ -23,6 +23,11 @@ export interface Cell {
   heldEss: number;
 }
 
+/** Gives the frames that a ToneLog takes. */
+export function toneSpectrum(sampleRate: number, channels: number, onFrame: FrameListener): BandSpectrum {
+  return new BandSpectrum({ sampleRate, channels, frameMs: FRAME_MS, edgesHz: TONE_GRID.edgesHz }, onFrame);
+}
+
 /** The spectrum from 44 Hz up, about 45 times a second. Everything is summed over the channels' powers. */
 export class ToneLog {
   readonly spectrum: BandSpectrum;
@@ -42,18 +47,13 @@ export class ToneLog {
   constructor(
     readonly sampleRate: number,
     channels: number,
-    onFrame?: (powers: Float32Array) => void,
   ) {
-    const setup = { sampleRate, channels, frameMs: FRAME_MS, edgesHz: TONE_GRID.edgesHz };
-    this.spectrum = new BandSpectrum(setup, (powers) => {
-      this.add(powers);
-      onFrame?.(powers);
-    });
+    this.spectrum = toneSpectrum(sampleRate, channels, (powers) => this.add(powers));
     this.hopMs = (1000 * this.spectrum.hopFrames) / sampleRate;
     this.content = new ContentLog(this.hopMs);
   }
 
-  private add(powers: Float32Array): void {
+  add(powers: Float32Array): void {
     const frame = this.voicePowers.length;
     // By the clock, so that a result at another rate has the same cells.
     const cell = (this.cells[Math.floor(((frame + 1) * this.hopMs) / CELL_MS)] ??= {
