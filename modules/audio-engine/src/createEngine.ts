@@ -1,5 +1,6 @@
 import { analyzeTrack } from './analysis/analyzeTrack';
-import { encodeTrack, type EnginePorts } from './export/encodeTrack';
+import { encodeAhead } from './export/encodeAhead';
+import type { EnginePorts } from './export/encodeTrack';
 import { TrackStore } from './formats/trackStore';
 import { Job, PauseGate } from './job';
 import { startMeterThreads } from './metering/metered';
@@ -46,7 +47,7 @@ export function createEngine(ports: EnginePorts): AudioEngine {
     copyPlayable: (file, request, options) =>
       run(options, (job) => tracks.use(file, (track) => copyPlayable(track, request, files, job))),
     encode: (file, request, options) =>
-      run(options, (job) => tracks.use(file, (track) => encodeTrack(track, request, ports, job))),
+      run(options, (job) => tracks.use(file, (track) => encodeAhead(track, request, ports, job))),
     measure: (file, { against, ...request }, options) =>
       run(options, (job) =>
         tracks.useFresh(file, (track) =>

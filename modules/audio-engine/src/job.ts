@@ -49,6 +49,12 @@ export class Job {
     private readonly gates: readonly PauseGate[] = [],
   ) {}
 
+  /** The same job, whose progress reaches the caller as `restated` puts it. */
+  reporting(restated: (progress: JobProgress) => JobProgress): Job {
+    const { signal, onProgress } = this.options;
+    return new Job({ signal, onProgress: (progress) => onProgress?.(restated(progress)) }, this.gates);
+  }
+
   /** Await this between blocks. It is cheap: it reports and lets messages in only every few blocks. */
   async checkpoint(progress: JobProgress): Promise<void> {
     const isDue = performance.now() - this.lastBreath >= BREATH_MS;

@@ -21,6 +21,8 @@ export interface FilePorts {
   create(path: string): Promise<ByteSink>;
   /** A file that does not exist is already removed. */
   remove(path: string): Promise<void>;
+  /** The system's own checksum of a file, in hex. A host has it where its files are slow to reach. */
+  md5Of?(path: string): Promise<string | null>;
 }
 
 /** One array of equal length for each channel. Read-only, and valid until the next block is asked for. */

@@ -32,12 +32,16 @@ export interface ExportPlan {
 export interface EncodeRequest extends MasterRequest, ExportChoices {
   metadata: ExportMetadata;
   output: string;
+  /** How the file is going to be measured against its source. */
+  measures?: MeasureOptions;
 }
 
 export interface EncodeResult extends MasterFigures {
   plan: ExportPlan;
   /** More than 1 where AAC overshot the ceiling and the file was encoded again. */
   encodes: number;
+  /** What `measures` asks for, where the host could take it on the way and vouch for the bytes on disk. */
+  measurement?: Measurement;
 }
 
 export interface MeasureOptions {

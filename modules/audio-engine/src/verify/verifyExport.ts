@@ -3,7 +3,7 @@ import { nothingToClean } from '../faults/table';
 import type { TrackReport } from '../model/analysis';
 import type { AudioEngine, JobOptions } from '../model/engine';
 import { isRefusal } from '../model/errors';
-import type { EncodeRequest, EncodeResult, Verification, VerifyRequest } from '../model/export';
+import type { EncodeRequest, EncodeResult, Measurement, Verification, VerifyRequest } from '../model/export';
 
 export interface VerifiedExport {
   encoded: EncodeResult;
@@ -19,10 +19,11 @@ async function readBack(
   file: string,
   request: VerifyRequest,
   options?: JobOptions,
+  taken?: Measurement,
 ): Promise<Pick<VerifiedExport, 'verification' | 'after'>> {
   const { sourceFile: against, content, before } = request;
   try {
-    const measurement = await engine.measure(file, { against, content, before }, options);
+    const measurement = taken ?? (await engine.measure(file, { against, content, before }, options));
     return { verification: judge(measurement, request), after: measurement.after };
   } catch (error) {
     // Any other failure says nothing about the file, and gives no verdict.
@@ -48,16 +49,12 @@ export async function exportAndVerify(
   request: EncodeRequest,
   { analyzes, ...options }: JobOptions & { analyzes?: boolean } = {},
 ): Promise<VerifiedExport> {
-  const encoded = await engine.encode(sourceFile, request, options);
   const { profile, controls, metadata, output } = request;
   const { source, content } = profile;
   const { ceilingDbtp, targetLufs } = controls;
-  const known = {
-    source,
-    content,
-    before: analyzes ? profile : undefined,
-    isLeftQuiet: nothingToClean(profile) !== null,
-  };
+  const measures = { content, before: analyzes ? profile : undefined };
+  const { measurement, ...encoded } = await engine.encode(sourceFile, { ...request, measures }, options);
+  const known = { source, ...measures, isLeftQuiet: nothingToClean(profile) !== null };
   const expected = { sourceFile, ...known, plan: encoded.plan, ceilingDbtp, targetLufs, metadata };
-  return { encoded, expected, ...(await readBack(engine, output, expected, options)) };
+  return { encoded, expected, ...(await readBack(engine, output, expected, options, measurement)) };
 }
