@@ -6,6 +6,8 @@ import { Chunk, type ChunkStore } from './protocol';
 export const CHUNK_BYTES = 512 * 1024;
 /** Every other message queues behind these, so they are few. */
 const CHUNKS_IN_FLIGHT = 3;
+/** Of a chunk's round trip, between one chunk and the next. */
+const SPACING = 1 / 5;
 
 /** The engine's file ports over a host's store, where each call is slow but can overlap with others. */
 export function chunkedFiles(store: ChunkStore<Uint8Array>): FilePorts {
@@ -40,6 +42,8 @@ class ChunkedSink implements ByteSink {
   private start = 0;
   private size = 0;
   private readonly inFlight: Promise<void>[] = [];
+  private sentAt = 0;
+  private roundTripMs = 0;
 
   constructor(
     private readonly store: ChunkStore<Uint8Array>,
@@ -77,9 +81,19 @@ class ChunkedSink implements ByteSink {
     await this.store.discard(this.draft);
   }
 
+  /** The answers to a burst of chunks all wait behind its last one, and the bridge is then idle until the next burst. */
+  private async spaced(): Promise<void> {
+    const ms = this.sentAt + SPACING * this.roundTripMs - performance.now();
+    if (ms > 0) await Promise.race([Promise.allSettled(this.inFlight), new Promise((due) => setTimeout(due, ms))]);
+  }
+
   private async flush(mayStayInFlight: number): Promise<void> {
     if (this.filled > 0) {
-      const sent = this.store.write(this.draft, this.start, new Chunk(this.buffer.subarray(0, this.filled)));
+      await this.spaced();
+      const sentAt = (this.sentAt = performance.now());
+      const sent = this.store
+        .write(this.draft, this.start, new Chunk(this.buffer.subarray(0, this.filled)))
+        .then(() => void (this.roundTripMs = performance.now() - sentAt));
       // Its failure is thrown below, when its turn comes.
       sent.catch(() => {});
       this.inFlight.push(sent);
