@@ -7,19 +7,18 @@ export class Limiter implements Stage {
   /** How far the output runs behind the input. */
   readonly delayFrames: number;
   private readonly threshold: number;
-  private readonly detector: PeakDetector;
   private readonly limiterGain: LimiterGain;
   private readonly delayLines: Lane[];
   private readonly gains: Lane;
 
-  /** Both are amplitudes. */
+  /** `gain` and `ceiling` are amplitudes. */
   constructor(
     private readonly rack: Rack,
+    private readonly detector: Pick<PeakDetector, 'read'>,
     private readonly gain: number,
     ceiling: number,
   ) {
     this.threshold = ceiling / gain;
-    this.detector = new PeakDetector(rack);
     this.limiterGain = new LimiterGain(this.threshold, rack.sampleRate / CELL_FRAMES, CHUNK_CELLS);
     this.delayFrames = (PeakDetector.DELAY_CELLS + this.limiterGain.delayCells) * CELL_FRAMES;
     this.delayLines = rack.allocateLanes(this.delayFrames + CHUNK_FRAMES);

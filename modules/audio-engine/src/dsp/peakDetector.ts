@@ -1,5 +1,18 @@
 import { CELL_FRAMES, CHUNK_CELLS, CHUNK_FRAMES, type Lane, type Rack } from './rack';
 
+/** Gives the known peaks of a track's cells, as late as a PeakDetector would. */
+export function replayedPeaks(peaks: Float32Array): Pick<PeakDetector, 'read'> {
+  const chunk = new Float32Array(CHUNK_CELLS);
+  let first = -PeakDetector.DELAY_CELLS;
+  return {
+    read() {
+      chunk.fill(0).set(peaks.subarray(Math.max(0, first), first + CHUNK_CELLS), Math.max(0, -first));
+      first += CHUNK_CELLS;
+      return chunk;
+    },
+  };
+}
+
 /** The true peak of each cell over all channels. It runs one cell behind, since a peak depends on later samples. */
 export class PeakDetector {
   static readonly DELAY_CELLS = 1;

@@ -1,6 +1,6 @@
 import { envelopeOf, type LevelEnvelope } from './loudness/envelope';
 import { leavingMontage } from './loudness/montage';
-import { goalOf, solve } from './loudness/solve';
+import { goalOf, solve, type Goal } from './loudness/solve';
 import { Premaster } from './premaster';
 import { reported } from './reported';
 import { finiteOrNull, gainToDb } from '../dsp/level';
@@ -34,8 +34,49 @@ const CHECK_ABOVE_LU = 2;
 /** A long track is not worth another pass: on a phone, each one crosses the bridge. */
 const CHECK_UNDER_MS = 10 * 60 * 1000;
 
-/** What each envelope's latest check render measured, so that an export needs no second one. */
-const checkRenders = new WeakMap<LevelEnvelope, { gainDb: number; limitDb: number; lufs: number | null }>();
+type Tuned = Pick<Master, 'figures' | 'rounds'>;
+
+/** Each envelope's latest solve, so that the export of a render needs no second one. */
+const solved = new WeakMap<LevelEnvelope, { goal: string; tuned: Tuned }>();
+
+async function tune(premaster: Premaster, envelope: LevelEnvelope, goal: Goal, job: Job): Promise<Tuned> {
+  const { channels, durationMs } = premaster.request.profile.source;
+  const { limitDb } = goal;
+  const peakAt = (gainDb: number, mostDb = limitDb): number | null =>
+    finiteOrNull(Math.min(mostDb, gainToDb(envelope.highestPeak) + gainDb));
+
+  const rounds: Round[] = [];
+  const breathe = (): Promise<void> => job.checkpoint({ stage: 'tuning', fraction: 1, rounds: [...rounds] });
+  let solution = await solve(envelope, goal, breathe);
+
+  async function checkRender(gainDb: number): Promise<number | null> {
+    const meter = new LoudnessMeter(premaster.sampleRate, channels);
+    const blocks = premaster.limited(gainDb, limitDb, { keeps: true, envelope });
+    for await (const block of reported(blocks, envelope.frames, job, { stage: 'tuning', rounds: [...rounds] })) {
+      meter.push(block);
+    }
+    return meter.integratedLufs();
+  }
+
+  // The first round is the plain guess: the gain that the source's loudness calls for, and no limiter.
+  const unlimitedAt = (gainDb: number): number | null =>
+    solution.premasterLufs === null ? null : solution.premasterLufs + gainDb;
+  const guessDb = goal.sourceLufs === null ? 0 : goal.targetLufs - goal.biasLu - goal.sourceLufs;
+  rounds.push({ lufs: unlimitedAt(guessDb), truePeakDbtp: peakAt(guessDb, Infinity) });
+  await breathe();
+
+  const predictedLufs = solution.lufs ?? 0;
+  const limitingCostLu = (unlimitedAt(solution.gainDb) ?? 0) - predictedLufs;
+  if (limitingCostLu > CHECK_ABOVE_LU && durationMs < CHECK_UNDER_MS) {
+    const measuredLufs = await checkRender(solution.gainDb);
+    const lufs = measuredLufs === null ? predictedLufs : measuredLufs + goal.biasLu;
+    rounds.push({ lufs, truePeakDbtp: peakAt(solution.gainDb) });
+    solution = await solve(envelope, { ...goal, biasLu: goal.biasLu + lufs - predictedLufs }, breathe);
+  }
+
+  const { premasterLufs, ...figures } = solution;
+  return { figures: { ...figures, truePeakDbtp: peakAt(figures.gainDb), iterations: rounds.length + 1 }, rounds };
+}
 
 /** Runs the source through its repairs and stages, and from that finds the gain and limiting for the final pass. */
 export async function solveMaster(
@@ -49,49 +90,13 @@ export async function solveMaster(
   const premaster = new Premaster(ridden(repaired, request), request, sampleRate);
   const envelope = await envelopeOf(premaster, job);
   const goal = goalOf(request, channels, extraHeadroomDb);
-  const { limitDb } = goal;
-  const peakAt = (gainDb: number, mostDb = limitDb): number | null =>
-    finiteOrNull(Math.min(mostDb, gainToDb(envelope.highestPeak) + gainDb));
-
-  const rounds: Round[] = [];
-  const breathe = (): Promise<void> => job.checkpoint({ stage: 'tuning', fraction: 1, rounds: [...rounds] });
-  let solution = await solve(envelope, goal, breathe);
-
-  async function checkRender(gainDb: number): Promise<number | null> {
-    const known = checkRenders.get(envelope);
-    if (known?.gainDb === gainDb && known.limitDb === limitDb) return known.lufs;
-    const meter = new LoudnessMeter(sampleRate, source.info.channels);
-    const blocks = premaster.limited(gainDb, limitDb, { keeps: true });
-    for await (const block of reported(blocks, envelope.frames, job, { stage: 'tuning', rounds: [...rounds] })) {
-      meter.push(block);
-    }
-    const lufs = meter.integratedLufs();
-    checkRenders.set(envelope, { gainDb, limitDb, lufs });
-    return lufs;
-  }
-
-  // The first round is the plain guess: the gain that the source's loudness calls for, and no limiter.
-  const unlimitedAt = (gainDb: number): number | null =>
-    solution.premasterLufs === null ? null : solution.premasterLufs + gainDb;
-  const guessDb = goal.sourceLufs === null ? 0 : goal.targetLufs - goal.biasLu - goal.sourceLufs;
-  rounds.push({ lufs: unlimitedAt(guessDb), truePeakDbtp: peakAt(guessDb, Infinity) });
-  await breathe();
-
-  const predictedLufs = solution.lufs ?? 0;
-  const limitingCostLu = (unlimitedAt(solution.gainDb) ?? 0) - predictedLufs;
-  if (limitingCostLu > CHECK_ABOVE_LU && request.profile.source.durationMs < CHECK_UNDER_MS) {
-    const measuredLufs = await checkRender(solution.gainDb);
-    const lufs = measuredLufs === null ? predictedLufs : measuredLufs + goal.biasLu;
-    rounds.push({ lufs, truePeakDbtp: peakAt(solution.gainDb) });
-    solution = await solve(envelope, { ...goal, biasLu: goal.biasLu + lufs - predictedLufs }, breathe);
-  }
-
-  const { premasterLufs, ...figures } = solution;
+  const known = solved.get(envelope);
+  const tuned = known?.goal === JSON.stringify(goal) ? known.tuned : await tune(premaster, envelope, goal, job);
+  solved.set(envelope, { goal: JSON.stringify(goal), tuned });
   return {
-    figures: { ...figures, truePeakDbtp: peakAt(figures.gainDb), iterations: rounds.length + 1 },
-    rounds,
+    ...tuned,
     async *blocks() {
-      for await (const block of premaster.limited(figures.gainDb, limitDb)) {
+      for await (const block of premaster.limited(tuned.figures.gainDb, goal.limitDb, { envelope })) {
         yield block.length < channels ? [block[0], block[0]] : block;
       }
     },

@@ -1,7 +1,9 @@
+import type { LevelEnvelope } from './loudness/envelope';
 import { stagesOf } from './stages';
 import { dbToGain } from '../dsp/level';
 import { Limiter } from '../dsp/limiter';
-import { CHUNK_FRAMES, Rack, type Lane } from '../dsp/rack';
+import { PeakDetector, replayedPeaks } from '../dsp/peakDetector';
+import { CELL_FRAMES, CHUNK_FRAMES, Rack, type Lane } from '../dsp/rack';
 import { Reblocker } from '../dsp/reblocker';
 import { resampled } from '../dsp/resampler';
 import { sum } from '../dsp/statistics';
@@ -20,6 +22,8 @@ interface RunOptions {
   keeps?: boolean;
   /** The frame of the track at which the stages start, knowing nothing of what came before. */
   fromFrame?: number;
+  /** For a run of the whole track. Where it has every peak that the limiter needs, they are not looked for again. */
+  envelope?: LevelEnvelope;
 }
 
 /** Five minutes of stereo at 44.1 kHz. */
@@ -65,9 +69,12 @@ export class Premaster {
   }
 
   /** The whole chain's output, with the limiter's delay taken out. */
-  async *limited(gainDb: number, limitDb: number, options?: RunOptions): AsyncGenerator<Block> {
+  async *limited(gainDb: number, limitDb: number, options: RunOptions = {}): AsyncGenerator<Block> {
     const rack = this.newRack();
-    const limiter = new Limiter(rack, dbToGain(gainDb), dbToGain(limitDb));
+    const { envelope } = options;
+    const knowsPeaks = envelope?.entryFrames === CELL_FRAMES && envelope.floor < dbToGain(limitDb - gainDb);
+    const peaks = knowsPeaks ? replayedPeaks(envelope.peaks) : new PeakDetector(rack);
+    const limiter = new Limiter(rack, peaks, dbToGain(gainDb), dbToGain(limitDb));
     let early = limiter.delayFrames;
     let owed = 0;
     for await (const { lanes, frames } of this.chunks(rack, Math.ceil(early / CHUNK_FRAMES), options)) {

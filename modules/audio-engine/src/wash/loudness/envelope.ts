@@ -11,8 +11,9 @@ export interface LevelEnvelope {
   frames: number;
   /** The length of one entry: a cell, or several on a long track. */
   entryFrames: number;
-  /** True peaks. One too low for any target to limit may read as 0. */
+  /** True peaks. One under `floor`, which few targets limit, may read as 0. */
   peaks: Float32Array;
+  floor: number;
   /** K-weighted power, summed over the channels. */
   powers: Float32Array;
   highestPeak: number;

@@ -27,7 +27,7 @@ class EnvelopeMeter {
   private readonly sourcePower: number;
   private readonly peakDetector: PeakDetector;
   private poweredCells = 0;
-  private peakedCells = 0;
+  private peakedCells = -PeakDetector.DELAY_CELLS;
   private powerSum = 0;
 
   constructor({ sampleRate, channels, frames, sourceLufs }: EnvelopeSetup) {
@@ -41,6 +41,7 @@ class EnvelopeMeter {
       frames,
       entryFrames: CELL_FRAMES << this.pooling,
       peaks: new Float32Array(entries),
+      floor: 0,
       powers: new Float32Array(entries),
       highestPeak: 0,
     };
@@ -65,10 +66,12 @@ class EnvelopeMeter {
     let highest = this.envelope.highestPeak;
     // The chain can take most of the source's level away, so the floor also follows what has come through.
     const level = Math.sqrt(Math.min(this.sourcePower, this.powerSum / this.poweredCells));
-    const cellPeaks = this.peakDetector.read(chunk, Math.min(highest, level * LOWEST_LIMITED));
+    const floor = Math.min(highest, level * LOWEST_LIMITED);
+    this.envelope.floor = Math.max(this.envelope.floor, floor);
+    const cellPeaks = this.peakDetector.read(chunk, floor);
     for (let cell = 0; cell < CHUNK_CELLS && first + cell <= cells; cell++) {
       const peak = cellPeaks[cell];
-      const entry = Math.max(0, first + cell - PeakDetector.DELAY_CELLS) >> pooling;
+      const entry = Math.max(0, first + cell) >> pooling;
       if (peak > peaks[entry]) peaks[entry] = peak;
       if (peak > highest) highest = peak;
     }
