@@ -69,6 +69,7 @@ export function importFile(incoming: IncomingFile): Promise<string> {
 /** `null` if the pick is cancelled. */
 export async function pickAndImport(onPicked?: (name: string) => void): Promise<string | null> {
   await startApp();
+  appEngine.warmUp();
   const incoming = await deviceFiles.pickAudio();
   if (!incoming) return null;
   onPicked?.(incoming.name);

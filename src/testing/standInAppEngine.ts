@@ -8,6 +8,7 @@ import { copyFile, createFile } from './standInFiles';
 const gate = device.gate();
 
 export const appEngine = Object.assign(new StandInEngine(copyFile), {
+  warmUp: () => {},
   synthesize: (output: string) => createFile(output, STAND_IN_SOURCE.sizeBytes),
   /** Analysis calls for these repairs. */
   repairs: [] as RepairId[],

@@ -19,7 +19,7 @@ export function mean(values: ArrayLike<number>): number {
 
 /** The value that `share` (0 to 1) of the values lie under, by nearest rank. */
 export function percentile(values: ArrayLike<number>, share: number): number {
-  return values.length > 0 ? Float64Array.from(values).sort()[Math.round(share * (values.length - 1))] : 0;
+  return values.length > 0 ? new Float64Array(values).sort()[Math.round(share * (values.length - 1))] : 0;
 }
 
 export function median(values: ArrayLike<number>): number {

@@ -15,6 +15,8 @@ export interface EngineHost<Body> {
 }
 
 export interface HostedEngine extends AudioEngine {
+  /** Starts the worker ahead of a call that is likely to come. */
+  warmUp(): void;
   /** Writes the "Try a sample" song as a WAV, or another signal of "Check audio engine". */
   synthesize(output: string, signal?: TestSignal, options?: JobOptions): Promise<void>;
 }
@@ -72,6 +74,7 @@ export function createEngineClient<Body>({ launch, explain, files }: EngineHost<
     copyPlayable: remote('copyPlayable'),
     encode: remote('encode'),
     measure: remote('measure'),
+    warmUp: () => void liveSession(),
     synthesize: async (output, signal = 'song', options) =>
       void (await run('synthesize', output, { output, signal }, options)),
     setPaused(paused) {
