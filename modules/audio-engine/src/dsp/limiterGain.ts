@@ -1,5 +1,5 @@
-// The limiter's gain computer. It works on depths: the share of the signal, 0 to 1, that has to go.
-// Each step takes a window that slides over its values in place, and so gives back fewer than it got.
+import * as binary from '../../generated/kernels/limiterGain';
+import { kernelFactory } from './kernel';
 
 /** Peaks that follow each other within this are one sound, down to a 20 Hz wave or beat, and the gain holds across. */
 const BRIDGE_MS = 50;
@@ -10,50 +10,24 @@ const SLOW_SHARE = 0.7;
 /** The ramps that take the rest. */
 const FAST_RAMP_MS = 4;
 
-/** The highest of each `length` values, or with a `sign` of -1 the lowest (van Herk 1992). */
-function slidingExtreme(values: Float32Array, length: number, scratch: Float32Array, sign = 1): Float32Array {
-  for (let start = 0; start < values.length; start += length) {
-    const end = Math.min(start + length, values.length);
-    for (let at = start, most = -1; at < end; at++) {
-      if (sign * values[at] > most) most = sign * values[at];
-      scratch[at] = most;
-    }
-    for (let at = end - 1, most = -1; at >= start; at--) {
-      if (sign * values[at] > most) most = sign * values[at];
-      values[at] = most;
-    }
-  }
-  const count = values.length - length + 1;
-  for (let at = 0; at < count; at++) {
-    const ahead = scratch[at + length - 1];
-    values[at] = sign * (ahead > values[at] ? ahead : values[at]);
-  }
-  return values.subarray(0, count);
-}
+/** Higher than any peak, and finite in single precision. */
+const NO_THRESHOLD = 1e30;
 
-function slidingMean(values: Float32Array, length: number): Float32Array {
-  const count = values.length - length + 1;
-  const weight = 1 / length;
-  let sum = 0;
-  for (let at = 0; at < length - 1; at++) sum += values[at];
-  for (let at = 0; at < count; at++) {
-    const whole = sum + values[at + length - 1];
-    sum = whole - values[at];
-    values[at] = whole * weight;
-  }
-  return values.subarray(0, count);
-}
+const createKernel = kernelFactory<{
+  cells: WebAssembly.Global;
+  run(
+    count: number,
+    kept: number,
+    threshold: number,
+    bridge: number,
+    halfSlow: number,
+    slowShare: number,
+    halfFast: number,
+  ): void;
+}>(binary);
 
-/** How many values `ramped` drops from the front. It drops one more from the back. */
+/** How many values a ramp drops from the front. It drops one more from the back. */
 const reachOf = (halfRamp: number): number => 2 * halfRamp - 2;
-
-/**
- * Leads into and out of each depth along an S-curve. All that is averaged into a result is at least as deep as the
- * two values that it stands between, so it never falls short.
- */
-function ramped(depths: Float32Array, halfRamp: number, scratch: Float32Array): Float32Array {
-  return slidingMean(slidingMean(slidingExtreme(depths, 2 * halfRamp, scratch), halfRamp), halfRamp);
-}
 
 /**
  * A limiter's gain, from the peak of each cell. It looks ahead, so its release follows the material: it holds through
@@ -66,8 +40,8 @@ export class LimiterGain {
   private readonly bridge: number;
   private readonly halfSlow: number;
   private readonly halfFast: number;
-  private readonly history: Float32Array;
-  private readonly buffers: Float32Array[];
+  private readonly kernel = createKernel();
+  private readonly cells: Float32Array;
 
   constructor(
     private readonly threshold: number,
@@ -79,37 +53,22 @@ export class LimiterGain {
     this.halfSlow = cellsIn(SLOW_RAMP_MS / 2);
     this.halfFast = cellsIn(FAST_RAMP_MS / 2);
     this.delayCells = this.bridge + reachOf(this.halfSlow) + reachOf(this.halfFast) + 1;
-    this.history = new Float32Array(2 * this.delayCells - 2);
-    this.buffers = [0, 1, 2].map(() => new Float32Array(this.history.length + batchCells));
+    this.cells = new Float32Array(this.kernel.memory.buffer, this.kernel.cells.value, batchCells);
   }
 
   /** Turns the next `batchCells` peaks into gains, in place. */
   run(values: Float32Array): void {
-    const { threshold, history } = this;
-    const [needed] = this.buffers;
-    needed.set(history);
-    let isIdle = history.every((depth) => depth === 0);
-    for (let at = 0; at < values.length; at++) {
-      const isOver = values[at] > threshold;
-      needed[history.length + at] = isOver ? 1 - threshold / values[at] : 0;
-      if (isOver) isIdle = false;
-    }
-    history.set(needed.subarray(values.length));
-    const depths = isIdle ? needed : this.smoothed(needed);
-    for (let at = 0; at < values.length; at++) values[at] = 1 - depths[at];
-  }
-
-  private smoothed(needed: Float32Array): Float32Array {
-    const { bridge, halfSlow, halfFast } = this;
-    const [, copy, scratch] = this.buffers;
-    const bridged = slidingExtreme(slidingExtreme(needed, bridge, scratch), bridge, scratch, -1);
-    copy.set(bridged);
-    const depths = ramped(copy.subarray(0, bridged.length), halfSlow, scratch);
-    const reach = reachOf(halfSlow);
-    for (let at = 0; at < depths.length; at++) {
-      const slow = SLOW_SHARE * depths[at];
-      depths[at] = slow > bridged[at + reach] ? slow : bridged[at + reach];
-    }
-    return ramped(depths, halfFast, scratch);
+    const { cells, threshold, bridge, halfSlow, halfFast, delayCells } = this;
+    cells.set(values);
+    this.kernel.run(
+      cells.length,
+      2 * delayCells - 2,
+      Math.min(threshold, NO_THRESHOLD),
+      bridge,
+      halfSlow,
+      SLOW_SHARE,
+      halfFast,
+    );
+    values.set(cells);
   }
 }
