@@ -22,7 +22,9 @@ export class OwedAnswers<Answer> {
   }
 
   next(): Promise<Answer> {
-    return new Promise((resolve, reject) => (this.failure ? reject(this.failure) : this.waiting.push({ resolve, reject })));
+    return new Promise((resolve, reject) =>
+      this.failure ? reject(this.failure) : this.waiting.push({ resolve, reject }),
+    );
   }
 
   give(answer: Answer): void {

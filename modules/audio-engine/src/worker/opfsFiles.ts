@@ -15,7 +15,8 @@ async function openSource(path: string): Promise<ByteSource> {
   const file = await fileAt(path);
   return {
     size: file.size,
-    read: (offset, length) => reading(async () => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer())),
+    read: (offset, length) =>
+      reading(async () => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer())),
     close: async () => {},
   };
 }
