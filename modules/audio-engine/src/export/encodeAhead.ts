@@ -38,7 +38,7 @@ export async function encodeAhead(
     return { stage: 'encoding', fraction: shown };
   });
   const inMemory: FilePorts = {
-    ...files,
+    remove: (path) => files.remove(path),
     open: async () => held,
     async create(path) {
       [shown, latest] = [0, { stage: 'encoding', fraction: 0 }];

@@ -5,6 +5,7 @@ import { startThread } from '#thread';
 import type { Batch, Pairs } from './threadMain';
 import { meterThreadSource } from '../../generated/meterThreadSource';
 import { drain } from '../drain';
+import { Reblocker } from '../dsp/reblocker';
 import { withTimeout } from '../formats/withTimeout';
 import { nextTask } from '../job';
 import { EngineError } from '../model/errors';
@@ -75,23 +76,22 @@ export function metered<Name extends keyof Pairs>(
   }
 
   async function* blocks(): AsyncGenerator<Block> {
-    let end: Batch['end'] = 'abandoned';
-    let samples: Batch['samples'] = [];
-    let frames = 0;
+    const samples: Batch['samples'] = [];
+    const reblocker = new Reblocker(samples);
+    let isWhole = false;
     try {
       for await (const block of source) {
-        if (samples.length === 0) samples = await room(block.length);
-        samples.forEach((channel, side) => channel.set(block[side], frames));
-        frames += block[0].length;
-        if (frames + MAX_BLOCK_FRAMES > BATCH_FRAMES) {
-          send(samples, frames);
-          [samples, frames] = [[], 0];
+        if (samples.length === 0) samples.push(...(await room(block.length)));
+        for (const [{ length }] of reblocker.push(block)) {
+          send(samples.splice(0), length);
+          samples.push(...(await room(block.length)));
         }
         yield block;
       }
-      end = 'finished';
+      isWhole = true;
     } finally {
-      send(samples, frames, end);
+      if (isWhole) send(samples, reblocker.filled, 'finished');
+      else send([], 0, 'abandoned');
     }
   }
 

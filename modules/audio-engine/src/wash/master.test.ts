@@ -6,7 +6,9 @@ import fc from 'fast-check';
 import { dbToGain, gainToDb } from '../dsp/level';
 import { resampledLength } from '../dsp/resampledLength';
 import { Job } from '../job';
+import { goalOf } from './loudness/solve';
 import { solveMaster } from './master';
+import { Premaster } from './premaster';
 import { CONTROL_IDS, CONTROLS, snapControl } from '../model/controls';
 import { PRESETS } from '../model/presets';
 import { assertNear } from '../testing/assertNear';
@@ -189,6 +191,18 @@ test('extra headroom lowers the peaks and keeps the loudness, also where it stop
     const { analysis } = reportOf(await mastered(audio, { targetLufs }, { extraHeadroomDb: 0.8 }));
     assertNear(analysis.integratedLufs, usual.figures.lufs, 0.05);
     assertNear(analysis.truePeakDbtp, -1.88, 0.03);
+  }
+});
+
+test("the limiter does the same from the envelope's peaks as from its own", async () => {
+  const audio = mono(beats(6, 20));
+  const profile = reportOf(audio);
+  for (const targetLufs of [-20, -14, -9]) {
+    const request = { profile, presetId: 'auto', controls: { ...PRESETS.auto.base, targetLufs }, repairs: [] };
+    const master = await solveMaster(trackOf(audio), request, { sampleRate: RATE, channels: 1 }, new Job());
+    const own = new Premaster(trackOf(audio), request, RATE).limited(master.figures.gainDb, goalOf(request).limitDb);
+    assert.ok(master.figures.limiterMaxDb > 0);
+    assert.deepEqual(await collect(master.blocks()), await collect(own));
   }
 });
 
