@@ -7,7 +7,7 @@ import {
 } from './aacAllowance';
 import { planExport } from './plan';
 import type { AacDecoding } from '../formats/aac/aacDecoding';
-import type { Track } from '../formats/track';
+import { LONG_MS, type Track } from '../formats/track';
 import type { AudioSpec } from '../formats/write/audioSpec';
 import { writeAudio } from '../formats/write/writeAudio';
 import type { Job } from '../job';
@@ -47,6 +47,7 @@ export async function encodeTrack(
     return solveMaster(track, aimed, { sampleRate, channels, extraHeadroomDb }, job);
   };
   const isLossy = EXPORT_FORMATS[format].sampleBytes === null;
+  const isLong = profile.source.durationMs > LONG_MS;
   const usual = isLossy ? FIRST_AAC_ALLOWANCE : NO_ALLOWANCE;
   const usualMaster = await solveWith(usual);
   let allowance = isLossy ? firstAllowance(usualMaster.figures) : usual;
@@ -68,7 +69,7 @@ export async function encodeTrack(
       ({ lufs, truePeakDbtp } = decoded);
     };
     try {
-      const spec = { format, sampleRate, channels, metadata: request.metadata, cover: track.cover, readBack };
+      const spec = { format, sampleRate, channels, isLong, metadata: request.metadata, cover: track.cover, readBack };
       await writeAudio(files, request.output, spec, reported(master.blocks(), plan.frames, job, { stage: 'encoding' }));
       return { ...master.figures, lufs, truePeakDbtp, plan, encodes };
     } catch (error) {

@@ -18,5 +18,5 @@ export interface Track {
   blocks(fromFrame?: number): AsyncIterable<Block>;
 }
 
-/** Past this length a reader trades speed for memory, since the job needs the room for its own statistics. */
+/** Past this length a codec trades speed for memory, since the job needs the room for its own statistics. */
 export const LONG_MS = 15 * 60 * 1000;

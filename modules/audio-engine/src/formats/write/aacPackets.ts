@@ -9,8 +9,11 @@ import { AacEncoder } from './aacEncoder';
 import { joined } from './aacJoin';
 import { PACKET_FRAMES } from './aacThread';
 
-/** Fixed, not taken from the core count, so that every device writes the same bytes. */
-const ENCODERS = 3;
+/**
+ * Fixed, not taken from the core count, so that every device writes the same bytes. Each costs 25 MB, and waits for its
+ * next packet about a quarter of the time.
+ */
+const ENCODERS = { song: 5, long: 3 };
 export const RUN_PACKETS = 256;
 const LEAD_IN_PACKETS = 8;
 const LOOK_AHEAD_PACKETS = 1;
@@ -40,12 +43,12 @@ function interleave(block: Block, start: number, target: Float32Array, random: (
   }
 }
 
-/** Cuts a track into overlapping runs. Each run's samples stay valid while ENCODERS further runs are cut. */
-async function* runsOf(blocks: AsyncIterable<Block>, channels: number): AsyncGenerator<Run> {
+/** Cuts a track into overlapping runs. Each run's samples stay valid while `lanes` further runs are cut. */
+async function* runsOf(blocks: AsyncIterable<Block>, channels: number, lanes: number): AsyncGenerator<Run> {
   const leadIn = LEAD_IN_PACKETS * PACKET_FRAMES;
   const overlap = leadIn + LOOK_AHEAD_PACKETS * PACKET_FRAMES;
   const full = overlap + RUN_PACKETS * PACKET_FRAMES;
-  const buffers = Array.from({ length: ENCODERS + 1 }, () => new Float32Array((full + 2 * PACKET_FRAMES) * channels));
+  const buffers = Array.from({ length: lanes + 1 }, () => new Float32Array((full + 2 * PACKET_FRAMES) * channels));
   const random = seededRandom(1);
   let filled = leadIn;
   for await (const block of blocks) {
@@ -79,13 +82,15 @@ export async function* aacPackets(
   blocks: AsyncIterable<Block>,
   sampleRate: number,
   channels: number,
+  isLong = false,
 ): AsyncGenerator<AacPacket> {
+  const lanes = ENCODERS[isLong ? 'long' : 'song'];
   const encoders: AacEncoder[] = [];
   const encode = (run: Run, lane: number): Promise<AacPacket[]> =>
     encodeRun((encoders[lane] ??= new AacEncoder(sampleRate, channels)), run);
   try {
     let frames = 0;
-    for await (const packet of joined(sideBySide(runsOf(blocks, channels), ENCODERS, encode), LEAD_IN_PACKETS)) {
+    for await (const packet of joined(sideBySide(runsOf(blocks, channels, lanes), lanes, encode), LEAD_IN_PACKETS)) {
       yield packet;
       frames += PACKET_FRAMES;
       if (frames % MAX_BLOCK_FRAMES === 0) await nextTask();

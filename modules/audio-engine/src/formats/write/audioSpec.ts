@@ -5,6 +5,8 @@ export interface AudioSpec {
   format: ExportFormat;
   sampleRate: number;
   channels: number;
+  /** Trades speed for memory. */
+  isLong?: boolean;
   /** `null` writes no tags. */
   metadata: ExportMetadata | null;
   /** Goes with the tags. */

@@ -51,7 +51,7 @@ export async function writeM4a(sink: ByteSink, spec: AudioSpec, blocks: AsyncIte
   async function* muxedPackets(): AsyncGenerator<Uint8Array> {
     // The priming packet's negative time and the last packet's short duration become the edit list.
     let start = -PACKET_FRAMES;
-    for await (const { data, frames } of aacPackets(blocks, sampleRate, channels)) {
+    for await (const { data, frames } of aacPackets(blocks, sampleRate, channels, spec.isLong)) {
       const packet = new EncodedPacket(data, 'key', start / sampleRate, frames / sampleRate);
       await track.add(packet, start < 0 ? { decoderConfig } : undefined);
       start += frames;
