@@ -360,6 +360,25 @@ describe('excerpts', () => {
     expect(levelsDb.at(-1)).toBeCloseTo(1.5);
   });
 
+  test('an excerpt at full volume is eased down to a quieter whole render', async () => {
+    player.setLevels(() => 0);
+    change('new');
+    player.play();
+    await pass(1500);
+    player.setSources([
+      plainTake('before', 'before'),
+      { ...plainTake('after', 'whole'), master: { id: 'new', gainDb: 4.5 } },
+    ]);
+    const [moments, levelsDb] = [[], []];
+    for (let at = 0; at < 500; at++) {
+      moments.push(...(await listen(5)));
+      levelsDb.push(gainToDb(phone.audible()[0].volume) + (heard() === 'whole' ? 4.5 : 6));
+    }
+    expectUnbroken(inTrack(moments));
+    expect([soundsOf(moments), levelsDb[0], levelsDb.at(-1)]).toEqual([['new', 'whole'], 6, 4.5]);
+    expect(Math.max(...levelsDb.slice(1).map((db, at) => Math.abs(db - levelsDb[at])))).toBeLessThan(0.3);
+  });
+
   test('none is made until Play, and a seek is served by a new one on both sides', async () => {
     player.setSources([excerpts('before', 'source'), excerpts('after', 'new')]);
     await pass(1000);

@@ -1,10 +1,11 @@
-import { clamp, dbToGain } from 'audio-engine';
+import { clamp } from 'audio-engine';
 
 import { Aligner } from './aligner';
 import { positionAt, standingAt, type Clock } from './clock';
+import { Glide } from './glide';
 import { Lineup } from './lineup';
 import { contains, sideAt, type Listening, type Side } from './listening';
-import { handOverStepDb, matchedVolume, wholeTrackOffset, type LevelOffset } from './matchedLevel';
+import { matchedVolume, wholeTrackOffset, type LevelOffset } from './matchedLevel';
 import type { OpenSound } from './sound';
 import { END_ZONE_MS, holds, type SideSource, type Take } from './take';
 import type { Reading, Voice } from './voice';
@@ -27,7 +28,6 @@ const WATCH_CLOSELY_MS = 15;
 const CLOCK_TOLERANCE_MS = 6;
 /** A timer fires late and a change of volume takes a buffer to be heard, so Split acts this much early. */
 const SPLIT_LEAD_MS = 30;
-const GLIDE_STEP_DB = 0.2;
 
 const SIDE_NAMES: Record<Side, string> = { before: 'Before', after: 'After' };
 const REFUSED = 'The sound could not start. End any call, then press play.';
@@ -36,13 +36,12 @@ const REFUSED = 'The sound could not start. End any call, then press play.';
 export class ComparePlayer {
   private readonly lineup: Lineup;
   private readonly aligner: Aligner;
+  private readonly glide = new Glide();
   private listening: Listening = { mode: 'before', dividerMs: 0, loop: null };
   private state: PlayerState = { playing: false, problem: null };
   private clock = standingAt(0);
   private offsetOf: LevelOffset = wholeTrackOffset;
   private after: Take | null = null;
-  /** What is left of the gain that hides a step in level as a whole render takes over from an excerpt. */
-  private glideDb = 0;
   /** The furthest point since the last seek, so that a clock corrected backwards cannot recross the divider. */
   private reachedMs = 0;
   /** `null` while paused, and while playback waits for its side to load. */
@@ -192,17 +191,24 @@ export class ComparePlayer {
   /** Makes the right voice the heard one, and sets a timer for the next divider or end of the loop. */
   private mix(): void {
     clearTimeout(this.boundaryTimer);
-    const heard = this.lineup.current(this.wantedSide()) ?? this.heard;
     const compared = this.lineup.compared();
-    if (heard && heard !== this.heard) {
+    const matched = (take: Take): number =>
+      matchedVolume(
+        take,
+        compared.filter(({ side }) => side !== take.side),
+        this.offsetOf,
+      );
+    const wanted = this.lineup.current(this.wantedSide()) ?? this.heard;
+    const canWait = this.heard !== null && holds(this.heard.take, this.positionMs + 2 * WATCH_MS);
+    if (wanted && this.glide.handOver(this.heard?.take, wanted.take, matched, canWait) && wanted !== this.heard) {
       this.aligner.forget();
-      this.glideDb = this.heard ? -handOverStepDb(this.heard.take, heard.take, compared, this.offsetOf) : 0;
+      this.heard = wanted;
     }
-    this.heard = heard;
+    const { heard } = this;
     // Up before down: an overlap of a moment is not heard, and a gap is.
-    heard?.setVolume(Math.min(1, matchedVolume(heard.take, compared, this.offsetOf) * dbToGain(this.glideDb)));
+    heard?.setVolume(this.glide.volumeOf(heard.take, matched));
     for (const voice of this.lineup.voices) if (voice !== heard) voice.setVolume(0);
-    this.lineup.retireReplaced();
+    if (heard === wanted) this.lineup.retireReplaced();
     if (!this.isRunning()) return;
 
     const { mode, dividerMs, loop } = this.listening;
@@ -235,7 +241,7 @@ export class ComparePlayer {
     const lead = this.heard && readings.get(this.heard);
     // A seek between the first answer and the last has set a new clock, and outdates them.
     if (lead && clock === this.clock) this.follow(lead, readings);
-    this.glideDb -= clamp(this.glideDb, -GLIDE_STEP_DB, GLIDE_STEP_DB);
+    this.glide.advance();
     this.review();
     if (!this.heard) return;
     const unsettled = this.lineup.voices.some(

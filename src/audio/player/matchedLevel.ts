@@ -1,5 +1,5 @@
 // How loud each side plays, and what the indicator says of that.
-import { dbToGain, formatChange, formatLevel, gainToDb, passageLufs, type Series, type Span } from 'audio-engine';
+import { dbToGain, formatChange, formatLevel, passageLufs, type Series, type Span } from 'audio-engine';
 
 import type { Take } from './take';
 
@@ -47,14 +47,6 @@ export function matchedVolume(take: Take, among: Take[], offsetOf: LevelOffset):
   const takes = [take, ...among];
   const highestDb = takes.some(({ side }) => side === 'after') ? Infinity : 0;
   return dbToGain(Math.min(highestDb, ...takes.map(offsetOf)) - offsetOf(take));
-}
-
-/** How much louder the same sound would be heard from `to` than from `from`. */
-export function handOverStepDb(from: Take, to: Take, among: Take[], offsetOf: LevelOffset): number {
-  if (!from.master || from.master.id !== to.master?.id) return 0;
-  const others = among.filter(({ side }) => side !== to.side);
-  const volumeDb = (take: Take): number => gainToDb(matchedVolume(take, others, offsetOf));
-  return to.master.gainDb + volumeDb(to) - (from.master.gainDb + volumeDb(from));
 }
 
 /** One short line. It says "for listening", since a beginner takes a level that is turned down to be the export's. */
