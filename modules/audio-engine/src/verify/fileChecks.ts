@@ -28,7 +28,7 @@ export function bitRateKbps(file: SourceInfo): number | null {
 }
 
 /** "3:07.250". */
-function formatLength(info: SourceInfo): string {
+function exactLength(info: SourceInfo): string {
   const ms = Math.round(exactMs(info));
   return `${formatTime(ms)}.${String(ms % 1000).padStart(3, '0')}`;
 }
@@ -51,7 +51,7 @@ export function checkSource(_file: Measurement, { source: { notices } }: VerifyR
 }
 
 export function checkDuration({ source: file }: Measurement, { source }: VerifyRequest): CheckResult {
-  const values = { measured: formatLength(file), expected: `${formatLength(source)} ±${DURATION_TOLERANCE_MS} ms` };
+  const values = { measured: exactLength(file), expected: `${exactLength(source)} ±${DURATION_TOLERANCE_MS} ms` };
   const delta = durationDeltaMs(file, source);
   const size = Math.abs(delta);
   if (size <= DURATION_TOLERANCE_MS) return passed(values, 'It is as long as your recording.');
