@@ -1,6 +1,7 @@
 import { createMD5 } from 'hash-wasm';
 
 import { joinBytes } from '../formats/bytes';
+import { nextTask } from '../job';
 import { cancellation } from '../model/errors';
 import type { ByteSink, ByteSource } from '../ports';
 
@@ -33,6 +34,8 @@ export class HeldFile implements ByteSink, ByteSource {
       at += part.length;
     }
     this.size = Math.max(this.size, at);
+    // The disk's answers have to get in, or sending stalls.
+    await nextTask();
   }
 
   /** The file gets its name in `save`. */
@@ -59,7 +62,7 @@ export class HeldFile implements ByteSink, ByteSource {
   async md5(): Promise<string> {
     const hash = await createMD5();
     for (const part of this.parts(0, this.size)) {
-      await this.pace();
+      await nextTask();
       hash.update(part);
     }
     return hash.digest();
