@@ -100,5 +100,5 @@ test('a quiet dictation leaves the limiter only peaks', async (t) => {
   t.diagnostic(
     `at most ${limiterMaxDb.toFixed(1)} dB, and over 1 dB for ${(100 * limiterShare).toFixed(1)}% of the time`,
   );
-  assert.ok(limiterMaxDb < 6 && limiterShare < 0.08);
+  assert.ok(limiterMaxDb < 5 && limiterShare < 0.05);
 });

@@ -1,5 +1,6 @@
 import { PowerDetector } from './filter';
-import { clamp, powerToDb } from './level';
+import { bandPass } from './filterShape';
+import { clamp } from './level';
 import { lufsToPower } from './loudnessScale';
 import { CELL_FRAMES, CHUNK_CELLS, settled, type Lane, type Rack, type Stage } from './rack';
 import type { Content } from '../model/analysis';
@@ -12,6 +13,8 @@ export interface CompressorSettings {
   trackLufs: number;
   /** The loudness of the pauses in speech; `null` where they are silent. */
   pauseLufs: number | null;
+  /** What the limiter would take from the loudness of uncompressed speech. */
+  limitingLu: number;
 }
 
 /** A drum needs its attack let through; the start of a word would only be left for the limiter. */
@@ -24,9 +27,14 @@ const KNEE_DB = 8;
 const PAUSE_LU = { music: -30, overNoise: 14, lowest: -24, highest: -9, span: 7 };
 const LOUD_WORD_LU = 9;
 /** About what the limiter takes from loud words afterwards. */
-const LIMITING_DB = 3;
-/** `Math.exp` takes a fifth of the time of `dbToGain`, which counts once a cell. */
+const LIMITING_DB = 4;
+/** An open vowel has much of its power in this band. An S, or a hummed M, has little. */
+const VOWEL_BAND = { centreHz: 1300, widthOctaves: 1.65, openShare: 0.22, closedShare: 0.05 };
+/** A closed sound is turned down as far as a vowel of this level, and by what the limiter will take from those. */
+const USUAL_VOWEL_LU = 4;
+/** `Math.exp` and `Math.log` take a fraction of the time of `dbToGain` and `powerToDb`, which counts once a cell. */
 const NEPERS_PER_DB = Math.LN10 / 20;
+const NO_POWER = 1e-19;
 
 /** At full amount the threshold is 18 LU under the loudness, and the ratio 5 to 1. */
 function reductionDb(levelLu: number, amount: number): number {
@@ -48,20 +56,29 @@ function pauseOf({ amount, content, trackLufs, pauseLufs }: CompressorSettings):
 export class Compressor implements Stage {
   readonly delayChunks = 1;
   private readonly detector: PowerDetector;
+  private readonly vowels: PowerDetector | null;
   private readonly delayed: Lane[];
   /** For the delayed chunk, and then for the latest. */
   private readonly gains: Lane;
+  /** The least that is taken from each cell. */
+  private readonly floorsDb = new Float32Array(CHUNK_CELLS);
   private power = 0;
   private heldPower = 0;
   private takenDb: number;
   /** From 0 in sound to 1 in a pause. */
   private paused = 1;
+  private slowPower = 0;
+  private vowelPower = 0;
+  /** From 0 in an open vowel to 1 in a closed sound. */
+  private closed = 0;
 
   constructor(
     private readonly rack: Rack,
     private readonly settings: CompressorSettings,
   ) {
     this.detector = PowerDetector.loudness(rack);
+    this.vowels =
+      settings.content === 'speech' ? new PowerDetector(rack, [bandPass(VOWEL_BAND, rack.sampleRate)]) : null;
     this.delayed = rack.allocateLanes();
     this.gains = rack.allocate(2 * CHUNK_CELLS + 1).fill(1);
     this.takenDb = reductionDb(0, settings.amount);
@@ -71,12 +88,32 @@ export class Compressor implements Stage {
     const { rack, gains, delayed } = this;
     const cellsAhead = Math.round((TIMES_MS[this.settings.content].lookAhead * rack.sampleRate) / (1000 * CELL_FRAMES));
     gains.copyWithin(0, CHUNK_CELLS);
-    this.follow(this.detector.read(channels), gains.subarray(CHUNK_CELLS + 1));
+    const powers = this.detector.read(channels);
+    if (this.vowels) this.holdClosedSounds(powers, this.vowels.read(channels));
+    this.follow(powers, gains.subarray(CHUNK_CELLS + 1));
     channels.forEach((lane, channel) => {
       rack.mixRamped(delayed[channel], gains.subarray(cellsAhead), rack.scratch, 'replace');
       delayed[channel].set(lane);
       lane.set(rack.scratch);
     });
+  }
+
+  /** Open vowels are the loud sounds of speech. If only they were turned down, the voice would hiss and boom. */
+  private holdClosedSounds(powers: Lane, vowelPowers: Lane): void {
+    const { floorsDb, settings } = this;
+    const { openShare, closedShare } = VOWEL_BAND;
+    const step = this.rack.smoothingCoefficient(TIMES_MS.speech.hold);
+    const closedDb = reductionDb(USUAL_VOWEL_LU, settings.amount) + (1 - settings.amount) * settings.limitingLu;
+    let { slowPower, vowelPower, closed } = this;
+    for (let cell = 0; cell < floorsDb.length; cell++) {
+      slowPower += step * (powers[cell] + NO_POWER - slowPower);
+      vowelPower += step * (vowelPowers[cell] + NO_POWER - vowelPower);
+      closed += step * (clamp((openShare - vowelPower / slowPower) / (openShare - closedShare), 0, 1) - closed);
+      floorsDb[cell] = closed * closedDb;
+    }
+    this.slowPower = slowPower;
+    this.vowelPower = vowelPower;
+    this.closed = settled(closed);
   }
 
   private follow(powers: Lane, gains: Lane): void {
@@ -91,12 +128,13 @@ export class Compressor implements Stage {
     for (let cell = 0; cell < CHUNK_CELLS; cell++) {
       power += window * (powers[cell] - power);
       heldPower = Math.max(power, (1 - decay) * heldPower);
-      const levelLu = powerToDb(heldPower / trackPower);
+      const levelLu = Math.log(heldPower / trackPower) / (2 * NEPERS_PER_DB);
       const wantedDb = reductionDb(levelLu, amount);
       takenDb += (wantedDb > takenDb ? attack : release) * (wantedDb - takenDb);
       const depth = clamp((pause.underLu - levelLu) / PAUSE_LU.span, 0, 1);
       paused += (depth > paused ? enter : leave) * (depth - paused);
-      gains[cell] = Math.exp((makeupDb - takenDb - paused * Math.max(0, pause.takenDb - takenDb)) * NEPERS_PER_DB);
+      const soundDb = Math.max(takenDb, this.floorsDb[cell]);
+      gains[cell] = Math.exp((makeupDb - soundDb - paused * Math.max(0, pause.takenDb - soundDb)) * NEPERS_PER_DB);
     }
     this.power = settled(power);
     this.heldPower = settled(heldPower);

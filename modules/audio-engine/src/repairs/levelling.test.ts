@@ -45,13 +45,18 @@ test("the host's one word inside the guest's turn is not raised with the guest",
   assertNear(during(output, 16, 16.4), during(output, 0, 0.4), 3);
 });
 
-test('Compression closes the gap between phrases by its amount, and at 0 changes nothing', async () => {
+test('Compression closes the gap between phrases, most of it early on, and at 0 changes nothing', async () => {
   const input = concat([voice, scaled(voice.subarray(0, 3 * RATE), 2), voice]);
-  for (const amount of [0, 0.5, 1]) {
+  for (const [amount, gapDb] of [
+    [0, 6],
+    [0.1, 3.6],
+    [0.5, 1.2],
+    [1, 0],
+  ]) {
     const {
       output: [output],
     } = await repairedBy(ridden, 'speech', [input], amount);
-    assertNear(during(output, 9, 10) - during(output, 2, 3), 6 * (1 - amount), 0.3);
+    assertNear(during(output, 9, 10) - during(output, 2, 3), gapDb, 0.3);
     if (amount === 0) assert.deepEqual(output, input);
   }
 });

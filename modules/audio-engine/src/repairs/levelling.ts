@@ -11,7 +11,11 @@ const MOVE_MS = 150;
 /** Soft consonants lie just outside a phrase. */
 const GUARD_MS = 100;
 const MOST_RIDE_DB = 9;
-const MOST_CREST_DB = 2;
+/** More than the loss, since a voice that goes in louder loses more again. */
+const MADE_UP = 1.3;
+const MOST_LIMITING_LU = 2;
+/** With this much room between loudness and ceiling, the limiter takes all that analysis foresaw, or nothing. */
+const HEADROOM_DB = { limited: 15, free: 21 };
 /** A shorter phrase is raised less, since it may be an aside or a breath. */
 const WHOLE_PHRASE_MS = 1000;
 
@@ -93,14 +97,22 @@ export const levelled: Repair = (input, { profile: { analysis, detail } }) =>
     ({ voiceLufs }) => (analysis.integratedLufs ?? voiceLufs) - voiceLufs,
   );
 
-/** The slow part of Compression, on speech: each phrase goes that share of the way to the usual loudness. */
-export const ridden: Repair = (input, { profile: { analysis, detail, issues }, controls: { compAmount }, repairs }) => {
+/** Riding leaves a voice's tone alone, as compressing its syllables does not. So most of it comes early on the slider. */
+function rideShare(compAmount: number): number {
+  return Math.min(4 * compAmount, 0.6 + 0.4 * compAmount);
+}
+
+/** The slow part of Compression, on speech: each phrase goes a share of the way to the usual loudness. */
+export const ridden: Repair = (input, { profile: { analysis, detail, issues }, controls, repairs }) => {
   const isLevelled = repairs.includes('levelling') && issues.some(({ repair }) => repair === 'levelling');
-  return withPhraseGains(input, `ride ${compAmount}`, compAmount > 0 ? detail.traits.phrases : [], (phrase) => {
-    // The compressor and the limiter take more from the peakier of two voices, so it goes in louder.
-    const voiceLufs = phrase.voiceLufs + clamp(phrase.voiceCrestDb, -MOST_CREST_DB, MOST_CREST_DB);
-    const usualLufs = isLevelled ? voiceLufs : (analysis.integratedLufs ?? phrase.lufs);
+  const share = rideShare(controls.compAmount);
+  // The compressor and the limiter take more from the peakier of two voices, so it goes in louder.
+  const { limited, free } = HEADROOM_DB;
+  const loss = isLevelled ? clamp((free - controls.ceilingDbtp + controls.targetLufs) / (free - limited), 0, 1) : 0;
+  return withPhraseGains(input, `ride ${share} ${loss}`, share + loss > 0 ? detail.traits.phrases : [], (phrase) => {
+    const usualLufs = isLevelled ? phrase.voiceLufs : (analysis.integratedLufs ?? phrase.lufs);
     const mostDb = MOST_RIDE_DB * Math.min(1, lengthOf(phrase) / WHOLE_PHRASE_MS) ** 2;
-    return compAmount * clamp(usualLufs - phrase.lufs, -MOST_RIDE_DB, mostDb);
+    const lostLu = clamp(MADE_UP * phrase.voiceLimitingLu, -MOST_LIMITING_LU, MOST_LIMITING_LU);
+    return share * clamp(usualLufs - phrase.lufs, -MOST_RIDE_DB, mostDb) + loss * lostLu;
   });
 };

@@ -57,7 +57,7 @@ export function standInReport(source: SourceInfo, content: Content, analysis: An
         clipLevels: [],
         phrases: [],
         phraseSpreadLu: 0,
-        wordPeakDb: 0,
+        limitingLu: 0,
         pauseLufs: null,
         pops: [],
         clicks: [],

@@ -68,8 +68,14 @@ for (const [control, value, fault, reason] of FAULTS) {
 
 test('uneven level is evened out in speech, and kept in music', () => {
   const traits = { phraseSpreadLu: 10 };
-  assert.ok(planFor({ content: 'speech', traits }).controls.compAmount >= 0.75);
+  assert.equal(planFor({ content: 'speech', traits }).controls.compAmount, 0.22);
   assert.equal(planFor({ content: 'music', traits }).controls.compAmount, 0);
+});
+
+test('a steady voice is compressed only as far as its peaks and the noise of its pauses need', () => {
+  const amountFor = (limitingLu, pauseLufs) =>
+    planFor({ content: 'speech', traits: { phraseSpreadLu: 3, limitingLu, pauseLufs } }).controls.compAmount;
+  assert.deepEqual([amountFor(0, -45), amountFor(0.8, -75), amountFor(0.8, -45), amountFor(2, -75)], [0, 0, 0.05, 1]);
 });
 
 test('silence changes nothing', () => {
@@ -93,7 +99,7 @@ test('any readings give values that the controls can hold, and whole sentences',
       rumbleDb: fc.option(between(-40, 0)),
       lowestContentHz: between(20, 2000),
       phraseSpreadLu: between(0, 40),
-      wordPeakDb: between(0, 40),
+      limitingLu: between(0, 40),
       sideToMidDb: fc.option(between(-60, 60)),
       bassOutOfPhaseHz: between(0, 400),
     }),

@@ -45,7 +45,9 @@ const UNASKED: Record<ControlId, (profile: TrackProfile) => Decision> = {
       return { leave: 'The loud and quiet parts belong to the music, so they were kept' };
     const isLevelled = repairsFor(profile).includes('levelling');
     return (
-      speechCompression(profile) ?? { leave: isLevelled ? 'Each voice is even in itself' : 'The voice is already even' }
+      speechCompression(profile, isLevelled) ?? {
+        leave: isLevelled ? 'Each voice is even in itself' : 'The voice is already even',
+      }
     );
   },
 

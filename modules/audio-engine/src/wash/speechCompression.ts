@@ -1,31 +1,34 @@
-import { STANDARD_LUFS } from './findings';
-import { clamp } from '../dsp/level';
 import type { Tuning } from '../faults/rule';
 import type { TrackProfile } from '../model/analysis';
-import { PRESETS } from '../model/presets';
 import { formatLevel } from '../model/wording';
 
-/** Phrases this far apart are a speaker's own emphasis. */
-const EVEN_PHRASES_LU = 4.5;
-/** The limiter takes this much from words unheard. Over audible noise, any limiting brings the noise nearer. */
-const HARMLESS_LIMITING_DB = { silentPauses: 4, audiblePauses: 0 };
+/** Phrases up to this far apart are a speaker's own emphasis. A little Compression already rides them a long way. */
+const PHRASES = { evenLu: 4.5, from: 0.11, perLu: 0.02 };
+/** From the first, limiting brings audible noise nearer. From the second, it takes more than peaks. */
+const LIMITING = { heardLu: 0.005, harmlessLu: 0.85, perLu: 0.9 };
+/** It holds the pauses down, and leaves the voice as it is. */
+const SLIGHT = 0.05;
 const SILENT_PAUSE_LU = 45;
-const AMOUNT = { perDb: 0.14, least: 0.15, most: 0.9 };
 
 /** How much Compression Auto Wash gives speech; `null` where it needs none. */
-export function speechCompression({ analysis, detail }: TrackProfile): Tuning | null {
-  const { phraseSpreadLu, wordPeakDb, pauseLufs } = detail.traits;
-  const limitingDb = STANDARD_LUFS.speech + wordPeakDb - PRESETS.auto.base.ceilingDbtp;
-  const arePausesSilent = pauseLufs === null || (analysis.integratedLufs ?? 0) - pauseLufs > SILENT_PAUSE_LU;
-  const isPeaky = limitingDb > HARMLESS_LIMITING_DB[arePausesSilent ? 'silentPauses' : 'audiblePauses'];
-  const unevenDb = phraseSpreadLu - EVEN_PHRASES_LU;
-  if (!isPeaky && unevenDb <= 0) return null;
-  const cause =
-    isPeaky && limitingDb > unevenDb
-      ? `the loudest words would have run ${formatLevel(Math.ceil(limitingDb), 'dB', 0)} into the limiter`
-      : `loud and soft phrases were ${formatLevel(phraseSpreadLu, 'dB', 0)} apart`;
+export function speechCompression({ analysis, detail }: TrackProfile, isLevelled: boolean): Tuning | null {
+  const { phraseSpreadLu, limitingLu, pauseLufs } = detail.traits;
+  const unevenLu = phraseSpreadLu - PHRASES.evenLu;
+  const forPhrases = unevenLu > 0 ? PHRASES.from + PHRASES.perLu * unevenLu : 0;
+  // Of two voices the limiter takes more from one, so there none of it is harmless.
+  const forPeaks = LIMITING.perLu * (limitingLu - (isLevelled ? 0 : LIMITING.harmlessLu));
+  if (Math.max(forPeaks, forPhrases) > SLIGHT) {
+    const cause =
+      forPeaks > forPhrases
+        ? `its loudest words would have run into the limiter, at a cost of ${formatLevel(limitingLu, 'dB')}`
+        : `loud and soft phrases were ${formatLevel(phraseSpreadLu, 'dB', 0)} apart`;
+    return { wanted: Math.min(1, Math.max(forPeaks, forPhrases)), because: () => `Evened out the voice: ${cause}` };
+  }
+  const arePausesSilent =
+    pauseLufs === null || (analysis.integratedLufs ?? 0) - pauseLufs > SILENT_PAUSE_LU + limitingLu;
+  if (arePausesSilent || limitingLu < LIMITING.heardLu) return null;
   return {
-    wanted: clamp(AMOUNT.perDb * Math.max(limitingDb, 2 * unevenDb), AMOUNT.least, AMOUNT.most),
-    because: () => `Evened out the voice: ${cause}`,
+    wanted: SLIGHT,
+    because: () => 'Held the pauses down: the voice is even, but limiting its peaks would have brought the room nearer',
   };
 }

@@ -19,8 +19,17 @@ const lowCut: StageMaker = (rack, profile, { lowCutHz }) => {
   return isOffset ? new LowCut(rack, [gentleHighPass(OFFSET_FILTER_HZ, rack.sampleRate)], true) : null;
 };
 
-const compressor: StageMaker = (rack, { content, detail }, { compAmount: amount }, trackLufs) =>
-  amount > 0 ? new Compressor(rack, { amount, content, trackLufs, pauseLufs: detail.traits.pauseLufs }) : null;
+const compressor: StageMaker = (
+  rack,
+  {
+    content,
+    detail: {
+      traits: { pauseLufs, limitingLu },
+    },
+  },
+  { compAmount: amount },
+  trackLufs,
+) => (amount > 0 ? new Compressor(rack, { amount, content, trackLufs, pauseLufs, limitingLu }) : null);
 
 const stereoImage: StageMaker = (rack, _profile, { stereoWidth, monoBassHz }) =>
   rack.channels === 2 && (stereoWidth !== 1 || monoBassHz > 0) ? new StereoImage(rack, stereoWidth, monoBassHz) : null;

@@ -10,8 +10,8 @@ const phrase = spanSchema.extend({
   lufs: z.number(),
   /** The loudness of the whole turn that it is part of. */
   voiceLufs: z.number(),
-  /** How much further that turn's peaks stand over its loudness than is usual in the track. */
-  voiceCrestDb: z.number(),
+  /** How much more than the track's `limitingLu` that turn would lose. */
+  voiceLimitingLu: z.number(),
 });
 export type Phrase = z.infer<typeof phrase>;
 
@@ -21,8 +21,8 @@ export const voiceTraits = z.object({
   phrases: z.array(phrase),
   /** From the soft phrases to the loud, once any quiet voice is levelled. */
   phraseSpreadLu: z.number(),
-  /** How far the peaks of the loudest words then stand over the loudness. */
-  wordPeakDb: z.number(),
+  /** The loudness that a limiter would then take, to hold the peaks 15 dB over it as a spoken master does. */
+  limitingLu: z.number(),
   /** The loudness of the pauses in speech; `null` for music, and where they are silent. */
   pauseLufs: z.number().nullable(),
   pops: z.array(spanSchema),

@@ -19,7 +19,7 @@ type VoiceReading = VoiceTraits & { detections: Detection[] };
 const NO_VOICE: VoiceReading = {
   phrases: [],
   phraseSpreadLu: 0,
-  wordPeakDb: 0,
+  limitingLu: 0,
   pauseLufs: null,
   pops: [],
   clicks: [],

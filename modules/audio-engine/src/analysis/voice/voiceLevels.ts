@@ -21,12 +21,11 @@ const SECOND_VOICE = [
 const EXCHANGE_SHARE = 0.2;
 const MERGE_GAP_MS = 3000;
 const MOST_PASSAGES = 16;
-/** The share of the steps of speech that are not its loudest words. */
-const WORD_PEAK_RANK = 0.98;
-const CREST_RANK = 0.8;
+/** From -16 LUFS to -1 dBTP. */
+const HEADROOM_DB = 15;
 const PAUSE_RANK = 0.07;
 
-type LevelTraits = Pick<VoiceTraits, 'phrases' | 'phraseSpreadLu' | 'wordPeakDb' | 'pauseLufs'>;
+type LevelTraits = Pick<VoiceTraits, 'phrases' | 'phraseSpreadLu' | 'limitingLu' | 'pauseLufs'>;
 
 const stepsIn = ({ start, end }: Stretch): number => end - start;
 const stepMsOf = ({ loudness, source }: HeardWithNoise): number => (1000 * loudness.stepFrames) / source.sampleRate;
@@ -102,25 +101,35 @@ export function readVoiceLevels(
   const divide = dividingLufs(turns);
   const isPop = new Uint8Array(powers.length);
   for (const { startMs, endMs } of pops) isPop.fill(1, startMs / stepMs, endMs / stepMs + 1);
-  const crestsOf = ({ phrases, lufs }: Turn): number[] =>
-    byStep(phrases, (_, step) => (isPop[step] ? 0 : peakDbAt(step, powers[step], heard) - lufs));
-  const crests = turns.map(crestsOf);
-  const usualCrestDb = percentile(crests.flat(), CREST_RANK);
-  const phrases = turns.flatMap((turn, at) => {
-    const voice = {
-      voiceLufs: turn.lufs,
-      voiceCrestDb: Math.floor(10 * (percentile(crests[at], CREST_RANK) - usualCrestDb)) / 10,
-    };
-    return turn.phrases.map(({ start, end, lufs }) => ({ ...inMs(start, end), lufs, ...voice }));
-  });
   /** How far a turn will lie over the track's loudness. */
   const offsetLu = ({ lufs }: Turn): number => (divide === null ? lufs - trackLufs : 0);
+  const energies = turns.map((turn) => {
+    const gainDb = offsetLu(turn) - turn.lufs;
+    const energyOf = (keptAt: (step: number) => number): number =>
+      dbToPower(gainDb) * sum(byStep(turn.phrases, (_, step) => powers[step] * keptAt(step)));
+    const roomAt = (step: number): number => HEADROOM_DB - gainDb - peakDbAt(step, powers[step], heard);
+    return {
+      whole: energyOf(() => 1),
+      limited: energyOf((step) => (isPop[step] ? 1 : Math.min(1, dbToPower(roomAt(step))))),
+    };
+  });
+  const limitingLuOf = (some: typeof energies): number =>
+    powerToDb(sum(some.map(({ whole }) => whole)) / sum(some.map(({ limited }) => limited))) || 0;
+  const limitingLu = limitingLuOf(energies);
+  const phrases = turns.flatMap((turn, at) => {
+    const voiceLimitingLu = Math.round(100 * (limitingLuOf([energies[at]]) - limitingLu)) / 100 || 0;
+    return turn.phrases.map(({ start, end, lufs }) => ({
+      ...inMs(start, end),
+      lufs,
+      voiceLufs: turn.lufs,
+      voiceLimitingLu,
+    }));
+  });
   const phraseLevels = turns.flatMap((turn) => byStep(turn.phrases, ({ lufs }) => lufs - turn.lufs + offsetLu(turn)));
-  const peaks = turns.flatMap((turn, at) => crests[at].map((crestDb) => crestDb + offsetLu(turn)));
   return {
     phrases,
     phraseSpreadLu: percentile(phraseLevels, 0.9) - percentile(phraseLevels, 0.1),
-    wordPeakDb: percentile(peaks, WORD_PEAK_RANK),
+    limitingLu,
     pauseLufs: powerToLufs(percentile(powers, PAUSE_RANK)),
     detections: divide === null ? [] : quietVoices(divide, phrases, powers, stepMs),
   };
