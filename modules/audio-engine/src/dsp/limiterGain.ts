@@ -1,5 +1,5 @@
-import * as binary from '../../generated/kernels/limiterGain';
 import { kernelFactory } from './kernel';
+import * as binary from '../../generated/kernels/limiterGain';
 
 /** Peaks that follow each other within this are one sound, down to a 20 Hz wave or beat, and the gain holds across. */
 const BRIDGE_MS = 50;
