@@ -1,15 +1,16 @@
 import type { AacConfig } from './aacConfig';
 import type { AacDecoding, PageDecoding } from './aacDecoding';
-import { pageAac } from './pageAac';
+import { countingPackets, decodeInRuns, type RunDecoder } from './aacRuns';
+import { adtsHeader } from './adts';
 import { webCodecsAac, webCodecsConfig } from './webCodecsAac';
-import { drain } from '../../drain';
+import { joinBytes } from '../bytes';
 
 async function worksWithWebCodecs(config: AacConfig): Promise<boolean> {
   if (typeof AudioDecoder === 'undefined') return false;
   if (!(await AudioDecoder.isConfigSupported(webCodecsConfig(config))).supported) return false;
   // WebKit says yes to every kind of AAC, and then fails on HE-AAC.
   if (!config.hasSbr) return true;
-  return drain(webCodecsAac(config, [config.firstPackets])).then(
+  return webCodecsAac(config, config.firstPackets).then(
     () => true,
     () => false,
   );
@@ -17,9 +18,20 @@ async function worksWithWebCodecs(config: AacConfig): Promise<boolean> {
 
 /** The system's own AAC decoder, for a worker: WebCodecs, or the page's where that is missing (iOS before 26). */
 export function systemAac(decodeOnPage: PageDecoding): AacDecoding {
-  const choices = new WeakMap<AacConfig, boolean>();
+  const chosen = new WeakMap<AacConfig, Promise<RunDecoder>>();
+  async function choose(config: AacConfig): Promise<RunDecoder> {
+    const asFile: RunDecoder = (packets) =>
+      decodeOnPage(
+        joinBytes(packets.flatMap((packet) => [adtsHeader(config, packet.length), packet])),
+        config.sampleRate,
+      );
+    return countingPackets(
+      (await worksWithWebCodecs(config)) ? (packets) => webCodecsAac(config, packets) : asFile,
+      config,
+    );
+  }
   return async function* (config, batches) {
-    if (!choices.has(config)) choices.set(config, await worksWithWebCodecs(config));
-    yield* choices.get(config) ? webCodecsAac(config, batches) : pageAac(decodeOnPage, config, batches);
+    if (!chosen.has(config)) chosen.set(config, choose(config));
+    yield* decodeInRuns(await chosen.get(config)!, config, batches);
   };
 }

@@ -12,50 +12,29 @@ function gather(outputs: AudioData[], { sampleRate, channels }: AacConfig): Bloc
   const frames = outputs.reduce((sum, output) => sum + output.numberOfFrames, 0);
   const block = Array.from({ length: channels }, () => new Float32Array(frames));
   let at = 0;
-  try {
-    for (const output of outputs) {
-      if (output.sampleRate !== sampleRate) throw new Error('The AAC stream is not at the rate that it states.');
-      block.forEach((samples, channel) => {
-        const planeIndex = Math.min(channel, output.numberOfChannels - 1);
-        output.copyTo(samples.subarray(at), { planeIndex, format: 'f32-planar' });
-      });
-      at += output.numberOfFrames;
-    }
-  } finally {
-    outputs.forEach((output) => output.close());
+  for (const output of outputs) {
+    if (output.sampleRate !== sampleRate) throw new Error('The AAC stream is not at the rate that it states.');
+    block.forEach((samples, channel) => {
+      const planeIndex = Math.min(channel, output.numberOfChannels - 1);
+      output.copyTo(samples.subarray(at), { planeIndex, format: 'f32-planar' });
+    });
+    at += output.numberOfFrames;
   }
   return block;
 }
 
-export async function* webCodecsAac(
-  config: AacConfig,
-  batches: AsyncIterable<Uint8Array[]> | Uint8Array[][],
-): AsyncIterable<Block> {
+export async function webCodecsAac(config: AacConfig, packets: Uint8Array[]): Promise<Block> {
   const outputs: AudioData[] = [];
-  let failure: Error | undefined;
-  let wake = (): void => {};
-  const decoder = new AudioDecoder({
-    output: (output) => outputs.push(output),
-    error: (error) => {
-      failure = error;
-      wake();
-    },
-  });
-  decoder.ondequeue = () => wake();
+  // An error also rejects the flush.
+  const decoder = new AudioDecoder({ output: (output) => outputs.push(output), error: () => {} });
   try {
     decoder.configure(webCodecsConfig(config));
-    let sent = 0;
-    for await (const batch of batches) {
-      if (failure) throw failure;
-      for (const data of batch) {
-        const timestamp = Math.round((1e6 * sent++ * config.packetFrames) / config.sampleRate);
-        decoder.decode(new EncodedAudioChunk({ type: 'key', timestamp, data }));
-      }
-      while (decoder.decodeQueueSize > QUEUED_PACKETS && !failure) await new Promise<void>((resume) => (wake = resume));
-      if (outputs.length > 0) yield gather(outputs.splice(0), config);
-    }
+    packets.forEach((data, at) => {
+      const timestamp = Math.round((1e6 * at * config.packetFrames) / config.sampleRate);
+      decoder.decode(new EncodedAudioChunk({ type: 'key', timestamp, data }));
+    });
     await decoder.flush();
-    if (outputs.length > 0) yield gather(outputs.splice(0), config);
+    return gather(outputs, config);
   } finally {
     outputs.forEach((output) => output.close());
     if (decoder.state !== 'closed') decoder.close();
