@@ -150,7 +150,6 @@ export function suppress(inertia: f32, least: f32, kept: f32): void {
     }
     const out = outLeft + channel * HALF;
     memory.copy(out, out + bytes, bytes);
-    memory.fill(out + bytes, 0, bytes);
-    addFrame(out);
+    addFrame(out, out + bytes);
   }
 }

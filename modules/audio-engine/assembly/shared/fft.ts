@@ -63,9 +63,13 @@ function radix4Pass(from: usize, to: usize, stride: usize): void {
       const oddGapIm = f32x4.sub(v128.load(b, HALF), v128.load(d, HALF));
       v128.store(out, f32x4.add(evenRe, oddRe));
       v128.store(out, f32x4.add(evenIm, oddIm), HALF);
-      storeTurned(out + 2 * stride, f32x4.sub(evenRe, oddRe), f32x4.sub(evenIm, oddIm), cos2, sin2);
-      storeTurned(out + stride, f32x4.add(evenGapRe, oddGapIm), f32x4.sub(evenGapIm, oddGapRe), cos1, sin1);
-      storeTurned(out + 3 * stride, f32x4.sub(evenGapRe, oddGapIm), f32x4.add(evenGapIm, oddGapRe), cos3, sin3);
+      inline.always(storeTurned(out + 2 * stride, f32x4.sub(evenRe, oddRe), f32x4.sub(evenIm, oddIm), cos2, sin2));
+      inline.always(
+        storeTurned(out + stride, f32x4.add(evenGapRe, oddGapIm), f32x4.sub(evenGapIm, oddGapRe), cos1, sin1),
+      );
+      inline.always(
+        storeTurned(out + 3 * stride, f32x4.sub(evenGapRe, oddGapIm), f32x4.add(evenGapIm, oddGapRe), cos3, sin3),
+      );
     }
   }
 }

@@ -34,16 +34,15 @@ export function transformFrame(samples: usize): usize {
   return fft(swappedBins, scratch);
 }
 
-/** Adds the frame that has `swappedBins` to the two hops at `samples`. */
-export function addFrame(samples: usize): void {
+/** Adds the first half of the frame that has `swappedBins` to the hop at `open`, and begins the next at `next`. */
+export function addFrame(open: usize, next: usize): void {
   const bytes = hopBytes;
   const wave = fft(swappedBins, scratch);
   for (let at: usize = 0; at < bytes; at += 16) {
     const im = v128.load(wave + at);
     const re = v128.load(wave + at, HALF);
     const first = f32x4.sub(f32x4.mul(im, v128.load(weights + at, HALF)), f32x4.mul(re, v128.load(weights + at)));
-    const to = samples + at;
-    v128.store(to, f32x4.add(v128.load(to), first));
-    v128.store(to + bytes, f32x4.add(v128.load(to + bytes), f32x4.sub(im, first)));
+    v128.store(open + at, f32x4.add(v128.load(open + at), first));
+    v128.store(next + at, f32x4.sub(im, first));
   }
 }

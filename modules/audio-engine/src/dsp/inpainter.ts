@@ -14,8 +14,6 @@ const createKernel = kernelFactory<
 >(binary);
 
 const LEAST_HOP = 64;
-/** Twice as many gain 1 dB on a solo instrument, and nothing on a mix or a voice. */
-const ROUNDS = 30;
 /** Against the level of the sound. */
 const THRESHOLD = { first: 0.05, last: 0.0003 };
 
@@ -37,8 +35,12 @@ export class Inpainter {
   private readonly kernel = createKernel();
   private readonly hop: number;
 
-  /** The sound is taken to be steady for about `frameMs`. */
-  constructor(sampleRate: number, frameMs: number) {
+  /** The sound is taken to be steady for about `frameMs`. The time taken goes with `rounds`. */
+  constructor(
+    sampleRate: number,
+    frameMs: number,
+    private readonly rounds = 30,
+  ) {
     const { CAPACITY, MAX_HOP, MAX_HOPS } = this.kernel;
     this.hop = clamp(2 ** Math.round(Math.log2((sampleRate * frameMs) / 2000)), LEAST_HOP, MAX_HOP.value);
     this.windowFrames = Math.min(CAPACITY.value, MAX_HOPS.value * this.hop);
@@ -61,7 +63,13 @@ export class Inpainter {
       lows[channel].fill(lowest, start, end);
       highs[channel].fill(highest, start, end);
     }
-    kernel.inpaint(window.length, window[0].length / this.hop, ROUNDS, level * THRESHOLD.first, level * THRESHOLD.last);
+    kernel.inpaint(
+      window.length,
+      window[0].length / this.hop,
+      this.rounds,
+      level * THRESHOLD.first,
+      level * THRESHOLD.last,
+    );
     return samples;
   }
 }

@@ -11,6 +11,8 @@ import { highestOf } from '../model/span';
 import type { Block } from '../ports';
 
 const FRAME_MS: Record<Content, number> = { music: 90, speech: 45 };
+/** More gain a solo instrument under 1 dB, and a mix nothing. Speech clips in fewer places, so it can afford them. */
+const ROUNDS: Record<Content, number> = { music: 23, speech: 27 };
 /** A rippled top stays one top through a dip to this share of its level. */
 const RIPPLE_DIP = 0.92;
 /** Where less than this share of a window's power was cut off, a curve over each top will do, and is nearly free. */
@@ -67,12 +69,16 @@ function curveOver(window: Block, { channel, start, end, lowest, highest }: Gap)
   });
 }
 
+function isSlight(window: Block, tops: Gap[]): boolean {
+  let allowed = SLIGHT_SHARE * sum(window.map((samples) => dot(samples, samples)));
+  return tops.every((top) => {
+    curveOver(window, top).forEach((sample, at) => (allowed -= (sample - window[top.channel][top.start + at]) ** 2));
+    return allowed > 0;
+  });
+}
+
 function rebuilt(window: Block, tops: Gap[], inpainter: Inpainter): Float32Array[] {
-  const curves = tops.map((top) => curveOver(window, top));
-  const cutOff = tops.map(({ channel, start }, top) =>
-    curves[top].reduce((total, sample, at) => total + (sample - window[channel][start + at]) ** 2, 0),
-  );
-  if (sum(cutOff) < SLIGHT_SHARE * sum(window.map((samples) => dot(samples, samples)))) return curves;
+  if (isSlight(window, tops)) return tops.map((top) => curveOver(window, top));
   const filled = inpainter.fill(
     window,
     tops,
@@ -108,7 +114,7 @@ export const declipped: Repair = (input, { profile: { content, detail } }) => {
   const { sampleRate } = input.info;
   const { clipLevels } = detail.traits;
   const key = `clipping ${content} ${JSON.stringify(clipLevels)}`;
-  const inpainter = new Inpainter(sampleRate, FRAME_MS[content]);
+  const inpainter = new Inpainter(sampleRate, FRAME_MS[content], ROUNDS[content]);
   const { windowFrames, marginFrames: margin } = inpainter;
   const frames = windowFrames - 2 * margin;
   const kept = keptPatches(`${input.key} ${key}`);
