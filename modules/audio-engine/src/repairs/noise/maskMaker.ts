@@ -2,13 +2,13 @@
 // where the speech is. That is small enough to keep, and is later applied to the source itself.
 import { hasten } from './hasten';
 import { RNNOISE_RATE, type Rnnoise } from './rnnoise';
-import { BANDS, CENTRES_HZ, FULL_GAIN, HOPS_PER_FRAME, SpectralFilter } from './spectralFilter';
+import { BANDS, CENTRES_HZ, FULL_GAIN, SpectralFilter } from './spectralFilter';
 import { TONE_GRID } from '../../analysis/bandGrid';
 import { clamp, dbToGain, dbToPower, powerToDb } from '../../dsp/level';
 import { resampledLength } from '../../dsp/resampledLength';
 import { Resampler } from '../../dsp/resampler';
 import { designFilter } from '../../dsp/resamplerFilter';
-import { dot, mean, percentile, sum } from '../../dsp/statistics';
+import { dot, percentile, sum } from '../../dsp/statistics';
 import type { Block } from '../../ports';
 
 /** The network hears every track at one loudness. */
@@ -18,6 +18,8 @@ const NETWORK_SPEED = 2;
 const FULL_SCALE = 32_768;
 /** A band's quietest frames show its noise. */
 const QUIET_SHARE = 0.15;
+/** A frame is judged with these neighbours, or the noise's own dips would be chosen. */
+const QUIET_REACH_HOPS = 3;
 /** In unbroken speech they show the voice too, so they may stand only this far over the noise that analysis heard. */
 const OVER_ANALYSIS = dbToPower(6);
 /** A frame this far under that noise is silence, and shows nothing. */
@@ -32,7 +34,7 @@ const PAUSE_DB = -14;
 /** The share of the network's cut, in dB, that is made. Its whole cut would thin a word. */
 const NETWORK_SAY = { word: 0.5, pause: 1 };
 /** A word is held, and then faded, for this many hops on either side. */
-const WORD_HOPS = { hold: 2, fade: 1 };
+const WORD_HOPS = { hold: 4, fade: 2 };
 
 export interface MaskSetup {
   sampleRate: number;
@@ -114,17 +116,18 @@ export class MaskMaker {
     const noise = this.noiseIn(samples, powers);
     const bandNoise = powers.map((_, band) => sum(noise.subarray(filter.edges[band], filter.edges[band + 1])));
     const shares = this.speechShares(samples, starts);
-    shares.forEach((band, at) =>
-      band.forEach((share, frame) => {
-        band[frame] = Math.max(share, 1 - (BELIEVED_OVER_NOISE * bandNoise[at]) / powers[at][frame]);
-      }),
-    );
+    const voiced = bandNoise.slice(0, SPEECH_BANDS).filter((power) => power > 0).length;
+    const overNoise = new Float32Array(starts.length);
+    for (let band = 0; band < BANDS; band++) {
+      const [share, power, floor] = [shares[band], powers[band], bandNoise[band]];
+      for (let frame = 0; frame < share.length; frame++) {
+        share[frame] = Math.max(share[frame], 1 - (BELIEVED_OVER_NOISE * floor) / power[frame]);
+        if (band < voiced) overNoise[frame] += (share[frame] * power[frame]) / (voiced * floor);
+      }
+    }
 
-    const voiced = bandNoise.slice(0, SPEECH_BANDS).filter((power) => power > 0);
-    const speaking = Float32Array.from(starts, (_, frame) => {
-      const speechDb = powerToDb(
-        mean(voiced.map((power, band) => (shares[band][frame] * powers[band][frame]) / power)),
-      );
+    const speaking = overNoise.map((ratio) => {
+      const speechDb = powerToDb(ratio);
       return clamp((speechDb - SPEAKING_DB.from) / (SPEAKING_DB.to - SPEAKING_DB.from), 0, 1);
     });
     const held = speaking.map((_, at) =>
@@ -135,7 +138,7 @@ export class MaskMaker {
       const gain = FULL_GAIN * dbToGain(PAUSE_DB * (1 - degree));
       const exponent = (NETWORK_SAY.word * degree + NETWORK_SAY.pause * (1 - degree)) / 2;
       for (let band = 0; band < BANDS; band++)
-        gains[frame * BANDS + band] = Math.round(gain * shares[band][frame] ** exponent);
+        gains[frame * BANDS + band] = Math.round(gain * Math.exp(exponent * Math.log(shares[band][frame])));
     });
     return { noise, gains };
   }
@@ -145,17 +148,23 @@ export class MaskMaker {
     const { filter, expectedNoise } = this;
     const { edges } = filter;
     const silence = SILENT * sum(expectedNoise);
-    const isSilent = powers[0].map((_, frame) => Number(sum(powers.map((band) => band[frame])) < silence));
-    const levels = powers.map((band) =>
-      smoothed(
-        band.map((power, frame) => (isSilent[frame] ? Infinity : power)),
-        HOPS_PER_FRAME,
+    const totals = new Float32Array(powers[0].length);
+    for (const band of powers) for (let frame = 0; frame < band.length; frame++) totals[frame] += band[frame];
+    const nearSilence = smoothed(
+      totals.map((power) => Number(power < silence)),
+      QUIET_REACH_HOPS,
+    );
+    const heardFrames = [...totals.keys()].filter((frame) => nearSilence[frame] === 0);
+    const levels = powers.map((band) => smoothed(band, QUIET_REACH_HOPS));
+    const quiet = levels.map((band) =>
+      percentile(
+        heardFrames.map((frame) => band[frame]),
+        QUIET_SHARE,
       ),
     );
-    const quiet = levels.map((band) => percentile(band.filter(Number.isFinite), QUIET_SHARE));
     const noise = new Float32Array(edges[BANDS]);
     const counts = quiet.map(() => 0);
-    for (let frame = 0; frame < isSilent.length; frame++) {
+    for (const frame of heardFrames) {
       let spectrum: Float32Array | undefined;
       for (let band = 0; band < BANDS; band++) {
         if (levels[band][frame] > quiet[band]) continue;

@@ -10,6 +10,8 @@ import type { Segment } from '../segments';
 
 /** A mask depends only on its segment, so their number changes nothing but the speed. */
 const THREADS = 4;
+/** So many stay with the threads while one is used, which keeps them all busy. */
+const AHEAD = THREADS + 1;
 /** A segment takes about a tenth of a second. */
 const SILENT_SECONDS = 60;
 /** An excerpt needs no more than these, so nothing further is read until they have been used. */
@@ -57,7 +59,7 @@ export async function* withMasks(
       // A failure surfaces when its turn comes.
       result.catch(() => {});
       running.push(result);
-      yield* allBut(readsAhead ? THREADS - 1 : 0);
+      yield* allBut(readsAhead ? AHEAD : 0);
     }
     yield* allBut(0);
   } finally {

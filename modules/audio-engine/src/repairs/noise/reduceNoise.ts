@@ -12,7 +12,7 @@ import { blocksBetween, keptResults, segmentsOf } from '../segments';
 /** The network needs the time before a segment to settle, and a word's start is seen coming from the time after. */
 const SECONDS = { before: 0.35, length: 4.5, after: 0.09 };
 /** The estimator settles much sooner. */
-const SETTLING_HOPS = 4 * HOPS_PER_FRAME;
+const SETTLING_HOPS = 8 * HOPS_PER_FRAME;
 /** How far under the voice the noise should end, and the most that is taken to get it there. */
 const DEPTHS = { usual: { aimDb: 50, mostDb: 27 }, deep: { aimDb: 58, mostDb: 33 } };
 const DEEP_PRESETS: PresetId[] = ['voice-clean', 'deep-clean'];

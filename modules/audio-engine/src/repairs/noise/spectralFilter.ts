@@ -16,8 +16,8 @@ const createKernel = kernelFactory<
   }
 >(binary);
 
-/** Long enough to see the noise between a low voice's harmonics. */
-const FRAME_SECONDS = 0.043;
+/** A longer one sees more noise between a voice's harmonics, but smears the starts of words, which is rated worse. */
+const FRAME_SECONDS = 0.023;
 export const HOPS_PER_FRAME = 2;
 /** RNNoise's own bands. */
 export const CENTRES_HZ = [
