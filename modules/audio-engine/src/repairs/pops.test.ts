@@ -16,7 +16,7 @@ test('a thump at the start of a word goes, and the other words stay as they were
   const input = mix(voice, concat([silence(2), thump]));
   const { output } = await repairedBy(depopped, 'speech', [input]);
   const fallDb = differenceDb(input, voice) - differenceDb(output[0], voice);
-  assert.ok(fallDb > 15, `${fallDb} dB`);
+  assert.ok(fallDb > 20, `${fallDb} dB`);
   assert.ok(output[0].every((sample, at) => sample === input[at] || Math.abs(at / RATE - 2.1) < 0.2));
 });
 

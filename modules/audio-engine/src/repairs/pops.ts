@@ -15,8 +15,8 @@ const POP_HZ = 75;
  * and what a band has beyond that is the voice's.
  */
 const PITCH_BANDS = [
-  { upToHz: 125, share: 2 },
-  { upToHz: 220, share: 0.7 },
+  { upToHz: 110, share: 2 },
+  { upToHz: 220, share: 0.3 },
 ];
 const ENVELOPE_HZ = 20;
 const FADE_MS = 20;
