@@ -39,13 +39,24 @@ export function sdrDb(clean: Decoded, spoiled: Decoded): number {
   return 10 * Math.log10(signal / distortion);
 }
 
+function clippedSdrDb({ channels }: Decoded, level: number): number {
+  let [signal, distortion] = [0, 0];
+  for (const samples of channels) {
+    for (let at = 0; at < samples.length; at++) {
+      const over = Math.abs(samples[at]) - level;
+      signal += samples[at] * samples[at];
+      if (over > 0) distortion += over * over;
+    }
+  }
+  return 10 * Math.log10(signal / distortion);
+}
+
 export function clippedToSdr(clean: Decoded, wantedDb: number): Decoded {
-  let [low, high, clipped] = [0, 1, clean];
+  let [low, high, level] = [0, 1, 0];
   for (let round = 0; round < 12; round++) {
-    const level = (low + high) / 2;
-    clipped = mapSamples(clean, (sample) => Math.max(-level, Math.min(level, sample)));
-    if (sdrDb(clean, clipped) < wantedDb) low = level;
+    level = (low + high) / 2;
+    if (clippedSdrDb(clean, level) < wantedDb) low = level;
     else high = level;
   }
-  return clipped;
+  return mapSamples(clean, (sample) => Math.max(-level, Math.min(level, sample)));
 }

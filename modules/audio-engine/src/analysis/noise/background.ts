@@ -2,7 +2,7 @@
 import type { Lull } from './lullLog';
 import { dbToPower, powerToDb } from '../../dsp/level';
 import { gatedLufs } from '../../dsp/loudnessScale';
-import { mean, median } from '../../dsp/statistics';
+import { mean, median, percentile } from '../../dsp/statistics';
 import { grouped, lengthOf, spanOf, timed, type Span } from '../../model/span';
 import { TONE_GRID } from '../bandGrid';
 
@@ -139,6 +139,10 @@ export function isOnlyNoise(lulls: Lull[], sections: () => Section[]): boolean {
   };
   return (
     2 * lulls.filter((lull) => isBroad(lull) && roughnessDb(lull) < ONLY_NOISE.roughnessDb).length > lulls.length &&
-    median(sections().map((section) => section.roughnessDb)) < ONLY_NOISE.roughnessDb
+    // Much of a dense song is as smooth as noise, but not all of it.
+    percentile(
+      sections().map((section) => section.roughnessDb),
+      0.9,
+    ) < ONLY_NOISE.roughnessDb
   );
 }
