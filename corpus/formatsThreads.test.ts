@@ -8,6 +8,16 @@ import { nodeFiles } from 'audio-engine/node/nodeFiles';
 import { generate } from './formats/generated';
 import { assertReadsLikeFfmpeg } from './formats/reading';
 
+const threads = () => process.report.getReport().workers.length;
+const before = threads();
+
+async function threadsEnded() {
+  for (let tries = 0; threads() > before; tries++) {
+    assert.ok(tries < 200, 'a thread is still running');
+    await new Promise((resolve) => setTimeout(resolve, 50));
+  }
+}
+
 // The smaller its frames, the more of them a frame's data can reach back through.
 for (const packing of ['long-vbr.mp3 -q:a 5 -ar 48000', 'long-small.mp3 -b:a 8k -ar 24000']) {
   test(`a long MP3 has no seam between its threads' runs: ${packing}`, async () => {
@@ -26,8 +36,7 @@ for (const [packing, seconds] of [
 ] as const)
   test(`a short read starts no thread, and one that stops early leaves none running: ${packing}`, async () => {
     const file = await generate(packing, seconds);
-    const threads = () => process.report.getReport().workers.length;
-    const before = threads();
+    await threadsEnded();
     await new TrackStore(nodeFiles, nodeAac).useFresh(file, async (track) => {
       let frames = 0;
       for await (const block of track.blocks()) {
@@ -36,8 +45,5 @@ for (const [packing, seconds] of [
         return assert.ok(threads() > before);
       }
     });
-    for (let tries = 0; threads() > before; tries++) {
-      assert.ok(tries < 200, 'a thread is still running');
-      await new Promise((resolve) => setTimeout(resolve, 50));
-    }
+    await threadsEnded();
   });
