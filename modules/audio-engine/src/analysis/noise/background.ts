@@ -13,7 +13,8 @@ const FEW_LULLS = 6;
 const ALIKE = dbToPower(5);
 /** Wide enough for a steady reading, and narrow enough to tell one note from the next. */
 const PITCH_BANDS = TONE_GRID.within([390, 3200]);
-const NOISE_ROUGHNESS_DB = 2.9;
+/** Up to the second, as in a café, pauses are noise only if most of the track's are. Those over music can be by chance. */
+const ROUGHNESS_DB = { steady: 2.9, busy: 3.4 };
 /** Three pauses this near in level are a machine, even where a word's tail shows between the lines of its buzz. */
 const SAME_LEVEL = dbToPower(0.6);
 /** Where nothing stands this far over the lulls, they are the sound itself, as a held chord is. */
@@ -41,6 +42,7 @@ export interface Section {
   roughnessDb: number;
   /** Its pauses are alike. */
   isNoise: boolean;
+  mayBeNoise: boolean;
   hasVoice: boolean;
   /** The track's loudness, or that of a much quieter speaker here. Levelling raises such a voice with its noise. */
   voiceLufs: number;
@@ -82,7 +84,8 @@ function sectionOf({ lulls, stepPowers, lufs }: Levels, index: number): Section 
     index,
     powers: meanPowers(pauses),
     roughnessDb: roughness,
-    isNoise: isMachine || (roughness <= NOISE_ROUGHNESS_DB && pauses.length >= enough),
+    isNoise: isMachine || (roughness <= ROUGHNESS_DB.steady && pauses.length >= enough),
+    mayBeNoise: isMachine || (roughness <= ROUGHNESS_DB.busy && pauses.length >= enough),
     hasVoice: spoken.length >= enough,
     voiceLufs: Math.min(lufs, (speakerLufs ?? lufs) + USUAL_SWING_LU),
   };
@@ -93,9 +96,11 @@ export function sectionsOf({ lulls, stepPowers, lufs }: Levels, durationMs: numb
   const count = Math.min(lulls.length, Math.max(1, Math.round(durationMs / SECTION_MS)));
   const part = <Item>(items: Item[], at: number): Item[] =>
     items.slice(Math.round((at * items.length) / count), Math.round(((at + 1) * items.length) / count));
-  return Array.from({ length: count }, (_, at) =>
+  const sections = Array.from({ length: count }, (_, at) =>
     sectionOf({ lulls: part(lulls, at), stepPowers: part(stepPowers, at), lufs }, at),
   );
+  const isBusy = 2 * sections.filter(({ mayBeNoise }) => mayBeNoise).length > count;
+  return isBusy ? sections.map((section) => ({ ...section, isNoise: section.mayBeNoise })) : sections;
 }
 
 /**
