@@ -11,7 +11,7 @@ const SLIGHT = 0.05;
 const SILENT_PAUSE_LU = 45;
 
 /** How much Compression Auto Wash gives speech; `null` where it needs none. */
-export function speechCompression({ analysis, detail }: TrackProfile, isLevelled: boolean): Tuning | null {
+export function speechCompression({ analysis, detail, issues }: TrackProfile, isLevelled: boolean): Tuning | null {
   const { phraseSpreadLu, limitingLu, pauseLufs } = detail.traits;
   const unevenLu = phraseSpreadLu - PHRASES.evenLu;
   const forPhrases = unevenLu > 0 ? PHRASES.from + PHRASES.perLu * unevenLu : 0;
@@ -26,9 +26,10 @@ export function speechCompression({ analysis, detail }: TrackProfile, isLevelled
   }
   const arePausesSilent =
     pauseLufs === null || (analysis.integratedLufs ?? 0) - pauseLufs > SILENT_PAUSE_LU + limitingLu;
-  if (arePausesSilent || limitingLu < LIMITING.heardLu) return null;
+  const isCut = issues.some(({ control }) => control === 'mudCutDb' || control === 'harshCutDb');
+  if (arePausesSilent || (limitingLu < LIMITING.heardLu && !isCut)) return null;
   return {
     wanted: SLIGHT,
-    because: () => 'Held the pauses down: the voice is even, but limiting its peaks would have brought the room nearer',
+    because: () => 'Held the pauses down: the voice is even, but mastering it would have brought the room nearer',
   };
 }
