@@ -52,6 +52,12 @@ test('wandering hum goes from under the words too, on each side, at any rate', a
   }
 });
 
+test('hum goes beside a weaker one that beats with it', async () => {
+  const rest = mix(voice, mainsHum(voice.length, RATE, { hz: 49.7, amplitudes: HUMS.pure, db: -51 }));
+  const [result] = await repaired(removeHum, [mix(rest, hum(voice.length, RATE, HUMS.odd))]);
+  assert.ok(differenceDb(during(result, 2, 8), during(rest, 2, 8)) < -45 - 25);
+});
+
 test('no hum is put into a muted stretch', async () => {
   const source = mix(voice, hum(voice.length, RATE, HUMS.buzz)).fill(0, 4 * RATE, 6 * RATE);
   const [result] = await repaired(removeHum, [source]);
