@@ -8,10 +8,8 @@ import { EngineError } from '../../model/errors';
 import type { Thread } from '../../thread';
 import type { Segment } from '../segments';
 
-/** A mask depends only on its segment, so their number changes nothing but the speed. */
-const THREADS = 4;
-/** So many stay with the threads while one is used, which keeps them all busy. */
-const AHEAD = THREADS + 1;
+/** A mask depends only on its segment, so their number changes only the speed, and memory by about 20 MB each. */
+export const THREADS = { usual: 4, longTrack: 3 };
 /** A segment takes about a tenth of a second. */
 const SILENT_SECONDS = 60;
 /** An excerpt needs no more than these, so nothing further is read until they have been used. */
@@ -26,6 +24,7 @@ export async function* withMasks(
   segments: AsyncIterable<Segment>,
   setup: MaskSetup,
   kept: Mask[],
+  threadCount: number,
 ): AsyncGenerator<Masked> {
   const threads: Thread<MaskRequest, MaskAnswer>[] = [];
   const spare: MaskRequest['samples'][] = [];
@@ -36,7 +35,7 @@ export async function* withMasks(
     const samples = spare.pop() ?? segment.samples.map(({ length }) => new Float32Array(length));
     samples.forEach((channel, side) => channel.set(segment.samples[side]));
     if (kept[index]) return { ...segment, samples, mask: kept[index] };
-    const thread = (threads[index % THREADS] ??= startThread(noiseThreadSource));
+    const thread = (threads[index % threadCount] ??= startThread(noiseThreadSource));
     const lent = samples.map(({ buffer }) => buffer);
     const answer = await thread.ask({ setup, samples }, lent);
     kept[index] = answer.mask;
@@ -59,7 +58,8 @@ export async function* withMasks(
       // A failure surfaces when its turn comes.
       result.catch(() => {});
       running.push(result);
-      yield* allBut(readsAhead ? AHEAD : 0);
+      // One more than there are threads keeps them all busy while a segment is used.
+      yield* allBut(readsAhead ? threadCount + 1 : 0);
     }
     yield* allBut(0);
   } finally {

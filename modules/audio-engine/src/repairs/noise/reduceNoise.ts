@@ -1,8 +1,8 @@
 import type { Mask, MaskSetup } from './maskMaker';
-import { withMasks } from './masks';
+import { THREADS, withMasks } from './masks';
 import { BANDS, HOPS_PER_FRAME, SpectralFilter } from './spectralFilter';
 import { clamp, dbToGain } from '../../dsp/level';
-import type { Track } from '../../formats/track';
+import { LONG_MS, type Track } from '../../formats/track';
 import type { PresetId } from '../../model/presets';
 import type { Span } from '../../model/span';
 import type { Block } from '../../ports';
@@ -33,7 +33,7 @@ async function* denoised(
   kept: (ms: number) => number,
   fromFrame: number,
 ): AsyncGenerator<Block> {
-  const { sampleRate, channels } = input.info;
+  const { sampleRate, channels, durationMs } = input.info;
   const filter = new SpectralFilter(sampleRate, channels);
   const { hop } = filter;
   const inHops = (seconds: number): number => hop * Math.round((seconds * sampleRate) / hop);
@@ -41,7 +41,8 @@ async function* denoised(
   const output = Array.from({ length: channels }, () => new Float32Array(grid.length));
   const segments = segmentsOf(input, grid, Math.floor(fromFrame / grid.length));
   const masks = masksOf(JSON.stringify([input.key, setup]));
-  for await (const { index, samples, frames, mask } of withMasks(segments, setup, masks)) {
+  const threads = THREADS[durationMs > LONG_MS ? 'longTrack' : 'usual'];
+  for await (const { index, samples, frames, mask } of withMasks(segments, setup, masks, threads)) {
     const start = index * grid.length;
     filter.restart(mask.noise);
     for (let at = -SETTLING_HOPS * hop; at < frames; at += hop) {
