@@ -11,6 +11,7 @@ const PAGE_BYTES = 512 * 1024;
 export class HeldFile implements ByteSink, ByteSource {
   size = 0;
   private readonly pages: Uint8Array[] = [];
+  private writtenBytes = 0;
   private sentBytes = 0;
   private sending = Promise.resolve();
   private readonly stop = new AbortController();
@@ -22,11 +23,12 @@ export class HeldFile implements ByteSink, ByteSource {
   ) {}
 
   get sentShare(): number {
-    return this.sentBytes >= this.size ? 1 : this.sentBytes / this.size;
+    return this.sentBytes === this.writtenBytes ? 1 : this.sentBytes / this.writtenBytes;
   }
 
   async write(bytes: Uint8Array, offset: number = this.size): Promise<void> {
     this.stop.signal.throwIfAborted();
+    this.writtenBytes += bytes.length;
     let at = offset;
     for (const part of this.parts(offset, offset + bytes.length)) {
       part.set(bytes.subarray(at - offset, at - offset + part.length));
