@@ -61,21 +61,28 @@ function treatmentFor({ kind, band, excess }: Issue, rack: Rack): Treatment {
   return sideToMid > INVERTED_SIDE_TO_MID ? FLIP : narrowing(rack, sideToMid);
 }
 
-/** Treats whichever chunks lie in the issue's range. Each fade is centred on an end of it. */
-function passageStage(issue: Issue, rack: Rack): (channels: readonly Lane[], startFrame: number) => void {
+interface PassageStage {
+  touches(startFrame: number): boolean;
+  process(channels: readonly Lane[], startFrame: number): void;
+}
+
+/** Treats the chunks that lie in the issue's range. Each fade is centred on an end of it. */
+function passageStage(issue: Issue, rack: Rack): PassageStage {
   const { fadeMs, apply } = treatmentFor(issue, rack);
   const gains = rack.allocate(CHUNK_CELLS + 1);
   const msAt = (frame: number): number => (1000 * frame) / rack.sampleRate;
-  return (channels, startFrame) => {
-    if (msAt(startFrame + CHUNK_FRAMES) < issue.startMs - fadeMs || msAt(startFrame) > issue.endMs + fadeMs) return;
-    apply(channels, (from, amount, to) => {
-      for (let cell = 0; cell <= CHUNK_CELLS; cell++) {
-        const ms = msAt(startFrame + cell * CELL_FRAMES);
-        const inside = clamp(0.5 + Math.min(ms - issue.startMs, issue.endMs - ms) / fadeMs, 0, 1);
-        gains[cell] = amount * inside * inside * (3 - 2 * inside);
-      }
-      rack.mixRamped(from, gains, to, 'add');
-    });
+  return {
+    touches: (startFrame) =>
+      msAt(startFrame + CHUNK_FRAMES) >= issue.startMs - fadeMs && msAt(startFrame) <= issue.endMs + fadeMs,
+    process: (channels, startFrame) =>
+      apply(channels, (from, amount, to) => {
+        for (let cell = 0; cell <= CHUNK_CELLS; cell++) {
+          const ms = msAt(startFrame + cell * CELL_FRAMES);
+          const inside = clamp(0.5 + Math.min(ms - issue.startMs, issue.endMs - ms) / fadeMs, 0, 1);
+          gains[cell] = amount * inside * inside * (3 - 2 * inside);
+        }
+        rack.mixRamped(from, gains, to, 'add');
+      }),
   };
 }
 
@@ -90,9 +97,11 @@ async function* eased(input: Track, issues: Issue[], fromFrame: number): AsyncGe
     { before: 0, length: CHUNK_FRAMES, after: 0 },
     first,
   )) {
-    lanes.forEach((lane, channel) => lane.set(samples[channel]));
-    for (const stage of stages) stage(lanes, index * CHUNK_FRAMES);
-    yield* blocksBetween(lanes, fromFrame - index * CHUNK_FRAMES, frames);
+    const startFrame = index * CHUNK_FRAMES;
+    const due = stages.filter((stage) => stage.touches(startFrame));
+    if (due.length > 0) lanes.forEach((lane, channel) => lane.set(samples[channel]));
+    for (const stage of due) stage.process(lanes, startFrame);
+    yield* blocksBetween(due.length > 0 ? lanes : samples, fromFrame - startFrame, frames);
   }
 }
 
