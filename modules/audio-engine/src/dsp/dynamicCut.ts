@@ -1,6 +1,6 @@
 import { Filter, PowerDetector } from './filter';
 import { removedBy, type FilterShape } from './filterShape';
-import { dbToGain } from './level';
+import { dbToGain, dbToPower } from './level';
 import { CHUNK_CELLS, settled, type Lane, type Rack, type Stage } from './rack';
 
 export interface CutShape {
@@ -16,6 +16,8 @@ export interface DynamicCutSettings extends CutShape {
   thresholdDb: number;
   /** Counts as part of the whole signal, so that hiss in a pause is not taken for a sharp sound. */
   floorPower: number;
+  /** What is taken off under that floor. */
+  pauseDb: number;
   attackMs: number;
   releaseMs: number;
 }
@@ -62,17 +64,24 @@ export class DynamicCut implements Stage {
   }
 
   private follow(band: Lane, whole: Lane): void {
-    const { maxDb, thresholdDb, floorPower, attackMs, releaseMs } = this.settings;
+    const { maxDb, thresholdDb, floorPower, pauseDb, attackMs, releaseMs } = this.settings;
     const [window, attack, release] = [WINDOW_MS, attackMs, releaseMs].map((ms) => this.rack.smoothingCoefficient(ms));
     const threshold = dbToGain(thresholdDb) ** 2;
     const fullLoss = 1 - dbToGain(-maxDb);
+    const fullGain = dbToPower(-maxDb);
+    const pauseDepth = (1 - dbToGain(-pauseDb)) / fullLoss;
     let { bandPower, wholePower, depth } = this;
     this.gains[0] = -depth;
     for (let cell = 0; cell < CHUNK_CELLS; cell++) {
       bandPower += window * (band[cell] - bandPower);
       wholePower += window * (whole[cell] - wholePower);
       const allowed = (wholePower + floorPower) * threshold;
-      const wanted = bandPower > allowed ? Math.min(1, (1 - Math.sqrt(allowed / bandPower)) / fullLoss) : 0;
+      let wanted = 1;
+      if (bandPower * fullGain < allowed) {
+        const held = bandPower > allowed ? (1 - Math.sqrt(allowed / bandPower)) / fullLoss : 0;
+        wanted =
+          wholePower < floorPower ? Math.max(held, pauseDepth * Math.min(1, 2 - (2 * wholePower) / floorPower)) : held;
+      }
       depth += (wanted > depth ? attack : release) * (wanted - depth);
       this.gains[cell + 1] = -depth;
     }

@@ -96,6 +96,18 @@ test('the de-esser takes its value off an S, and leaves the vowels on both sides
   }
 });
 
+test('in a pause, the de-esser takes just what the whole track is due', async () => {
+  const audio = audioOf(mix(concat([tone(300, -15), tone(300, -60)]), tone(7000, -70, 4)));
+  for (const [excess, pauseDb] of [
+    [-10, 0],
+    [4, -5],
+  ]) {
+    const change = await changesBy(audio, { deEssDb: 8 }, { report: reportWith(audio, { sibilance: { excess } }) });
+    assertNear(change(7000, [1, 2]), 0, 0.05, 'under a vowel');
+    assertNear(change(7000, [3, 4]), pauseDb, 0.05, 'in the pause');
+  }
+});
+
 test('a band that the sample rate cannot hold is left alone', async () => {
   const audio = { sampleRate: 8000, channels: [whiteNoise(16000, -20, 3)] };
   const report = reportWith(audio, { brittle: { excess: 3 }, sibilance: { excess: 3 } });

@@ -32,7 +32,7 @@ function isInRange(centreHz: number, { sampleRate }: Rack): boolean {
   return centreHz <= HIGHEST_CORNER * sampleRate;
 }
 
-/** What Auto Wash would cut. */
+/** What Auto Wash would cut. A colouration is in the breath and the room too, so this much also goes from the pauses. */
 function dueDb(kind: ToneKind, { detail }: TrackProfile): number {
   return Math.max(0, cutFor(kind, detail.traits.tone[kind].excessDb));
 }
@@ -64,12 +64,14 @@ export const harshnessCut: StageMaker = (rack, profile, { harshCutDb }, lufs) =>
     const maxDb = harshnessDepthDb(kind, profile, harshCutDb);
     if (maxDb <= 0 || !isInRange(centreHz, rack)) return [];
     const shape = cutShape(kind, centreHz, maxDb, rack.sampleRate);
-    // At the band's usual level, half of the control acts on a clean track and all of it on a harsh one.
-    const usualCutDb = maxDb / 2 + 2 * Math.min(maxDb, dueDb(kind, profile));
+    const pauseDb = Math.min(maxDb, dueDb(kind, profile));
+    // At the band's usual level, half of the control acts on a clean track. On a harsh one, all of it acts well below that.
+    const usualCutDb = maxDb / 2 + Math.min(8 * pauseDb, 18);
     return new DynamicCut(rack, {
       ...shape,
       thresholdDb: averageShareDb(profile, sidechainFilters(shape), rack.sampleRate) - usualCutDb,
       floorPower: lufsToPower(lufs - PAUSE_LU),
+      pauseDb,
       attackMs: 3,
       releaseMs: 120,
     });
@@ -83,10 +85,12 @@ export const deEsser: StageMaker = (rack, profile, { deEssDb: maxDb }, lufs) => 
   const shape = cutShape('sibilance', centreHz, maxDb, rack.sampleRate);
   // An S in a full mix is a small share of it, and one in speech is nearly all. A sibilant track is met sooner.
   const usualShareDb = clamp(averageShareDb(profile, sidechainFilters(shape), rack.sampleRate), -22, -14);
+  const pauseDb = Math.min(maxDb, dueDb('sibilance', profile));
   return new DynamicCut(rack, {
     ...shape,
-    thresholdDb: usualShareDb - Math.min(maxDb, dueDb('sibilance', profile)),
+    thresholdDb: usualShareDb - pauseDb,
     floorPower: lufsToPower(lufs - PAUSE_LU),
+    pauseDb,
     attackMs: 1,
     releaseMs: 15,
   });
