@@ -144,10 +144,10 @@ function cardAfter(found, controls = {}) {
 
 test('a tonal fault is Improved by 1 dB, and Fixed once within normal, by 2 dB if it was plain to hear', () => {
   for (const [found, outcome] of [
-    [{ kind: 'mud', excess: 0.2, fallDb: 0.3 }, 'unchanged'],
-    [{ kind: 'presence', excess: 0.6, fallDb: 0.7 }, 'unchanged'],
+    [{ kind: 'mud', excess: 1.2, fallDb: 0.3 }, 'unchanged'],
+    [{ kind: 'presence', span, excess: 0.6, fallDb: 0.7 }, 'unchanged'],
     [{ kind: 'sibilance', span, excess: 0.5, fallDb: 0.9 }, 'unchanged'],
-    [{ kind: 'presence', excess: 0.6, fallDb: 1.1 }, 'fixed'],
+    [{ kind: 'presence', span, excess: 0.6, fallDb: 1.1 }, 'fixed'],
     [{ kind: 'presence', excess: 1.5, fallDb: 1.9 }, 'improved'],
     [{ kind: 'presence', excess: 1.5, fallDb: 2 }, 'fixed'],
     [{ kind: 'brittle', excess: 6, fallDb: 5.9 }, 'improved'],
@@ -157,7 +157,7 @@ test('a tonal fault is Improved by 1 dB, and Fixed once within normal, by 2 dB i
 });
 
 test('one figure has one severity on every tonal card', () => {
-  for (const excess of [0.4, 2, 9]) {
+  for (const excess of [1.2, 2, 9]) {
     const found = TONAL.flatMap((kind) => [
       { kind, excess, band },
       { kind, excess, band, span },
@@ -165,6 +165,14 @@ test('one figure has one severity on every tonal card', () => {
     const { issues } = reportWith(found);
     assert.deepEqual([issues.length, new Set(issues.map(({ severity }) => severity)).size], [8, 1]);
   }
+});
+
+test('a fault too slight for its cut to be heard has no card, and Auto Wash still names that cut', () => {
+  const report = standInReport(STAND_IN_SOURCE, 'music', { ...STAND_IN_ANALYSIS, lowMidEnergyRatio: 0.27 });
+  assert.deepEqual(report.issues, []);
+  assert.match(diagnosisOf(report, null).verdict, /clean, and needs only a light touch/);
+  const { reason } = planAutoWash(report).steps.find(({ control }) => control === 'mudCutDb');
+  assert.equal(reason, 'Cut 0.8 dB at 320 Hz: the low mids were slightly thick');
 });
 
 test('a wave that was only too big is Fixed on its card, and passes Release Prep', () => {

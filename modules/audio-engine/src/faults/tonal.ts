@@ -1,8 +1,18 @@
-import { byFall, graded, HEARD_DB, type Facts, type FaultRule, type FaultRules, type Remeasured } from './rule';
+import {
+  byFall,
+  graded,
+  HEARD_DB,
+  type Facts,
+  type FaultRule,
+  type FaultRules,
+  type Remeasured,
+  type Tuning,
+} from './rule';
 import type { ToneKind } from '../analysis/tone/schema';
 import type { Band, Content, Issue, IssueType, TrackProfile } from '../model/analysis';
 import { CONTROLS, snapControl, type ControlId } from '../model/controls';
 import { REPAIRS } from '../model/repairs';
+import { highestOf } from '../model/span';
 import { formatHz, formatLevel, formatTime } from '../model/wording';
 
 interface Tonal {
@@ -12,8 +22,8 @@ interface Tonal {
   title: string;
   passageTitle: string;
   heard: Record<Content, string>;
-  /** Auto Wash's reason for its cut. */
-  cause: string;
+  /** Auto Wash's reason for its cut: what was how. */
+  cause: [subject: string, fault: string];
 }
 
 const TONAL: Record<ToneKind, Tonal> = {
@@ -27,7 +37,7 @@ const TONAL: Record<ToneKind, Tonal> = {
       music: 'The mix sounds thick and boxy, and the instruments blur into one another',
       speech: 'The voice sounds boomy and boxy, which makes words harder to follow',
     },
-    cause: 'the low mids were thick',
+    cause: ['the low mids', 'thick'],
   },
   presence: {
     type: 'harshness',
@@ -39,7 +49,7 @@ const TONAL: Record<ToneKind, Tonal> = {
       music: 'The sound has a hard, piercing edge that tires the ear when it is turned up',
       speech: 'The voice has a hard, piercing edge that tires the ear',
     },
-    cause: 'the upper mids were piercing',
+    cause: ['the upper mids', 'piercing'],
   },
   brittle: {
     type: 'harshness',
@@ -51,7 +61,7 @@ const TONAL: Record<ToneKind, Tonal> = {
       music: 'A glassy fizz sits on top of the music',
       speech: 'A thin, glassy fizz sits on top of the voice',
     },
-    cause: 'the highs were brittle',
+    cause: ['the highs', 'brittle'],
   },
   sibilance: {
     type: 'sibilance',
@@ -63,7 +73,7 @@ const TONAL: Record<ToneKind, Tonal> = {
       music: 'S and T sounds, or cymbals like them, spit out of the mix',
       speech: 'S and T sounds hiss and spit, most of all on headphones',
     },
-    cause: 'S and T sounds were sharp',
+    cause: ['S and T sounds', 'sharp'],
   },
 };
 
@@ -71,9 +81,12 @@ const TONAL: Record<ToneKind, Tonal> = {
 const LEAST_EXCESS_DB = 0.1;
 /** A little over 1, since a bell is at its full depth only in the middle of the band. */
 const CUT_PER_DB = 1.25;
+/** A slighter fault of the whole track gets no card: its cut would move the band by less than is heard. */
+const CARDED_EXCESS_DB = 1.2;
 /** A marked passage stands far over its track, so its cut starts where it is heard. It may be meant, so it is only eased. */
 const PASSAGE_CUT_DB = { least: 2, most: 5 };
 
+const grade = graded({ over: LEAST_EXCESS_DB, medium: HEARD_DB / CUT_PER_DB, high: 4 });
 const decibels = (db: number): string => formatLevel(db, 'dB');
 
 /** The cut that a fault of the whole track calls for. Within normal it is negative: the room that is left. */
@@ -85,16 +98,27 @@ export function passageCutFor(excessDb: number): number {
   return Math.min(PASSAGE_CUT_DB.least + CUT_PER_DB * excessDb, PASSAGE_CUT_DB.most);
 }
 
-/** Every cut that a control makes: Harshness cut has one for a hard edge and one for brittle highs. */
-function describeCuts(control: ControlId, { issues }: TrackProfile): string {
+/**
+ * What Auto Wash asks of a control; `null` for nothing. Harshness cut serves a hard edge and brittle highs, and a fault
+ * too slight for a card is cut too, so that the first card comes with no cliff.
+ */
+export function tonalTuning(control: ControlId, { issues, detail }: TrackProfile): Tuning | null {
   const cuts = (Object.keys(TONAL) as ToneKind[]).flatMap((kind) => {
-    const issue = issues.find((found) => found.kind === kind && found.control === control && found.wholeTrack);
-    if (!issue) return [];
-    const depth = decibels(snapControl(control, cutFor(kind, issue.excess)));
-    return { amount: `${depth} at ${placeOf(issue)}`, cause: TONAL[kind].cause };
+    const issue = issues.find((found) => found.kind === kind && found.wholeTrack);
+    const { excessDb, centreHz } = issue?.band ? { ...issue.band, excessDb: issue.excess } : detail.traits.tone[kind];
+    const isSlight = excessDb > LEAST_EXCESS_DB && excessDb < CARDED_EXCESS_DB;
+    if (TONAL[kind].control !== control || !(issue || isSlight)) return [];
+    const [subject, fault] = TONAL[kind].cause;
+    const db = cutFor(kind, excessDb);
+    const amount = `${decibels(snapControl(control, db))} at ${formatHz(centreHz)}`;
+    return { db, amount, cause: `${subject} were ${isSlight ? 'slightly ' : ''}${fault}` };
   });
+  if (cuts.length === 0) return null;
   const all = (part: 'amount' | 'cause'): string => cuts.map((cut) => cut[part]).join(' and ');
-  return `Cut ${control === 'mudCutDb' ? '' : 'up to '}${all('amount')}: ${all('cause')}`;
+  return {
+    wanted: highestOf(cuts, ({ db }) => db),
+    because: () => `Cut ${control === 'mudCutDb' ? '' : 'up to '}${all('amount')}: ${all('cause')}`,
+  };
 }
 
 function placeOf({ band }: Issue): string {
@@ -124,10 +148,10 @@ function tonal(kind: ToneKind): FaultRule<Facts & { band: Band }> {
     }),
     figure: (excess) =>
       `${Math.abs(excess) < LEAST_EXCESS_DB ? 'just' : decibels(Math.abs(excess))} ${excess > 0 ? 'past' : 'inside'} normal`,
-    severity: graded({ over: LEAST_EXCESS_DB, medium: HEARD_DB / CUT_PER_DB, high: 4 }),
+    severity: (facts) => (facts.span || facts.excess >= CARDED_EXCESS_DB ? grade(facts) : null),
     treatment: {
       control,
-      tune: ({ excess }, profile) => ({ wanted: cutFor(kind, excess), because: () => describeCuts(control, profile) }),
+      tune: (_issue, profile) => tonalTuning(control, profile)!,
     },
     passageTreatment: {
       repair: 'passages',

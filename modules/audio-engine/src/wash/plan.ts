@@ -4,6 +4,7 @@ import { speechCompression } from './speechCompression';
 import { clamp } from '../dsp/level';
 import type { Tuning } from '../faults/rule';
 import { nothingToClean, treatmentOf } from '../faults/table';
+import { tonalTuning } from '../faults/tonal';
 import type { Content, TrackProfile } from '../model/analysis';
 import { CONTROL_IDS, snapControl, type ControlId } from '../model/controls';
 import { presetControls, PRESETS, type PresetId } from '../model/presets';
@@ -36,9 +37,9 @@ const UNASKED: Record<ControlId, (profile: TrackProfile) => Decision> = {
     };
   },
 
-  mudCutDb: () => ({ leave: 'The low mids are already clear' }),
-  harshCutDb: () => ({ leave: 'Nothing piercing or brittle in the highs' }),
-  deEssDb: () => ({ leave: 'No sharp S or T sounds' }),
+  mudCutDb: (profile) => tonalTuning('mudCutDb', profile) ?? { leave: 'The low mids are already clear' },
+  harshCutDb: (profile) => tonalTuning('harshCutDb', profile) ?? { leave: 'Nothing piercing or brittle in the highs' },
+  deEssDb: (profile) => tonalTuning('deEssDb', profile) ?? { leave: 'No sharp S or T sounds' },
 
   compAmount: (profile) => {
     if (profile.content === 'music')
