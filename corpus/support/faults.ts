@@ -79,6 +79,14 @@ export function excerpt(audio: Decoded, { startSeconds, seconds }: Span): Decode
   return mapChannels(audio, (samples) => samples.subarray(start, start + Math.round(seconds * audio.sampleRate)));
 }
 
+/** Up to `seconds` from the middle. */
+export function middle(audio: Decoded, seconds: number): Decoded {
+  return excerpt(audio, {
+    startSeconds: Math.max(0, (audio.channels[0].length / audio.sampleRate - seconds) / 2),
+    seconds,
+  });
+}
+
 /** A seeded place away from both ends. */
 export function placeIn(audio: Decoded, seconds: number, seed: number): Span {
   const length = audio.channels[0].length / audio.sampleRate;

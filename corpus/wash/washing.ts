@@ -7,7 +7,7 @@ import { promisify } from 'node:util';
 import { profileOf, recipeFor, type ChainControls, type RenderResult, type TrackReport } from 'audio-engine';
 import { createNodeEngine } from 'audio-engine/node/nodeEngine';
 
-import { excerpt, saveFloatWav } from '../support/faults';
+import { middle, saveFloatWav } from '../support/faults';
 import { decode, type Decoded } from '../support/ffmpeg';
 import { scratchFolder } from '../support/recordings';
 
@@ -34,12 +34,11 @@ export function saved(audio: Decoded): string {
 export async function middleOf(file: string, seconds = 30): Promise<Decoded> {
   const known = middles.get(`${seconds} ${file}`);
   if (known) return known;
-  const audio = await decode(file);
-  const startSeconds = Math.max(0, (audio.channels[0].length / audio.sampleRate - seconds) / 2);
+  const { sampleRate, channels } = middle(await decode(file), seconds);
   // Copied, so that the rest of the recording is not kept too.
-  const middle = { ...audio, channels: excerpt(audio, { startSeconds, seconds }).channels.map((part) => part.slice()) };
-  middles.set(`${seconds} ${file}`, middle);
-  return middle;
+  const copy = { sampleRate, channels: channels.map((part) => part.slice()) };
+  middles.set(`${seconds} ${file}`, copy);
+  return copy;
 }
 
 export const analyzed = (file: string): Promise<TrackReport> => engine.analyze(file, {});
@@ -98,8 +97,11 @@ export async function soundOf(file: string, chains: string[]): Promise<Sound> {
   };
 }
 
-/** A filter chain that keeps about a third of an octave. */
-export const thirdOctave = (hz: number): string => new Array(2).fill(`bandpass=f=${hz}:t=q:w=2.8`).join(',');
+/** A filter chain that keeps about a third of an octave. A low one is read at a low rate, which is much quicker. */
+export function thirdOctave(hz: number): string {
+  const slowed = hz <= 1600 ? [`aresample=${300 * Math.ceil(hz / 30)}:filter_size=8`] : [];
+  return [...slowed, ...new Array(2).fill(`bandpass=f=${hz}:t=q:w=2.8`)].join(',');
+}
 
 export const between = (lowHz: number, highHz: number): string =>
   [`highpass=${lowHz}`, `highpass=${lowHz}`, `lowpass=${highHz}`, `lowpass=${highHz}`].join(',');
