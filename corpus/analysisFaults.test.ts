@@ -9,6 +9,7 @@ import { analyzed } from 'audio-engine/testing/analyzed';
 import {
   BELLS,
   excerpt,
+  middle,
   onlyDuring,
   placeIn,
   varied,
@@ -79,16 +80,15 @@ before(async () => {
     for (const file of cleanRecordings(shelf)) {
       const audio = await decode(file);
       const opening = excerpt(audio, { startSeconds: 0, seconds: 30 });
-      const lengthSeconds = audio.channels[0].length / audio.sampleRate;
-      const middle = excerpt(audio, { startSeconds: Math.max(0, lengthSeconds / 2 - 20), seconds: 40 });
+      const centre = middle(audio, 40);
       const clean = analyzed(audio, { codec: 'mp3' });
       for (const type of ['mud', 'harshness', 'sibilance', 'clipping', 'stereo'])
         note(`clean ${type}`, file, Boolean(serious(clean, type)));
       note('clean rumble', file, clean.detail.traits.rumbleDb !== null);
-      plantTone(file, middle, shelf, null);
+      plantTone(file, centre, shelf, null);
       plantBass(file, opening, shelf, seed);
       for (let variation = 0; variation < VARIATIONS; variation++) {
-        plantTone(file, middle, shelf, ++seed);
+        plantTone(file, centre, shelf, ++seed);
         plantClipping(file, opening, seed);
         if (shelf === 'music')
           note(
@@ -116,17 +116,14 @@ for (const type of ['mud', 'harshness', 'sibilance', 'clipping', 'stereo', 'rumb
     assert.ok(shareOf(context, `clean ${type}`, true) <= 1 / 8));
 }
 
-/** A recording with a natural dip in the band is still nearly normal after the boost. */
-const MISSED = ['mud, usual', 'sibilance, usual'];
 const TONE_TRIALS = ['mud', 'harshness', 'sibilance'].flatMap((type) => [
   `${type}, usual`,
   `${type}, varied`,
   `${type}, as any card`,
 ]);
 for (const trial of [...TONE_TRIALS, 'shimmer', 'rumble', 'out-of-phase bass']) {
-  test(`at least 80% of planted faults are found: ${trial}`, { todo: MISSED.includes(trial) }, (context) =>
-    assert.ok(shareOf(context, trial, false) >= 0.8),
-  );
+  test(`at least 80% of planted faults are found: ${trial}`, (context) =>
+    assert.ok(shareOf(context, trial, false) >= 0.8));
 }
 
 for (const trial of ['clipping', 'clipping, turned down']) {

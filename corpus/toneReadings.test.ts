@@ -25,8 +25,9 @@ async function assertNoCliff(t, songs) {
   const steps = [];
   for (const [seed, file] of songs) {
     const song = await middleOf(file, 20);
+    const plain = cutsOf(song);
     for (const bell of [BELLS.mud, BELLS.harshness].map((usual) => varied(usual, seed + 1))) {
-      const cuts = Array.from({ length: 11 }, (_, db) => cutsOf(withBell(song, { ...bell, db })));
+      const cuts = Array.from({ length: 11 }, (_, db) => (db === 0 ? plain : cutsOf(withBell(song, { ...bell, db }))));
       const db = Math.max(...cuts.slice(1).map((next, at) => mostAddedDb(cuts[at], next)));
       steps.push({ db: Number(db.toFixed(1)), name: `${basename(file)} at ${Math.round(bell.hz)} Hz` });
     }
@@ -39,21 +40,12 @@ async function assertNoCliff(t, songs) {
 }
 
 const SONGS = [...[...recordings('generated'), ...recordings('vocal'), ...cleanRecordings('music')].entries()];
-const isSteep = ([, file]) => file.endsWith('vocadito10.wav');
+const isSolo = ([, file]) => file.endsWith('vocadito10.wav');
 
-test('as a bell grows from 0 to 10 dB, its cut grows by at most 1.5 dB for each', (t) =>
-  assertNoCliff(
-    t,
-    sampleOf(
-      SONGS.filter((song) => !isSteep(song)),
-      2,
-      9,
-    ),
-  ));
-
-test('so does it on 9 s of one singer', { todo: 'the boost also makes it seem less of a solo' }, (t) =>
-  assertNoCliff(t, SONGS.filter(isSteep)),
-);
+test('as a bell grows from 0 to 10 dB, its cut grows by at most 1.5 dB for each, on 9 s of one singer too', (t) => {
+  const others = SONGS.filter((song) => !isSolo(song));
+  return assertNoCliff(t, [...sampleOf(others, 2, 9), ...SONGS.filter(isSolo)]);
+});
 
 test('the cuts do not depend on level, polarity or sample rate', async (t) => {
   const faulty = (audio) => withBell(withBell(audio, { ...BELLS.mud, db: 7 }), { ...BELLS.harshness, db: 7 });

@@ -9,28 +9,14 @@ import { median } from 'audio-engine/dsp/statistics';
 import { isBare } from 'audio-engine/faults/diagnosis';
 import { mastered, reportOf } from 'audio-engine/wash/testing/bench';
 
-import { bandsAt, takenBackDb } from './tonalMeter';
+import { bandsAt, largestMove, movesBetween, takenBackDb, THIRDS_HZ } from './tonalMeter';
 import { analyzed, middleOf, saved, soundOf, washed } from './washing';
 import { BELLS, varied, withBell, withShimmer } from '../support/faults';
-import { ffprobe } from '../support/ffmpeg';
 import { cleanRecordings, recording, recordings, sampleOf } from '../support/recordings';
 
-const THIRDS_HZ = Array.from({ length: 20 }, (_, band) => Math.round(125 * 2 ** (band / 3)));
 const FINISHED = [...cleanRecordings('music'), ...recordings('vocal').filter((file) => file.includes('_rap_'))];
 
-const largestMove = (a, b) => Math.max(...a.levels.map((db, band) => Math.abs(db - b.levels[band])));
 const tonalIssues = ({ issues }) => issues.filter(({ kind }) => isToneKind(kind));
-
-/** How far each file differs from the one before it. */
-async function movesBetween(...files) {
-  const bands = bandsAt(THIRDS_HZ, (await ffprobe(files[0])).sampleRate);
-  const sounds = await Promise.all(files.map((file) => soundOf(file, bands)));
-  return sounds.slice(1).map((sound, at) => ({
-    name: basename(files[0]),
-    db: largestMove(sounds[at], sound),
-    rangeLu: Math.abs(sounds[at].loudnessRangeLu - sound.loudnessRangeLu),
-  }));
-}
 
 function assertShareWithin(t, moves, count, limitDb, share) {
   const moved = moves.filter(({ db }) => db > limitDb);
@@ -46,7 +32,9 @@ test('Auto Wash does no harm to finished music', async (t) => {
     const report = await analyzed(file);
     if (report.issues.some(({ repair }) => repair === 'passages')) marked.push(basename(file));
     if (sampled.includes(file) || !isBare(recipeFor(report)))
-      moves.push(...(await movesBetween(file, (await washed(file, undefined, report)).output)));
+      moves.push(
+        ...(await movesBetween(report.source.sampleRate, file, (await washed(file, undefined, report)).output)),
+      );
   }
   await t.test('85% stays within 1 dB in every band', (t) => assertShareWithin(t, moves, FINISHED.length, 1, 0.85));
   await t.test('95% stays within 3 dB', (t) => assertShareWithin(t, moves, FINISHED.length, 3, 0.95));
@@ -61,18 +49,21 @@ test('Auto Wash does no harm to clean voices', async (t) => {
   const [firsts, seconds] = [[], []];
   for (const file of sampleOf(cleanRecordings('speech'), 8, 4)) {
     const once = await washed(file);
-    const [first, second] = await movesBetween(file, once.output, (await washed(once.output)).output);
+    const [first, second] = await movesBetween(
+      once.result.after.source.sampleRate,
+      file,
+      once.output,
+      (await washed(once.output)).output,
+    );
     firsts.push(first);
     seconds.push(second);
   }
   await t.test(
     '80% stay within 1 dB in every band',
-    { todo: 'compression turns vowels down more than S sounds' },
+    { todo: 'limiting a peaky voice to -16 LUFS takes its loudest vowels' },
     (t) => assertShareWithin(t, firsts, firsts.length, 1, 0.8),
   );
-  await t.test('a second wash moves none by 1 dB', { todo: 'a very harsh voice is still past normal' }, (t) =>
-    assertShareWithin(t, seconds, seconds.length, 1, 1),
-  );
+  await t.test('a second wash moves none by 1 dB', (t) => assertShareWithin(t, seconds, seconds.length, 1, 1));
 });
 
 const bellFault = (bell) => (audio, seed) => {
@@ -95,14 +86,8 @@ const PLANTED = [
   ['shimmer in music, with Deep Clean', SONGS, 3, shimmer, 'deep-clean'],
 ];
 
-// The sample passes and fails in the same rows as the whole corpus.
-const NOT_TAKEN_BACK = {
-  'mud in generated songs': 'most start with thin low mids',
-  'sibilance in speech': 'a voice with soft S sounds is still nearly normal after the boost',
-};
-
 for (const [name, files, count, plant, presetId] of PLANTED) {
-  test(`at least 4 dB of ${name} is taken back`, { todo: NOT_TAKEN_BACK[name] }, async (t) => {
+  test(`at least 4 dB of ${name} is taken back`, async (t) => {
     const takenDb = [];
     for (const [seed, file] of sampleOf([...files.entries()], count, 2)) {
       const { faulty, hz } = plant(await middleOf(file), seed + 1);

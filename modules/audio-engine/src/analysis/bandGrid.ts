@@ -19,7 +19,7 @@ export class BandGrid {
 
   /** The bands whose centres lie in the range. */
   within([from, to]: Range): number[] {
-    return this.centresHz.flatMap((hz, band) => (hz >= from && hz < to ? [band] : []));
+    return [...this.centresHz.keys()].filter((band) => this.centresHz[band] >= from && this.centresHz[band] < to);
   }
 }
 

@@ -3,11 +3,12 @@
 import type { Heard } from './detector';
 import type { StereoImage } from './stereo/stereoImage';
 import type { ToneLog } from './tone/toneLog';
+import { inner } from './tone/whitening';
 import { powerToDb } from '../dsp/level';
-import { dot, mean, median, percentile } from '../dsp/statistics';
+import { dot, mean, percentile } from '../dsp/statistics';
 import type { Content } from '../model/analysis';
 
-export const WINDOW_MS = 3000;
+const WINDOW_MS = 3000;
 /** Smoothing over these two lengths brackets the 2 to 8 Hz of syllables. */
 const SYLLABLE_MS = { fast: 60, slow: 500 };
 /** Steady noise has shallower gaps. Deeper ones say no more, since a singer has them too. */
@@ -44,7 +45,7 @@ function levelsOf(powers: number[], floor = 1e-4): number[] {
 }
 
 /** How far the quietest tenth lies under the mean, in dB. */
-export function gapOf(powers: number[]): number {
+function gapOf(powers: number[]): number {
   return -percentile(levelsOf(powers), 0.1);
 }
 
@@ -71,7 +72,7 @@ function beatOf(bassPowers: number[], hopMs: number): number {
   const longest = Math.min(BEAT.longestMs / hopMs, steps.length / 2);
   let peak = 0;
   for (let lag = Math.round(BEAT.shortestMs / hopMs); lag < longest; lag++) {
-    peak = Math.max(peak, dot(steps, steps.subarray(lag)));
+    peak = Math.max(peak, inner(steps.subarray(lag), steps));
   }
   // Hum flutters against the frames in perfect time, but by far less than 1 dB.
   return peak / (steps.length / 2 + dot(steps, steps) || 1);
@@ -105,6 +106,13 @@ function speechScoreDb({ voicePowers, essPowers, content, hopMs }: ToneLog, from
   return scoreDb - WEIGHTS.beat * bassWeight * Math.max(0, beat - BEAT.byChance);
 }
 
+/** A tie counts. It asks no more voters than it takes to tell. */
+function isMajority(voters: number[], isFor: (voter: number) => boolean): boolean {
+  let lead = 0;
+  for (let at = 0; Math.abs(lead) <= voters.length - at && at < voters.length; at++) lead += isFor(voters[at]) ? 1 : -1;
+  return voters.length > 0 && lead >= 0;
+}
+
 /** One voice is mono-like also with a channel inverted or dead. */
 function isMonoLike(image: StereoImage | null): boolean {
   return !image || Math.abs(image.correlation) > 0.7 || Math.abs(image.balanceDb) > 10;
@@ -130,7 +138,10 @@ export function detectContent({ tone, stereo }: Pick<Heard, 'tone' | 'stereo'>):
     (from) => !isPause(voicePowers.slice(from, from + length), meanPower),
   );
   const stride = Math.ceil(sounding.length / MOST_VOTES);
-  const scores = sounding.filter((_, at) => at % stride === 0).map((from) => speechScoreDb(tone, from, length));
-  const isSpeech = scores.length > 0 && median(scores) > LEAST_SCORE_DB[isMonoLike(stereo) ? 'monoLike' : 'wide'];
+  const leastDb = LEAST_SCORE_DB[isMonoLike(stereo) ? 'monoLike' : 'wide'];
+  const isSpeech = isMajority(
+    sounding.filter((_, at) => at % stride === 0),
+    (from) => speechScoreDb(tone, from, length) > leastDb,
+  );
   return { content: isSpeech ? 'speech' : 'music', isGuess: sounding.length * length * hopMs < WINDOW_MS };
 }

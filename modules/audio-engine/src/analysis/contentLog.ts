@@ -4,7 +4,7 @@ const BASS_BANDS = TONE_GRID.within([44, 88]);
 /** Above most hum and rumble. */
 const FORMANT_BANDS = TONE_GRID.within([300, 4000]);
 /** Where sixths of an octave tell a voice's harmonics apart. */
-export const HARMONIC_BANDS = TONE_GRID.within([160, 2000]);
+const HARMONIC_BANDS = TONE_GRID.within([160, 2000]);
 /** A share of the frame's power, under which a band holds no harmonic. */
 const HARMONIC_FLOOR = 3e-4;
 /** A speaker's pitch has moved on by then, and a singer's has not. */

@@ -1,8 +1,9 @@
 // Estimates, moment by moment, the gain of a bell-shaped boost in a track's spectrum. Notes and instruments move
 // the spectrum too, so each band is weighed by how the track itself varies: a generalised least-squares fit. A cymbal
 // that joins in has another shape than a bell, and is one of the track's habits, so it counts for little.
+import { choleskyOf, inner, whitened } from './whitening';
 import { clamp } from '../../dsp/level';
-import { dot, mean, median } from '../../dsp/statistics';
+import { mean, median } from '../../dsp/statistics';
 
 /**
  * Variance, in dB², that every band is given on top of its own, so that a slightly different bell still counts. A
@@ -13,28 +14,6 @@ const LOADING = { least: 0.3, overMoments: 120 };
 const LEVEL_VARIANCE = 100;
 /** In median swings. Without a limit, a strong fault would be learnt as one of the track's habits. */
 const SWING_LIMIT = 4;
-
-/** Forward substitution, as far as `factor` has rows. */
-function whitened(factor: Float64Array[], vector: ArrayLike<number>): Float64Array {
-  const result = new Float64Array(factor.length);
-  for (let at = 0; at < result.length; at++) {
-    const row = factor[at];
-    let left = vector[at];
-    for (let known = 0; known < at; known++) left -= row[known] * result[known];
-    result[at] = left / row[at];
-  }
-  return result;
-}
-
-/** The lower triangle of a positive definite matrix is enough. */
-function choleskyOf(matrix: number[][]): Float64Array[] {
-  const factor: Float64Array[] = [];
-  for (const row of matrix) {
-    const left = whitened(factor, row);
-    factor.push(Float64Array.of(...left, Math.sqrt(row[left.length] - dot(left, left))));
-  }
-  return factor;
-}
 
 export interface BellFit {
   /** At each moment, against the track's median spectrum. */
@@ -48,39 +27,41 @@ export interface BellFit {
  * track's habits from the moments that pass `isUsual`.
  */
 export function bellFitter(
-  spectraDb: number[][],
-  bells: number[][],
+  spectraDb: Float64Array[],
+  bells: Float64Array[],
 ): (isUsual: (moment: number) => boolean) => BellFit[] {
+  const moments = spectraDb.map((spectrum) => spectrum.slice());
   const levels = spectraDb.map(mean);
-  const bands = bells[0].map((_, band) => {
-    const shares = spectraDb.map((spectrum, at) => spectrum[band] - levels[at]);
+  const shares = new Float64Array(moments.length);
+  const limits = Array.from(bells[0], (_, band) => {
+    for (let at = 0; at < shares.length; at++) shares[at] = moments[at][band] - levels[at];
     const usual = median(shares);
-    const swings = new Float64Array(shares.map((share) => share - usual));
-    return { swings, limit: SWING_LIMIT * median(swings.map(Math.abs)) };
+    for (let at = 0; at < shares.length; at++) moments[at][band] = shares[at] -= usual;
+    return SWING_LIMIT * median(shares.map(Math.abs));
   });
-  const moments = spectraDb.map((_, at) => bands.map(({ swings }) => swings[at]));
   const loading = LOADING.least + LOADING.overMoments / moments.length;
 
   return (isUsual) => {
-    const usual = [...moments.keys()].filter(isUsual);
-    const habits = bands.map(
-      ({ swings, limit }) => new Float64Array(usual.map((at) => clamp(swings[at], -limit, limit))),
-    );
-    const factor = choleskyOf(
-      habits.map((a, row) =>
-        habits.slice(0, row + 1).map((b) => dot(a, b) / (usual.length || 1) + LEVEL_VARIANCE + (a === b ? loading : 0)),
-      ),
-    );
+    const usual = moments.filter((_, at) => isUsual(at));
+    const scale = 1 / Math.sqrt(usual.length);
+    const habits = limits.map((limit, band) => {
+      const swings = new Float64Array(usual.length);
+      for (let at = 0; at < swings.length; at++) swings[at] = scale * clamp(usual[at][band], -limit, limit);
+      return swings;
+    });
+    const factor = choleskyOf(habits, loading, LEVEL_VARIANCE);
     const white = moments.map((moment) => whitened(factor, moment));
     return bells.map((heights) => {
       const bell = whitened(factor, heights);
-      const precision = dot(bell, bell);
+      const precision = inner(bell, bell);
       return {
-        gainsDb: white.map((moment) => dot(bell, moment) / precision),
+        gainsDb: white.map((moment) => inner(bell, moment) / precision),
         errorDb: (from, to) => {
-          const run = white.slice(from, to);
-          const average = bell.map((_, band) => mean(run.map((moment) => moment[band])));
-          const residual = dot(average, average) - dot(bell, average) ** 2 / precision;
+          const average = new Float64Array(bell.length);
+          for (let at = from; at < to; at++) {
+            for (let band = 0; band < average.length; band++) average[band] += white[at][band] / (to - from);
+          }
+          const residual = inner(average, average) - inner(bell, average) ** 2 / precision;
           return Math.sqrt(Math.max(0, residual) / bell.length / precision);
         },
       };

@@ -2,12 +2,10 @@
 import { bellFitter, type BellFit } from './bellGain';
 import { MODEL_RATE, REGIONS, responseDb, strongestBumpHz } from './regions';
 import type { ToneKind } from './schema';
-import { noiseFloorOf } from './spectra';
 import { CELL_MS, PROGRAMME_BANDS, type Cell, type ToneLog } from './toneLog';
 import { bell } from '../../dsp/filterShape';
 import { gainToDb, powerToDb } from '../../dsp/level';
 import { mean, median, percentile } from '../../dsp/statistics';
-import type { Content } from '../../model/analysis';
 import { grouped, highestOf, spanOf, timed, type Span } from '../../model/span';
 import { sumOver, TONE_GRID } from '../bandGrid';
 
@@ -17,6 +15,9 @@ export interface TonePassage {
   riseDb: number;
   centreHz: number;
 }
+
+/** How far a passage of a good recording may stand over the rest of it. */
+export const NORMAL_PASSAGE_RISE_DB = 5.5;
 
 const BOOSTS = ['mud', 'presence', 'brittle'] as const;
 /** Where a boost is looked for, against the fault's usual frequency. */
@@ -32,8 +33,6 @@ const FITTED_BANDS = TONE_GRID.within([56, 16000]);
 /** A band is followed this far under the loudest, so that a codec switching it off is no event. */
 const DEPTH = 10 ** (-70 / 20);
 const WINDOW_CELLS = 7;
-/** A window is read without its highest cells, so that a crash or a loud word is no passage. */
-const IGNORED_CELLS = 2;
 const LEAST_CELLS = 3 * WINDOW_CELLS;
 const BRIDGED_MS = 2000;
 /** Against the mean amplitude and against the noise: under either, a cell is a pause. */
@@ -52,20 +51,36 @@ function overMedian(values: number[]): number[] {
   return values.map((value) => value - usual);
 }
 
+/** The mean of each window without its two highest cells, so that a crash or a loud word is no passage. */
 function sustained(values: number[]): number[] {
-  return overMedian(windowsOf(values, (window) => mean(window.sort((a, b) => b - a).slice(IGNORED_CELLS))));
+  const means: number[] = [];
+  for (let end = WINDOW_CELLS; end <= values.length; end++) {
+    let total = 0;
+    let highest = -Infinity;
+    let second = -Infinity;
+    for (let at = end - WINDOW_CELLS; at < end; at++) {
+      total += values[at];
+      second = Math.max(second, Math.min(highest, values[at]));
+      highest = Math.max(highest, values[at]);
+    }
+    means.push((total - highest - second) / (WINDOW_CELLS - 2));
+  }
+  return overMedian(means);
 }
 
-function fittedLevels({ amplitudes }: Cell): number[] {
-  const floor = DEPTH * highestOf(FITTED_BANDS, (band) => amplitudes[band]) + 1e-20;
-  return FITTED_BANDS.map((band) => gainToDb(Math.max(floor, amplitudes[band])));
+function fittedLevels({ amplitudes }: Cell): Float64Array {
+  const levels = new Float64Array(FITTED_BANDS.length);
+  let floor = 1e-20;
+  for (const band of FITTED_BANDS) floor = Math.max(floor, DEPTH * amplitudes[band]);
+  for (let at = 0; at < levels.length; at++) levels[at] = gainToDb(Math.max(floor, amplitudes[FITTED_BANDS[at]]));
+  return levels;
 }
 
 const TRIED_BELLS = BOOSTS.flatMap((kind) =>
   TRIED_RATIOS.map((ratio) => {
     const band = { centreHz: ratio * REGIONS[kind].usualHz, widthOctaves: TRIED.octaves };
     const gainsDb = responseDb([bell(band, TRIED.db, MODEL_RATE)]);
-    return FITTED_BANDS.map((at) => gainsDb[at] / TRIED.db);
+    return Float64Array.from(FITTED_BANDS, (at) => gainsDb[at] / TRIED.db);
   }),
 );
 
@@ -147,9 +162,9 @@ export class ToneTimeline {
   private readonly sounding: (Span & { item: Cell })[];
   private readonly rises: Partial<Record<ToneKind, Rises>> = {};
 
-  constructor(log: ToneLog, content: Content) {
+  constructor(log: ToneLog, noisePowers?: Float64Array) {
     const sizeOf = ({ amplitudes }: Cell): number => sumOver(amplitudes, PROGRAMME_BANDS);
-    const noise = content === 'speech' ? sumOver(noiseFloorOf(log).map(Math.sqrt), PROGRAMME_BANDS) : 0;
+    const noise = noisePowers ? sumOver(noisePowers.map(Math.sqrt), PROGRAMME_BANDS) : 0;
     const floor = Math.max(ACTIVE.ofMean * mean(log.cells.map(sizeOf)), ACTIVE.ofNoise * noise);
     this.sounding = timed(log.cells, CELL_MS, (cell) => sizeOf(cell) > floor);
     const cells = this.sounding.map(({ item }) => item);

@@ -1,6 +1,6 @@
 import { fallDb, thirdOctaveLevels } from './fall';
-import { NORMAL_PASSAGE_RISE_DB, NORMS } from './norms';
-import { ToneTimeline } from './passages';
+import { NORMS } from './norms';
+import { NORMAL_PASSAGE_RISE_DB, ToneTimeline } from './passages';
 import { readTone } from './readTone';
 import { byKind, isToneKind, TONE_KINDS } from './regions';
 import type { ToneTraits } from './schema';
@@ -30,7 +30,7 @@ export const toneDetector: Detector<ToneTraits, ToneIndex, HeardWithNoise> = ({ 
     const { background } = before?.detail.traits ?? noise;
     const timbre = durationMs < SHORTEST_MS ? null : timbreOf(log, content);
     const whole = readTone(timbre, content, NORMS[content], background?.underDb);
-    const timeline = new ToneTimeline(log, content);
+    const timeline = new ToneTimeline(log, timbre?.noise);
     const passages = byKind((kind) =>
       timeline
         .passagesOver(kind, NORMAL_PASSAGE_RISE_DB)

@@ -5,7 +5,7 @@ import { FrameSample } from '../frameSample';
 
 const FRAME_MS = 48;
 export const CELL_MS = 500;
-const SAMPLED_FRAMES = 4096;
+const SAMPLED_FRAMES = 2048;
 const BANDS = TONE_GRID.count;
 
 export const PROGRAMME_BANDS = TONE_GRID.within([88, 16000]);
@@ -33,15 +33,17 @@ export class ToneLog {
   readonly spectrum: BandSpectrum;
   readonly hopMs: number;
   readonly powerSums = new Float64Array(BANDS);
-  /** Each band's rises in amplitude, added up. */
-  readonly attackSums = new Float64Array(BANDS);
+  readonly amplitudeSums = new Float64Array(BANDS);
+  /** How far each band's amplitude bends from frame to frame: the sizes of its second differences, and their squares. */
+  readonly bendSums = new Float64Array(BANDS);
+  readonly bendPowerSums = new Float64Array(BANDS);
   readonly sample = new FrameSample(BANDS, SAMPLED_FRAMES);
   readonly cells: Cell[] = [];
   /** Per frame: the power at 100 Hz to 4 kHz, and at 5 to 9 kHz. */
   readonly voicePowers: number[] = [];
   readonly essPowers: number[] = [];
   readonly content: ContentLog;
-  /** The amplitudes of the last two frames. The older one does not overlap the next. */
+  /** The amplitudes of the last two frames. */
   private readonly earlier = [new Float32Array(BANDS), new Float32Array(BANDS)];
 
   constructor(
@@ -64,15 +66,18 @@ export class ToneLog {
     });
     const share = 1 / ++cell.frames;
     const earlier = this.earlier[frame % 2];
-    const { powerSums, attackSums } = this;
+    const last = this.earlier[1 - (frame % 2)];
+    const { powerSums, amplitudeSums, bendSums, bendPowerSums } = this;
     const { amplitudes, energies } = cell;
     for (let band = 0; band < BANDS; band++) {
       const power = Math.max(0, powers[band]);
       const amplitude = Math.sqrt(power);
       powerSums[band] += power;
-      // A rise counts and a fall does not. A branch here would be mispredicted half of the time.
-      const change = amplitude - earlier[band];
-      attackSums[band] += (change + Math.abs(change)) / 2;
+      amplitudeSums[band] += amplitude;
+      // A clip can begin in the middle of a note, which is no hit.
+      const bend = frame < 2 ? 0 : amplitude - 2 * last[band] + earlier[band];
+      bendSums[band] += Math.abs(bend);
+      bendPowerSums[band] += bend * bend;
       amplitudes[band] += share * (amplitude - amplitudes[band]);
       energies[band >> 1] += power;
       earlier[band] = amplitude;

@@ -1,0 +1,52 @@
+// The public recordings that the tonal norms are fitted to and checked on. sources.tsv credits their makers.
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { basename, dirname, join } from 'node:path';
+
+import type { Content } from 'audio-engine/model/categories';
+
+import { decode, ffmpeg, type Decoded } from '../support/ffmpeg';
+import { scratchFolder } from '../support/recordings';
+
+export interface PublicRecording {
+  source: string;
+  /** "song", "generated" or "voice". */
+  kind: string;
+  content: Content;
+  /** A name that starts with ".*" is a pattern, for short clips that are joined. */
+  file: string;
+}
+
+function rowsOf(table: string): string[][] {
+  const [, ...lines] = readFileSync(join(import.meta.dirname, table), 'utf8')
+    .trim()
+    .split('\n');
+  return lines.map((line) => line.split('\t'));
+}
+
+/** The command's argument is a folder with a checkout of each source, under its repository's name. */
+export function publicRecordings(use: 'fit' | 'check'): PublicRecording[] {
+  const [folder] = process.argv.slice(2);
+  if (!folder || !existsSync(folder)) throw new Error('Name the folder that holds the checkouts of sources.tsv.');
+  const sources = rowsOf('sources.tsv');
+  return rowsOf('recordings.tsv')
+    .filter((row) => row[0] === use)
+    .map(([, source, path]) => {
+      const [, kind, github] = sources.find(([name]) => name === source)!;
+      const file = join(folder, basename(github.split('@')[0]), path);
+      return { source, kind, content: kind === 'voice' ? 'speech' : 'music', file };
+    });
+}
+
+async function joined(pattern: string): Promise<string> {
+  const clips = readdirSync(dirname(pattern)).filter((name) => name.match(basename(pattern)));
+  const inputs = clips.sort().flatMap((name) => ['-i', join(dirname(pattern), name)]);
+  const file = join(scratchFolder(), 'joined.wav');
+  await ffmpeg(...inputs, '-filter_complex', `concat=n=${clips.length}:v=0:a=1`, file);
+  return file;
+}
+
+/** A minute says all about a voice, while a song has parts. */
+export async function audioOf({ file, content }: PublicRecording): Promise<Decoded> {
+  const whole = basename(file).startsWith('.*') ? await joined(file) : file;
+  return decode(whole, content === 'speech' ? 'atrim=end=60' : 'anull');
+}

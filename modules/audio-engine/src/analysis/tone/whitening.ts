@@ -1,0 +1,33 @@
+// Least squares among values that vary together, by way of the Cholesky factor of their covariance.
+
+/** Over the length of `a`. `dot` sees arrays of every kind, which makes it several times slower. */
+export function inner(a: Float64Array, b: Float64Array): number {
+  let total = 0;
+  for (let at = 0; at < a.length; at++) total += a[at] * b[at];
+  return total;
+}
+
+/** Forward substitution, as far as `factor` has rows. */
+export function whitened(factor: Float64Array[], vector: Float64Array): Float64Array {
+  const result = vector.slice();
+  for (let at = 0; at < factor.length; at++) {
+    const row = factor[at];
+    let left = result[at];
+    for (let known = 0; known < at; known++) left -= row[known] * result[known];
+    result[at] = left / row[at];
+  }
+  return result;
+}
+
+/** Of the matrix of the inner products of `series`, with `loading` on its diagonal and `shared` added to all of it. */
+export function choleskyOf(series: Float64Array[], loading: number, shared = 0): Float64Array[] {
+  const factor: Float64Array[] = [];
+  for (let at = 0; at < series.length; at++) {
+    const products = new Float64Array(at + 1);
+    for (let other = 0; other < at; other++) products[other] = inner(series[at], series[other]) + shared;
+    const row = whitened(factor, products);
+    row[at] = Math.sqrt(inner(series[at], series[at]) + shared + loading - inner(row, row));
+    factor.push(row);
+  }
+  return factor;
+}
