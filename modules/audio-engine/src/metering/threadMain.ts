@@ -63,8 +63,12 @@ port.onmessage = ({ data: batch }) => {
   emitted.count = emitted.length = 0;
   const result = feed(meterFor(batch), batch);
   if (batch.end) meters.delete(batch.run);
+  // Moved, since an hour's envelope would cost 25 MB to copy.
+  const arrays = Object.values(result ?? {}).filter(
+    (value): value is Float32Array<ArrayBuffer> => value instanceof Float32Array,
+  );
   port.postMessage(
     { ...batch, readings: { count: emitted.count, values: emitted.values.slice(0, emitted.length) }, result },
-    batch.samples.map(({ buffer }) => buffer),
+    [...batch.samples, ...arrays].map(({ buffer }) => buffer),
   );
 };
