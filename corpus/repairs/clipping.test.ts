@@ -19,6 +19,16 @@ const voices = sampleOf(cleanRecordings('speech'), 5, 14);
 /** The corpus has no solo instruments, so SOLO_RECORDINGS can name a folder of them. */
 const soloFolder = process.env.SOLO_RECORDINGS;
 const solos = soloFolder ? readdirSync(soloFolder).map((name) => join(soloFolder, name)) : [];
+/** From Debian's lmms-common. */
+const notes = [
+  'cello01',
+  'church_organ01',
+  'flute01',
+  'piano02',
+  'steel_guitar01',
+  'trumpet01',
+  'violin_fingered01',
+].map((name) => `/usr/share/lmms/samples/instruments/${name}.ogg`);
 const singers = recordings('vocal').filter((file) => file.includes('acappella'));
 
 async function recoded(audio, name, ...options) {
@@ -36,6 +46,7 @@ const CASES = [
   ['speech', voices, 8, dithered],
   ['singers', sampleOf(singers, 1, 1), 8, dithered],
   ['solo instruments', solos, 14, dithered],
+  ['single notes of solo instruments', notes, 14, dithered, 'clipping a held note adds only harmonics that it has'],
   [
     'mixes and speech then saved as MP3',
     sampleOf([...mixes, ...voices], 3, 1),
@@ -44,10 +55,10 @@ const CASES = [
   ],
 ];
 
-for (const [name, files, leastDb, save] of CASES) {
+for (const [name, files, leastDb, save, todo] of CASES) {
   test(
     `${name}, clipped to an SDR of 15 dB and turned down, gain at least ${leastDb} dB`,
-    { skip: files.length === 0 },
+    { skip: files.length === 0, todo },
     async (t) => {
       const gains = [];
       for (const file of files) {
