@@ -1,7 +1,9 @@
 // What Auto Wash does to the recordings that recordings.tsv marks "check", as they are and with planted bells.
-import { recipeFor, type TrackReport } from 'audio-engine';
+// Each reading goes to standard error, and the table of them all to standard output.
+import { PRESETS, recipeFor, type TrackReport } from 'audio-engine';
 import { isToneKind } from 'audio-engine/analysis/tone/regions';
 import { median } from 'audio-engine/dsp/statistics';
+import { isBare } from 'audio-engine/faults/diagnosis';
 import { analyzed } from 'audio-engine/testing/analyzed';
 import { mastered } from 'audio-engine/wash/testing/bench';
 
@@ -10,7 +12,10 @@ import { BELLS, middle, varied, withBell } from '../support/faults';
 import { movesBetween, takenBackDb } from '../wash/tonalMeter';
 import { saved, washed } from '../wash/washing';
 
-/** Metering is slow, so what is taken back is read on one recording in this many, and on every generated song. */
+/**
+ * Metering is slow. So a song whose tone nothing shapes is not metered, and what is taken back is read on every generated
+ * song, but only on one in this many of the rest.
+ */
 const METERED_EVERY = 4;
 
 const figures: Record<string, Record<string, (boolean | number)[]>> = {};
@@ -18,6 +23,20 @@ const figures: Record<string, Record<string, (boolean | number)[]>> = {};
 function largestCutDb(report: TrackReport): number {
   const { mudCutDb, harshCutDb, deEssDb } = recipeFor(report).controls;
   return Math.max(mudCutDb, harshCutDb, deEssDb);
+}
+
+/** A low cut lies under the bands, and rebuilt peaks are too few to move one. */
+function shapesTone(report: TrackReport): boolean {
+  const { controls, repairs } = recipeFor(report);
+  return !isBare({
+    controls: { ...controls, lowCutHz: PRESETS.auto.base.lowCutHz },
+    repairs: repairs.filter((id) => id !== 'clipping'),
+  });
+}
+
+async function largestMoveDb(input: string, report: TrackReport): Promise<number> {
+  const { output } = await washed(input, undefined, report);
+  return (await movesBetween(report.source.sampleRate, input, output))[0].db;
 }
 
 for (const [seed, recording] of publicRecordings('check').entries()) {
@@ -33,9 +52,7 @@ for (const [seed, recording] of publicRecordings('check').entries()) {
   note('no tonal card on the whole', !report.issues.some((issue) => isToneKind(issue.kind) && issue.wholeTrack));
   note('no passage marker', !report.issues.some(({ repair }) => repair === 'passages'));
   if (kind === 'song') {
-    const input = saved(audio);
-    const [{ db }] = await movesBetween(audio.sampleRate, input, (await washed(input, undefined, report)).output);
-    note('largest move of a band', db);
+    const db = shapesTone(report) ? await largestMoveDb(saved(audio), report) : 0;
     note('every band within 1 dB', db <= 1);
     note('every band within 3 dB', db <= 3);
   }

@@ -17,7 +17,7 @@ import { TONE_GRID } from '../bandGrid';
 function colourWith(content, seed, gainsDb = []) {
   const random = seededRandom(seed);
   const rough = () => TONE_GRID.centresHz.map((_, band) => dbToGain(4 * random() + (gainsDb[band] ?? 0)));
-  const spectra = { average: rough(), flutter: rough(), hits: rough(), constant: rough(), quiet: rough() };
+  const spectra = { average: rough(), flutter: rough(), hits: rough(), quiet: rough() };
   return colourOf({ spectra, sampleRate: MODEL_RATE }, content, NORMS[content].colour);
 }
 

@@ -31,7 +31,7 @@ export interface Colour {
 }
 
 const SPECTRA: Record<Content, (keyof Spectra)[]> = {
-  music: ['average', 'flutter', 'hits', 'constant'],
+  music: ['average', 'flutter', 'hits', 'quiet'],
   speech: ['average', 'flutter', 'quiet'],
 };
 const THIRDS = THIRDS_GRID.within([88, 14000]);

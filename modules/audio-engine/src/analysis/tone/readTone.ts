@@ -23,7 +23,7 @@ export interface Norms {
  * their mean, and the mean at which normal ends. The ends trade faults found against good recordings cut.
  */
 const BELLS: Record<Content, { share: number; normalDb: Partial<Record<ToneKind, number>> }> = {
-  music: { share: 0.7, normalDb: { mud: 3.3, presence: 2.9 } },
+  music: { share: 0.75, normalDb: { mud: 3, presence: 2.5 } },
   speech: { share: 0.8, normalDb: { mud: 3.1, presence: 3.4, sibilance: 1.7 } },
 };
 /** A bell lifts a band's surroundings too, so the balance gains less than the bell. It can never gain more. */
@@ -34,8 +34,8 @@ const AUDIBLE_DB: Record<Content, Record<ToneKind, number>> = {
   speech: { mud: -18, presence: -20, brittle: -27, sibilance: -34 },
 };
 const LEAST_ESS_CONTRAST_DB = 9;
-/** The spectrum of a lone singer or instrument is that of its notes, so normal widens with the colour's oddness. */
-const ODD = { from: { music: 0.5, speech: 1 }, allowance: 32 };
+/** The spectrum of a lone singer or instrument is that of its notes, so normal widens with the square of the oddness. */
+const ODD = { from: { music: 0.3, speech: 0.9 }, allowance: 14 };
 /** Noise gives the pauses a colour of its own, so normal also widens as the noise comes this near to the voice. */
 const NOISY = { fromDb: 40, toDb: 28, mostDb: { mud: 1.5, presence: 4, brittle: 4, sibilance: 6 } };
 const FAR_INSIDE_DB = -10;

@@ -15,9 +15,12 @@ export interface Spectra {
   flutter: ArrayLike<number>;
   /** The root mean square of that, which drums lead. */
   hits: ArrayLike<number>;
-  /** The share of the sound that each band keeps nine tenths of the time. Fizz shows in it, and hi-hats do not. */
+  /** From 2 kHz up, the share of the sound that a band keeps nine tenths of the time. Fizz shows, and hi-hats do not. */
   constant: ArrayLike<number>;
-  /** The quietest frames: breath and room, through the same microphone as a voice, but without its formants. */
+  /**
+   * Of a voice, the pauses: breath and room, through the same microphone but without the formants. Of music, what each
+   * band keeps between its notes.
+   */
   quiet: ArrayLike<number>;
   /** As `loud`, with 5 to 9 kHz at the level of the strongest S sounds. */
   ess: ArrayLike<number>;
@@ -37,6 +40,7 @@ const PRESENT = 1e-6;
 const ACTIVE = 10 ** -2.5;
 const STRONG = 10 ** -1.5;
 const PAUSE_SHARE = 0.1;
+const CONSTANT_BANDS = TONE_GRID.within([2000, 16000]);
 const EVEN_BANDS = TONE_GRID.within([88, 7000]);
 /** Ranking more frames would only cost time. */
 const MOST_RANKED = 512;
@@ -82,13 +86,23 @@ const lessNoise = (power: number, noise: number): number =>
   Math.max(power - OVER_SUBTRACTION * noise, SPECTRAL_FLOOR * power);
 
 /** Each band's share of its frame, at one rank among the frames. */
-function rankedShares(frames: Frame[], rank: number): Float64Array {
+function rankedShares(frames: Frame[], rank: number, bands = PROGRAMME_BANDS): Float64Array {
   const [ranked, shares] = [new Float64Array(TONE_GRID.count), new Float64Array(frames.length)];
-  for (const band of PROGRAMME_BANDS) {
+  for (const band of bands) {
     for (let at = 0; at < shares.length; at++) shares[at] = Math.max(0, frames[at].powers[band]) / frames[at].total;
     ranked[band] = Math.sqrt(percentile(shares, rank));
   }
   return ranked;
+}
+
+const thinned = (frames: Frame[]): Frame[] =>
+  frames.filter((_, at) => at % Math.ceil(frames.length / MOST_RANKED) === 0);
+
+function quietOf(frames: Frame[], content: Content, { amplitudeSums }: ToneLog): Float64Array {
+  const even = ({ powers }: Frame): Frame => evenFrameOf(powers, amplitudeSums);
+  return content === 'speech'
+    ? rankedShares(pausesIn(frames.map(even)), 0.5)
+    : rankedShares(louderThan(STRONG, thinned(frames).map(even)), 0.1);
 }
 
 /** The power at 5 to 9 kHz that holds as an S does, in each frame that has sound. */
@@ -104,16 +118,14 @@ function heldEssPowers({ voicePowers, essPowers }: ToneLog): number[] {
 /** `null` for a track with no sound in the bands. */
 export function timbreOf(log: ToneLog, content: Content): Timbre | null {
   const frames = log.sample.frames().map(frameOf);
-  const spoken = content === 'speech' ? frames : [];
-  const noise = meanPowers(pausesIn(spoken));
+  const noise = meanPowers(content === 'speech' ? pausesIn(frames) : []);
   const powers = log.powerSums.map((total, band) => lessNoise(total / log.voicePowers.length, noise[band]));
   const total = sumOver(powers, PROGRAMME_BANDS);
   if (!(total > 0)) return null;
 
   const noiseTotal = sumOver(noise, PROGRAMME_BANDS);
-  const strong = frames
+  const strong = thinned(frames)
     .filter((frame) => lessNoise(frame.total, noiseTotal) > STRONG * total)
-    .filter((_, at, { length }) => at % Math.ceil(length / MOST_RANKED) === 0)
     .map((frame) =>
       noiseTotal > 0 ? frameOf(frame.powers.map((power, band) => lessNoise(power, noise[band]))) : frame,
     );
@@ -127,8 +139,8 @@ export function timbreOf(log: ToneLog, content: Content): Timbre | null {
       average: log.amplitudeSums,
       flutter: log.bendSums,
       hits: log.bendPowerSums.map(Math.sqrt),
-      constant: rankedShares(strong, 0.1),
-      quiet: rankedShares(pausesIn(spoken.map((frame) => evenFrameOf(frame.powers, log.amplitudeSums))), 0.5),
+      constant: rankedShares(strong, 0.1, CONSTANT_BANDS),
+      quiet: quietOf(frames, content, log),
       ess: powers.map((power, band) => Math.sqrt(ESS_BANDS.includes(band) ? essGain * power : power)),
     },
     noise,
