@@ -23,7 +23,7 @@ export interface Norms {
  * their mean, and the mean at which normal ends. The ends trade faults found against good recordings cut.
  */
 const BELLS: Record<Content, { share: number; normalDb: Partial<Record<ToneKind, number>> }> = {
-  music: { share: 0.75, normalDb: { mud: 3, presence: 2.5 } },
+  music: { share: 0.75, normalDb: { mud: 3, presence: 2.35 } },
   speech: { share: 0.8, normalDb: { mud: 3.1, presence: 3.4, sibilance: 1.7 } },
 };
 /** A bell lifts a band's surroundings too, so the balance gains less than the bell. It can never gain more. */
