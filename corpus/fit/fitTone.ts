@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { format, resolveConfig } from 'prettier';
 
 import { timbreOf, type Timbre } from 'audio-engine/analysis/tone/spectra';
-import { ToneLog } from 'audio-engine/analysis/tone/toneLog';
+import { ToneLog, toneSpectrum } from 'audio-engine/analysis/tone/toneLog';
 import type { Content } from 'audio-engine/model/categories';
 
 import type { Weighted } from './colourModel';
@@ -19,8 +19,8 @@ const OUTPUT = join(import.meta.dirname, '../../modules/audio-engine/src/analysi
 const CLIP_SECONDS: Record<Content, number> = { music: 30, speech: 10 };
 
 function measured({ sampleRate, channels }: Decoded, content: Content): Timbre {
-  const log = new ToneLog(sampleRate, channels.length);
-  log.spectrum.push(channels);
+  const log = new ToneLog(sampleRate);
+  toneSpectrum(sampleRate, channels.length, (powers) => log.add(powers)).push(channels);
   const timbre = timbreOf(log, content);
   if (!timbre) throw new Error('A recording is silent.');
   return timbre;

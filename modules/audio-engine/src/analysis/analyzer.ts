@@ -53,7 +53,7 @@ export class Analyzer {
   constructor(source: SourceInfo, before?: TrackProfile) {
     const signal = new SignalPass(source, before);
     this.signal = signal;
-    this.toneLog = new ToneLog(source.sampleRate, source.channels);
+    this.toneLog = new ToneLog(source.sampleRate);
     signal.feed({ addSlice: ({ peak }) => this.waveform.add(peak) });
     this.noise = signal.feed(noiseDetector(signal.setup));
     this.voice = signal.feed(voiceDetector(signal.setup));

@@ -33,9 +33,13 @@ export interface SpectrumSetup {
  */
 export type FrameListener = (powers: Float32Array, crossPowers: Float32Array) => void;
 
+/** Half a frame. */
+export function hopFrames(sampleRate: number, frameMs: number): number {
+  return clamp(2 ** Math.round(Math.log2((sampleRate * frameMs) / 1000)), SIZES.min, SIZES.max) / 2;
+}
+
 /** Band powers of half-overlapping Hann frames. Frame n is centred on sample (n + 1) x `hopFrames`. */
 export class BandSpectrum {
-  readonly hopFrames: number;
   private readonly kernel = createKernel();
   private readonly reblocker: Reblocker;
   private readonly powers: Float32Array;
@@ -50,7 +54,7 @@ export class BandSpectrum {
     const { kernel } = this;
     const view = (at: WebAssembly.Global, length: number): Float32Array =>
       new Float32Array(kernel.memory.buffer, at.value, length);
-    const size = clamp(2 ** Math.round(Math.log2((sampleRate * frameMs) / 1000)), SIZES.min, SIZES.max);
+    const size = 2 * hopFrames(sampleRate, frameMs);
     const bands = edgesHz.length - 1;
     kernel.configure(size, bands);
     view(kernel.edges, bands + 1).set(edgesHz.map((hz) => Math.min(size / 2, (hz * size) / sampleRate) + 0.5));
@@ -58,7 +62,6 @@ export class BandSpectrum {
     this.reblocker = new Reblocker(inputs, size / 2);
     this.powers = view(kernel.powers, bands);
     this.crossPowers = view(kernel.crossPowers, bands);
-    this.hopFrames = size / 2;
     this.withCross = withCross;
   }
 

@@ -1,4 +1,4 @@
-import { BandSpectrum, type FrameListener } from '../../dsp/spectrum';
+import { BandSpectrum, hopFrames, type FrameListener } from '../../dsp/spectrum';
 import { sumOver, TONE_GRID } from '../bandGrid';
 import { ContentLog } from '../contentLog';
 import { FrameSample } from '../frameSample';
@@ -30,7 +30,6 @@ export function toneSpectrum(sampleRate: number, channels: number, onFrame: Fram
 
 /** The spectrum from 44 Hz up, about 45 times a second. Everything is summed over the channels' powers. */
 export class ToneLog {
-  readonly spectrum: BandSpectrum;
   readonly hopMs: number;
   readonly powerSums = new Float64Array(BANDS);
   readonly amplitudeSums = new Float64Array(BANDS);
@@ -46,12 +45,8 @@ export class ToneLog {
   /** The amplitudes of the last two frames. */
   private readonly earlier = [new Float32Array(BANDS), new Float32Array(BANDS)];
 
-  constructor(
-    readonly sampleRate: number,
-    channels: number,
-  ) {
-    this.spectrum = toneSpectrum(sampleRate, channels, (powers) => this.add(powers));
-    this.hopMs = (1000 * this.spectrum.hopFrames) / sampleRate;
+  constructor(readonly sampleRate: number) {
+    this.hopMs = (1000 * hopFrames(sampleRate, FRAME_MS)) / sampleRate;
     this.content = new ContentLog(this.hopMs);
   }
 
