@@ -84,10 +84,11 @@ async function* decodeSideBySide(
   }
 
   const threads = Array.from({ length: lanes }, () => new DecoderThread());
-  const decoded = sideBySide(runs(), lanes, async (run, lane) => {
+  // Each thread has its next run waiting.
+  const decoded = sideBySide(runs(), 2 * lanes, async (run, lane) => {
     const frames = [...leadIn, ...run];
     leadIn = leadInFrom(frames);
-    return soundOf(run, await threads[lane].decode(joinBytes(frames)), header);
+    return soundOf(run, await threads[lane % lanes].decode(joinBytes(frames)), header);
   });
   try {
     for await (const pieces of decoded) yield* pieces;
