@@ -8,6 +8,7 @@ import type { AudioEngine, JobOptions } from './model/engine';
 import { cancellation } from './model/errors';
 import { measureTrack } from './verify/measureTrack';
 import { renderExcerpt } from './wash/excerpt';
+import { isQuickToSolve, solveAhead } from './wash/headStart';
 import { copyPlayable } from './wash/playableCopy';
 import { renderTrack } from './wash/render';
 
@@ -38,8 +39,14 @@ export function createEngine(ports: EnginePorts): AudioEngine {
 
   return {
     probe: (file, _request, options) => run(options, () => tracks.probe(file)),
-    analyze: (file, request, options) =>
-      run(options, (job) => tracks.use(file, (track) => analyzeTrack(track, request, job))),
+    async analyze(file, request, options) {
+      const report = await run(options, (job) => tracks.use(file, (track) => analyzeTrack(track, request, job)));
+      if (request.expectsWash && isQuickToSolve(report)) {
+        // The wash itself will meet any failure again.
+        run({}, (job) => tracks.use(file, (track) => solveAhead(track, report, job))).catch(() => {});
+      }
+      return report;
+    },
     render: (file, request, options) =>
       run(options, (job) => tracks.use(file, (track) => renderTrack(track, request, files, job))),
     renderExcerpt: (file, request, options) =>

@@ -43,7 +43,7 @@ export async function placePreview({ state }: OpenProject, report: TrackReport):
 
 function analyze(open: OpenProject, step: AnalyzeStep, options: JobOptions): Promise<void> {
   return produce(open, null, options, async () => {
-    const request = step.correction ? { content: step.correction } : {};
+    const request = step.correction ? { content: step.correction } : { expectsWash: !open.state.pending.render };
     const report = await appEngine.analyze(open.state.project.sourceUri, request, options);
     return (state) => afterAnalysis(state, step, report);
   });

@@ -30,6 +30,8 @@ export interface JobOptions {
 export interface AnalyzeRequest {
   /** The user's correction; detected where absent. */
   content?: Content;
+  /** Auto Wash is likely to follow, so the engine may start on it. */
+  expectsWash?: boolean;
 }
 
 export interface MeasureRequest extends MeasureOptions {

@@ -34,14 +34,14 @@ export function measureEnvelope(premaster: Premaster, job: Job): Promise<LevelEn
   );
 }
 
-let latest: { key: string; envelope: LevelEnvelope } | null = null;
+let latest: { key: string; envelope: Promise<LevelEnvelope> } | null = null;
 
 /** The latest envelope is kept, so that an export, or a new loudness or ceiling, needs no second one. */
 export async function envelopeOf(premaster: Premaster, job: Job): Promise<LevelEnvelope> {
   const { key } = premaster;
-  if (latest?.key === key) return latest.envelope;
-  latest = null;
-  const envelope = await measureEnvelope(premaster, job);
-  latest = { key, envelope };
-  return envelope;
+  // Another job may still be measuring it, and that job's cancel or failure is not this one's.
+  const known = latest?.key === key && (await latest.envelope.catch(() => null));
+  if (known) return known;
+  latest = { key, envelope: measureEnvelope(premaster, job) };
+  return latest.envelope;
 }
