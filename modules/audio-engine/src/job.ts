@@ -7,6 +7,10 @@ const BREATH_MS = 40;
 export class PauseGate {
   private waiting: (() => void)[] | null = null;
 
+  get isPaused(): boolean {
+    return this.waiting !== null;
+  }
+
   setPaused(paused: boolean): void {
     if (paused) {
       this.waiting ??= [];
@@ -57,7 +61,7 @@ export class Job {
 
   /** Await this between blocks. It is cheap: it reports and lets messages in only every few blocks. */
   async checkpoint(progress: JobProgress): Promise<void> {
-    const isDue = performance.now() - this.lastBreath >= BREATH_MS;
+    const isDue = performance.now() - this.lastBreath >= BREATH_MS || this.gates.some((gate) => gate.isPaused);
     const isNews =
       progress.stage !== this.lastReport?.stage || progress.rounds?.length !== this.lastReport.rounds?.length;
     if (isDue || isNews) {
