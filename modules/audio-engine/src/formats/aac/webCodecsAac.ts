@@ -1,9 +1,6 @@
 import type { AacConfig } from './aacConfig';
 import type { Block } from '../../ports';
 
-/** How far the system's decoder may run ahead of the caller. */
-const QUEUED_PACKETS = 128;
-
 export function webCodecsConfig({ description, hasSbr, sampleRate, channels }: AacConfig): AudioDecoderConfig {
   return { codec: hasSbr ? 'mp4a.40.5' : 'mp4a.40.2', description, sampleRate, numberOfChannels: channels };
 }
