@@ -16,7 +16,15 @@ const generated = join(engine, 'generated/kernels');
 // Run as its own process: loading the compiler through tsx takes ten times as long as compiling.
 const compiler = require.resolve('assemblyscript/bin/asc.js');
 const { version } = require('assemblyscript/package.json') as { version: string };
-const FLAGS = '-O3 --enable simd --runtime stub --noAssert --use abort= --uncheckedBehavior always'.split(' ');
+/**
+ * Chromium has room for about 125 WebAssembly memories in all of a page's threads, and a thread collects its dead ones
+ * only when they add up to many bytes. So each claims 8 MB, which costs nothing while it is untouched.
+ */
+const MEMORY_PAGES = 128;
+const FLAGS =
+  `-O3 --enable simd --runtime stub --noAssert --use abort= --uncheckedBehavior always --initialMemory ${MEMORY_PAGES}`.split(
+    ' ',
+  );
 
 /** The text of a file and of all that it imports, by path. */
 function sourcesOf(file: string, found = new Map<string, string>()): Map<string, string> {
