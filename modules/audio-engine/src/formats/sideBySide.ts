@@ -1,3 +1,5 @@
+import { InFlight } from '../inFlight';
+
 /**
  * Gives the items to `lanes` lanes in turn, and yields their results in order. A lane gets its next item only
  * once it has finished the last, and nothing is still running when this ends.
@@ -7,19 +9,16 @@ export async function* sideBySide<Item, Result>(
   lanes: number,
   work: (item: Item, lane: number) => Promise<Result>,
 ): AsyncGenerator<Result> {
-  const running: Promise<Result>[] = [];
+  const running = new InFlight<Result>();
   let started = 0;
   try {
     for await (const item of items) {
-      const finished = await Promise.all(running.splice(0, running.length === lanes ? 1 : 0));
-      const result = work(item, started++ % lanes);
-      // A failure surfaces when its turn comes.
-      result.catch(() => {});
-      running.push(result);
+      const finished = running.count === lanes ? [await running.next()] : [];
+      running.add(work(item, started++ % lanes));
       yield* finished;
     }
-    for (const result of running) yield await result;
+    yield* running.allBut(0);
   } finally {
-    await Promise.allSettled(running);
+    await running.settled();
   }
 }

@@ -1,3 +1,4 @@
+import { InFlight } from '../inFlight';
 import { readFailure } from '../model/errors';
 import type { ByteSink, ByteSource, FilePorts } from '../ports';
 import { Chunk, type ChunkStore } from './protocol';
@@ -41,7 +42,7 @@ class ChunkedSink implements ByteSink {
   /** Where in the file the buffer starts. */
   private start = 0;
   private size = 0;
-  private readonly inFlight: Promise<void>[] = [];
+  private readonly inFlight = new InFlight<void>();
   private sentAt = 0;
   private roundTripMs = 0;
 
@@ -77,14 +78,14 @@ class ChunkedSink implements ByteSink {
   }
 
   async discard(): Promise<void> {
-    await Promise.allSettled(this.inFlight.splice(0));
+    await this.inFlight.settled();
     await this.store.discard(this.draft);
   }
 
   /** The answers to a burst of chunks all wait behind its last one, and the bridge is then idle until the next burst. */
   private async spaced(): Promise<void> {
     const ms = this.sentAt + SPACING * this.roundTripMs - performance.now();
-    if (ms > 0) await Promise.race([Promise.allSettled(this.inFlight), new Promise((due) => setTimeout(due, ms))]);
+    if (ms > 0) await Promise.race([this.inFlight.settled(), new Promise((due) => setTimeout(due, ms))]);
   }
 
   private async flush(mayStayInFlight: number): Promise<void> {
@@ -94,13 +95,11 @@ class ChunkedSink implements ByteSink {
       const sent = this.store
         .write(this.draft, this.start, new Chunk(this.buffer.subarray(0, this.filled)))
         .then(() => void (this.roundTripMs = performance.now() - sentAt));
-      // Its failure is thrown below, when its turn comes.
-      sent.catch(() => {});
-      this.inFlight.push(sent);
+      this.inFlight.add(sent);
       this.start += this.filled;
       this.filled = 0;
       this.buffer = new Uint8Array(CHUNK_BYTES);
     }
-    while (this.inFlight.length > mayStayInFlight) await this.inFlight.shift();
+    while (this.inFlight.count > mayStayInFlight) await this.inFlight.next();
   }
 }

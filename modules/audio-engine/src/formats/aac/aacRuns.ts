@@ -1,5 +1,6 @@
 // One AAC decoder is slower than all the rest of an analysis, so a track is cut into runs that are decoded side by side.
 import type { AacConfig } from './aacConfig';
+import { InFlight } from '../../inFlight';
 import type { Block } from '../../ports';
 
 /** Decodes packets with a fresh decoder, which may drop sound from their start. */
@@ -54,22 +55,20 @@ export async function* decodeInRuns(
   { packetFrames }: AacConfig,
   batches: AsyncIterable<Uint8Array[]>,
 ): AsyncIterable<Block> {
-  const running: Promise<Block>[] = [];
+  const running = new InFlight<Block>();
   let leadIn: Uint8Array[] = [];
   let given = 0;
   for await (const run of runsOf(batches)) {
     const next = decode([...leadIn, ...run]).then((block) =>
       block.map((all) => lastFrames(all, run.length * packetFrames)),
     );
-    // Thrown where it is awaited, unless the caller has stopped by then.
-    next.catch(() => {});
-    running.push(next);
+    running.add(next);
     leadIn = run.slice(-LEAD_IN_PACKETS);
     // A short read must not wait for runs that it will not use.
-    if (running.length > Math.min(MOST_AHEAD, 1 + given)) {
+    if (running.count > Math.min(MOST_AHEAD, 1 + given)) {
       given++;
-      yield await running.shift()!;
+      yield await running.next();
     }
   }
-  for (const block of running) yield await block;
+  yield* running.allBut(0);
 }

@@ -4,6 +4,7 @@ import type { Mask, MaskSetup } from './maskMaker';
 import type { MaskAnswer, MaskRequest } from './threadMain';
 import { noiseThreadSource } from '../../../generated/noiseThreadSource';
 import { withTimeout } from '../../formats/withTimeout';
+import { InFlight } from '../../inFlight';
 import { EngineError } from '../../model/errors';
 import type { Thread } from '../../thread';
 import type { Segment } from '../segments';
@@ -28,7 +29,7 @@ export async function* withMasks(
 ): AsyncGenerator<Masked> {
   const threads: Thread<MaskRequest, MaskAnswer>[] = [];
   const spare: MaskRequest['samples'][] = [];
-  const running: Promise<Masked>[] = [];
+  const running = new InFlight<Masked>();
 
   async function masked(segment: Segment): Promise<Masked> {
     const { index } = segment;
@@ -43,8 +44,8 @@ export async function* withMasks(
   }
 
   async function* allBut(count: number): AsyncGenerator<Masked> {
-    for (const result of running.splice(0, running.length - count)) {
-      const segment = await withTimeout(result, SILENT_SECONDS, stopped);
+    while (running.count > count) {
+      const segment = await withTimeout(running.next(), SILENT_SECONDS, stopped);
       yield segment;
       spare.push(segment.samples);
     }
@@ -54,10 +55,7 @@ export async function* withMasks(
     let started = 0;
     for await (const segment of segments) {
       const readsAhead = ++started !== OPENING_SEGMENTS && !kept[segment.index];
-      const result = masked(segment);
-      // A failure surfaces when its turn comes.
-      result.catch(() => {});
-      running.push(result);
+      running.add(masked(segment));
       // One more than there are threads keeps them all busy while a segment is used.
       yield* allBut(readsAhead ? threadCount + 1 : 0);
     }
