@@ -3,7 +3,7 @@ import { encodeAhead } from './export/encodeAhead';
 import type { EnginePorts } from './export/encodeTrack';
 import { TrackStore } from './formats/trackStore';
 import { Job, PauseGate } from './job';
-import { startMeterThreads } from './metering/metered';
+import { startMeterThreads } from './metering/meterThreads';
 import type { AudioEngine, JobOptions } from './model/engine';
 import { cancellation } from './model/errors';
 import { measureTrack } from './verify/measureTrack';

@@ -1,22 +1,15 @@
 // Measuring a track costs more than decoding or mastering it, so it is done on two threads while the engine goes on.
-// They last as long as the engine does, which keeps their code compiled.
-import { startThread } from '#thread';
-
+import { InFlight } from '../inFlight';
+import { borrowThreads } from './meterThreads';
 import type { Batch, Pairs } from './threadMain';
-import { meterThreadSource } from '../../generated/meterThreadSource';
 import { drain } from '../drain';
 import { Reblocker } from '../dsp/reblocker';
-import { withTimeout } from '../formats/withTimeout';
 import { nextTask } from '../job';
-import { EngineError } from '../model/errors';
 import { MAX_BLOCK_FRAMES, type Block } from '../ports';
-import type { Thread } from '../thread';
 
 /** Waking a thread is slow, so batches are large. */
 const BATCH_FRAMES = 24 * MAX_BLOCK_FRAMES;
 const BATCHES_IN_FLIGHT = 5;
-/** The last step of an hour's analysis takes a few seconds. */
-const SILENT_SECONDS = 120;
 
 type SetupOf<Name extends keyof Pairs> = Parameters<Pairs[Name]['second']>[0];
 type ResultOf<Name extends keyof Pairs> = ReturnType<ReturnType<Pairs[Name]['second']>['finish']>;
@@ -29,26 +22,6 @@ export interface Metered<Result> {
 }
 
 let runs = 0;
-let running: Thread<Batch, Batch>[] | null = null;
-
-export function startMeterThreads(): Thread<Batch, Batch>[] {
-  return (running ??= [startThread(meterThreadSource), startThread(meterThreadSource)]);
-}
-
-async function passThrough(threads: Thread<Batch, Batch>[], batch: Batch): Promise<Batch> {
-  let passed = batch;
-  try {
-    for (const thread of threads) {
-      const lent = passed.samples.map(({ buffer }) => buffer);
-      passed = await withTimeout(thread.ask(passed, lent), SILENT_SECONDS, () => new Error('A meter gave no answer.'));
-    }
-    return passed;
-  } catch (cause) {
-    for (const thread of threads) thread.close();
-    if (running === threads) running = null;
-    throw new EngineError('read-failed', 'The sound could not be measured. Try again.', { cause });
-  }
-}
 
 /** Measures blocks on their way to whoever reads them. */
 export function metered<Name extends keyof Pairs>(
@@ -56,22 +29,21 @@ export function metered<Name extends keyof Pairs>(
   setup: SetupOf<Name>,
   source: AsyncIterable<Block>,
 ): Metered<ResultOf<Name>> {
-  const threads = startMeterThreads();
   const run = ++runs;
-  const inFlight: Promise<Batch>[] = [];
+  const inFlight = new InFlight<Batch>();
+  let pass: ((batch: Batch) => Promise<Batch>) | undefined;
+  let last: Promise<Batch>;
 
   function send(samples: Batch['samples'], frames: number, end?: Batch['end']): void {
-    const start = inFlight.length === 0 ? { pair, setup } : undefined;
-    const sent = passThrough(threads, { run, samples, frames, start, end });
-    // A failure surfaces when its turn comes.
-    sent.catch(() => {});
-    inFlight.push(sent);
+    const start = pass ? undefined : { pair, setup };
+    pass ??= borrowThreads();
+    inFlight.add((last = pass({ run, samples, frames, start, end })));
   }
 
   async function room(channels: number): Promise<Batch['samples']> {
     // This lets the first thread's answers on to the second.
     await nextTask();
-    if (inFlight.length === BATCHES_IN_FLIGHT) return (await inFlight.shift()!).samples;
+    if (inFlight.count === BATCHES_IN_FLIGHT) return (await inFlight.next()).samples;
     return Array.from({ length: channels }, () => new Float32Array(BATCH_FRAMES));
   }
 
@@ -95,7 +67,7 @@ export function metered<Name extends keyof Pairs>(
     }
   }
 
-  return { blocks: blocks(), result: async () => (await Promise.all(inFlight)).at(-1)?.result as ResultOf<Name> };
+  return { blocks: blocks(), result: async () => (await last).result as ResultOf<Name> };
 }
 
 /** For blocks that nothing else needs. */
