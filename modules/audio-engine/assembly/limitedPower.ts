@@ -11,6 +11,12 @@ export let lowestGain: f32 = 1;
 export let workingEntries = 0;
 let lastEdge: f32 = 1;
 
+export function restart(): void {
+  store<f64>(totals, 0, 8 * BATCH);
+  lowestGain = lastEdge = 1;
+  workingEntries = 0;
+}
+
 /** Only the entries from `first` up to `end` are the track's. The limiter works where its gain is under `working`. */
 export function add(first: i32, end: i32, working: f32): void {
   let total = load<f64>(totals, 8 * BATCH);

@@ -62,6 +62,10 @@ function gather(count: i32, kept: i32, threshold: f32): bool {
   return false;
 }
 
+export function restart(): void {
+  memory.fill(history, 0, BYTES);
+}
+
 /** `kept` is how many values the steps drop in all. */
 export function run(
   count: i32,

@@ -15,6 +15,7 @@ const NO_THRESHOLD = 1e30;
 
 const createKernel = kernelFactory<{
   cells: WebAssembly.Global;
+  restart(): void;
   run(
     count: number,
     kept: number,
@@ -40,14 +41,18 @@ export class LimiterGain {
   private readonly bridge: number;
   private readonly halfSlow: number;
   private readonly halfFast: number;
-  private readonly kernel = createKernel();
+  private readonly kernel: ReturnType<typeof createKernel>;
   private readonly cells: Float32Array;
 
+  /** It takes over the kernel of a `spent` one. */
   constructor(
     private readonly threshold: number,
     cellsPerSecond: number,
     batchCells: number,
+    spent?: LimiterGain,
   ) {
+    this.kernel = spent?.kernel ?? createKernel();
+    this.kernel.restart();
     const cellsIn = (ms: number): number => Math.max(1, Math.round((ms * cellsPerSecond) / 1000));
     this.bridge = cellsIn(BRIDGE_MS);
     this.halfSlow = cellsIn(SLOW_RAMP_MS / 2);

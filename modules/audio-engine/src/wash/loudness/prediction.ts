@@ -16,9 +16,14 @@ const WORKING_GAIN = dbToGain(-1);
 
 const createKernel = kernelFactory<
   Record<'BATCH' | 'powers' | 'edges' | 'totals' | 'lowestGain' | 'workingEntries', WebAssembly.Global> & {
+    restart(): void;
     add(first: number, end: number, workingGain: number): void;
   }
 >(binary);
+
+// A solve makes dozens of predictions, and a browser has room for few kernels at a time.
+let kernel: ReturnType<typeof createKernel>;
+let limiter: LimiterGain;
 
 /**
  * Runs the limiter's own gain over an envelope, and so tells what a render would measure without making one.
@@ -26,13 +31,13 @@ const createKernel = kernelFactory<
  */
 export function predictLoudness(envelope: LevelEnvelope, gainDb: number, limitDb: number, biasLu = 0): Prediction {
   const { sampleRate, frames, entryFrames, peaks, powers } = envelope;
-  const kernel = createKernel();
+  (kernel ??= createKernel()).restart();
   const batch: number = kernel.BATCH.value;
   const [batchPowers, edges] = [kernel.powers, kernel.edges].map(
     ({ value }) => new Float32Array(kernel.memory.buffer, value, batch),
   );
   const totals = new Float64Array(kernel.memory.buffer, kernel.totals.value, batch + 1);
-  const limiter = new LimiterGain(dbToGain(limitDb - gainDb), sampleRate / entryFrames, batch);
+  limiter = new LimiterGain(dbToGain(limitDb - gainDb), sampleRate / entryFrames, batch, limiter);
   const boost = dbToGain(gainDb) ** 2;
   const stepEntries = Math.round(sampleRate / STEPS_PER_SECOND) / entryFrames;
   const stepPowers = new Float64Array(Math.floor(frames / (stepEntries * entryFrames)));
