@@ -78,6 +78,18 @@ test('a steady voice is compressed only as far as its peaks and the noise of its
   assert.deepEqual([amountFor(0, -45), amountFor(0.8, -75), amountFor(0.8, -45), amountFor(2, -75)], [0, 0, 0.05, 1]);
 });
 
+test('a cut too slight for a card holds the pauses down too', () => {
+  const tone = {
+    ...standInReport(STAND_IN_SOURCE, 'speech', CLEAN).detail.traits.tone,
+    mud: { centreHz: 300, excessDb: 1 },
+  };
+  const { controls } = planFor({
+    content: 'speech',
+    traits: { phraseSpreadLu: 3, limitingLu: 0, pauseLufs: -45, tone },
+  });
+  assert.deepEqual([controls.mudCutDb > 0, controls.compAmount], [true, 0.05]);
+});
+
 test('silence changes nothing', () => {
   const { steps } = planFor({ analysis: { lowMidEnergyRatio: 0.9 }, found: [{ kind: 'silent', excess: 0 }] });
   assert.ok(steps.every(({ changed, reason }) => !changed && reason.includes('nothing to master')));

@@ -1,4 +1,5 @@
 import type { Tuning } from '../faults/rule';
+import { tonalTuning } from '../faults/tonal';
 import type { TrackProfile } from '../model/analysis';
 import { formatLevel } from '../model/wording';
 
@@ -9,9 +10,12 @@ const LIMITING = { heardLu: 0.005, harmlessLu: 0.85, perLu: 0.9 };
 /** It holds the pauses down, and leaves the voice as it is. */
 const SLIGHT = 0.05;
 const SILENT_PAUSE_LU = 45;
+/** They take more from the voice than from its noise. */
+const VOICE_CUTS = ['mudCutDb', 'harshCutDb'] as const;
 
 /** How much Compression Auto Wash gives speech; `null` where it needs none. */
-export function speechCompression({ analysis, detail, issues }: TrackProfile, isLevelled: boolean): Tuning | null {
+export function speechCompression(profile: TrackProfile, isLevelled: boolean): Tuning | null {
+  const { analysis, detail, issues } = profile;
   const { phraseSpreadLu, limitingLu, pauseLufs } = detail.traits;
   const unevenLu = phraseSpreadLu - PHRASES.evenLu;
   const forPhrases = unevenLu > 0 ? PHRASES.from + PHRASES.perLu * unevenLu : 0;
@@ -26,7 +30,7 @@ export function speechCompression({ analysis, detail, issues }: TrackProfile, is
   }
   const arePausesSilent =
     pauseLufs === null || (analysis.integratedLufs ?? 0) - pauseLufs > SILENT_PAUSE_LU + limitingLu;
-  const isCut = issues.some(({ control }) => control === 'mudCutDb' || control === 'harshCutDb');
+  const isCut = VOICE_CUTS.some((cut) => tonalTuning(cut, profile) || issues.some(({ control }) => control === cut));
   if (arePausesSilent || (limitingLu < LIMITING.heardLu && !isCut)) return null;
   return {
     wanted: SLIGHT,
