@@ -11,6 +11,12 @@ import { LONG_MS, type Track } from './track';
 const BUDGET_BYTES = 128 * 2 ** 20;
 const LONG_BUDGET_BYTES = 32 * 2 ** 20;
 
+const budgetFor = ({ durationMs }: SourceInfo): number => (durationMs > LONG_MS ? LONG_BUDGET_BYTES : BUDGET_BYTES);
+
+export function fitsDecoded(source: SourceInfo): boolean {
+  return source.frames * source.channels * Float32Array.BYTES_PER_ELEMENT <= budgetFor(source);
+}
+
 /** What is kept of one file between calls. */
 interface Kept {
   path: string;
@@ -71,10 +77,10 @@ export class TrackStore {
   }
 
   private async *keepWhileReading(track: Track, kept: Kept, from: number): AsyncIterable<Block> {
-    const { codec, frames, channels, durationMs, sizeBytes } = track.info;
-    const budget = durationMs > LONG_MS ? LONG_BUDGET_BYTES : BUDGET_BYTES;
+    const { codec, channels, sizeBytes } = track.info;
+    const budget = budgetFor(track.info);
     // PCM unpacks about as fast as it copies, and is smaller packed.
-    const keepsAudio = !codec.startsWith('pcm') && frames * channels * Float32Array.BYTES_PER_ELEMENT <= budget;
+    const keepsAudio = !codec.startsWith('pcm') && fitsDecoded(track.info);
     kept.reader.setKeepsAll(this.kept === kept && !keepsAudio && sizeBytes <= budget);
 
     const isRecorder = keepsAudio && from === 0 && !kept.isRecording;
