@@ -51,7 +51,7 @@ for (const [seed, recording] of publicRecordings('check').entries()) {
   note('cut by at most 3 dB', largestCutDb(report) <= 3);
   note('no tonal card on the whole', !report.issues.some((issue) => isToneKind(issue.kind) && issue.wholeTrack));
   note('no passage marker', !report.issues.some(({ repair }) => repair === 'passages'));
-  if (kind === 'song') {
+  if (content === 'music' && kind !== 'generated') {
     const db = shapesTone(report) ? await largestMoveDb(saved(audio), report) : 0;
     note('every band within 1 dB', db <= 1);
     note('every band within 3 dB', db <= 3);

@@ -9,9 +9,13 @@ import { scratchFolder } from '../support/recordings';
 
 export interface PublicRecording {
   source: string;
-  /** "song", "generated" or "voice". */
+  /** "song", "generated", "instrumental" or "voice". */
   kind: string;
   content: Content;
+  /** Recordings of one maker share it, so that they are left out of a fit together. */
+  group: string;
+  /** How many times it counts in a fit. */
+  times: number;
   /** A name that starts with ".*" is a pattern, for short clips that are joined. */
   file: string;
 }
@@ -23,7 +27,7 @@ function rowsOf(table: string): string[][] {
   return lines.map((line) => line.split('\t'));
 }
 
-/** The command's argument is a folder with a checkout of each source, under its repository's name. */
+/** The command's argument is a folder with each source checked out or unpacked, under its repository's or package's name. */
 export function publicRecordings(use: 'fit' | 'check'): PublicRecording[] {
   const [folder] = process.argv.slice(2);
   if (!folder || !existsSync(folder)) throw new Error('Name the folder that holds the checkouts of sources.tsv.');
@@ -31,9 +35,10 @@ export function publicRecordings(use: 'fit' | 'check'): PublicRecording[] {
   return rowsOf('recordings.tsv')
     .filter((row) => row[0] === use)
     .map(([, source, path]) => {
-      const [, kind, github] = sources.find(([name]) => name === source)!;
-      const file = join(folder, basename(github.split('@')[0]), path);
-      return { source, kind, content: kind === 'voice' ? 'speech' : 'music', file };
+      const [, kind, times, origin] = sources.find(([name]) => name === source)!;
+      const file = join(folder, basename(origin.split('@')[0]), path);
+      const group = origin.startsWith('Debian/') ? source : path;
+      return { source, kind, group, times: Number(times), content: kind === 'voice' ? 'speech' : 'music', file };
     });
 }
 
@@ -48,5 +53,5 @@ async function joined(pattern: string): Promise<string> {
 /** A minute says all about a voice, while a song has parts. */
 export async function audioOf({ file, content }: PublicRecording): Promise<Decoded> {
   const whole = basename(file).startsWith('.*') ? await joined(file) : file;
-  return decode(whole, content === 'speech' ? 'atrim=end=60' : 'anull');
+  return decode(whole, content === 'speech' ? 'atrim=end=60' : 'atrim=end=240');
 }

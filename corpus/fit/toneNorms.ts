@@ -1,37 +1,47 @@
 // What is normal in tone, from measurements of good recordings.
-import { balanceOf } from 'audio-engine/analysis/tone/features';
-import type { Norms } from 'audio-engine/analysis/tone/readTone';
+import { crc32 } from 'node:zlib';
+
+import { colourOf } from 'audio-engine/analysis/tone/colour';
+import type { Forecaster } from 'audio-engine/analysis/tone/forecast';
+import { readingOf, type Norms } from 'audio-engine/analysis/tone/readTone';
 import { byKind } from 'audio-engine/analysis/tone/regions';
 import type { ToneKind } from 'audio-engine/analysis/tone/schema';
-import { sum } from 'audio-engine/dsp/statistics';
+import { percentile } from 'audio-engine/dsp/statistics';
 import type { Content } from 'audio-engine/model/analysis';
 
-import { fitColourModel, type Weighted } from './colourModel';
+import { fitNetwork, usualOf, type Fitted } from './forecaster';
 
-/** The share of the recordings whose balance is normal. Nobody has vetted them, and cheap microphones often fizz. */
+/**
+ * The share of the recordings that count as normal. It trades faults found against good recordings cut. Nobody has vetted
+ * them, and cheap microphones often colour a voice.
+ */
 const NORMAL_SHARES: Record<Content, Record<ToneKind, number>> = {
-  music: { mud: 0.99, presence: 0.99, brittle: 0.97, sibilance: 0.98 },
-  speech: { mud: 0.99, presence: 0.98, brittle: 0.9, sibilance: 0.96 },
+  music: { mud: 0.87, presence: 0.9, brittle: 0.98, sibilance: 0.98 },
+  speech: { mud: 0.85, presence: 0.88, brittle: 0.9, sibilance: 0.75 },
 };
+const FOLDS = 4;
 
-const rounded = (db: number): number => Number(db.toFixed(1));
+const foldOf = ({ group }: Fitted): number => crc32(group) % FOLDS;
 
-/** The value that `share` of the recordings' weight lies under. */
-function rankedDb(valuesDb: number[], recordings: { weight: number }[], share: number): number {
-  let left = share * sum(recordings.map(({ weight }) => weight));
-  const rising = [...valuesDb.keys()].sort((a, b) => valuesDb[a] - valuesDb[b]);
-  return rounded(valuesDb[rising.find((at) => (left -= recordings[at].weight) <= 0)!]);
+/** One network for each fold of the recordings, which it has not seen. */
+export function fitForecaster(recordings: Fitted[], content: Content): Forecaster {
+  const usual = usualOf(recordings);
+  const without = (fold: number): Fitted[] => recordings.filter((recording) => foldOf(recording) !== fold);
+  return {
+    usual,
+    networks: Array.from({ length: FOLDS }, (_, fold) => fitNetwork(without(fold), content, usual, fold)),
+  };
 }
 
-export function fitNorms(recordings: Weighted[], content: Content): Norms {
-  return {
-    balances: byKind((kind) => {
-      const balancesDb = recordings.map(({ timbre }) => balanceOf(kind, content, timbre));
-      return {
-        typicalDb: rankedDb(balancesDb, recordings, 0.5),
-        normalDb: rankedDb(balancesDb, recordings, NORMAL_SHARES[content][kind]),
-      };
-    }),
-    colour: fitColourModel(recordings, content),
-  };
+/** Each recording is read by the network that has not seen it, so the ends of normal hold for new ones. */
+export function normsOf(recordings: Fitted[], content: Content, forecaster: Forecaster): Norms {
+  const wholes = recordings.map((recording) => {
+    const [timbre] = recording.timbres;
+    return { timbre, colour: colourOf(timbre, { ...forecaster, networks: [forecaster.networks[foldOf(recording)]] }) };
+  });
+  const normalDb = byKind((kind) => {
+    const readings = wholes.map((whole) => readingOf(kind, content, whole));
+    return Number(percentile(readings, NORMAL_SHARES[content][kind]).toFixed(1));
+  });
+  return { normalDb, forecaster };
 }

@@ -4,6 +4,7 @@ import { BUFFER_BYTES, configureFft, fft, HALF, MAX_SIZE } from './shared/fft';
 import { laneSum } from './shared/lanes';
 
 const MAX_BANDS = 64;
+const LEAST_POWER: f32 = 1e-30;
 
 export const left: usize = memory.data(BUFFER_BYTES, 16);
 export const right: usize = left + HALF;
@@ -11,8 +12,8 @@ export const right: usize = left + HALF;
 export const edges: usize = memory.data((MAX_BANDS + 1) * 4, 16);
 /** Per band: the two channels' mean squares added. */
 export const powers: usize = memory.data(MAX_BANDS * 4, 16);
-/** Per band: twice the mean of left times right, so it equals the power where the channels are the same. */
-export const crossPowers: usize = memory.data(MAX_BANDS * 4, 16);
+/** Per band: its cross power or its flatness, whichever `transform` was asked for. */
+export const beside: usize = memory.data(MAX_BANDS * 4, 16);
 
 const window: usize = memory.data(MAX_SIZE * 4, 16);
 const bufferA: usize = memory.data(BUFFER_BYTES, 16);
@@ -67,6 +68,19 @@ function sumBands(bins: usize, to: usize): void {
   }
 }
 
+/** The harmonic mean of each band's bins, over their plain mean. */
+function storeFlatness(bins: usize): void {
+  for (let at = bins; at <= bins + (bytes >> 1); at += 16) {
+    v128.store(at, f32x4.div(f32x4.splat(1), f32x4.add(v128.load(at), f32x4.splat(LEAST_POWER))), HALF);
+  }
+  sumBands(bins + HALF, beside);
+  for (let at: usize = 0; at < ((bandCount * 4) as usize); at += 4) {
+    const width = load<f32>(edges + at, 4) - load<f32>(edges + at);
+    const product = load<f32>(beside + at) * load<f32>(powers + at);
+    store<f32>(beside + at, product > width * width ? (width * width) / product : 1);
+  }
+}
+
 export function transform(withCross: bool): void {
   for (let at: usize = 0; at < bytes; at += 16) {
     const weight = v128.load(window + at);
@@ -77,5 +91,6 @@ export function transform(withCross: bool): void {
   const binned = bufferA + bufferB - bins;
   binPowers(bins, binned);
   sumBands(binned, powers);
-  if (withCross) sumBands(binned + HALF, crossPowers);
+  if (withCross) sumBands(binned + HALF, beside);
+  else storeFlatness(binned);
 }

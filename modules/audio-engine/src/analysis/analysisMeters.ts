@@ -1,6 +1,7 @@
-import { Analyzer } from './analyzer';
+import { Analyzer, type Summary } from './analyzer';
+import { TextureLog } from './tone/texture';
 import { toneSpectrum } from './tone/toneLog';
-import { LoudnessMeter, type Loudness } from '../dsp/loudness';
+import { LoudnessMeter } from '../dsp/loudness';
 import type { MeterPair } from '../metering/meter';
 import type { Content, TrackProfile, TrackReport } from '../model/analysis';
 import type { SourceInfo } from '../model/source';
@@ -13,9 +14,13 @@ interface AnalysisSetup {
   before?: TrackProfile;
 }
 
-export const ANALYSIS_METERS: MeterPair<AnalysisSetup, TrackReport, Loudness> = {
+export const ANALYSIS_METERS: MeterPair<AnalysisSetup, TrackReport, Summary> = {
   first({ source: { sampleRate, channels } }, emit) {
-    const [spectrum, loudness] = [toneSpectrum(sampleRate, channels, emit), new LoudnessMeter(sampleRate, channels)];
+    const [texture, loudness] = [new TextureLog(), new LoudnessMeter(sampleRate, channels)];
+    const spectrum = toneSpectrum(sampleRate, channels, (powers, flatness) => {
+      emit(powers);
+      texture.add(powers, flatness);
+    });
     return {
       push(block) {
         spectrum.push(block);
@@ -23,7 +28,7 @@ export const ANALYSIS_METERS: MeterPair<AnalysisSetup, TrackReport, Loudness> = 
       },
       finish() {
         spectrum.finish();
-        return loudness.finish();
+        return { loudness: loudness.finish(), texture: texture.finish() };
       },
     };
   },
@@ -32,7 +37,7 @@ export const ANALYSIS_METERS: MeterPair<AnalysisSetup, TrackReport, Loudness> = 
     return {
       take: (powers) => analyzer.addFrame(powers),
       push: (block) => analyzer.push(block),
-      finish: (loudness) => analyzer.finish(loudness, content),
+      finish: (summary) => analyzer.finish(summary, content),
     };
   },
 };

@@ -8,7 +8,6 @@ import { toneDetector } from './tone/toneDetector';
 import { ToneLog } from './tone/toneLog';
 import { voiceDetector } from './voice/voiceDetector';
 import { WaveformLog } from './waveformLog';
-import type { Loudness } from '../dsp/loudness';
 import { loudnessRangeLu } from '../dsp/loudnessScale';
 import { issuesFrom } from '../faults/table';
 import {
@@ -21,6 +20,9 @@ import {
 } from '../model/analysis';
 import type { SourceInfo } from '../model/source';
 import type { Block } from '../ports';
+
+/** What is measured on the thread that takes the spectrum. */
+export type Summary = Pick<Heard, 'loudness' | 'texture'>;
 
 /** Loudness is defined on blocks of this length. */
 const LOUDNESS_BLOCK_MS = 400;
@@ -72,14 +74,14 @@ export class Analyzer {
   }
 
   /** `chosen` overrides the detected content. */
-  finish(loudness: Loudness, chosen?: Content): TrackReport {
+  finish({ loudness, texture }: Summary, chosen?: Content): TrackReport {
     const { slicer, before } = this.signal.setup;
     const gathered = this.signal.finish(loudness);
     const { source } = gathered;
     const { content, isGuess } = chosen
       ? { content: chosen, isGuess: false }
       : detectContent({ ...gathered, tone: this.toneLog });
-    const heard: Heard = { ...gathered, content, tone: this.toneLog };
+    const heard: Heard = { ...gathered, content, tone: this.toneLog, texture };
 
     const signal = this.signal.detect(heard);
     const noise = this.noise.finish(heard);

@@ -35,3 +35,12 @@ export function sumOver(values: ArrayLike<number>, bands: readonly number[]): nu
   for (let at = 0; at < bands.length; at++) total += values[bands[at]];
   return total;
 }
+
+/** Of spectra on TONE_GRID. */
+export function meanPowers(moments: readonly { powers: Float32Array }[]): Float32Array {
+  const means = new Float32Array(TONE_GRID.count);
+  for (const { powers } of moments) {
+    for (let band = 0; band < means.length; band++) means[band] += Math.max(0, powers[band]) / moments.length;
+  }
+  return means;
+}

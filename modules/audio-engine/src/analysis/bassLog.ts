@@ -15,7 +15,13 @@ export class BassLog {
   frames = 0;
 
   constructor(sampleRate: number, channels: number) {
-    const setup = { sampleRate, channels, frameMs: FRAME_MS, edgesHz: BASS_GRID.edgesHz, withCross: true };
+    const setup = {
+      sampleRate,
+      channels,
+      frameMs: FRAME_MS,
+      edgesHz: BASS_GRID.edgesHz,
+      beside: 'crossPower',
+    } as const;
     this.spectrum = new BandSpectrum(setup, (powers, crossPowers) => {
       for (let band = 0; band < BASS_GRID.count; band++) {
         this.powerSums[band] += Math.max(0, powers[band]);

@@ -3,9 +3,8 @@
 import type { Heard } from './detector';
 import type { StereoImage } from './stereo/stereoImage';
 import type { ToneLog } from './tone/toneLog';
-import { inner } from './tone/whitening';
 import { powerToDb } from '../dsp/level';
-import { dot, mean, percentile } from '../dsp/statistics';
+import { dot, inner, mean, percentile } from '../dsp/statistics';
 import type { Content } from '../model/analysis';
 
 const WINDOW_MS = 3000;

@@ -5,6 +5,7 @@ import type { NoiseTraits } from './noise/schema';
 import type { Slicer } from './slicer';
 import type { ChannelMix } from './stereo/schema';
 import type { StereoImage } from './stereo/stereoImage';
+import type { Texture } from './tone/texture';
 import type { ToneLog } from './tone/toneLog';
 import type { Loudness } from '../dsp/loudness';
 import type { Detection } from '../faults/table';
@@ -39,6 +40,7 @@ export interface Gathered {
 /** A whole analysis also has the spectrum. */
 export interface Heard extends Gathered {
   tone: ToneLog;
+  texture: Texture;
 }
 
 /** Noise is read first, so that it does not pass for a quiet voice or a fault of tone. */

@@ -8,8 +8,8 @@ import { sine, whiteNoise } from '../testing/signals';
 
 function firstFrame(channels, setup) {
   const frames = [];
-  const spectrum = new BandSpectrum({ channels: channels.length, withCross: true, ...setup }, (powers, cross) =>
-    frames.push({ powers: [...powers], cross: [...cross] }),
+  const spectrum = new BandSpectrum({ channels: channels.length, beside: 'crossPower', ...setup }, (powers, beside) =>
+    frames.push({ powers: [...powers], beside: [...beside] }),
   );
   spectrum.push(channels);
   return frames[0];
@@ -31,14 +31,14 @@ test('every size matches a plain DFT', () => {
       const size = 2 ** order;
       const bin = 1 + (pick % (size / 2 - 1));
       const channels = [whiteNoise(size, 0, seed), whiteNoise(size, -3, seed + 1)];
-      const { powers, cross } = firstFrame(channels, {
+      const { powers, beside } = firstFrame(channels, {
         sampleRate: size,
         frameMs: 1000,
         edgesHz: [bin - 0.5, bin + 0.5],
       });
       const [[lRe, lIm], [rRe, rIm]] = channels.map((channel) => dftBin(channel, bin));
       assert.ok(Math.abs(powers[0] - (16 / 3) * (lRe ** 2 + lIm ** 2 + rRe ** 2 + rIm ** 2)) < 1e-4 / size);
-      assert.ok(Math.abs(cross[0] - (32 / 3) * (lRe * rRe + lIm * rIm)) < 1e-4 / size);
+      assert.ok(Math.abs(beside[0] - (32 / 3) * (lRe * rRe + lIm * rIm)) < 1e-4 / size);
     }),
     { seed: 4, numRuns: 80 },
   );
@@ -51,4 +51,13 @@ test('a tone lands in its band at its mean square, and bands above Nyquist are e
     powers.map((power) => Number(power.toFixed(3))),
     [0, 0.5, 0, 0],
   );
+});
+
+test('a click is flat, a note is not, and noise lies between', () => {
+  const setup = { sampleRate: 48000, frameMs: 43, edgesHz: [2000, 4000], beside: 'flatness' };
+  const flatnessOf = (signal) => firstFrame([signal], setup).beside[0];
+  assert.ok(flatnessOf(new Float32Array(2048).fill(1, 1000, 1001)) > 0.999);
+  assert.ok(flatnessOf(sine({ hz: 3000, db: -6, seconds: 0.1, sampleRate: 48000 })) < 0.001);
+  const noise = flatnessOf(whiteNoise(2048, -6, 1));
+  assert.ok(noise > 0.02 && noise < 0.6);
 });

@@ -9,7 +9,7 @@ interface SpectrumKernel {
   right: WebAssembly.Global;
   edges: WebAssembly.Global;
   powers: WebAssembly.Global;
-  crossPowers: WebAssembly.Global;
+  beside: WebAssembly.Global;
   configure(size: number, bands: number): void;
   transform(withCross: boolean): void;
 }
@@ -24,14 +24,15 @@ export interface SpectrumSetup {
   frameMs: number;
   /** Rising; one more than there are bands, and at most 65. A band above Nyquist reads 0. */
   edgesHz: readonly number[];
-  withCross?: boolean;
+  /**
+   * What is given beside each band's power. Its cross power is twice the mean of left times right, so that over the power
+   * is its correlation. Its flatness, up to 1, is the harmonic mean of its bins over their plain mean: a note's is low.
+   */
+  beside: 'crossPower' | 'flatness';
 }
 
-/**
- * `powers` is each band's mean square, added over the channels, so it is blind to polarity. `crossPowers` over
- * `powers` is the band's correlation. Both are valid only during the call.
- */
-export type FrameListener = (powers: Float32Array, crossPowers: Float32Array) => void;
+/** `powers` is each band's mean square, added over the channels. Both arrays are valid only during the call. */
+export type FrameListener = (powers: Float32Array, beside: Float32Array) => void;
 
 /** Half a frame. */
 export function hopFrames(sampleRate: number, frameMs: number): number {
@@ -43,12 +44,12 @@ export class BandSpectrum {
   private readonly kernel = createKernel();
   private readonly reblocker: Reblocker;
   private readonly powers: Float32Array;
-  private readonly crossPowers: Float32Array;
+  private readonly beside: Float32Array;
   private readonly withCross: boolean;
   private hasEmitted = false;
 
   constructor(
-    { sampleRate, channels, frameMs, edgesHz, withCross = false }: SpectrumSetup,
+    { sampleRate, channels, frameMs, edgesHz, beside }: SpectrumSetup,
     private readonly onFrame: FrameListener,
   ) {
     const { kernel } = this;
@@ -61,8 +62,8 @@ export class BandSpectrum {
     const inputs = [kernel.left, kernel.right].slice(0, channels).map((at) => view(at, size));
     this.reblocker = new Reblocker(inputs, size / 2);
     this.powers = view(kernel.powers, bands);
-    this.crossPowers = view(kernel.crossPowers, bands);
-    this.withCross = withCross;
+    this.beside = view(kernel.beside, bands);
+    this.withCross = beside === 'crossPower';
   }
 
   push(block: Block): void {
@@ -76,7 +77,7 @@ export class BandSpectrum {
 
   private emit(): void {
     this.kernel.transform(this.withCross);
-    this.onFrame(this.powers, this.crossPowers);
+    this.onFrame(this.powers, this.beside);
     this.hasEmitted = true;
   }
 }

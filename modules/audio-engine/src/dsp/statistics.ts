@@ -13,6 +13,13 @@ export function dot(a: ArrayLike<number>, b: ArrayLike<number>): number {
   return total;
 }
 
+/** `dot` over the length of `a`. That one sees arrays of every kind, which makes it several times slower. */
+export function inner(a: Float64Array, b: Float64Array): number {
+  let total = 0;
+  for (let at = 0; at < a.length; at++) total += a[at] * b[at];
+  return total;
+}
+
 export function mean(values: ArrayLike<number>): number {
   return values.length > 0 ? sum(values) / values.length : 0;
 }

@@ -81,8 +81,6 @@ const TONAL: Record<ToneKind, Tonal> = {
 const LEAST_EXCESS_DB = 0.1;
 /** A little over 1, since a bell is at its full depth only in the middle of the band. */
 const CUT_PER_DB = 1.25;
-/** The reading of mud follows a boost a little less steeply than the others. */
-const MUD_CUT_PER_DB = 1.35;
 /** A slighter fault of the whole track gets no card: its cut would move the band by less than is heard. */
 const CARDED_EXCESS_DB = 1.2;
 /** A marked passage stands far over its track, so its cut starts where it is heard. It may be meant, so it is only eased. */
@@ -93,7 +91,7 @@ const decibels = (db: number): string => formatLevel(db, 'dB');
 
 /** The cut that a fault of the whole track calls for. Within normal it is negative: the room that is left. */
 export function cutFor(kind: ToneKind, excessDb: number): number {
-  return Math.min((kind === 'mud' ? MUD_CUT_PER_DB : CUT_PER_DB) * excessDb, CONTROLS[TONAL[kind].control].max);
+  return Math.min(CUT_PER_DB * excessDb, CONTROLS[TONAL[kind].control].max);
 }
 
 export function passageCutFor(excessDb: number): number {

@@ -5,7 +5,7 @@ export type { Analysis, Detail, FaultKind, Issue, TrackProfile, TrackReport, Tra
 export type { Band, Series, Spectrum } from './shapes';
 
 /** Raise it when a release changes what analysis reports. A project with an older report is analyzed again. */
-export const ANALYSIS_VERSION = 3;
+export const ANALYSIS_VERSION = 4;
 
 /** Names an issue among those of its track. */
 export function issueKey({ kind, wholeTrack, startMs, endMs }: Issue): string {

@@ -7,7 +7,7 @@ import { bell } from '../dsp/filterShape';
 import { clamp, dbToGain } from '../dsp/level';
 
 const MUD = bell({ centreHz: 300, widthOctaves: 1.2 }, 9, SAMPLE_RATE);
-const HARSHNESS = bell({ centreHz: 3500, widthOctaves: 1.4 }, 12, SAMPLE_RATE);
+const HARSHNESS = bell({ centreHz: 3500, widthOctaves: 1.2 }, 9, SAMPLE_RATE);
 const DRIVE = dbToGain(2);
 /** Under the level that counts as clipping, so that only the climax does. */
 const CEILING = dbToGain(-0.4);

@@ -4,7 +4,7 @@ import { dbToPower, powerToDb } from '../../dsp/level';
 import { gatedLufs } from '../../dsp/loudnessScale';
 import { mean, median, percentile } from '../../dsp/statistics';
 import { grouped, lengthOf, spanOf, timed, type Span } from '../../model/span';
-import { TONE_GRID } from '../bandGrid';
+import { meanPowers, TONE_GRID } from '../bandGrid';
 
 /** Any speaker draws breath within this time. */
 const SECTION_MS = 10_000;
@@ -60,14 +60,6 @@ function pausesAmong(lulls: Lull[]): Lull[] {
   const rising = [...lulls].sort((a, b) => a.heard - b.heard);
   const [lowest, next] = [0, 1].map((at) => rising.slice(at).filter(({ heard }) => heard <= ALIKE * rising[at].heard));
   return lowest.length === 1 && next.length >= 3 ? next : lowest;
-}
-
-function meanPowers(lulls: Lull[]): Float32Array {
-  const means = new Float32Array(TONE_GRID.count);
-  for (const { powers } of lulls) {
-    for (let band = 0; band < means.length; band++) means[band] += powers[band] / lulls.length;
-  }
-  return means;
 }
 
 function sectionOf({ lulls, stepPowers, lufs }: Levels, index: number): Section {

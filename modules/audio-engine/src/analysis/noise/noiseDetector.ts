@@ -69,7 +69,9 @@ export const noiseDetector: Detector<NoiseTraits, never, Heard> = ({ source: { c
       const humExcess = (found: Hum): number => HUM_UNDER_DB - underDb(lufs, humPower(found));
 
       const lulls = lullLog.finish();
-      const sections = (): Section[] => sectionsOf({ lulls, stepPowers: loudness.stepPowers, lufs }, source.durationMs);
+      let made: Section[] | undefined;
+      const sections = (): Section[] =>
+        (made ??= sectionsOf({ lulls, stepPowers: loudness.stepPowers, lufs }, source.durationMs));
       const spoken = content === 'speech' ? sections() : [];
       const nearest = worseHalf(spoken, (section) => -noiseUnderDb(section, hum));
       const loudest = worseHalf(spoken, ({ powers }) => heardPower(powers));

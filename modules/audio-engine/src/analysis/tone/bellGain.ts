@@ -1,9 +1,9 @@
 // Estimates, moment by moment, the gain of a bell-shaped boost in a track's spectrum. Notes and instruments move
 // the spectrum too, so each band is weighed by how the track itself varies: a generalised least-squares fit. A cymbal
 // that joins in has another shape than a bell, and is one of the track's habits, so it counts for little.
-import { choleskyOf, inner, whitened } from './whitening';
+import { choleskyOf, whitened } from './whitening';
 import { clamp } from '../../dsp/level';
-import { mean, median } from '../../dsp/statistics';
+import { inner, mean, median } from '../../dsp/statistics';
 
 /**
  * Variance, in dB², that every band is given on top of its own, so that a slightly different bell still counts. A

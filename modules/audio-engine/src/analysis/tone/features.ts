@@ -1,4 +1,4 @@
-// What each tonal fault is measured by. After a change here, fit norms.ts again.
+// What the tonal faults that are no bell are measured by. After a change here, fit norms.ts again.
 import type { ToneKind } from './schema';
 import type { Spectra, Timbre } from './spectra';
 import { HIGHEST_CORNER } from '../../dsp/filterShape';
@@ -23,10 +23,8 @@ export const FAULT_BANDS: Record<ToneKind, Range> = {
   sibilance: [5600, 9000],
 };
 
-export const FEATURES: Record<Content, Record<ToneKind, Feature[]>> = {
+export const FEATURES: Record<Content, Partial<Record<ToneKind, Feature[]>>> = {
   music: {
-    mud: [{ spectrum: 'loud', against: [88, 4000], tiltDbPerOctave: 3 }],
-    presence: [{ spectrum: 'loud', against: [2000, 7200], tiltDbPerOctave: 3 }],
     brittle: [
       { spectrum: 'constant', against: [2000, 7200], tiltDbPerOctave: 0 },
       { spectrum: 'constant', against: [4000, 7200], tiltDbPerOctave: 0 },
@@ -34,20 +32,17 @@ export const FEATURES: Record<Content, Record<ToneKind, Feature[]>> = {
     sibilance: [{ spectrum: 'ess', against: [100, 4000], tiltDbPerOctave: 0 }],
   },
   speech: {
-    mud: [{ spectrum: 'average', against: [88, 4000], tiltDbPerOctave: 3 }],
-    presence: [{ spectrum: 'loud', against: [88, 16000], tiltDbPerOctave: 0 }],
     brittle: [{ spectrum: 'constant', against: [2000, 7200], tiltDbPerOctave: 0 }],
-    sibilance: [{ spectrum: 'flutter', against: [2000, 16000], tiltDbPerOctave: 3 }],
   },
 };
 
 /** The mean of a fault's features, in dB, as it would be behind an equalizer with these gains in each band. */
-export function balanceOf(kind: ToneKind, content: Content, timbre: Timbre, behind: number[] = []): number {
+export function balanceOf(kind: ToneKind, features: Feature[], timbre: Timbre, behind: number[] = []): number {
   const topHz = HIGHEST_CORNER * timbre.sampleRate;
   const carried = ([fromHz, toHz]: Range): number[] => TONE_GRID.within([fromHz, Math.min(toHz, topHz)]);
   const inside = carried(FAULT_BANDS[kind]);
   return mean(
-    FEATURES[content][kind].map(({ spectrum, against, tiltDbPerOctave }) => {
+    features.map(({ spectrum, against, tiltDbPerOctave }) => {
       const gainAt = (band: number): number =>
         dbToGain(tiltDbPerOctave * Math.log2(TONE_GRID.centresHz[band] / 1000) + (behind[band] ?? 0));
       const levelDb = (bands: number[]): number =>

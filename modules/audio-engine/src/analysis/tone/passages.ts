@@ -162,7 +162,7 @@ export class ToneTimeline {
   private readonly sounding: (Span & { item: Cell })[];
   private readonly rises: Partial<Record<ToneKind, Rises>> = {};
 
-  constructor(log: ToneLog, noisePowers?: Float64Array) {
+  constructor(log: ToneLog, noisePowers?: Float32Array) {
     const sizeOf = ({ amplitudes }: Cell): number => sumOver(amplitudes, PROGRAMME_BANDS);
     const noise = noisePowers ? sumOver(noisePowers.map(Math.sqrt), PROGRAMME_BANDS) : 0;
     const floor = Math.max(ACTIVE.ofMean * mean(log.cells.map(sizeOf)), ACTIVE.ofNoise * noise);

@@ -1,6 +1,7 @@
 // Mud, harshness and sibilance as traits of the whole track. Level, polarity and rate do not enter.
-import { colourOf, type ColourModel } from './colour';
-import { balanceOf, FAULT_BANDS, FEATURES } from './features';
+import { colourOf, type Colour } from './colour';
+import { balanceOf, FAULT_BANDS, FEATURES, type Feature } from './features';
+import type { Forecaster } from './forecast';
 import { byKind, MODEL_RATE, REGIONS, responseDb, strongestBumpHz, TONE_KINDS, toneFilter } from './regions';
 import type { ToneKind, ToneReadings } from './schema';
 import type { Spectra, Timbre } from './spectra';
@@ -13,18 +14,15 @@ import { TONE_GRID } from '../bandGrid';
 
 /** What good recordings are like. */
 export interface Norms {
-  /** Their median balance for each fault, and the one at which they end. */
-  balances: Record<ToneKind, { typicalDb: number; normalDb: number }>;
-  colour: ColourModel;
+  /** The reading at which they end. */
+  normalDb: Record<ToneKind, number>;
+  forecaster: Forecaster;
 }
 
-/**
- * Where a fault has the shape of a bell, its gain in the colour tells more than the balance does. This is its share of
- * their mean, and the mean at which normal ends. The ends trade faults found against good recordings cut.
- */
-const BELLS: Record<Content, { share: number; normalDb: Partial<Record<ToneKind, number>> }> = {
-  music: { share: 0.75, normalDb: { mud: 3, presence: 2.35 } },
-  speech: { share: 0.8, normalDb: { mud: 3.1, presence: 3.4, sibilance: 1.7 } },
+/** The spectrum of a lone singer or instrument is that of its notes, so a reading is lowered by this many of its errors. */
+const DOUBT: Record<Content, Partial<Record<ToneKind, number>>> = {
+  music: { mud: 0.75, presence: 0.75, sibilance: 2 },
+  speech: {},
 };
 /** A bell lifts a band's surroundings too, so the balance gains less than the bell. It can never gain more. */
 const EXCESS_PER_BALANCE_DB = 1.2;
@@ -34,8 +32,6 @@ const AUDIBLE_DB: Record<Content, Record<ToneKind, number>> = {
   speech: { mud: -18, presence: -20, brittle: -27, sibilance: -34 },
 };
 const LEAST_ESS_CONTRAST_DB = 9;
-/** The spectrum of a lone singer or instrument is that of its notes, so normal widens with the square of the oddness. */
-const ODD = { from: { music: 0.3, speech: 0.9 }, allowance: 14 };
 /** Noise gives the pauses a colour of its own, so normal also widens as the noise comes this near to the voice. */
 const NOISY = { fromDb: 40, toDb: 28, mostDb: { mud: 1.5, presence: 4, brittle: 4, sibilance: 6 } };
 const FAR_INSIDE_DB = -10;
@@ -62,37 +58,42 @@ function ceilingOf(
 }
 
 /** Where no bell is fitted, the spectra that find a fault also place it. S sounds keep their own shape in the loud one. */
-function centreOf(kind: ToneKind, content: Content, spectra: Spectra): number {
-  const used = FEATURES[content][kind].map(({ spectrum }) => spectra[spectrum === 'ess' ? 'loud' : spectrum]);
+function centreOf(kind: ToneKind, features: Feature[], spectra: Spectra): number {
+  const used = features.map(({ spectrum }) => spectra[spectrum === 'ess' ? 'loud' : spectrum]);
   return strongestBumpHz(
     kind,
     TONE_GRID.centresHz.map((_, band) => mean(used.map((amplitudes) => gainToDb(amplitudes[band] + 1e-20)))),
   );
 }
 
+/** A fault's bell or else its balance, in dB, as it would be behind an equalizer with these gains in each band. */
+export function readingOf(
+  kind: ToneKind,
+  content: Content,
+  { timbre, colour, behind }: { timbre: Timbre; colour: Colour; behind?: number[] },
+): number {
+  const features = FEATURES[content][kind];
+  const db = features ? EXCESS_PER_BALANCE_DB * balanceOf(kind, features, timbre, behind) : colour.gainDb(kind, behind);
+  return db - (DOUBT[content][kind] ?? 0) * colour.errorDb(kind);
+}
+
 /** `noiseUnderDb` is how far the background lay under a voice as it was recorded. */
 export function readTone(timbre: Timbre | null, content: Content, norms: Norms, noiseUnderDb = Infinity): ToneReadings {
   if (!timbre) return byKind((kind) => ({ excessDb: FAR_INSIDE_DB, centreHz: REGIONS[kind].usualHz }));
-  const colour = colourOf(timbre, content, norms.colour);
-  const bells = BELLS[content];
-  const oddDb = ODD.allowance * Math.max(0, colour.oddness - ODD.from[content]) ** 2;
+  const colour = colourOf(timbre, norms.forecaster);
   const noisiness = clamp((NOISY.fromDb - noiseUnderDb) / (NOISY.fromDb - NOISY.toDb), 0, 1);
   const excessOf = (kind: ToneKind, behind?: number[]): number => {
-    const { typicalDb, normalDb } = norms.balances[kind];
-    const balanceDb = balanceOf(kind, content, timbre, behind);
-    const over = (limitDb: number): number => EXCESS_PER_BALANCE_DB * (balanceDb - limitDb);
-    const bellDb = bells.share * colour.gainDb(kind, behind) + (1 - bells.share) * over(typicalDb);
-    const pastDb = Math.max(over(normalDb), bellDb - (bells.normalDb[kind] ?? Infinity));
-    // Fizz is no bell, so it is odd itself.
-    const allowanceDb = noisiness * NOISY.mostDb[kind] + (kind === 'brittle' ? 0 : oddDb);
-    return Math.max(FAR_INSIDE_DB, Math.min(pastDb - allowanceDb, ceilingOf(kind, content, timbre, behind)));
+    const normalDb = norms.normalDb[kind] + noisiness * NOISY.mostDb[kind];
+    const pastDb = readingOf(kind, content, { timbre, colour, behind }) - normalDb;
+    return Math.max(FAR_INSIDE_DB, Math.min(pastDb, ceilingOf(kind, content, timbre, behind)));
   };
   const alone = byKind((kind) => {
     const excessDb = excessOf(kind);
     if (excessDb < AIMED_FROM_DB) return { excessDb, centreHz: REGIONS[kind].usualHz };
+    const features = FEATURES[content][kind];
     return {
       excessDb,
-      centreHz: kind in bells.normalDb ? colour.centreHz(kind) : centreOf(kind, content, timbre.spectra),
+      centreHz: features ? centreOf(kind, features, timbre.spectra) : colour.centreHz(kind),
     };
   });
   // One fault can hide its neighbour. Each is also read behind the others' cuts, so that no cut uncovers a new one.

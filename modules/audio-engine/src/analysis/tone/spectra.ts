@@ -1,35 +1,26 @@
-// The average spectrum of a good recording depends on its notes and its voice as much as on a fault. So it is averaged
-// in several ways: a colouration shows in all of them, and a loud note only in one.
+// What a whole track sounds like, as the tonal faults are read from it.
+import type { Texture } from './texture';
 import { ESS_BANDS, heldPower, PROGRAMME_BANDS, type ToneLog } from './toneLog';
-import { powerToDb } from '../../dsp/level';
+import { clamp, gainToDb, powerToDb } from '../../dsp/level';
 import { mean, percentile } from '../../dsp/statistics';
 import type { Content } from '../../model/analysis';
-import { sumOver, TONE_GRID } from '../bandGrid';
+import { meanPowers, sumOver, TONE_GRID } from '../bandGrid';
 
 /** Each is an amplitude per band of TONE_GRID. Only its shape has meaning. */
 export interface Spectra {
   /** Root mean square, which the loudest moments lead. */
   loud: ArrayLike<number>;
-  average: ArrayLike<number>;
-  /** Only what changes from frame to frame, so held notes drop out. */
-  flutter: ArrayLike<number>;
-  /** The root mean square of that, which drums lead. */
-  hits: ArrayLike<number>;
   /** From 2 kHz up, the share of the sound that a band keeps nine tenths of the time. Fizz shows, and hi-hats do not. */
   constant: ArrayLike<number>;
-  /**
-   * Of a voice, the pauses: breath and room, through the same microphone but without the formants. Of music, what each
-   * band keeps between its notes.
-   */
-  quiet: ArrayLike<number>;
   /** As `loud`, with 5 to 9 kHz at the level of the strongest S sounds. */
   ess: ArrayLike<number>;
 }
 
 export interface Timbre {
   spectra: Spectra;
+  texture: Texture;
   /** The band powers behind a voice. They are no fault of tone, so `loud`, `constant` and `ess` are without them. */
-  noise: Float64Array;
+  noise: Float32Array;
   sampleRate: number;
   /** How far the strongest S sounds stand over their band's median. Cymbals, distortion and hiss hardly do. */
   essContrastDb: number;
@@ -42,6 +33,7 @@ const STRONG = 10 ** -1.5;
 const PAUSE_SHARE = 0.1;
 const CONSTANT_BANDS = TONE_GRID.within([2000, 16000]);
 const EVEN_BANDS = TONE_GRID.within([88, 7000]);
+const MIDDLE_BANDS = TONE_GRID.within([177, 2800]);
 /** Ranking more frames would only cost time. */
 const MOST_RANKED = 512;
 /** Spectral subtraction after Berouti: noise swings above its mean, so more than the mean is taken. */
@@ -74,14 +66,6 @@ function pausesIn(frames: Frame[]): Frame[] {
   return present.filter(({ total }) => total <= limit);
 }
 
-function meanPowers(frames: Frame[]): Float64Array {
-  const means = new Float64Array(TONE_GRID.count);
-  for (const { powers } of frames) {
-    for (let band = 0; band < means.length; band++) means[band] += Math.max(0, powers[band]) / frames.length;
-  }
-  return means;
-}
-
 const lessNoise = (power: number, noise: number): number =>
   Math.max(power - OVER_SUBTRACTION * noise, SPECTRAL_FLOOR * power);
 
@@ -98,6 +82,10 @@ function rankedShares(frames: Frame[], rank: number, bands = PROGRAMME_BANDS): F
 const thinned = (frames: Frame[]): Frame[] =>
   frames.filter((_, at) => at % Math.ceil(frames.length / MOST_RANKED) === 0);
 
+/**
+ * Of a voice, the pauses: breath and room, through the same microphone but without the formants. Of music, what each band
+ * keeps between its notes.
+ */
 function quietOf(frames: Frame[], content: Content, { amplitudeSums }: ToneLog): Float64Array {
   const even = ({ powers }: Frame): Frame => evenFrameOf(powers, amplitudeSums);
   return content === 'speech'
@@ -116,7 +104,7 @@ function heldEssPowers({ voicePowers, essPowers }: ToneLog): number[] {
 }
 
 /** `null` for a track with no sound in the bands. */
-export function timbreOf(log: ToneLog, content: Content): Timbre | null {
+export function timbreOf(log: ToneLog, { levelsDb, othersDb, traits }: Texture, content: Content): Timbre | null {
   const frames = log.sample.frames().map(frameOf);
   const noise = meanPowers(content === 'speech' ? pausesIn(frames) : []);
   const powers = log.powerSums.map((total, band) => lessNoise(total / log.voicePowers.length, noise[band]));
@@ -133,14 +121,21 @@ export function timbreOf(log: ToneLog, content: Content): Timbre | null {
   const floor = 1e-9 * total;
   const [strongestEss, usualEss] = [0.96, 0.5].map((share) => Math.max(floor, percentile(held, share)));
   const essGain = strongestEss / (sumOver(powers, ESS_BANDS) + floor);
+  const quiet = quietOf(frames, content, log);
+  const quietDb = levelsDb
+    .map((_, band) => clamp(band, PROGRAMME_BANDS[0], PROGRAMME_BANDS.at(-1)!))
+    .map((band) => gainToDb(quiet[band] + 1e-12) - levelsDb[band]);
+  const quietMeanDb = sumOver(quietDb, MIDDLE_BANDS) / MIDDLE_BANDS.length;
+  const noiseDb = Array.from(noise, (power, band) => powerToDb(power / (powers[band] + 1e-30) + 1e-6));
   return {
+    texture: {
+      levelsDb,
+      othersDb: [...othersDb, quietDb.map((db) => db - quietMeanDb)],
+      traits: content === 'speech' ? [...traits, noiseDb] : traits,
+    },
     spectra: {
       loud: powers.map(Math.sqrt),
-      average: log.amplitudeSums,
-      flutter: log.bendSums,
-      hits: log.bendPowerSums.map(Math.sqrt),
       constant: rankedShares(strong, 0.1, CONSTANT_BANDS),
-      quiet: quietOf(frames, content, log),
       ess: powers.map((power, band) => Math.sqrt(ESS_BANDS.includes(band) ? essGain * power : power)),
     },
     noise,

@@ -25,10 +25,10 @@ type ToneIndex = 'lowMidEnergyRatio' | 'harshnessIndex' | 'sibilanceIndex';
 const bandAt = (centreHz: number): Band => ({ centreHz, widthOctaves: 0.7 });
 
 export const toneDetector: Detector<ToneTraits, ToneIndex, HeardWithNoise> = ({ before }) => ({
-  finish: ({ tone: log, content, noise, source: { durationMs } }) => {
+  finish: ({ tone: log, texture, content, noise, source: { durationMs } }) => {
     // A result's pauses keep the colour of its source's noise, however far that was lowered.
     const { background } = before?.detail.traits ?? noise;
-    const timbre = durationMs < SHORTEST_MS ? null : timbreOf(log, content);
+    const timbre = durationMs < SHORTEST_MS ? null : timbreOf(log, texture, content);
     const whole = readTone(timbre, content, NORMS[content], background?.underDb);
     const timeline = new ToneTimeline(log, timbre?.noise);
     const passages = byKind((kind) =>

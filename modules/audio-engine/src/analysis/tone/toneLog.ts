@@ -25,7 +25,10 @@ export interface Cell {
 
 /** Gives the frames that a ToneLog takes. */
 export function toneSpectrum(sampleRate: number, channels: number, onFrame: FrameListener): BandSpectrum {
-  return new BandSpectrum({ sampleRate, channels, frameMs: FRAME_MS, edgesHz: TONE_GRID.edgesHz }, onFrame);
+  return new BandSpectrum(
+    { sampleRate, channels, frameMs: FRAME_MS, edgesHz: TONE_GRID.edgesHz, beside: 'flatness' },
+    onFrame,
+  );
 }
 
 /** The spectrum from 44 Hz up, about 45 times a second. Everything is summed over the channels' powers. */
@@ -33,17 +36,12 @@ export class ToneLog {
   readonly hopMs: number;
   readonly powerSums = new Float64Array(BANDS);
   readonly amplitudeSums = new Float64Array(BANDS);
-  /** How far each band's amplitude bends from frame to frame: the sizes of its second differences, and their squares. */
-  readonly bendSums = new Float64Array(BANDS);
-  readonly bendPowerSums = new Float64Array(BANDS);
   readonly sample = new FrameSample(BANDS, SAMPLED_FRAMES);
   readonly cells: Cell[] = [];
   /** Per frame: the power at 100 Hz to 4 kHz, and at 5 to 9 kHz. */
   readonly voicePowers: number[] = [];
   readonly essPowers: number[] = [];
   readonly content: ContentLog;
-  /** The amplitudes of the last two frames. */
-  private readonly earlier = [new Float32Array(BANDS), new Float32Array(BANDS)];
 
   constructor(readonly sampleRate: number) {
     this.hopMs = (1000 * hopFrames(sampleRate, FRAME_MS)) / sampleRate;
@@ -60,22 +58,15 @@ export class ToneLog {
       heldEss: 0,
     });
     const share = 1 / ++cell.frames;
-    const earlier = this.earlier[frame % 2];
-    const last = this.earlier[1 - (frame % 2)];
-    const { powerSums, amplitudeSums, bendSums, bendPowerSums } = this;
+    const { powerSums, amplitudeSums } = this;
     const { amplitudes, energies } = cell;
     for (let band = 0; band < BANDS; band++) {
       const power = Math.max(0, powers[band]);
       const amplitude = Math.sqrt(power);
       powerSums[band] += power;
       amplitudeSums[band] += amplitude;
-      // A clip can begin in the middle of a note, which is no hit.
-      const bend = frame < 2 ? 0 : amplitude - 2 * last[band] + earlier[band];
-      bendSums[band] += Math.abs(bend);
-      bendPowerSums[band] += bend * bend;
       amplitudes[band] += share * (amplitude - amplitudes[band]);
       energies[band >> 1] += power;
-      earlier[band] = amplitude;
     }
     this.sample.add(powers);
     this.voicePowers.push(sumOver(powers, VOICE_BANDS));

@@ -1,11 +1,5 @@
 // Least squares among values that vary together, by way of the Cholesky factor of their covariance.
-
-/** Over the length of `a`. `dot` sees arrays of every kind, which makes it several times slower. */
-export function inner(a: Float64Array, b: Float64Array): number {
-  let total = 0;
-  for (let at = 0; at < a.length; at++) total += a[at] * b[at];
-  return total;
-}
+import { inner } from '../../dsp/statistics';
 
 /** Forward substitution, as far as `factor` has rows. */
 export function whitened(factor: Float64Array[], vector: Float64Array): Float64Array {
