@@ -8,6 +8,9 @@ const CELL_BYTES = CELL_FRAMES * 4;
 const PER_FRAME: f32 = 1 / (CELL_FRAMES as f32);
 
 export const arena: usize = memory.data(1 << 21, 16);
+const SECTION_BYTES = 3 * 6 * 16;
+/** The weights of the filter that is running. At a fixed address, they cost no registers. */
+const current: usize = memory.data(SECTION_BYTES, 16);
 
 prepareOversampler();
 
@@ -15,38 +18,40 @@ function weigh(first: v128, firstWeights: v128, second: v128, secondWeights: v12
   return f32x4.add(f32x4.mul(first, firstWeights), f32x4.mul(second, secondWeights));
 }
 
+/** Two pairs, by the two vectors at `weights`. */
+function weighAt(first: v128, second: v128, weights: usize): v128 {
+  return inline.always(weigh(first, v128.load(weights), second, v128.load(weights, 16)));
+}
+
 /**
- * Runs a two-state filter four samples at a time. `section` holds six vectors of weights on the outputs (from the
- * four inputs and the two states), six on the change of state, and then the state.
+ * Runs a two-state filter on two signals, four samples at a time. Each vector holds pairs of left and right. `section`
+ * has six vectors of weights, on the four inputs and the two states, for each of: the first two outputs, the last two, and
+ * the change of state. The state follows. The two signals may be one.
  */
-export function filter(section: usize, from: usize, to: usize, cells: i32): void {
-  const outX0 = v128.load(section, 0);
-  const outX1 = v128.load(section, 16);
-  const outX2 = v128.load(section, 32);
-  const outX3 = v128.load(section, 48);
-  const outS0 = v128.load(section, 64);
-  const outS1 = v128.load(section, 80);
-  const nextX0 = v128.load(section, 96);
-  const nextX1 = v128.load(section, 112);
-  const nextX2 = v128.load(section, 128);
-  const nextX3 = v128.load(section, 144);
-  const nextS0 = v128.load(section, 160);
-  const nextS1 = v128.load(section, 176);
-  let state = v128.load(section, 192);
+export function filter(section: usize, left: usize, right: usize, leftTo: usize, rightTo: usize, cells: i32): void {
+  memory.copy(current, section, SECTION_BYTES);
+  let state = v128.load(section, SECTION_BYTES);
   for (let at: usize = 0, end: usize = cells * CELL_BYTES; at < end; at += 16) {
-    const x0 = v128.load32_splat(from + at, 0);
-    const x1 = v128.load32_splat(from + at, 4);
-    const x2 = v128.load32_splat(from + at, 8);
-    const x3 = v128.load32_splat(from + at, 12);
-    const s0 = v128.shuffle<f32>(state, state, 0, 0, 0, 0);
-    const s1 = v128.shuffle<f32>(state, state, 1, 1, 1, 1);
-    const direct = f32x4.add(weigh(x0, outX0, x1, outX1), weigh(x2, outX2, x3, outX3));
-    const fed = f32x4.add(weigh(x0, nextX0, x1, nextX1), weigh(x2, nextX2, x3, nextX3));
-    v128.store(to + at, f32x4.add(direct, weigh(s0, outS0, s1, outS1)));
-    state = f32x4.add(f32x4.add(state, fed), weigh(s0, nextS0, s1, nextS1));
+    const lefts = v128.load(left + at);
+    const rights = v128.load(right + at);
+    const early = v128.shuffle<f32>(lefts, rights, 0, 4, 1, 5);
+    const late = v128.shuffle<f32>(lefts, rights, 2, 6, 3, 7);
+    const x0 = v128.shuffle<f32>(early, early, 0, 1, 0, 1);
+    const x1 = v128.shuffle<f32>(early, early, 2, 3, 2, 3);
+    const x2 = v128.shuffle<f32>(late, late, 0, 1, 0, 1);
+    const x3 = v128.shuffle<f32>(late, late, 2, 3, 2, 3);
+    const s0 = v128.shuffle<f32>(state, state, 0, 1, 0, 1);
+    const s1 = v128.shuffle<f32>(state, state, 2, 3, 2, 3);
+    const first = inline.always(f32x4.add(weighAt(x0, x1, current), weighAt(s0, s1, current + 64)));
+    const direct = inline.always(f32x4.add(weighAt(x0, x1, current + 96), weighAt(x2, x3, current + 128)));
+    const last = f32x4.add(direct, inline.always(weighAt(s0, s1, current + 160)));
+    const fed = inline.always(f32x4.add(weighAt(x0, x1, current + 192), weighAt(x2, x3, current + 224)));
+    state = f32x4.add(f32x4.add(state, fed), inline.always(weighAt(s0, s1, current + 256)));
+    v128.store(rightTo + at, v128.shuffle<f32>(first, last, 1, 3, 5, 7));
+    v128.store(leftTo + at, v128.shuffle<f32>(first, last, 0, 2, 4, 6));
   }
   // Denormal numbers, which a filter decays to in silence, are many times slower.
-  v128.store(section, v128.and(state, f32x4.gt(f32x4.abs(state), f32x4.splat(1e-15))), 192);
+  v128.store(section, v128.and(state, f32x4.gt(f32x4.abs(state), f32x4.splat(1e-15))), SECTION_BYTES);
 }
 
 /** Adds each cell's mean of `first` times `second` to `totals`. */

@@ -58,7 +58,7 @@ export class DynamicCut implements Stage {
 
   process(channels: readonly Lane[]): void {
     const { rack, removed } = this;
-    channels.forEach((lane, channel) => this.remover.run(channel, lane, removed[channel]));
+    this.remover.run(channels, removed);
     this.follow(this.band.read(removed), this.whole.read(channels));
     channels.forEach((lane, channel) => rack.mixRamped(removed[channel], this.gains, lane, 'add'));
   }

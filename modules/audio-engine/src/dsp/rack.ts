@@ -19,7 +19,7 @@ export interface Stage {
 
 interface ChainKernel {
   arena: WebAssembly.Global;
-  filter(section: number, from: number, to: number, cells: number): void;
+  filter(section: number, left: number, right: number, leftTo: number, rightTo: number, cells: number): void;
   addProducts(first: number, second: number, totals: number, cells: number): void;
   mixRamped(from: number, gains: number, to: number, kept: number, cells: number): void;
   sumAndDifference(first: number, second: number, sumGain: number, differenceGain: number, cells: number): void;
@@ -57,8 +57,15 @@ export class Rack {
     return 1 - Math.exp((-1000 * CELL_FRAMES) / (this.sampleRate * ms));
   }
 
-  filter(section: Lane, from: Lane, to: Lane): void {
-    this.kernel.filter(section.byteOffset, from.byteOffset, to.byteOffset, CHUNK_CELLS);
+  filter(section: Lane, [left, right = left]: readonly Lane[], [leftTo, rightTo = leftTo]: readonly Lane[]): void {
+    this.kernel.filter(
+      section.byteOffset,
+      left.byteOffset,
+      right.byteOffset,
+      leftTo.byteOffset,
+      rightTo.byteOffset,
+      CHUNK_CELLS,
+    );
   }
 
   /** Adds each cell's mean of `first` times `second` to `totals`. */

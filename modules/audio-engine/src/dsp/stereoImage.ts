@@ -54,7 +54,7 @@ class MonoBass {
 
   process(channels: readonly Lane[]): void {
     const { rack, bass, waitingBass } = this;
-    channels.forEach((lane, channel) => this.forwards.run(channel, lane, bass[channel]));
+    this.forwards.run(channels, bass);
     this.follow();
     rack.mixRamped(bass[SIDE], this.gains, channels[MID], 'add');
     channels.forEach((lane, channel) => {
@@ -63,8 +63,9 @@ class MonoBass {
       this.waiting[channel].set(rack.scratch);
     });
     // Going back through the newer chunk first brings the filter to the state in which it meets the older one.
-    this.backwards.run(SIDE, rack.reverse(bass[SIDE]), rack.scratch);
-    rack.reverse(this.backwards.run(SIDE, waitingBass, rack.scratch));
+    this.backwards.run([rack.reverse(bass[SIDE])], [rack.scratch]);
+    this.backwards.run([waitingBass], [rack.scratch]);
+    rack.reverse(rack.scratch);
     waitingBass.set(bass[SIDE]);
     this.holdBackPreRing(rack.scratch);
     rack.mixRamped(rack.scratch, this.removalGains, channels[SIDE], 'add');

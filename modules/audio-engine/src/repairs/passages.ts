@@ -29,10 +29,11 @@ interface Treatment {
 
 function cut(rack: Rack, shape: FilterShape): Treatment {
   const remover = new Filter(rack, [removedBy(shape)]);
+  const removed = rack.allocateLanes();
   return {
     fadeMs: FADE_MS,
     apply: (channels, blend) =>
-      channels.forEach((lane, channel) => blend(remover.run(channel, lane, rack.scratch), -1, lane)),
+      remover.run(channels, removed).forEach((lane, channel) => blend(lane, -1, channels[channel])),
   };
 }
 
