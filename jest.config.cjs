@@ -1,5 +1,5 @@
 // These publish only ES modules for React Native.
-const UNTRANSPILED = 'uuid|immer|@reduxjs/toolkit|react-redux|birpc';
+const UNTRANSPILED = 'uuid|immer|@reduxjs/toolkit|react-redux|birpc|quickselect';
 
 function project(platform, skipped = []) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
