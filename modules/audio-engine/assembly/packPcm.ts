@@ -7,6 +7,9 @@ export const LEFT: usize = memory.data(PLANE_BYTES, 16);
 export const RIGHT: usize = memory.data(PLANE_BYTES, 16);
 export const PACKED: usize = memory.data(2 * PLANE_BYTES, 16);
 const INTERLEAVED: usize = memory.data(2 * PLANE_BYTES, 16);
+const DITHER: usize = memory.data(2 * PLANE_BYTES, 16);
+/** 2³² over the golden ratio. */
+const GOLDEN: i32 = 0x9e3779b1;
 
 /** Half a 24-bit step. Anything smaller is silence, or a filter's tail on its way there. */
 const SILENCE: f32 = 1.0 / 16777216.0;
@@ -25,13 +28,17 @@ function interleave(frames: i32, channels: i32): usize {
 }
 
 /** Triangular noise of ±1 step, hashed from each sample's place in the file so that block sizes do not matter. */
-function dither(places: v128): v128 {
-  let bits = i32x4.mul(places, i32x4.splat(0x9e3779b1));
-  bits = i32x4.mul(v128.xor(bits, i32x4.shr_u(bits, 16)), i32x4.splat(0x85ebca6b));
-  bits = i32x4.mul(v128.xor(bits, i32x4.shr_u(bits, 13)), i32x4.splat(0xc2b2ae35));
-  bits = v128.xor(bits, i32x4.shr_u(bits, 16));
-  const difference = i32x4.sub(i32x4.shr_u(bits, 16), v128.and(bits, i32x4.splat(0xffff)));
-  return f32x4.mul(f32x4.convert_i32x4_s(difference), f32x4.splat(1.0 / 65536.0));
+function makeDither(count: i32): void {
+  let places = i32x4.mul(i32x4.add(i32x4.splat(samplesDithered), i32x4(1, 2, 3, 4)), i32x4.splat(GOLDEN));
+  for (let at = 0; at < 4 * count; at += 16) {
+    let bits = i32x4.mul(v128.xor(places, i32x4.shr_u(places, 16)), i32x4.splat(0x85ebca6b));
+    bits = i32x4.mul(v128.xor(bits, i32x4.shr_u(bits, 13)), i32x4.splat(0xc2b2ae35));
+    const high = i32x4.shr_u(bits, 16);
+    const difference = i32x4.sub(high, v128.and(v128.xor(bits, high), i32x4.splat(0xffff)));
+    v128.store(DITHER + at, f32x4.mul(f32x4.convert_i32x4_s(difference), f32x4.splat(1.0 / 65536.0)));
+    places = i32x4.add(places, i32x4.splat(4 * GOLDEN));
+  }
+  samplesDithered += count;
 }
 
 function quantize(steps: v128, fullScale: f32): v128 {
@@ -42,15 +49,15 @@ function quantize(steps: v128, fullScale: f32): v128 {
 export function pack16(frames: i32, channels: i32): void {
   const input = interleave(frames, channels);
   const count = frames * channels;
+  makeDither(count);
   for (let at = 0; at < count; at += 4) {
     const samples = v128.load(input + at * 4);
-    const noise = dither(i32x4.add(i32x4.splat(samplesDithered + at), i32x4(1, 2, 3, 4)));
+    const noise = v128.load(DITHER + at * 4);
     const isSound = f32x4.ge(f32x4.abs(samples), f32x4.splat(SILENCE));
     const steps = f32x4.add(f32x4.mul(samples, f32x4.splat(32768)), v128.and(noise, isSound));
     const words = quantize(steps, 32768);
     v128.store64_lane(PACKED + at * 2, i16x8.narrow_i32x4_s(words, words), 0);
   }
-  samplesDithered += count;
 }
 
 export function pack24(frames: i32, channels: i32): void {
