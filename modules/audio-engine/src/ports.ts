@@ -17,7 +17,8 @@ export interface ByteSink {
 }
 
 export interface FilePorts {
-  open(path: string): Promise<ByteSource>;
+  /** With `isAlone`, nothing else uses the file until it is closed, so a host may lock it. */
+  open(path: string, isAlone?: boolean): Promise<ByteSource>;
   create(path: string): Promise<ByteSink>;
   /** A file that does not exist is already removed. */
   remove(path: string): Promise<void>;

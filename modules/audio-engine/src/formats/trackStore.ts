@@ -68,12 +68,12 @@ export class TrackStore {
 
   /** Always reads the bytes on disk. It keeps nothing and evicts nothing. An export may be larger than an import. */
   useFresh<T>(path: string, work: (track: Track) => Promise<T>, mostBytes = Infinity): Promise<T> {
-    const reader = this.readerOf(path);
+    const reader = this.readerOf(path, true);
     return reader.whileOpen(async () => work(await openTrack(path, reader, this.aac, mostBytes)));
   }
 
-  private readerOf(path: string): ByteReader {
-    return new ByteReader(() => this.files.open(path));
+  private readerOf(path: string, isAlone = false): ByteReader {
+    return new ByteReader(() => this.files.open(path, isAlone));
   }
 
   private async *keepWhileReading(track: Track, kept: Kept, from: number): AsyncIterable<Block> {

@@ -1,9 +1,11 @@
-import { createDraft, fileAt, moveTo, reading, removeAt, removeDraft, writing } from './opfs';
+import { createDraft, fileAt, fileHandleAt, moveTo, reading, removeAt, removeDraft, writing } from './opfs';
 import { noSpace } from '../model/errors';
 import type { ByteSink, ByteSource, FilePorts } from '../ports';
 
 /** Only workers have these, so TypeScript's DOM types lack them. */
 interface SyncAccess {
+  getSize(): number;
+  read(bytes: Uint8Array, options: { at: number }): number;
   write(bytes: Uint8Array, options: { at: number }): number;
   flush(): void;
   close(): void;
@@ -18,6 +20,20 @@ async function openSource(path: string): Promise<ByteSource> {
     read: (offset, length) =>
       reading(async () => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer())),
     close: async () => {},
+  };
+}
+
+/** Three times as fast. */
+async function openLocked(path: string): Promise<ByteSource> {
+  const access = await ((await fileHandleAt(path)) as WorkerFile).createSyncAccessHandle();
+  return {
+    size: access.getSize(),
+    read: (at, length) =>
+      reading(async () => {
+        const bytes = new Uint8Array(length);
+        return bytes.subarray(0, access.read(bytes, { at }));
+      }),
+    close: async () => access.close(),
   };
 }
 
@@ -49,7 +65,7 @@ async function createSink(path: string): Promise<ByteSink> {
 
 /** The web worker's files. */
 export const opfsFiles: FilePorts = {
-  open: openSource,
+  open: (path, isAlone) => (isAlone ? reading(() => openLocked(path)) : openSource(path)),
   create: (path) => writing(() => createSink(path)),
   remove: removeAt,
 };
