@@ -1,9 +1,9 @@
 // Measuring a track costs more than decoding or mastering it, so it is done on two threads while the engine goes on.
-import { InFlight } from '../inFlight';
 import { borrowThreads } from './meterThreads';
 import type { Batch, Pairs } from './threadMain';
 import { drain } from '../drain';
 import { Reblocker } from '../dsp/reblocker';
+import { InFlight } from '../inFlight';
 import { nextTask } from '../job';
 import { MAX_BLOCK_FRAMES, type Block } from '../ports';
 
@@ -60,11 +60,13 @@ export function metered<Name extends keyof Pairs>(
         }
         yield block;
       }
+      send(samples, reblocker.filled);
       isWhole = true;
     } finally {
-      if (isWhole) send(samples, reblocker.filled, 'finished');
-      else send([], 0, 'abandoned');
+      send([], 0, isWhole ? 'finished' : 'abandoned');
     }
+    // The reader may next block this thread, to save a file. By then the meters need it no more.
+    await drain(inFlight.allBut(1));
   }
 
   return { blocks: blocks(), result: async () => (await last).result as ResultOf<Name> };

@@ -44,7 +44,8 @@ class ChunkedSink implements ByteSink {
   private size = 0;
   private readonly inFlight = new InFlight<void>();
   private sentAt = 0;
-  private roundTripMs = 0;
+  /** A slow bridge's, until one has been timed. */
+  private roundTripMs = 120;
 
   constructor(
     private readonly store: ChunkStore<Uint8Array>,
