@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import { measured, metered } from './metered';
+import { drain } from '../drain';
 import { analyzed } from '../testing/analyzed';
 import { STAND_IN_SOURCE } from '../testing/standInReport';
 import { collect, streamOf } from '../testing/streams';
@@ -34,6 +35,15 @@ test('measurements at once do not mix, also beside one that is given up', async 
   const results = tracks.map((samples) => measured('analysis', { source }, streamOf([samples])));
   for await (const block of metered('analysis', { source }, streamOf([long])).blocks) if (block) break;
   assert.deepEqual(await Promise.all(results), tracks.map(inOneThread));
+});
+
+test('a measurement outlasts the change of threads that follows a long track', async () => {
+  const { blocks, result } = metered('analysis', { source }, streamOf([long]));
+  const begun = blocks[Symbol.asyncIterator]();
+  for (let block = 0; block < 60; block++) await begun.next();
+  await measured('signal', { source, content: 'music' }, streamOf([new Float32Array(4e7)]));
+  await drain(blocks);
+  assert.deepEqual(await result(), inOneThread(long));
 });
 
 test('a meter that fails says so, and the next measurement gets new threads', async () => {
