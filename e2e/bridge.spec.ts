@@ -8,6 +8,7 @@ import { expect, test } from '@playwright/test';
 
 import { ffmpeg, meter } from '@/corpus/support/ffmpeg';
 import { cleanRecordings, scratchFolder } from '@/corpus/support/recordings';
+import { recipeFor } from 'audio-engine';
 import { createNodeEngine } from 'audio-engine/node/nodeEngine';
 
 import { chromiumView, type ChromiumView } from './support/chromiumView';
@@ -46,6 +47,22 @@ test('the page writes the same WAV as Node, and only that file crosses the bridg
   // Base64 adds a third.
   expect((fromPage * 0.75) / written.length).toBeLessThan(1.1);
   expect(phone.disk.files()).toHaveLength(2);
+});
+
+test('a page that has rehearsed, and is then asked for excerpts without a rest, still writes the same WAV', async () => {
+  const { appEngine, diskPath, pageBridge } = start();
+  appEngine.warmUp();
+  await appEngine.probe(SOURCE, {});
+  const heard = pageBridge.traffic.fromPage;
+  await expect.poll(() => pageBridge.traffic.fromPage, { timeout: 30_000 }).toBeGreaterThan(heard);
+  // Together they use several times as many kernels as Chromium has room for.
+  const { profile } = await tune(appEngine, SOURCE);
+  for (let turn = 0; turn < 100; turn++) {
+    const request = { profile, recipe: recipeFor(profile, 'social-preview'), span: { startMs: 0, endMs: 100 } };
+    await appEngine.renderExcerpt(SOURCE, { ...request, output: `cache/${turn}.wav` });
+  }
+  await washJob(appEngine, SOURCE, OUTPUT, 'wav24');
+  expect(readFileSync(diskPath(OUTPUT)).equals(await nodeExport(song, 'wav24'))).toBe(true);
 });
 
 test('a WebView that reads no files gets the source through the bridge, once', async () => {

@@ -1,5 +1,6 @@
 // The app as a user drives it. Every test that uses this `test` runs with the outside network blocked.
 import { basename, join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { test as base, expect, type Page } from '@playwright/test';
 
@@ -30,9 +31,10 @@ export function button(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).filter({ visible: true });
 }
 
-export async function pickFile(page: Page, file: string) {
+export async function pickFile(page: Page, file: string, pickingMs = 0) {
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Import').click();
+  await sleep(pickingMs);
   await (await chooser).setFiles(file);
 }
 

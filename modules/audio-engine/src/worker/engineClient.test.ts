@@ -14,10 +14,10 @@ function rig() {
     explain: { stopped: 'keeps stopping', outdated: 'too old', 'no-webassembly': 'locked down' },
     files: { exists: async (path) => files.has(path), remove: async (path) => void files.delete(path) },
     launch: ({ onFrame, onFault }) => {
-      const worker = { jobs: [], paused: false, isHung: false, kill: () => onFault('stopped') };
+      const worker = { jobs: [], cancelled: [], paused: false, isHung: false, kill: () => onFault('stopped') };
       const functions = {
-        run: (id) => new Promise((resolve, reject) => worker.jobs.push({ id, resolve, reject })),
-        cancel: () => {},
+        run: (id, call) => new Promise((resolve, reject) => worker.jobs.push({ id, call, resolve, reject })),
+        cancel: (id) => worker.cancelled.push(id),
         setPaused: (paused) => (worker.paused = paused),
         ping: () => {},
       };
@@ -43,6 +43,20 @@ test('progress and named errors cross to the app', async () => {
   jobs[0].reject(new EngineError('damaged', 'It is damaged.'));
   await assert.rejects(call, (error) => error instanceof EngineError && error.code === 'damaged');
   assert.deepEqual(seen, [{ stage: 'analyzing', fraction: 0.5 }]);
+});
+
+test('only a new worker rehearses, and it stops for the first real job', async () => {
+  const { engine, latest } = rig();
+  engine.warmUp();
+  engine.warmUp();
+  const calls = [engine.probe('a', {})];
+  const { jobs, cancelled } = await latest();
+  assert.deepEqual([jobs.map(({ call }) => call), cancelled], [['rehearse', 'probe'], []]);
+  calls.push(engine.analyze('a', {}));
+  await latest();
+  assert.deepEqual(cancelled, [jobs[0].id]);
+  for (const { resolve } of jobs) resolve();
+  await Promise.all(calls);
 });
 
 test('an output that a lost worker had committed is removed before the job runs again, and no other', async () => {

@@ -15,7 +15,7 @@ export interface EngineHost<Body> {
 }
 
 export interface HostedEngine extends AudioEngine {
-  /** Starts the worker ahead of a call that is likely to come. */
+  /** Starts the worker, and has its code compiled, ahead of a call that is likely to come. */
   warmUp(): void;
   /** Writes the "Try a sample" song as a WAV, or another signal of "Check audio engine". */
   synthesize(output: string, signal?: TestSignal, options?: JobOptions): Promise<void>;
@@ -27,6 +27,7 @@ export function createEngineClient<Body>({ launch, explain, files }: EngineHost<
   let session: WorkerSession<Body> | null = null;
   let isPaused = false;
   let pauses = 0;
+  let rehearsal: AbortController | undefined;
 
   function liveSession(): WorkerSession<Body> {
     if (!session || session.isLost) {
@@ -38,6 +39,7 @@ export function createEngineClient<Body>({ launch, explain, files }: EngineHost<
 
   async function run(call: WorkerCall, file: string, request: object, options: JobOptions = {}): Promise<unknown> {
     const { signal } = options;
+    if (call !== 'probe') rehearsal?.abort();
     const { output } = request as { output?: string | null };
     // A worker can be lost, or its job cancelled, after the output was committed and before the answer came.
     const ownOutput = output && !(await files.exists(output)) ? output : null;
@@ -74,7 +76,14 @@ export function createEngineClient<Body>({ launch, explain, files }: EngineHost<
     copyPlayable: remote('copyPlayable'),
     encode: remote('encode'),
     measure: remote('measure'),
-    warmUp: () => void liveSession(),
+    warmUp() {
+      if (session && !session.isLost) return;
+      rehearsal = new AbortController();
+      // A real call will meet any failure again.
+      liveSession()
+        .run('rehearse', '', {}, { signal: rehearsal.signal })
+        .catch(() => {});
+    },
     synthesize: async (output, signal = 'song', options) =>
       void (await run('synthesize', output, { output, signal }, options)),
     setPaused(paused) {

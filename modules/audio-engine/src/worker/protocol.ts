@@ -37,7 +37,7 @@ export type ToneClip = keyof typeof TONE_CLIPS;
 export type Clip = ToneClip | 'voice';
 export type TestSignal = Clip | 'song' | 'long-tone';
 
-export type WorkerCall = EngineCall | 'synthesize';
+export type WorkerCall = EngineCall | 'synthesize' | 'rehearse';
 
 export interface WorkerFunctions {
   run(job: number, call: WorkerCall, file: string, request: object): Promise<unknown>;

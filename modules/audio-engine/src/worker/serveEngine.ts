@@ -1,5 +1,6 @@
 import { Job } from '../job';
 import type { TestSignal, WorkerCall, WorkerFunctions } from './protocol';
+import { rehearse } from './rehearsal';
 import { synthesize } from './synthesize';
 import type { AudioEngine, JobOptions, JobProgress } from '../model/engine';
 import type { FilePorts } from '../ports';
@@ -15,6 +16,7 @@ export function serveEngine(
   const running = new Map<number, AbortController>();
 
   function callNamed(call: WorkerCall): Call {
+    if (call === 'rehearse') return (_file, _request, { signal }) => rehearse(files, new Job({ signal }));
     if (call !== 'synthesize') return engine[call].bind(engine);
     return (file, { signal }: { signal: TestSignal }, options) => synthesize(files, file, signal, new Job(options));
   }
