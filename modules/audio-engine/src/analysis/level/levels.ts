@@ -47,8 +47,8 @@ export function noiseFloorDbfs(steps: readonly Step[], channels: number, content
   // A soft held note is steady too, but it is not among the quietest things in the track.
   const ceiling = Math.min(mean(powers) * 10 ** (-NOISE_BELOW_DB[content] / 10), 4 * percentile(powers, 0.05));
   const pauses = powers.filter((power, at) => {
-    const next = powers.slice(at, at + NOISE_STEPS + 1);
-    return power < ceiling && next.length > NOISE_STEPS && powerToDb(Math.max(...next) / Math.min(...next)) < STEADY_DB;
+    const next = power < ceiling ? powers.slice(at, at + NOISE_STEPS + 1) : [];
+    return next.length > NOISE_STEPS && powerToDb(Math.max(...next) / Math.min(...next)) < STEADY_DB;
   });
   if (pauses.length === 0) return null;
   const quietest = percentile(pauses, 0.2);

@@ -1,7 +1,7 @@
 // Estimates, moment by moment, the gain of a bell-shaped boost in a track's spectrum. Notes and instruments move
 // the spectrum too, so each band is weighed by how the track itself varies: a generalised least-squares fit. A cymbal
 // that joins in has another shape than a bell, and is one of the track's habits, so it counts for little.
-import { choleskyOf, whitened } from './whitening';
+import { choleskyOf, weightsOf, whitened } from './whitening';
 import { clamp } from '../../dsp/level';
 import { inner, mean, median } from '../../dsp/statistics';
 
@@ -23,15 +23,14 @@ export interface BellFit {
 }
 
 /**
- * Takes one spectrum in dB for each moment, and bells whose tops are 1. Gives a function that fits them, learning the
+ * Takes over one spectrum in dB for each moment. Gives a function that fits the bells, whose tops are 1, learning the
  * track's habits from the moments that pass `isUsual`.
  */
 export function bellFitter(
-  spectraDb: Float64Array[],
+  moments: Float64Array[],
   bells: Float64Array[],
 ): (isUsual: (moment: number) => boolean) => BellFit[] {
-  const moments = spectraDb.map((spectrum) => spectrum.slice());
-  const levels = spectraDb.map(mean);
+  const levels = moments.map(mean);
   const shares = new Float64Array(moments.length);
   const limits = Array.from(bells[0], (_, band) => {
     for (let at = 0; at < shares.length; at++) shares[at] = moments[at][band] - levels[at];
@@ -50,18 +49,19 @@ export function bellFitter(
       return swings;
     });
     const factor = choleskyOf(habits, loading, LEVEL_VARIANCE);
-    const white = moments.map((moment) => whitened(factor, moment));
     return bells.map((heights) => {
       const bell = whitened(factor, heights);
       const precision = inner(bell, bell);
+      const weights = weightsOf(factor, bell);
       return {
-        gainsDb: white.map((moment) => inner(bell, moment) / precision),
+        gainsDb: moments.map((moment) => inner(weights, moment) / precision),
         errorDb: (from, to) => {
           const average = new Float64Array(bell.length);
           for (let at = from; at < to; at++) {
-            for (let band = 0; band < average.length; band++) average[band] += white[at][band] / (to - from);
+            for (let band = 0; band < average.length; band++) average[band] += moments[at][band] / (to - from);
           }
-          const residual = inner(average, average) - inner(bell, average) ** 2 / precision;
+          const white = whitened(factor, average);
+          const residual = inner(white, white) - inner(bell, white) ** 2 / precision;
           return Math.sqrt(Math.max(0, residual) / bell.length / precision);
         },
       };

@@ -13,6 +13,16 @@ export function whitened(factor: Float64Array[], vector: Float64Array): Float64A
   return result;
 }
 
+/** Back substitution: the weights on a plain vector that give its whitened inner product with `white`. */
+export function weightsOf(factor: Float64Array[], white: Float64Array): Float64Array {
+  const weights = white.slice();
+  for (let at = factor.length - 1; at >= 0; at--) {
+    weights[at] /= factor[at][at];
+    for (let earlier = 0; earlier < at; earlier++) weights[earlier] -= factor[at][earlier] * weights[at];
+  }
+  return weights;
+}
+
 /** Of the matrix of the inner products of `series`, with `loading` on its diagonal and `shared` added to all of it. */
 export function choleskyOf(series: Float64Array[], loading: number, shared = 0): Float64Array[] {
   const factor: Float64Array[] = [];
