@@ -2,8 +2,8 @@
 
 export interface ByteSource {
   readonly size: number;
-  /** Shorter than `length` only at the end of the file. The caller owns the result. */
-  read(offset: number, length: number): Promise<Uint8Array>;
+  /** Shorter than `length` only at the end of the file. The caller owns the result, which may lie in its `spare`. */
+  read(offset: number, length: number, spare?: Uint8Array): Promise<Uint8Array>;
   close(): Promise<void>;
 }
 

@@ -19,6 +19,11 @@ export class ByteReader {
   private readonly inFlight = new Set<Promise<unknown>>();
   private source: Promise<ByteSource> | null = null;
   private users = 0;
+  /** Whole runs by their last page. One that has left the window is read into again, or they would pile up as garbage. */
+  private readonly runs = new WeakMap<Promise<Uint8Array>, Uint8Array>();
+  private dropped: Uint8Array[] = [];
+  private spare: Uint8Array[] = [];
+  private pagesAwaited = 0;
 
   constructor(private readonly open: () => Promise<ByteSource>) {}
 
@@ -61,14 +66,20 @@ export class ByteReader {
     const endPage = Math.ceil((readsAhead ? this.size : offset + target.length) / PAGE_BYTES);
     for (let done = 0; done < target.length;) {
       const index = Math.floor((offset + done) / PAGE_BYTES);
+      if (this.pagesAwaited === 0 && this.dropped.length > 0) this.spare = this.dropped.splice(0);
       const page = this.pages.get(index) ?? this.fetchRun(index, endPage);
       for (let next = index + 1; next < Math.min(endPage, index + AHEAD_PAGES); next++) {
         if (!this.pages.has(next)) void this.fetchRun(next, endPage);
       }
       const from = offset + done - index * PAGE_BYTES;
-      const part = (await page).subarray(from, from + target.length - done);
-      target.set(part, done);
-      done += part.length;
+      this.pagesAwaited++;
+      try {
+        const part = (await page).subarray(from, from + target.length - done);
+        target.set(part, done);
+        done += part.length;
+      } finally {
+        this.pagesAwaited--;
+      }
     }
     return target;
   }
@@ -85,6 +96,7 @@ export class ByteReader {
     runPages.forEach((page, at) => pages.set(first + at, page));
     // A failed page is forgotten, so that a retry reads it again.
     const settled: Promise<unknown> = Promise.all(runPages)
+      .then(async () => (await run).length === RUN_PAGES * PAGE_BYTES && this.runs.set(runPages[count - 1], await run))
       .catch(() => runPages.forEach((_, at) => pages.delete(first + at)))
       .then(() => this.inFlight.delete(settled));
     this.inFlight.add(settled);
@@ -94,15 +106,17 @@ export class ByteReader {
 
   private trim(): void {
     if (this.keepsAll) return;
-    for (const index of this.pages.keys()) {
+    for (const [index, page] of this.pages) {
       if (this.pages.size <= WINDOW_PAGES) return;
       this.pages.delete(index);
+      if (this.runs.has(page)) this.dropped = [this.runs.get(page)!];
     }
   }
 
   private async readExactly(offset: number, length: number): Promise<Uint8Array> {
     if (!this.source) throw readFailure();
-    const bytes = await (await this.source).read(offset, length);
+    const spare = this.spare.pop();
+    const bytes = await (await this.source).read(offset, length, spare);
     if (bytes.length < length) throw new EngineError('read-failed', 'The file changed while it was being read.');
     return bytes;
   }

@@ -34,9 +34,8 @@ async function openSource(path: string): Promise<ByteSource> {
   const { size } = await handle.stat();
   return {
     size,
-    read: async (offset, length) => {
-      const bytes = new Uint8Array(Math.max(0, Math.min(length, size - offset)));
-      const { bytesRead } = await handle.read(bytes, 0, bytes.length, offset).catch(failRead);
+    read: async (offset, length, bytes = new Uint8Array(length)) => {
+      const { bytesRead } = await handle.read(bytes, 0, length, offset).catch(failRead);
       return bytes.subarray(0, bytesRead);
     },
     close: () => handle.close(),

@@ -28,11 +28,8 @@ async function openLocked(path: string): Promise<ByteSource> {
   const access = await ((await fileHandleAt(path)) as WorkerFile).createSyncAccessHandle();
   return {
     size: access.getSize(),
-    read: (at, length) =>
-      reading(async () => {
-        const bytes = new Uint8Array(length);
-        return bytes.subarray(0, access.read(bytes, { at }));
-      }),
+    read: (at, length, bytes = new Uint8Array(length)) =>
+      reading(async () => bytes.subarray(0, access.read(bytes.subarray(0, length), { at }))),
     close: async () => access.close(),
   };
 }
