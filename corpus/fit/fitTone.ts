@@ -29,16 +29,24 @@ function measured({ sampleRate, channels }: Decoded, content: Content): Timbre |
   return timbreOf(log, texture.finish(), content);
 }
 
+function timbresOf(audio: Decoded, content: Content): Timbre[] {
+  const seconds = CLIP_SECONDS[content];
+  const count = Math.floor(audio.channels[0].length / audio.sampleRate / seconds);
+  const clips = Array.from({ length: count > 1 ? count : 0 }, (_, at) =>
+    excerpt(audio, { startSeconds: at * seconds, seconds }),
+  );
+  return [audio, ...clips].flatMap((part) => measured(part, content) ?? []);
+}
+
+/** Frames differ in length between the families of 44.1 and 48 kHz. A network that saw each song in only one would go by that. */
+const otherRate = (rate: number): number => Math.round(rate % 11_025 === 0 ? (rate * 160) / 147 : (rate * 147) / 160);
+
 async function fitted(content: Content): Promise<Norms> {
   const recordings: Fitted[] = [];
-  const seconds = CLIP_SECONDS[content];
   for (const recording of publicRecordings('fit').filter((each) => each.content === content)) {
-    const audio = await audioOf(recording);
-    const count = Math.floor(audio.channels[0].length / audio.sampleRate / seconds);
-    const clips = Array.from({ length: count > 1 ? count : 0 }, (_, at) =>
-      excerpt(audio, { startSeconds: at * seconds, seconds }),
-    );
-    recordings.push({ ...recording, timbres: [audio, ...clips].flatMap((part) => measured(part, content) ?? []) });
+    const own = await audioOf(recording);
+    const other = await audioOf(recording, otherRate(own.sampleRate));
+    recordings.push({ ...recording, timbres: [own, other].flatMap((audio) => timbresOf(audio, content)) });
   }
   return normsOf(recordings, content, fitForecaster(recordings, content));
 }

@@ -50,8 +50,9 @@ async function joined(pattern: string): Promise<string> {
   return file;
 }
 
-/** A minute says all about a voice, while a song has parts. */
-export async function audioOf({ file, content }: PublicRecording): Promise<Decoded> {
+/** A minute says all about a voice, while a song has parts. It is at its own rate, unless one is given. */
+export async function audioOf({ file, content }: PublicRecording, sampleRate?: number): Promise<Decoded> {
   const whole = basename(file).startsWith('.*') ? await joined(file) : file;
-  return decode(whole, content === 'speech' ? 'atrim=end=60' : 'atrim=end=240');
+  const trim = `atrim=end=${content === 'speech' ? 60 : 240}`;
+  return sampleRate ? { ...(await decode(whole, `${trim},aresample=${sampleRate}`)), sampleRate } : decode(whole, trim);
 }

@@ -12,8 +12,6 @@ export interface Feature {
   spectrum: keyof Spectra;
   /** The band itself is left out of it. */
   against: Range;
-  /** Applied first, to undo the usual fall towards the highs, so that the lowest bands do not decide alone. */
-  tiltDbPerOctave: number;
 }
 
 export const FAULT_BANDS: Record<ToneKind, Range> = {
@@ -26,13 +24,13 @@ export const FAULT_BANDS: Record<ToneKind, Range> = {
 export const FEATURES: Record<Content, Partial<Record<ToneKind, Feature[]>>> = {
   music: {
     brittle: [
-      { spectrum: 'constant', against: [2000, 7200], tiltDbPerOctave: 0 },
-      { spectrum: 'constant', against: [4000, 7200], tiltDbPerOctave: 0 },
+      { spectrum: 'constant', against: [2000, 7200] },
+      { spectrum: 'constant', against: [4000, 7200] },
     ],
-    sibilance: [{ spectrum: 'ess', against: [100, 4000], tiltDbPerOctave: 0 }],
+    sibilance: [{ spectrum: 'ess', against: [100, 4000] }],
   },
   speech: {
-    brittle: [{ spectrum: 'constant', against: [2000, 7200], tiltDbPerOctave: 0 }],
+    brittle: [{ spectrum: 'constant', against: [2000, 7200] }],
   },
 };
 
@@ -42,11 +40,9 @@ export function balanceOf(kind: ToneKind, features: Feature[], timbre: Timbre, b
   const carried = ([fromHz, toHz]: Range): number[] => TONE_GRID.within([fromHz, Math.min(toHz, topHz)]);
   const inside = carried(FAULT_BANDS[kind]);
   return mean(
-    features.map(({ spectrum, against, tiltDbPerOctave }) => {
-      const gainAt = (band: number): number =>
-        dbToGain(tiltDbPerOctave * Math.log2(TONE_GRID.centresHz[band] / 1000) + (behind[band] ?? 0));
+    features.map(({ spectrum, against }) => {
       const levelDb = (bands: number[]): number =>
-        gainToDb(mean(bands.map((band) => timbre.spectra[spectrum][band] * gainAt(band))) + 1e-20);
+        gainToDb(mean(bands.map((band) => timbre.spectra[spectrum][band] * dbToGain(behind[band] ?? 0))) + 1e-20);
       return levelDb(inside) - levelDb(carried(against).filter((band) => !inside.includes(band)));
     }),
   );

@@ -1,4 +1,4 @@
-// Mud, harshness and sibilance as traits of the whole track. Level, polarity and rate do not enter.
+// Mud, harshness and sibilance as traits of the whole track. Level and polarity do not enter.
 import { colourOf, type Colour } from './colour';
 import { balanceOf, FAULT_BANDS, FEATURES, type Feature } from './features';
 import type { Forecaster } from './forecast';
