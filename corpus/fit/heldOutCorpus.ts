@@ -7,14 +7,15 @@ import { publicRecordings } from './publicRecordings';
 import { recordings } from '../support/recordings';
 
 const COUNT = 16;
-/** Whole songs, and voices with no noise of their own. */
-const SOURCES = { music: ['jamendo', 'ultrastar'], speech: ['librivox'], spoken: ['hometongue'] };
+const SOURCES = { music: 'jamendo', speech: 'librivox', spoken: 'hometongue' };
 
 const root = mkdtempSync(join(tmpdir(), 'held-out-'));
-for (const [shelf, sources] of Object.entries(SOURCES)) {
-  const chosen = publicRecordings('check').filter(({ source }) => sources.includes(source));
+for (const [shelf, name] of Object.entries(SOURCES)) {
+  const chosen = publicRecordings('check').filter(({ source }) => source === name);
   mkdirSync(join(root, shelf));
-  for (const { file } of chosen.slice(-COUNT)) symlinkSync(resolve(file), join(root, shelf, basename(file)));
+  chosen
+    .slice(-COUNT)
+    .forEach(({ file }, at) => symlinkSync(resolve(file), join(root, shelf, `${at}_${basename(file)}`)));
 }
 for (const shelf of ['generated', 'vocal', 'noise', 'faults'] as const) {
   symlinkSync(dirname(recordings(shelf)[0]), join(root, shelf));
