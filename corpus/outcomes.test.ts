@@ -32,7 +32,10 @@ test('tonal cards marked Fixed or Improved fell by that much, in their band and 
     assert.notEqual(verification.overall, 'fail', `${file}: ${verification.summary}`);
     for (const issue of issues.filter(({ type }) => TONAL.includes(type))) {
       counts[issue.outcome === 'unchanged' ? 'unchanged' : 'claimed']++;
-      if (issue.outcome === 'unchanged') continue;
+      if (issue.outcome === 'unchanged') {
+        t.diagnostic(`${basename(file)}: ${issue.title}, ${issue.excess.toFixed(1)} dB past normal, is unchanged`);
+        continue;
+      }
       const fell = await fallDb([file, output], issue, source.sampleRate);
       if (fell >= (issue.outcome === 'fixed' && issue.severity !== 'low' ? 2 : 1)) counts.upheld++;
       const said = (issue.excess - issue.excessAfter).toFixed(1);

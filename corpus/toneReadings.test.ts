@@ -47,10 +47,10 @@ test('as a bell grows from 0 to 10 dB, its cut grows by at most 1.5 dB for each,
   return assertNoCliff(t, [...sampleOf(others, 2, 9), ...SONGS.filter(isSolo)]);
 });
 
-test('the cuts do not depend on level, polarity or sample rate', async (t) => {
+async function assertSameCuts(t, files) {
   const faulty = (audio) => withBell(withBell(audio, { ...BELLS.mud, db: 7 }), { ...BELLS.harshness, db: 7 });
   let worstDb = 0;
-  for (const file of [...sampleOf(cleanRecordings('music'), 2, 4), ...sampleOf(cleanRecordings('speech'), 3, 4)]) {
+  for (const file of files) {
     const [cd, studio] = [faulty(await monoAt(file, 44100)), faulty(await monoAt(file, 96000))];
     const [samples] = cd.channels;
     const cuts = cutsOf(cd);
@@ -60,7 +60,16 @@ test('the cuts do not depend on level, polarity or sample rate', async (t) => {
   }
   t.diagnostic(`44.1 against 96 kHz: cuts differ by at most ${worstDb.toFixed(1)} dB`);
   assert.ok(worstDb < 1.5);
-});
+}
+
+test('the cuts do not depend on level, polarity or sample rate', (t) =>
+  assertSameCuts(t, [...sampleOf(cleanRecordings('music'), 2, 4), ...sampleOf(cleanRecordings('speech'), 3, 4)]));
+
+test(
+  'nor do they on a sparse piece',
+  { todo: 'frames differ in length, and with them the texture of low notes' },
+  (t) => assertSameCuts(t, [recording('music/jazz_macleod_vibe-ace.mp3')]),
+);
 
 test('a running shower is not sibilance', async () => {
   const { issues } = analyzed(await decode(recording('spoken/memo_phone_shower.mp3')));
