@@ -17,12 +17,18 @@ const MOST_DROPPED_PACKETS = 3;
 /** A system may pass over a bad packet, or stop at it, without a word. This rejects a run that lost more than is usual. */
 export async function countingPackets(decode: RunDecoder, config: AacConfig): Promise<RunDecoder> {
   let fewestDropped = MOST_DROPPED_PACKETS;
-  const counting: RunDecoder = async (packets) => {
-    const block = await decode(packets);
-    const missing = packets.length - block[0].length / config.packetFrames;
-    if (missing < 0 || missing >= fewestDropped + 1) throw new Error('AAC packets were lost.');
-    fewestDropped = Math.min(fewestDropped, missing);
-    return block;
+  let earlier: Promise<unknown> = Promise.resolve();
+  const counting: RunDecoder = (packets) => {
+    const decoding = decode(packets);
+    // Runs are judged in their order, whichever is decoded first.
+    const counted = Promise.allSettled([decoding, earlier]).then(async () => {
+      const block = await decoding;
+      const missing = packets.length - block[0].length / config.packetFrames;
+      if (missing < 0 || missing >= fewestDropped + 1) throw new Error('AAC packets were lost.');
+      fewestDropped = Math.min(fewestDropped, missing);
+      return block;
+    });
+    return (earlier = counted);
   };
   // Damage among these shows again in the first run.
   if (config.firstPackets.length > 0) await counting(config.firstPackets).catch(() => {});
