@@ -47,6 +47,7 @@ function plantTone(file, audio, shelf, seed) {
       report.issues.some((found) => found.type === type && found.wholeTrack),
     );
     note(`${type}, ${seed === null ? 'usual' : 'varied'}`, file, Boolean(issue));
+    if (type === 'sibilance' && audio.sampleRate > 16_000) note('sibilance, with its whole band', file, Boolean(issue));
     if (issue) offsetsOctaves.push(Math.abs(Math.log2(issue.band.centreHz / hz)));
   }
 }
@@ -121,8 +122,14 @@ const TONE_TRIALS = ['mud', 'harshness', 'sibilance'].flatMap((type) => [
   `${type}, varied`,
   `${type}, as any card`,
 ]);
-const MISSED = { 'mud, varied': 'a thin recording stays within normal after a boost' };
-for (const trial of [...TONE_TRIALS, 'shimmer', 'rumble', 'out-of-phase bass']) {
+const CUT_SHORT = 'the audiobooks end at 8 kHz, where only strong S sounds count';
+const MISSED = {
+  'mud, varied': 'a thin recording stays within normal after a boost',
+  'sibilance, usual': CUT_SHORT,
+  'sibilance, varied': CUT_SHORT,
+  'sibilance, as any card': CUT_SHORT,
+};
+for (const trial of [...TONE_TRIALS, 'sibilance, with its whole band', 'shimmer', 'rumble', 'out-of-phase bass']) {
   test(`at least 80% of planted faults are found: ${trial}`, { todo: MISSED[trial] }, (context) =>
     assert.ok(shareOf(context, trial, false) >= 0.8),
   );

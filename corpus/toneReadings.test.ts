@@ -76,6 +76,10 @@ test('a running shower is not sibilance', async () => {
   assert.ok(!issues.some(({ type }) => type === 'sibilance'));
 });
 
+test('a bright meeting at 16 kHz gets no de-esser', async () => {
+  assert.equal(cutsOf(await decode(recording('spoken/meeting_ami_overlap.wav'))).at(-1), 0);
+});
+
 test('neither noise under a voice nor its removal makes a tonal fault, 19 times in 20', async (t) => {
   const pairs = cleanRecordings('speech').flatMap((voice) => recordings('noise').map((noise) => [voice, noise]));
   const mixes = sampleOf(pairs, 6, 10);

@@ -32,6 +32,8 @@ const AUDIBLE_DB: Record<Content, Record<ToneKind, number>> = {
   speech: { mud: -18, presence: -20, brittle: -27, sibilance: -34 },
 };
 const LEAST_ESS_CONTRAST_DB = 9;
+/** Where the sample rate cuts their band short, half a bell passes for a whole one. So there S sounds must be strong too. */
+const CUT_SHORT_ESS_DB = -24;
 /** Noise gives the pauses a colour of its own, so normal also widens as the noise comes this near to the voice. */
 const NOISY = { fromDb: 40, toDb: 28, mostDb: { mud: 1.5, presence: 4, brittle: 4, sibilance: 6 } };
 const FAR_INSIDE_DB = -10;
@@ -42,7 +44,7 @@ const AIMED_FROM_DB = -4;
 function ceilingOf(
   kind: ToneKind,
   content: Content,
-  { spectra, essContrastDb }: Timbre,
+  { spectra, essContrastDb, sampleRate }: Timbre,
   behind: number[] = [],
 ): number {
   const powerOf = (spectrum: ArrayLike<number>, bands = TONE_GRID.within(FAULT_BANDS[kind])): number =>
@@ -54,6 +56,7 @@ function ceilingOf(
   return Math.min(
     shareDb - AUDIBLE_DB[content][kind],
     kind === 'sibilance' ? essContrastDb - LEAST_ESS_CONTRAST_DB : Infinity,
+    kind === 'sibilance' && sampleRate / 2 < FAULT_BANDS.sibilance[1] ? shareDb - CUT_SHORT_ESS_DB : Infinity,
   );
 }
 
