@@ -48,7 +48,10 @@ export function createEngine(ports: EnginePorts): AudioEngine {
       return report;
     },
     render: (file, request, options) =>
-      run(options, (job) => tracks.use(file, (track) => renderTrack(track, request, files, job))),
+      // After a long track there are no meter threads, and the next excerpt must not wait for them.
+      run(options, (job) => tracks.use(file, (track) => renderTrack(track, request, files, job))).finally(
+        startMeterThreads,
+      ),
     renderExcerpt: (file, request, options) =>
       runFirst(options, (job) => tracks.use(file, (track) => renderExcerpt(track, request, files, job))),
     copyPlayable: (file, request, options) =>

@@ -47,7 +47,7 @@ export function borrowThreads(): (batch: Batch) => Promise<Batch> {
       retire();
       throw new EngineError('read-failed', 'The sound could not be measured. Try again.', { cause });
     } finally {
-      if (batch.end && frames > LONG_FRAMES) retire();
+      if (batch.end === 'finished' && frames > LONG_FRAMES) retire();
       if (batch.end && --crew.runs === 0 && crew !== current) for (const thread of crew.threads) thread.close();
     }
   };
